@@ -1,0 +1,157 @@
+import { z } from 'zod';
+import { LIMITS } from '../model/limits';
+import { locationSchema } from '../model/master-data';
+import {
+  createTextSchema,
+  instantSchema,
+  latLngSchema,
+  masterIdSchema,
+  nonNegativeQuantitySchema,
+  noteTextSchema,
+  plainDateSchema,
+  quantitySchema,
+  referenceSchema,
+  routePathSchema,
+  unitSchema,
+  uuidSchema,
+} from '../model/primitives';
+import { ORDER_TYPES } from '../model/status';
+import {
+  importReferenceSchema,
+  orderFieldsSchema,
+  reportInputSchema,
+  splitPartsSchema,
+  transportSourceSchema,
+  transportTargetSchema,
+} from './inputs';
+
+type OrderChangeSchema<Kind extends string, Shape extends z.ZodRawShape> = z.ZodObject<
+  { kind: z.ZodLiteral<Kind>; orderId: typeof uuidSchema } & Shape,
+  z.core.$strict
+>;
+
+/** Schemas are strict, so a forged `orgId`, `userId` or `status` is refused rather than ignored. */
+function defineOrderChange<Kind extends string, Shape extends z.ZodRawShape>(
+  kind: Kind,
+  shape: Shape,
+): OrderChangeSchema<Kind, Shape> {
+  return z.strictObject({ kind: z.literal(kind), orderId: uuidSchema, ...shape }) as OrderChangeSchema<
+    Kind,
+    Shape
+  >;
+}
+
+/** What any status update may put on the timeline. */
+const eventShape = { note: noteTextSchema.optional(), position: latLngSchema.optional() };
+const loadShape = {
+  loadId: uuidSchema,
+  quantity: quantitySchema,
+  plate: createTextSchema(LIMITS.maxPlateLength).min(1),
+  isLast: z.boolean(),
+};
+
+const orderChangeSchemas = [
+  defineOrderChange('createOrder', {
+    type: z.enum(ORDER_TYPES),
+    fields: orderFieldsSchema,
+    source: transportSourceSchema.optional(),
+    deliveryNumber: referenceSchema.optional(),
+    copiedFromId: uuidSchema.optional(),
+    importReference: importReferenceSchema.optional(),
+  }),
+  defineOrderChange('amendOrder', {
+    /** Only the changed fields, and in `baseFields` the values that the user saw. */
+    fields: orderFieldsSchema.partial(),
+    baseFields: orderFieldsSchema.partial(),
+    importReference: importReferenceSchema.optional(),
+    ...eventShape,
+  }),
+  defineOrderChange('sendFellingOrder', {}),
+  defineOrderChange('scheduleWork', {
+    plannedStart: plainDateSchema,
+    plannedEnd: plainDateSchema,
+    ...eventShape,
+  }),
+  defineOrderChange('dispatchTransport', {
+    target: transportTargetSchema,
+    /** Used only if the order has no number yet. */
+    deliveryNumber: referenceSchema.optional(),
+    ...eventShape,
+  }),
+  defineOrderChange('withdrawTransport', eventShape),
+  defineOrderChange('acceptAssignment', eventShape),
+  defineOrderChange('declineOrder', eventShape),
+  defineOrderChange('cancelOrder', eventShape),
+  defineOrderChange('closeOrder', eventShape),
+  defineOrderChange('reviewLateWork', eventShape),
+  defineOrderChange('sendStatusUpdate', { ...eventShape, note: noteTextSchema.min(1) }),
+  defineOrderChange('splitOrder', { parts: splitPartsSchema }),
+  defineOrderChange('shareOrder', {
+    addedOrgIds: z.array(masterIdSchema).max(LIMITS.maxSharedOrganisations),
+    removedOrgIds: z.array(masterIdSchema).max(LIMITS.maxSharedOrganisations),
+  }),
+  defineOrderChange('addNote', { noteId: uuidSchema, text: noteTextSchema.min(1) }),
+  defineOrderChange('addPhoto', {
+    photoId: uuidSchema,
+    takenAt: instantSchema,
+    position: latLngSchema.optional(),
+  }),
+  defineOrderChange('saveFeedback', {
+    feedbackId: uuidSchema,
+    lineId: uuidSchema,
+    date: plainDateSchema,
+    quantityDone: nonNegativeQuantitySchema,
+    hours: nonNegativeQuantitySchema.max(LIMITS.maxHoursPerDay),
+    note: noteTextSchema,
+  }),
+  defineOrderChange('saveHarvestReport', {
+    report: reportInputSchema,
+    eudrReference: referenceSchema.nullable().optional(),
+  }),
+  defineOrderChange('releaseTimber', eventShape),
+  defineOrderChange('writeOffPile', { pileId: uuidSchema, quantity: quantitySchema, ...eventShape }),
+  defineOrderChange('recordLoad', {
+    ...loadShape,
+    unit: unitSchema,
+    noteNumber: referenceSchema,
+    ...eventShape,
+  }),
+  defineOrderChange('correctLoad', loadShape),
+  defineOrderChange('advanceLoad', {
+    loadId: uuidSchema,
+    loadStatus: z.enum(['inTransit', 'delivered']),
+    ...eventShape,
+  }),
+] as const;
+
+const locationChangeSchemas = [
+  z.strictObject({
+    kind: z.literal('createLocation'),
+    locationId: uuidSchema,
+    fields: locationSchema
+      .pick({ kind: true, name: true, lat: true, lng: true, forestDistrict: true, defaultForesterId: true })
+      .strict(),
+  }),
+  z.strictObject({
+    kind: z.literal('saveRoutes'),
+    locationId: masterIdSchema,
+    /** The order that entitles an outside forester or haulier to draw here. */
+    viaOrderId: uuidSchema.optional(),
+    /** An omitted path stays as it is, so two people can each draw one. */
+    approachPath: routePathSchema.optional(),
+    exitPath: routePathSchema.optional(),
+  }),
+] as const;
+
+/** Every write that a device can queue. */
+export const changeSchema = z.discriminatedUnion('kind', [...orderChangeSchemas, ...locationChangeSchemas]);
+
+export type OrderChange = z.infer<(typeof orderChangeSchemas)[number]>;
+export type LocationChange = z.infer<(typeof locationChangeSchemas)[number]>;
+export type Change = OrderChange | LocationChange;
+export type ChangeKind = Change['kind'];
+export type ChangeOfKind<Kind extends ChangeKind> = Extract<Change, { kind: Kind }>;
+
+export function isOrderChange(change: Change): change is OrderChange {
+  return 'orderId' in change;
+}

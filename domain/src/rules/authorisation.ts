@@ -1,0 +1,119 @@
+import type { OrderAggregate } from '../model/order';
+import type { FieldRecord, HaulierScoped, StatusEvent } from '../model/order-children';
+import type { OrderAction } from '../model/status';
+import type { ActionRule } from './action-rules';
+import type { ChangeContext } from './context';
+import { findActionRule, hasRoleForAction } from './permissions';
+import { ConflictError, RejectionError } from './rejection';
+import { canSeeOrder } from './visibility';
+
+/** Returns the events that the actor had not seen when they acted, their own excepted. */
+export function listUnseenEvents(aggregate: OrderAggregate, context: ChangeContext): StatusEvent[] {
+  return aggregate.events.filter(
+    (event) => event.orderVersion > context.metadata.version && event.userId !== context.actor.id,
+  );
+}
+
+function hasUnseenStatusChangeByOtherUser(aggregate: OrderAggregate, context: ChangeContext): boolean {
+  const { events } = aggregate;
+  return listUnseenEvents(aggregate, context).some(
+    (event) => event.userId !== null && event.status !== events[events.indexOf(event) - 1]?.status,
+  );
+}
+
+/** Whether the actor was the order's forester or haulier at the version that they acted on, and lost it since. */
+export function isFormerAssignee({ order }: OrderAggregate, { actor, metadata }: ChangeContext): boolean {
+  const isFelling = order.type === 'felling';
+  if (!actor.roles.includes(isFelling ? 'forester' : 'haulier')) return false;
+  const assigneeId = isFelling ? actor.id : actor.haulierId;
+  return order.formerAssignees.some(
+    (former) => former.assigneeId === assigneeId && former.orderVersion > metadata.version,
+  );
+}
+
+/** Returns the order, and answers an invisible order exactly as a missing one. */
+export function requireOrder(orderId: string, context: ChangeContext): OrderAggregate {
+  const aggregate = context.orders.getOrder(orderId);
+  if (aggregate && (canSeeOrder(aggregate.order, context.actor) || isFormerAssignee(aggregate, context))) {
+    return aggregate;
+  }
+  throw new RejectionError('orderNotFound', 'orderId');
+}
+
+/** Throws a rejection unless the action became impossible through something that the actor could not know. */
+function assertActionWasOvertaken(
+  aggregate: OrderAggregate,
+  action: OrderAction,
+  context: ChangeContext,
+): void {
+  const { actor } = context;
+  const { order } = aggregate;
+  if (isFormerAssignee(aggregate, context)) {
+    const assignment = order.type === 'felling' ? { foresterId: actor.id } : { haulierId: actor.haulierId };
+    if (hasRoleForAction({ ...order, ...assignment, status: 'received' }, action, actor)) return;
+  }
+  if (!hasRoleForAction(order, action, actor)) throw new RejectionError('notPermitted');
+  if (listUnseenEvents(aggregate, context).length === 0) throw new RejectionError('invalidStatus');
+}
+
+/** Authorises an action that does not compete with other people's status changes. */
+export function authoriseAction(
+  aggregate: OrderAggregate,
+  action: OrderAction,
+  context: ChangeContext,
+): ActionRule {
+  const rule = findActionRule(aggregate.order, action, context.actor);
+  if (rule) return rule;
+  assertActionWasOvertaken(aggregate, action, context);
+  throw new ConflictError();
+}
+
+/** Authorises a status change. The server wins if another user changed the status first. */
+export function authoriseStatusChange(
+  aggregate: OrderAggregate,
+  action: OrderAction,
+  note: string | undefined,
+  context: ChangeContext,
+): ActionRule {
+  const rule = authoriseAction(aggregate, action, context);
+  if (hasUnseenStatusChangeByOtherUser(aggregate, context)) throw new ConflictError();
+  if (rule.requiresNote && !note) throw new RejectionError('noteRequired', 'note');
+  return rule;
+}
+
+export type FieldWorkAttribution = Omit<FieldRecord, 'id'> & HaulierScoped;
+
+/** Authorises an addition. It never conflicts: if the order moved on meanwhile, it is attributed as late. */
+export function authoriseFieldWork(
+  aggregate: OrderAggregate,
+  action: OrderAction,
+  context: ChangeContext,
+): FieldWorkAttribution {
+  const isLate = !findActionRule(aggregate.order, action, context.actor);
+  if (isLate) assertActionWasOvertaken(aggregate, action, context);
+  return { ...attributeToActor(aggregate, context), isLate };
+}
+
+/** Returns the haulier that the order had at the version that the actor acted on. */
+function findHaulierAtBaseVersion(
+  { order }: OrderAggregate,
+  { actor, metadata }: ChangeContext,
+): string | null {
+  if (order.type === 'felling') return null;
+  if (actor.orgId !== order.orgId) return actor.haulierId;
+  return (
+    order.formerAssignees.find(
+      (former) => former.orderVersion > metadata.version && former.releasedByUserId !== actor.id,
+    )?.assigneeId ?? order.haulierId
+  );
+}
+
+export function attributeToActor(aggregate: OrderAggregate, context: ChangeContext): FieldWorkAttribution {
+  return {
+    orderId: aggregate.order.id,
+    userId: context.actor.id,
+    userName: context.actor.name,
+    haulierId: findHaulierAtBaseVersion(aggregate, context),
+    isLate: false,
+  };
+}

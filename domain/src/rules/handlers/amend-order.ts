@@ -1,0 +1,73 @@
+import isDeepEqual from 'fast-deep-equal';
+import type { ChangeOfKind } from '../../changes/change';
+import type { OrderFieldName } from '../../changes/inputs';
+import type { Order, OrderAggregate } from '../../model/order';
+import type { OrderStatus } from '../../model/status';
+import { patchOrder, recordEvent, releaseAssignee } from '../aggregate-updates';
+import { authoriseAction, listUnseenEvents, requireOrder } from '../authorisation';
+import type { ChangeContext } from '../context';
+import {
+  getOrderFields,
+  listChangedFields,
+  listEditableFields,
+  pickOrderFields,
+  setOrderFields,
+  TERM_FIELD_NAMES,
+} from '../order-fields';
+import { ConflictError, RejectionError } from '../rejection';
+import { assertMatchesPile, assertReadyToSend, assertValidOrderFields } from '../validation';
+
+function assertFieldsEditable(
+  aggregate: OrderAggregate,
+  changedFields: OrderFieldName[],
+  context: ChangeContext,
+): void {
+  const editableFields = listEditableFields(aggregate.order, context.actor);
+  const lockedField = changedFields.find((name) => !editableFields.includes(name));
+  if (!lockedField) return;
+  const wasOvertaken = listUnseenEvents(aggregate, context).some((event) => event.userId !== null);
+  throw wasOvertaken ? new ConflictError() : new RejectionError('fieldLocked', lockedField);
+}
+
+function assertStillMatchesPile(order: Order, context: ChangeContext): void {
+  const source = order.sourceOrderId ? context.orders.getOrder(order.sourceOrderId) : undefined;
+  const pile = source?.report?.lines.find(({ id }) => id === order.sourcePileId);
+  if (source && pile) assertMatchesPile(order, source.order, pile);
+}
+
+/** New terms need the haulier's confirmation, and a new forester has not scheduled anything yet. */
+function getStatusAfterAmendment(status: OrderStatus, changedFields: OrderFieldName[]): OrderStatus {
+  if (status === 'accepted' && changedFields.some((name) => TERM_FIELD_NAMES.includes(name)))
+    return 'assigned';
+  if (status === 'scheduled' && changedFields.includes('foresterId')) return 'received';
+  return status;
+}
+
+export function amendOrder(change: ChangeOfKind<'amendOrder'>, context: ChangeContext): OrderAggregate[] {
+  const current = requireOrder(change.orderId, context);
+  const { type, status, orgId } = current.order;
+  authoriseAction(current, 'amend', context);
+  if (change.importReference && orgId !== context.actor.orgId) {
+    throw new RejectionError('notPermitted', 'importReference');
+  }
+
+  const currentFields = getOrderFields(current);
+  const changedFields = listChangedFields(currentFields, change.fields);
+  const importReference = change.importReference ?? current.order.importReference;
+  if (changedFields.length === 0)
+    return change.importReference ? [patchOrder(current, { importReference })] : [];
+  if (changedFields.some((name) => !isDeepEqual(currentFields[name], change.baseFields[name]))) {
+    throw new ConflictError();
+  }
+  assertFieldsEditable(current, changedFields, context);
+
+  const fields = { ...currentFields, ...pickOrderFields(change.fields, changedFields) };
+  assertValidOrderFields(type, fields, changedFields, context);
+  const replacesForester = status !== 'draft' && changedFields.includes('foresterId');
+  const amended = setOrderFields(replacesForester ? releaseAssignee(current, context) : current, fields);
+  if (status !== 'draft') assertReadyToSend(amended.order);
+  assertStillMatchesPile(amended.order, context);
+
+  const step = { action: 'amend' as const, to: getStatusAfterAmendment(status, changedFields) };
+  return [recordEvent(patchOrder(amended, { importReference }), step, context, { ...change, changedFields })];
+}

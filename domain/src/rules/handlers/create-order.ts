@@ -1,0 +1,110 @@
+import type { ChangeOfKind } from '../../changes/change';
+import type { OrderFields, TransportSource } from '../../changes/inputs';
+import type { Order, OrderAggregate } from '../../model/order';
+import type { OrderType } from '../../model/status';
+import { patchOrder, recordEvent } from '../aggregate-updates';
+import type { ChangeContext } from '../context';
+import { ORDER_FIELD_NAMES, summariseLines } from '../order-fields';
+import { canCreateOrders, findActionRule } from '../permissions';
+import { RejectionError } from '../rejection';
+import { assertMatchesPile, assertUsableDeliveryNumber, assertValidOrderFields } from '../validation';
+
+/** Builds a draft of the actor's organisation, without events. It does not validate `fields`. */
+export function buildDraftAggregate(
+  orderId: string,
+  type: OrderType,
+  { lines, ...columns }: OrderFields,
+  context: ChangeContext,
+): OrderAggregate {
+  if (context.orders.getOrder(orderId)) throw new RejectionError('idInUse', 'orderId');
+  const order: Order = {
+    id: orderId,
+    number: null,
+    type,
+    status: 'draft',
+    creatorId: context.actor.id,
+    orgId: context.actor.orgId,
+    ...columns,
+    ...summariseLines(lines),
+    haulierId: null,
+    onExchange: false,
+    deliveryNumber: null,
+    parentOrderId: null,
+    copiedFromId: null,
+    sourceOrderId: null,
+    sourcePileId: null,
+    pileNumber: null,
+    pileLat: null,
+    pileLng: null,
+    fallbackToExchange: false,
+    replyDeadline: null,
+    isContainer: false,
+    needsReview: false,
+    sharedWithOrgIds: [],
+    formerAssignees: [],
+    importReference: null,
+    version: 0,
+    createdAt: context.metadata.createdAt,
+    updatedAt: context.metadata.createdAt,
+  };
+  return {
+    order,
+    lines: lines.map((line) => ({ ...line, orderId })),
+    events: [],
+    notes: [],
+    photos: [],
+    feedback: [],
+    report: null,
+    writeOffs: [],
+    loads: [],
+    documents: [],
+    transmissions: [],
+  };
+}
+
+function requireOwnOrder(orderId: string, field: string, context: ChangeContext): OrderAggregate {
+  const aggregate = context.orders.getOrder(orderId);
+  if (aggregate?.order.orgId !== context.actor.orgId) throw new RejectionError('orderNotFound', field);
+  return aggregate;
+}
+
+function resolveSource(transport: Order, source: TransportSource, context: ChangeContext): Partial<Order> {
+  if (source.type === 'externalPile')
+    return { pileNumber: source.number, pileLat: source.lat, pileLng: source.lng };
+
+  const { order: sourceOrder, report } = requireOwnOrder(source.orderId, 'source.orderId', context);
+  if (!findActionRule(sourceOrder, 'requestTransport', context.actor)) {
+    throw new RejectionError('invalidStatus', 'source.orderId');
+  }
+  if (report?.readyForPickup === false) throw new RejectionError('timberNotReleased', 'source.orderId');
+  const link = {
+    sourceOrderId: sourceOrder.id,
+    eudrReference: transport.eudrReference ?? sourceOrder.eudrReference,
+  };
+  if (source.pileId === null) return link;
+
+  const pile = report?.lines.find(({ id }) => id === source.pileId);
+  if (!pile) throw new RejectionError('unknownPile', 'source.pileId');
+  assertMatchesPile(transport, sourceOrder, pile);
+  return { ...link, sourcePileId: pile.id, pileNumber: pile.number, pileLat: pile.lat, pileLng: pile.lng };
+}
+
+export function createOrder(change: ChangeOfKind<'createOrder'>, context: ChangeContext): OrderAggregate[] {
+  if (!canCreateOrders(context.actor)) throw new RejectionError('notPermitted');
+  if (change.type === 'felling' && change.source) throw new RejectionError('fieldNotApplicable', 'source');
+  if (change.type === 'felling' && change.deliveryNumber) {
+    throw new RejectionError('fieldNotApplicable', 'deliveryNumber');
+  }
+  const draft = buildDraftAggregate(change.orderId, change.type, change.fields, context);
+  assertValidOrderFields(change.type, change.fields, ORDER_FIELD_NAMES, context);
+  if (change.copiedFromId) requireOwnOrder(change.copiedFromId, 'copiedFromId', context);
+  if (change.deliveryNumber) assertUsableDeliveryNumber(change.deliveryNumber, 'deliveryNumber', context);
+
+  const linkedDraft = patchOrder(draft, {
+    deliveryNumber: change.deliveryNumber ?? null,
+    copiedFromId: change.copiedFromId ?? null,
+    importReference: change.importReference ?? null,
+    ...(change.source && resolveSource(draft.order, change.source, context)),
+  });
+  return [recordEvent(linkedDraft, { action: 'create' }, context)];
+}

@@ -1,0 +1,105 @@
+import type { ChangeOfKind } from '../../changes/change';
+import type { PileInput } from '../../changes/inputs';
+import type { OrderAggregate } from '../../model/order';
+import type { HarvestReport } from '../../model/order-children';
+import { isEndedStatus } from '../../model/status';
+import { advanceStatus, flagIfLate, patchOrder, recordEvent } from '../aggregate-updates';
+import { authoriseAction, authoriseFieldWork, requireOrder } from '../authorisation';
+import type { ChangeContext } from '../context';
+import { calculatePileBalance } from '../pile-balance';
+import { RejectionError } from '../rejection';
+import { assertValidLines, assertWholePieces } from '../validation';
+
+function assertDistinctPiles(piles: readonly PileInput[]): void {
+  piles.forEach((pile, index) => {
+    const firstIndex = piles.findIndex(
+      ({ number, articleCode }) => number === pile.number && articleCode === pile.articleCode,
+    );
+    if (firstIndex !== index) throw new RejectionError('duplicatePile', `lines.${index}.number`);
+  });
+}
+
+function assertLinkedPilesKept(orderId: string, piles: readonly PileInput[], context: ChangeContext): void {
+  for (const { order: transport, loads } of context.orders.listLinkedTransports(orderId)) {
+    const usesPile =
+      transport.sourcePileId !== null && (transport.status !== 'cancelled' || loads.length > 0);
+    if (!usesPile) continue;
+    const pile = piles.find(({ id }) => id === transport.sourcePileId);
+    if (pile?.articleCode !== transport.articleCode || pile.unit !== transport.unit) {
+      throw new RejectionError('pileInUse', 'lines');
+    }
+  }
+}
+
+export function assertValidPiles(orderId: string, piles: readonly PileInput[], context: ChangeContext): void {
+  assertValidLines(piles, context, { allowInactiveArticles: true });
+  assertDistinctPiles(piles);
+  assertLinkedPilesKept(orderId, piles, context);
+}
+
+/** Returns the open transports whose pile got another number or position, updated to match. */
+export function updateLinkedTransports(report: HarvestReport, context: ChangeContext): OrderAggregate[] {
+  return context.orders.listLinkedTransports(report.orderId).flatMap((transport) => {
+    const { status, sourcePileId, pileNumber, pileLat, pileLng } = transport.order;
+    const pile = report.lines.find(({ id }) => id === sourcePileId);
+    if (!pile || isEndedStatus(status)) return [];
+    if (pile.number === pileNumber && pile.lat === pileLat && pile.lng === pileLng) return [];
+    return [patchOrder(transport, { pileNumber: pile.number, pileLat: pile.lat, pileLng: pile.lng })];
+  });
+}
+
+export function saveHarvestReport(
+  change: ChangeOfKind<'saveHarvestReport'>,
+  context: ChangeContext,
+): OrderAggregate[] {
+  const current = requireOrder(change.orderId, context);
+  const isCorrection = current.report !== null && !current.report.isLate;
+  const action = isCorrection ? 'correctReport' : 'reportHarvest';
+  const { orderId, userId, userName, isLate } = authoriseFieldWork(current, action, context);
+  // A late report never replaces the report in force. The rejection keeps it on its author's device.
+  if (isLate && isCorrection) throw new RejectionError('invalidStatus');
+  assertValidPiles(orderId, change.report.lines, context);
+
+  const report: HarvestReport = {
+    ...change.report,
+    id: current.report?.id ?? context.metadata.id,
+    orderId,
+    userId,
+    userName,
+    isLate,
+    lines: change.report.lines.map((pile) => ({ ...pile, orderId })),
+  };
+  if (isLate) return [flagIfLate({ ...current, report }, report)];
+
+  const { eudrReference = current.order.eudrReference } = change;
+  const updated = patchOrder({ ...current, report }, { eudrReference });
+  if (!isCorrection) return [advanceStatus(updated, 'harvested', context)];
+  return [recordEvent(updated, { action }, context), ...updateLinkedTransports(report, context)];
+}
+
+export function releaseTimber(
+  change: ChangeOfKind<'releaseTimber'>,
+  context: ChangeContext,
+): OrderAggregate[] {
+  const current = requireOrder(change.orderId, context);
+  const rule = authoriseAction(current, 'releaseTimber', context);
+  if (!current.report || current.report.readyForPickup) return [];
+  return [
+    recordEvent({ ...current, report: { ...current.report, readyForPickup: true } }, rule, context, change),
+  ];
+}
+
+export function writeOffPile(change: ChangeOfKind<'writeOffPile'>, context: ChangeContext): OrderAggregate[] {
+  const current = requireOrder(change.orderId, context);
+  const rule = authoriseAction(current, 'writeOff', context);
+  const pile = current.report?.lines.find(({ id }) => id === change.pileId);
+  if (!pile) throw new RejectionError('unknownPile', 'pileId');
+  assertWholePieces({ quantity: change.quantity, unit: pile.unit }, 'quantity');
+
+  // Two dispatchers may write off the same rest while offline.
+  const transports = context.orders.listLinkedTransports(change.orderId);
+  const quantity = Math.min(change.quantity, calculatePileBalance(current, pile, transports).remaining);
+  if (quantity <= 0) return [];
+  const writeOff = { id: context.metadata.id, orderId: change.orderId, pileId: pile.id, quantity };
+  return [recordEvent({ ...current, writeOffs: [...current.writeOffs, writeOff] }, rule, context, change)];
+}

@@ -1,0 +1,113 @@
+import type { Actor } from '../model/master-data';
+import type { OrderAggregate } from '../model/order';
+import { isEndedStatus, type OrderAction } from '../model/status';
+import { commitVersion, patchOrder, recordEvent, releaseAssignee } from './aggregate-updates';
+import type { EventOrigin, OrderLookup } from './context';
+import { canUseExchange, findRuleForParties } from './permissions';
+import { createRejection, type Rejection } from './rejection';
+
+// Steps that only the hub takes. Each returns the new order, or null if the step is not due.
+
+type StepMetadata = EventOrigin['metadata'];
+
+function applyHubAction(
+  aggregate: OrderAggregate,
+  action: OrderAction,
+  metadata: StepMetadata,
+): OrderAggregate | null {
+  const rule = findRuleForParties(aggregate.order, action, ['hub']);
+  const origin = { actor: null, metadata };
+  return rule ? commitVersion(recordEvent(aggregate, rule, origin), origin) : null;
+}
+
+export function acknowledgeFellingOrder(
+  aggregate: OrderAggregate,
+  metadata: StepMetadata,
+): OrderAggregate | null {
+  return applyHubAction(aggregate, 'receive', metadata);
+}
+
+/** Posts an assignment whose reply deadline has passed at `metadata.createdAt`. */
+export function applyReplyDeadline(aggregate: OrderAggregate, metadata: StepMetadata): OrderAggregate | null {
+  const { status, replyDeadline } = aggregate.order;
+  if (status !== 'assigned' || replyDeadline === null || replyDeadline > metadata.createdAt) return null;
+  return applyHubAction(releaseAssignee(aggregate, { actor: null, metadata }), 'fallBack', metadata);
+}
+
+/** Returns a posting to draft once its window has ended. `today` is a plain date in the hub's time zone. */
+export function expirePosting(
+  aggregate: OrderAggregate,
+  today: string,
+  metadata: StepMetadata,
+): OrderAggregate | null {
+  const { plannedEnd } = aggregate.order;
+  return plannedEnd !== null && plannedEnd < today ? applyHubAction(aggregate, 'expire', metadata) : null;
+}
+
+/** Returns a posting to its dispatcher after a restore, because the backup may lack its acceptance. */
+export function recallPosting(aggregate: OrderAggregate, metadata: StepMetadata): OrderAggregate | null {
+  return aggregate.order.onExchange ? applyHubAction(aggregate, 'withdraw', metadata) : null;
+}
+
+function endContainer(
+  aggregate: OrderAggregate,
+  orders: OrderLookup,
+  metadata: StepMetadata,
+): OrderAggregate | null {
+  const statuses = orders.listChildOrders(aggregate.order.id).map((child) => child.order.status);
+  if (statuses.length === 0 || !statuses.every(isEndedStatus)) return null;
+  const step = statuses.includes('closed')
+    ? ({ action: 'close', to: 'closed' } as const)
+    : ({ action: 'cancel', to: 'cancelled' } as const);
+  const origin = { actor: null, metadata };
+  return commitVersion(recordEvent(aggregate, step, origin), origin);
+}
+
+/** Ends a container whose children have ended, or closes a felling order whose transports are delivered. */
+export function completeOrderIfDue(
+  aggregate: OrderAggregate,
+  orders: OrderLookup,
+  metadata: StepMetadata,
+): OrderAggregate | null {
+  const { id, status, isContainer } = aggregate.order;
+  if (isEndedStatus(status)) return null;
+  if (isContainer) return endContainer(aggregate, orders, metadata);
+  if (status !== 'harvested') return null;
+
+  const transports = orders
+    .listLinkedTransports(id)
+    .filter(({ order }) => !order.isContainer && order.status !== 'cancelled');
+  const areAllDelivered = transports.every(
+    ({ order }) => order.status === 'delivered' || order.status === 'closed',
+  );
+  return transports.length > 0 && areAllDelivered ? applyHubAction(aggregate, 'close', metadata) : null;
+}
+
+export type ClaimDecision =
+  | { outcome: 'claimed'; aggregate: OrderAggregate }
+  | { outcome: 'alreadyOwned' }
+  | { outcome: 'rejected'; rejection: Rejection };
+
+/** Decides an accept on the exchange. The caller holds the order's lock. */
+export function decideClaim(
+  aggregate: OrderAggregate | undefined,
+  actor: Actor,
+  metadata: StepMetadata,
+): ClaimDecision {
+  if (!canUseExchange(actor)) return { outcome: 'rejected', rejection: createRejection('notPermitted') };
+  // An order that was never posted must look like one that does not exist.
+  if (!aggregate?.events.some((event) => event.status === 'posted')) {
+    return { outcome: 'rejected', rejection: createRejection('orderNotFound', 'id') };
+  }
+
+  const { order } = aggregate;
+  const isOwned =
+    order.haulierId === actor.haulierId && order.status !== 'assigned' && order.status !== 'cancelled';
+  if (isOwned) return { outcome: 'alreadyOwned' };
+  const rule = findRuleForParties(order, 'claim', ['hub']);
+  if (!rule) return { outcome: 'rejected', rejection: createRejection('alreadyTaken') };
+
+  const origin = { actor, metadata };
+  const claimed = recordEvent(patchOrder(aggregate, { haulierId: actor.haulierId }), rule, origin);
+  return { outcome: 'claimed', aggregate: commitVersion(claimed, origin) };
+}

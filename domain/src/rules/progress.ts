@@ -1,0 +1,29 @@
+import { sumQuantities } from '../lib/quantity';
+import type { OrderAggregate, OrderLine } from '../model/order';
+import type { DailyFeedback } from '../model/order-children';
+
+export interface LineProgress {
+  line: OrderLine;
+  quantityDone: number;
+  hours: number;
+  exceedsPlan: boolean;
+}
+
+/** An order holds one feedback entry per line, user and date. */
+export function findFeedbackEntry(
+  { feedback }: OrderAggregate,
+  key: Pick<DailyFeedback, 'lineId' | 'userId' | 'date'>,
+): DailyFeedback | undefined {
+  return feedback.find(
+    ({ lineId, userId, date }) => lineId === key.lineId && userId === key.userId && date === key.date,
+  );
+}
+
+export function calculateLineProgress({ lines, feedback }: OrderAggregate): LineProgress[] {
+  return lines.map((line) => {
+    const entries = feedback.filter((entry) => entry.lineId === line.id);
+    const quantityDone = sumQuantities(entries.map((entry) => entry.quantityDone));
+    const hours = sumQuantities(entries.map((entry) => entry.hours));
+    return { line, quantityDone, hours, exceedsPlan: quantityDone > line.quantity };
+  });
+}
