@@ -69,7 +69,7 @@ export default defineConfig([
   },
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     rules: {
       ...Object.assign({}, ...typescriptEslint.configs.recommended.map((config) => config.rules)),
       '@typescript-eslint/consistent-type-imports': 'error',
