@@ -1,0 +1,2 @@
+export * from './code-lists/wood-codes';
+export * from './master-data-checks';
