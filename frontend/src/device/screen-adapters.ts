@@ -1,3 +1,4 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { Language, LatLng } from '@stammweg/domain';
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
@@ -80,4 +81,6 @@ export interface ScreenAdapters {
   DatePicker: ComponentType<DatePickerProps>;
   /** A text input that keeps a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
+  /** Replaces the platform's default presentation of pushed screens. */
+  stackScreenOptions?: Pick<NativeStackNavigationOptions, 'presentation'>;
 }
