@@ -1,0 +1,111 @@
+import type { MapLayer } from '@stammweg/frontend/src/device/screen-adapters';
+import { GridLayer, type Coords } from 'leaflet';
+import { getElevation, getForestDepth, hashCell, sampleNoise, type Surface } from './landscape';
+import { LAYER_STYLES, type LayerStyle, type Rgb } from './layer-styles';
+
+const TILE_PIXELS = 256;
+const SHADOW: Rgb = [10, 20, 16];
+/** Surfaces are sampled on a coarse grid and interpolated, which is many times faster than sampling each pixel. */
+const GRID_STEP_PIXELS = 4;
+const GRID_SIZE = TILE_PIXELS / GRID_STEP_PIXELS + 1;
+
+interface TileArea {
+  left: number;
+  top: number;
+  unitsPerPixel: number;
+}
+
+/** `slopeX` and `slopeY` are the value's change per pixel. */
+type PixelVisitor = (pixelIndex: number, value: number, slopeX: number, slopeY: number) => void;
+
+function visitPixels({ left, top, unitsPerPixel }: TileArea, surface: Surface, visit: PixelVisitor): void {
+  const step = GRID_STEP_PIXELS * unitsPerPixel;
+  const samples = new Float64Array(GRID_SIZE ** 2).map((_, index) =>
+    surface(left + (index % GRID_SIZE) * step, top + Math.floor(index / GRID_SIZE) * step),
+  );
+  for (let pixelIndex = 0; pixelIndex < TILE_PIXELS ** 2; pixelIndex++) {
+    const gridX = (pixelIndex % TILE_PIXELS) / GRID_STEP_PIXELS;
+    const gridY = Math.floor(pixelIndex / TILE_PIXELS) / GRID_STEP_PIXELS;
+    const fractionX = gridX - Math.floor(gridX);
+    const fractionY = gridY - Math.floor(gridY);
+    const sampleIndex = Math.floor(gridY) * GRID_SIZE + Math.floor(gridX);
+    const topLeft = samples[sampleIndex] ?? 0;
+    const changeX = (samples[sampleIndex + 1] ?? 0) - topLeft;
+    const changeY = (samples[sampleIndex + GRID_SIZE] ?? 0) - topLeft;
+    const twist = (samples[sampleIndex + GRID_SIZE + 1] ?? 0) - topLeft - changeX - changeY;
+    visit(
+      pixelIndex,
+      topLeft + changeX * fractionX + changeY * fractionY + twist * fractionX * fractionY,
+      (changeX + twist * fractionY) / GRID_STEP_PIXELS,
+      (changeY + twist * fractionX) / GRID_STEP_PIXELS,
+    );
+  }
+}
+
+function blendPixel(pixels: Uint8ClampedArray, pixelIndex: number, color: Rgb, opacity: number): void {
+  if (!(opacity > 0)) return;
+  for (let channel = 0; channel < 3; channel++) {
+    const current = pixels[pixelIndex * 4 + channel] ?? 0;
+    pixels[pixelIndex * 4 + channel] = current + ((color[channel] ?? 0) - current) * Math.min(1, opacity);
+  }
+}
+
+/** Returns the signed distance in pixels to the line where the surface is 0. */
+function calculateDistance(value: number, slopeX: number, slopeY: number): number {
+  return value / Math.sqrt(slopeX * slopeX + slopeY * slopeY);
+}
+
+function paintTile(area: TileArea, style: LayerStyle): ImageData {
+  const pixels = new Uint8ClampedArray(TILE_PIXELS ** 2 * 4).fill(255);
+  visitPixels(area, getForestDepth, (pixelIndex, depth, slopeX, slopeY) => {
+    const x = area.left + (pixelIndex % TILE_PIXELS) * area.unitsPerPixel;
+    const y = area.top + Math.floor(pixelIndex / TILE_PIXELS) * area.unitsPerPixel;
+    const fieldHash = hashCell(Math.floor(9 * x + 4 * y), Math.floor(4.5 * y - 2 * x));
+    blendPixel(pixels, pixelIndex, style.fields[Math.floor(fieldHash * style.fields.length)] ?? SHADOW, 1);
+    blendPixel(pixels, pixelIndex, style.forest, calculateDistance(depth, slopeX, slopeY));
+    if (depth > 0 && style.treeTextureStrength > 0) {
+      const crownShade = sampleNoise(x / area.unitsPerPixel / 2.5, y / area.unitsPerPixel / 2.5);
+      blendPixel(pixels, pixelIndex, SHADOW, crownShade * style.treeTextureStrength);
+    }
+  });
+  visitPixels(area, getElevation, (pixelIndex, _elevation, slopeX, slopeY) => {
+    blendPixel(
+      pixels,
+      pixelIndex,
+      SHADOW,
+      (-(slopeX + slopeY) / area.unitsPerPixel) * style.hillShadeStrength,
+    );
+  });
+  for (const { surface, color, widthPixels } of style.lines) {
+    visitPixels(area, surface, (pixelIndex, value, slopeX, slopeY) => {
+      const coverage = (widthPixels + 1) / 2 - Math.abs(calculateDistance(value, slopeX, slopeY));
+      blendPixel(pixels, pixelIndex, color, coverage);
+    });
+  }
+  return new ImageData(pixels, TILE_PIXELS);
+}
+
+/** The landscape repeats its scale every third zoom level, so that it is neither too fine nor too coarse at any zoom. */
+function getTileArea({ x, y, z }: Coords): TileArea {
+  const unitsPerTile = 4 / 2 ** (z % 3);
+  return { left: x * unitsPerTile, top: y * unitsPerTile, unitsPerPixel: unitsPerTile / TILE_PIXELS };
+}
+
+/** Draws a made-up landscape in place of map tiles, so the browser needs no tile service. */
+export class BackgroundLayer extends GridLayer {
+  private readonly style: LayerStyle;
+
+  constructor(layer: MapLayer) {
+    super({ tileSize: TILE_PIXELS, updateWhenZooming: false });
+    this.style = LAYER_STYLES[layer];
+  }
+
+  protected override createTile(coords: Coords): HTMLElement {
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: TILE_PIXELS,
+      height: TILE_PIXELS,
+    });
+    canvas.getContext('2d')?.putImageData(paintTile(getTileArea(coords), this.style), 0, 0);
+    return canvas;
+  }
+}
