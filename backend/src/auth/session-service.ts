@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import type { SessionResponse, SignInRequest, User } from '@stammweg/domain';
+import { addDays } from 'date-fns/addDays';
+import type { Database } from '../common/database';
+import { HubError } from '../common/errors';
+import type { HubContext } from '../common/hub-context';
+import { findAccount } from './account-repository';
+import type { Caller } from './caller';
+import { verifyPassword } from './passwords';
+import { deleteSession, extendSession, findSession, insertSession } from './session-repository';
+import { signToken, verifyToken, type TokenClaims } from './tokens';
+
+/** Counted from the last refresh. */
+const SESSION_LIFETIME_DAYS = 90;
+
+function calculateSessionExpiry(): Date {
+  return addDays(new Date(), SESSION_LIFETIME_DAYS);
+}
+
+async function loadCaller(database: Database, sessionId: string): Promise<Caller> {
+  const session = await findSession(database, sessionId);
+  if (session && !session.isAccountActive) throw new HubError('accountDeactivated');
+  if (!session || session.isExpired) throw new HubError('unauthenticated');
+  return session.caller;
+}
+
+async function issueTokens(context: HubContext, user: User, claims: TokenClaims): Promise<SessionResponse> {
+  const { tokenSecret } = context.settings;
+  return {
+    accessToken: await signToken(tokenSecret, 'access', claims),
+    refreshToken: await signToken(tokenSecret, 'refresh', claims),
+    user,
+  };
+}
+
+export async function authenticateCaller(context: HubContext, accessToken: string): Promise<Caller> {
+  const { sessionId } = await verifyToken(context.settings.tokenSecret, 'access', accessToken);
+  return loadCaller(context.database, sessionId);
+}
+
+export async function openSession(
+  context: HubContext,
+  userId: string,
+  deviceId: string = randomUUID(),
+): Promise<SessionResponse> {
+  const id = randomUUID();
+  await insertSession(context.database, { id, userId, deviceId, expiresAt: calculateSessionExpiry() });
+  const { user } = await loadCaller(context.database, id);
+  return issueTokens(context, user, { sessionId: id, generation: 1 });
+}
+
+export async function signIn(context: HubContext, request: SignInRequest): Promise<SessionResponse> {
+  const account = await findAccount(context.database, request.email);
+  const isCorrect = await verifyPassword(account?.passwordHash ?? null, request.password);
+  if (!account || !isCorrect) throw new HubError('invalidCredentials');
+  if (!account.isActive) throw new HubError('accountDeactivated');
+  return openSession(context, account.id, request.deviceId);
+}
+
+/** A refresh token stays valid until its successor is used, so a lost response signs nobody out. */
+export async function refreshSession(context: HubContext, refreshToken: string): Promise<SessionResponse> {
+  const { sessionId, generation } = await verifyToken(context.settings.tokenSecret, 'refresh', refreshToken);
+  const { user } = await loadCaller(context.database, sessionId);
+  const isCurrent = await extendSession(context.database, sessionId, generation, calculateSessionExpiry());
+  if (!isCurrent) throw new HubError('unauthenticated');
+  return issueTokens(context, user, { sessionId, generation: generation + 1 });
+}
+
+export async function signOut(context: HubContext, refreshToken: string): Promise<void> {
+  const { sessionId } = await verifyToken(context.settings.tokenSecret, 'refresh', refreshToken);
+  await deleteSession(context.database, sessionId);
+}

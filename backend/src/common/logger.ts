@@ -1,0 +1,22 @@
+import pino, { type Logger } from 'pino';
+
+export type { Logger };
+
+/**
+ * Keeps only what cannot hold users' data. A PostgreSQL error quotes values in `detail` and `where`, and
+ * a data exception (SQLSTATE class 22) also in its message.
+ */
+export function serialiseError(error: unknown): Record<string, unknown> {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const code = 'code' in error ? String(error.code) : undefined;
+  return {
+    type: error.constructor.name,
+    code,
+    message: code?.startsWith('22') ? 'PostgreSQL data exception' : error.message.slice(-1_000),
+    stack: error.stack?.split('\n').filter((line) => line.startsWith('    at ')),
+  };
+}
+
+export function createLogger(level: string): Logger {
+  return pino({ level, timestamp: pino.stdTimeFunctions.isoTime, serializers: { err: serialiseError } });
+}

@@ -1,0 +1,91 @@
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
+import helmet from 'helmet';
+import { pinoHttp } from 'pino-http';
+import { authenticateCaller } from './auth/session-service';
+import { handleError } from './common/error-handler';
+import { HubError } from './common/errors';
+import type { HubContext } from './common/hub-context';
+import { createJsonBodyReader } from './common/json-body';
+import { serialiseError, type Logger } from './common/logger';
+import type { HubRoute } from './common/route';
+
+const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7_200;
+
+function readBearerToken(request: Request): string {
+  const token = request.get('authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+  if (!token) throw new HubError('unauthenticated');
+  return token;
+}
+
+function createRouteHandler(context: HubContext, route: HubRoute): RequestHandler {
+  const hasJsonBody = route.method === 'post' && !route.isMultipart;
+  const readBody = hasJsonBody ? createJsonBodyReader(route.maxBodyBytes) : undefined;
+
+  async function callRoute(request: Request, response: Response): Promise<unknown> {
+    if (route.isPublic) {
+      await readBody?.(request, response);
+      return route.handle({ context, request, response });
+    }
+    // Authenticating first keeps anonymous clients from making the hub parse large bodies.
+    const caller = await authenticateCaller(context, readBearerToken(request));
+    response.locals.userId = caller.user.id;
+    await readBody?.(request, response);
+    return route.handle({ context, request, response, caller });
+  }
+
+  return async (request, response) => {
+    response.set('Cache-Control', 'no-store');
+    const result = await callRoute(request, response);
+    if (response.headersSent) return;
+    if (result === undefined) response.status(204).end();
+    else response.json(result);
+  };
+}
+
+/** Logs the route's pattern, and no URL, header or body: those can hold tokens and users' text. */
+function createRequestLogger(logger: Logger): RequestHandler {
+  const describeRequest = (request: Request, response: Response, durationMs: number): object => ({
+    method: request.method,
+    route: request.route?.path,
+    status: response.statusCode,
+    userId: response.locals.userId,
+    durationMs,
+  });
+  return pinoHttp<Request, Response>({
+    logger,
+    quietReqLogger: true,
+    quietResLogger: true,
+    wrapSerializers: false,
+    serializers: { err: serialiseError },
+    customSuccessObject: (request, response, { responseTime }) =>
+      describeRequest(request, response, responseTime),
+    customErrorObject: (request, response, _error, { responseTime }) =>
+      describeRequest(request, response, responseTime),
+  });
+}
+
+export function createHttpApp(context: HubContext, routes: HubRoute[]): Express {
+  const { allowedOrigins, trustedProxies } = context.settings;
+  const app = express();
+  app.set('trust proxy', trustedProxies);
+  app.set('etag', false);
+  app.use(createRequestLogger(context.logger));
+  app.use(helmet());
+  app.use(
+    cors({
+      origin: allowedOrigins,
+      methods: ['GET', 'POST'],
+      exposedHeaders: ['Content-Disposition', 'Retry-After'],
+      maxAge: CORS_PREFLIGHT_MAX_AGE_SECONDS,
+    }),
+  );
+  app.use(compression());
+  for (const route of routes) app[route.method](route.path, createRouteHandler(context, route));
+  app.use(() => {
+    throw new HubError('notFound');
+  });
+  app.use(handleError);
+  return app;
+}

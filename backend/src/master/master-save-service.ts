@@ -1,0 +1,40 @@
+import type { Transaction } from '../common/database';
+import { advanceMasterClock, lockMasterClock } from './master-clock-repository';
+import { MASTER_KINDS, type MasterRecords } from './master-records';
+import {
+  recordForesterOrganisations,
+  updatePasswordHashes,
+  upsertMasterRecords,
+} from './master-write-repository';
+
+type Partnerships = MasterRecords['partnerships'];
+
+function addReverseDirections(partnerships: Partnerships): Partnerships {
+  const directions = partnerships.flatMap(({ orgId, partnerOrgId, active }) => [
+    { orgId, partnerOrgId, active },
+    { orgId: partnerOrgId, partnerOrgId: orgId, active },
+  ]);
+  return [...new Map(directions.map((row) => [`${row.orgId}\0${row.partnerOrgId}`, row])).values()];
+}
+
+/**
+ * Creates or updates master records in bulk. Those that changed get the returned `stamp` as their
+ * `updatedAt`, and waiting devices are notified on commit. Saving unchanged records has no effect.
+ */
+export async function saveMasterData(
+  transaction: Transaction,
+  records: Partial<MasterRecords>,
+): Promise<{ stamp: string }> {
+  const stamp = await lockMasterClock(transaction);
+  const rows = { ...records, partnerships: addReverseDirections(records.partnerships ?? []) };
+  let changedRowCount = 0;
+  for (const kind of MASTER_KINDS) {
+    changedRowCount += await upsertMasterRecords(transaction, kind, rows[kind] ?? [], stamp);
+  }
+  if (records.users) {
+    await updatePasswordHashes(transaction, records.users);
+    await recordForesterOrganisations(transaction, stamp);
+  }
+  if (changedRowCount > 0) await advanceMasterClock(transaction, stamp);
+  return { stamp };
+}

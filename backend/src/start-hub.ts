@@ -1,0 +1,71 @@
+import { once, setMaxListeners } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import { mkdir } from 'node:fs/promises';
+import { connectDatabase } from './common/database';
+import type { HubContext } from './common/hub-context';
+import { startJobRunner, type JobRunner } from './common/job-runner';
+import { createLogger } from './common/logger';
+import { migrateDatabase } from './common/migrate';
+import type { HubSettings } from './common/settings';
+import { createHttpApp } from './http-app';
+import { HUB_JOBS } from './jobs';
+import { HUB_ROUTES } from './routes';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 20;
+/** Longer than the 60 s of common proxies, which otherwise reuse a connection as the hub closes it. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+export interface RunningHub {
+  url: string;
+  port: number;
+  context: HubContext;
+  /** Finishes running requests and jobs, then closes all connections. */
+  stop(): Promise<void>;
+}
+
+async function closeServer(server: Server): Promise<void> {
+  // `close` only ends the keep-alive connections that are idle at the time of the call.
+  const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await new Promise((resolve) => server.close(resolve));
+  clearInterval(idleCheck);
+  clearTimeout(timeout);
+}
+
+/** Migrates the database, then starts the job runner and the HTTP server. */
+export async function startHub(settings: HubSettings): Promise<RunningHub> {
+  const logger = createLogger(settings.logLevel);
+  const database = connectDatabase(settings, logger);
+  const shutdown = new AbortController();
+  setMaxListeners(0, shutdown.signal);
+  const context: HubContext = { settings, database, logger, shutdownSignal: shutdown.signal };
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createHttpApp(context, HUB_ROUTES),
+  );
+  let jobRunner: JobRunner | undefined;
+
+  async function releaseResources(): Promise<void> {
+    shutdown.abort();
+    await Promise.all([closeServer(server), jobRunner?.stop()]);
+    await database.destroy();
+  }
+
+  try {
+    await mkdir(settings.mediaDirectory, { recursive: true, mode: 0o700 });
+    await migrateDatabase(database, settings.databaseUrl);
+    jobRunner = await startJobRunner(context, HUB_JOBS);
+    await once(server.listen(settings.port, settings.host), 'listening');
+  } catch (error) {
+    await releaseResources();
+    throw error;
+  }
+
+  const { port } = server.address() as AddressInfo;
+  const url = `http://${isIPv6(settings.host) ? `[${settings.host}]` : settings.host}:${port}`;
+  logger.info({ url }, 'Hub is listening');
+  let stopped: Promise<void> | undefined;
+  return { url, port, context, stop: () => (stopped ??= releaseResources()) };
+}
