@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Article, Haulier, Location, Organisation, Role, User } from '@stammweg/domain';
 
+export const SCENARIO_PASSWORD = 'scenario-password';
+
 const MASTER_RECORD = { active: true, updatedAt: '2026-01-01T00:00:00.000Z' };
 
 export function buildOrganisation(name: string, type: Organisation['type']): Organisation {
