@@ -52,9 +52,11 @@ export const SAMPLE_ORGANISATIONS: SampleRecord<Organisation>[] = ORGANISATION_R
   }),
 );
 
-export const SAMPLE_PARTNERSHIPS: [string, string][] = ['weissgerber', 'hoellbach', 'ohetal'].map(
-  (partnerId) => [ASSOCIATION_ID, partnerId],
-);
+export const SAMPLE_PARTNERSHIPS = ['weissgerber', 'hoellbach', 'ohetal'].map((partnerOrgId) => ({
+  orgId: ASSOCIATION_ID,
+  partnerOrgId,
+  active: true,
+}));
 
 const VEHICLE_TYPES: Record<string, string[]> = {
   grosskopf: ['Short-log truck with crane', 'All-wheel drive'],
