@@ -22,3 +22,9 @@ export function migrateDatabase(database: Database, databaseUrl: string): Promis
     return appliedNames;
   });
 }
+
+export async function hasPendingMigrations(database: Database): Promise<boolean> {
+  if (!(await database.schema.hasTable('knex_migrations'))) return true;
+  const [, pending]: [unknown[], unknown[]] = await database.migrate.list({ migrationSource });
+  return pending.length > 0;
+}

@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { isTransientDatabaseError } from './common/database';
+import { OperatorError } from './common/errors';
+
+/** In the repository root, seen from both `src` and `dist`. */
+const ENV_FILE = path.join(__dirname, '../../.env');
+
+/** The SQLSTATEs for failed authentication, an unknown database and a missing privilege. */
+const DATABASE_ACCESS_ERROR_CODE = /^(28...|3D000|42501)$/;
+
+/** Returns a message for an error that the operator can correct, or undefined for a defect. */
+function explainError(error: unknown): string | undefined {
+  if (!(error instanceof Error)) return undefined;
+  if (error instanceof OperatorError) return error.message;
+  const code = 'code' in error ? String(error.code) : '';
+  const isHandshakeError = /^SASL|\bSSL\b|certificate/.test(error.message);
+  if (isTransientDatabaseError(error) || DATABASE_ACCESS_ERROR_CODE.test(code) || isHandshakeError) {
+    return `Cannot use the PostgreSQL database at DATABASE_URL: ${error.message || code}`;
+  }
+  return 'syscall' in error ? error.message : undefined;
+}
+
+/** Loads `.env` without overriding the environment, runs `main`, and reports its failure. */
+export function runEntryPoint(main: () => Promise<void>): void {
+  if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
+  main().catch((error: unknown) => {
+    console.error(explainError(error) ?? error);
+    process.exitCode = 1;
+  });
+}
