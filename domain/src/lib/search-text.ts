@@ -26,7 +26,11 @@ export function parseSearchTerms(query: string): string[][] {
   return query.split(/\s+/).filter(Boolean).map(listFoldedSpellings);
 }
 
+/** Matches the result of `buildSearchText` against the result of `parseSearchTerms`. */
+export function matchesSearchTerms(searchText: string, terms: readonly string[][]): boolean {
+  return terms.every((spellings) => spellings.some((term) => searchText.includes(term)));
+}
+
 export function matchesSearchQuery(values: readonly (string | null | undefined)[], query: string): boolean {
-  const searchText = buildSearchText(values);
-  return parseSearchTerms(query).every((spellings) => spellings.some((term) => searchText.includes(term)));
+  return matchesSearchTerms(buildSearchText(values), parseSearchTerms(query));
 }

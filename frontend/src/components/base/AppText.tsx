@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import {
+  TEXT_STYLES,
+  usePalette,
+  type ColorName,
+  type ColorTone,
+  type TextVariant,
+} from '../../../constants';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  /** Defaults to `textSecondary` for captions, and to `text` otherwise. */
+  color?: ColorName;
+  /** For text on a tone's background. Takes precedence over `color`. */
+  tone?: ColorTone;
+  align?: 'center' | 'right';
+  /** Equal-width digits, for quantities. */
+  isTabular?: boolean;
+}
+
+/** Headings are large already, and long German words would no longer fit a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.3,
+  heading: 1.4,
+  micro: 1.2,
+};
+
+export function AppText({
+  variant = 'body',
+  color = variant === 'caption' ? 'textSecondary' : 'text',
+  tone,
+  align,
+  isTabular,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const palette = usePalette();
+  const textColor = tone ? palette.tones[tone].foreground : palette[color];
+  return (
+    <Text
+      android_hyphenationFrequency="normal"
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[styles[variant], { color: textColor, textAlign: align }, isTabular && styles.tabular, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...TEXT_STYLES, tabular: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,95 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, SIZE, SPACE } from '../../../constants';
+import { Button, type ButtonProps } from '../base/Button';
+import { TitleBar, type TitleBarProps } from './TitleBar';
+
+const MAX_WIDTHS = { column: SIZE.columnMaxWidth, wide: SIZE.contentMaxWidth, full: '100%' } as const;
+/** Keeps the focused field's lower edge and its error text above the keyboard and the footer. */
+const FOCUSED_FIELD_MARGIN = 56;
+
+interface ScreenFrameProps extends TitleBarProps {
+  children: ReactNode;
+  /** Pinned below the title: a search field, filter chips or a stepper. */
+  toolbar?: ReactNode;
+  /** Pinned at the bottom, and above the keyboard while it is open. */
+  footer?: ReactNode;
+  /** False for content that scrolls by itself or fills the screen. It then gets no padding. */
+  isScrollable?: boolean;
+  /** Changing it remounts the content at the top, for example on a form's next step. */
+  scrollKey?: string | number;
+  /** Defaults to `wide`, or to `full` if the frame is not scrollable. */
+  width?: keyof typeof MAX_WIDTHS;
+}
+
+/** The root of every screen and pane: safe areas, title, scrolling, keyboard avoidance and footer. */
+export function ScreenFrame({
+  children,
+  toolbar,
+  footer,
+  isScrollable = true,
+  scrollKey,
+  width = isScrollable ? 'wide' : 'full',
+  ...titleBarProps
+}: ScreenFrameProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const centeredStyle: ViewStyle = { width: '100%', maxWidth: MAX_WIDTHS[width], alignSelf: 'center' };
+  const contentBottomInset = footer ? 0 : insets.bottom;
+
+  return (
+    <View
+      style={[styles.frame, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <View style={centeredStyle}>
+        <TitleBar {...titleBarProps} />
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      </View>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          key={scrollKey}
+          bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight : 0)}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={styles.scrollContainer}
+        >
+          <View style={[centeredStyle, styles.content, { paddingBottom: SPACE.xl + contentBottomInset }]}>
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.fill, centeredStyle, { paddingBottom: contentBottomInset }]}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+            <View
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              style={[centeredStyle, styles.footerContent]}
+            >
+              {footer}
+            </View>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+/** The one large action in a `ScreenFrame` footer, sized for gloves. */
+export function NextStepButton(props: Omit<ButtonProps, 'isLarge'>): ReactElement {
+  return <Button {...props} isLarge />;
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  frame: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  toolbar: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.sm },
+  scrollContainer: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, gap: SPACE.lg },
+  footer: { backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.line },
+  footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
+}));

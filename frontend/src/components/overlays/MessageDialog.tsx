@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACE, type ColorTone, type IconName } from '../../../constants';
+import { AppText } from '../base/AppText';
+import { IconSquare } from '../base/Icon';
+import { DialogPanel } from './DialogPanel';
+import { Overlay } from './Overlay';
+
+interface MessageDialogProps {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: ColorTone;
+  /** Usually a `ButtonRow`. */
+  footer: ReactNode;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** A centred dialog at every width. It is open while it is mounted. */
+export function MessageDialog({
+  title,
+  message,
+  icon,
+  tone,
+  footer,
+  onClose,
+  children,
+}: MessageDialogProps): ReactElement {
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <DialogPanel>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {icon && <IconSquare icon={icon} tone={tone} size={48} />}
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          {message ? <AppText color="textSecondary">{message}</AppText> : null}
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>{footer}</View>
+      </DialogPanel>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACE.xl, gap: SPACE.md },
+  footer: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl },
+});

@@ -1,0 +1,73 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNER, createThemedStyles, SIZE, SPACE, type IconName } from '../../../constants';
+import { useScreenAdapters } from '../../device/screen-adapters-context';
+import { AppText } from '../base/AppText';
+import { Icon } from '../base/Icon';
+import { hideToast, useToastStore, type Toast } from './toast-store';
+
+const DURATIONS_MS: Record<Toast['kind'], number> = { success: 4_000, info: 4_000, error: 7_000 };
+const ICONS: Record<Toast['kind'], IconName> = {
+  success: 'checkmark-circle',
+  info: 'information-circle',
+  error: 'alert-circle',
+};
+/** Clears the tab bar or a pinned footer. */
+const BOTTOM_OFFSET = 104;
+
+export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { playHapticFeedback } = useScreenAdapters();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast.kind !== 'info') playHapticFeedback(toast.kind);
+    const timer = setTimeout(hideToast, DURATIONS_MS[toast.kind]);
+    return () => clearTimeout(timer);
+  }, [toast, playHapticFeedback]);
+
+  if (!toast) return null;
+  const isError = toast.kind === 'error';
+  const color = isError ? 'onDanger' : 'onInverseSurface';
+  return (
+    <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <KeyboardStickyView>
+        <Animated.View key={toast.message} entering={FadeIn.duration(150)}>
+          <View role="status" testID="toast" style={[styles.toast, isError && styles.errorToast]}>
+            <Icon name={ICONS[toast.kind]} color={color} />
+            <AppText variant="strong" color={color} style={styles.message}>
+              {toast.message}
+            </AppText>
+          </View>
+        </Animated.View>
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  layer: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.dialogMaxWidth,
+    paddingHorizontal: SPACE.lg,
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.lg,
+    borderRadius: CORNER.lg,
+    backgroundColor: palette.inverseSurface,
+  },
+  errorToast: { backgroundColor: palette.danger },
+  message: { flex: 1 },
+}));

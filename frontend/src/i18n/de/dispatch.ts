@@ -1,0 +1,3 @@
+import type { dispatch as english } from '../en/dispatch';
+
+export const dispatch: typeof english = {};

@@ -1,0 +1,3 @@
+import type { felling as english } from '../en/felling';
+
+export const felling: typeof english = {};

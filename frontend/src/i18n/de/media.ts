@@ -1,0 +1,3 @@
+import type { media as english } from '../en/media';
+
+export const media: typeof english = {};

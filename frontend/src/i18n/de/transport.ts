@@ -1,0 +1,3 @@
+import type { transport as english } from '../en/transport';
+
+export const transport: typeof english = {};
