@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../constants';
+import type { TabEntry } from './route-registry';
+import { partitionBottomTabs } from './tab-selection';
+import { CompactTabButton } from './TabButtons';
+
+const MORE_TAB: TabEntry = {
+  name: 'More',
+  labelKey: 'common.tab.more',
+  icon: 'ellipsis-horizontal',
+  sortOrder: Infinity,
+};
+
+export interface NavigationBarProps {
+  tabs: readonly TabEntry[];
+  selectedName: string | undefined;
+  onSelect: (name: TabEntry['name']) => void;
+}
+
+export function BottomBar({ tabs, selectedName, onSelect }: NavigationBarProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { barTabs, overflowTabs } = partitionBottomTabs(tabs);
+  const displayedTabs = overflowTabs.length > 0 ? [...barTabs, MORE_TAB] : barTabs;
+  const selectedTab = barTabs.find((tab) => tab.name === selectedName) ?? MORE_TAB;
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {displayedTabs.map((tab) => (
+        <CompactTabButton
+          key={tab.name}
+          tab={tab}
+          isSelected={tab === selectedTab}
+          onPress={() => onSelect(tab.name)}
+          style={styles.button}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+    backgroundColor: palette.surface,
+  },
+  // Widths follow the labels, so that a long German label is not cut off.
+  button: { flexGrow: 1, flexShrink: 1, minHeight: 62 },
+}));

@@ -1,0 +1,72 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { TabActions } from '@react-navigation/native';
+import type { User } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { InsetBoundary } from '../../src/components';
+import { useLayoutSize } from '../../src/lib';
+import { BottomBar, type NavigationBarProps } from './BottomBar';
+import { MoreScreen } from './MoreScreen';
+import { TAB_SCREENS } from './route-registry';
+import { ScreenBoundary } from './ScreenBoundary';
+import { partitionBottomTabs, selectTabsForRoles } from './tab-selection';
+import type { TabParams } from './types';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+/** The same tabs are registered at every width. Only the bar changes, so rotation keeps every screen mounted. */
+export function MainTabs({ user }: { user: User }): ReactElement {
+  const layoutSize = useLayoutSize();
+  const isPhone = layoutSize === 'phone';
+  const barEdge = isPhone ? 'bottom' : 'left';
+  const tabs = selectTabsForRoles(TAB_SCREENS, user.roles);
+  const { overflowTabs } = partitionBottomTabs(tabs);
+
+  function renderBar({ state, navigation }: BottomTabBarProps): ReactElement {
+    const barProps: NavigationBarProps = {
+      tabs,
+      selectedName: state.routes[state.index]?.name,
+      onSelect: (name) => {
+        const target = state.routes.find((route) => route.name === name)?.key;
+        navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+        navigation.navigate(name);
+      },
+    };
+    return isPhone ? (
+      <BottomBar {...barProps} />
+    ) : (
+      <SideBar {...barProps} user={user} isRail={layoutSize === 'portrait'} />
+    );
+  }
+
+  function isUnderMore(name: keyof TabParams): boolean {
+    return isPhone && overflowTabs.some((tab) => tab.name === name);
+  }
+
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      tabBar={renderBar}
+      screenOptions={{ headerShown: false, tabBarPosition: barEdge }}
+      screenLayout={({ route, navigation, children }) => (
+        <InsetBoundary consumedEdge={barEdge}>
+          <ScreenBoundary onBack={isUnderMore(route.name) ? () => navigation.navigate('More') : null}>
+            {children}
+          </ScreenBoundary>
+        </InsetBoundary>
+      )}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+      <Tabs.Screen name="More">
+        {({ navigation }) => (
+          <MoreScreen
+            user={user}
+            tabs={overflowTabs}
+            onSelect={(name) => navigation.dispatch(TabActions.jumpTo(name))}
+          />
+        )}
+      </Tabs.Screen>
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackActionContext, CrashBoundary } from '../../src/components';
+
+interface ScreenBoundaryProps {
+  onBack: (() => void) | null;
+  children: ReactNode;
+}
+
+/** Wraps every screen: supplies its back action, contains its crashes and hides it from screen readers while covered. */
+export function ScreenBoundary({ onBack, children }: ScreenBoundaryProps): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <View
+      aria-hidden={!isFocused}
+      testID={isFocused ? 'focused-screen' : 'covered-screen'}
+      style={styles.screen}
+    >
+      <BackActionContext value={onBack}>
+        <CrashBoundary>{children}</CrashBoundary>
+      </BackActionContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

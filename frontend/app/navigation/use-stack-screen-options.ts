@@ -1,0 +1,9 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { usePalette } from '../../constants';
+import { useScreenAdapters } from '../../src/device/screen-adapters-context';
+
+export function useStackScreenOptions(): NativeStackNavigationOptions {
+  const palette = usePalette();
+  const { stackScreenOptions } = useScreenAdapters();
+  return { headerShown: false, contentStyle: { backgroundColor: palette.page }, ...stackScreenOptions };
+}
