@@ -126,7 +126,7 @@ export default defineConfig([
   restrictLayer(['frontend/src/components/**'], [NO_NATIVE_MODULES, NO_SERVICES, NO_HOOKS, NO_SCREENS]),
   restrictLayer(['frontend/src/{hooks,store}/**'], [NO_NATIVE_MODULES, NO_STORAGE, NO_SCREENS]),
   restrictLayer(['frontend/src/{services,db,api}/**'], [NO_NATIVE_MODULES, NO_REACT]),
-  restrictLayer(['backend/**'], []),
+  restrictLayer(['backend/**/*.ts'], []),
   restrictLayer(
     ['backend/src/**/*controller.ts'],
     [forbidImports('Controllers call services.', '^knex$|repository$', { allowTypeImports: true })],

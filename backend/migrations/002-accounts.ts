@@ -12,9 +12,25 @@ export async function up(database: Knex): Promise<void> {
       expires_at timestamptz not null
     );
     create index on sessions (user_id);
+
+    create table sign_in_codes (
+      user_id text not null references users,
+      purpose text not null check (purpose in ('invitation', 'reset')),
+      code_hash text not null,
+      attempt_count integer not null,
+      expires_at timestamptz not null,
+      primary key (user_id, purpose)
+    );
+
+    -- The layout that rate-limiter-flexible expects.
+    create table rate_limits (
+      key varchar(255) primary key,
+      points integer not null default 0,
+      expire bigint
+    );
   `);
 }
 
 export async function down(database: Knex): Promise<void> {
-  await database.raw('drop table sessions');
+  await database.raw('drop table rate_limits, sign_in_codes, sessions');
 }

@@ -1,4 +1,4 @@
-import type { Language } from '@stammweg/domain';
+import type { Language, PreferencesRequest } from '@stammweg/domain';
 import type { Database } from '../common/database';
 
 export interface Account {
@@ -24,4 +24,12 @@ export function findAccount(database: Database, email: string): Promise<Account 
       'users.passwordHash',
       database.raw('users.active and organisations.active as is_active'),
     );
+}
+
+export async function updateAccount(
+  database: Database,
+  userId: string,
+  fields: PreferencesRequest & { passwordHash?: string | null },
+): Promise<void> {
+  if (Object.keys(fields).length > 0) await database('users').where('id', userId).update(fields);
 }

@@ -59,3 +59,17 @@ export async function extendSession(
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {
   await database('sessions').where('id', sessionId).delete();
 }
+
+/** Returns the number of deleted sessions. */
+export function deleteUserSessions(
+  database: Database,
+  userId: string,
+  keptSessionId?: string,
+): Promise<number> {
+  const sessions = database('sessions').where({ userId });
+  return (keptSessionId ? sessions.whereNot('id', keptSessionId) : sessions).delete();
+}
+
+export async function deleteSessionsExpiredBefore(database: Database, cutoff: Date): Promise<void> {
+  await database('sessions').where('expiresAt', '<', cutoff).delete();
+}

@@ -4,9 +4,8 @@ import { addDays } from 'date-fns/addDays';
 import type { Database } from '../common/database';
 import { HubError } from '../common/errors';
 import type { HubContext } from '../common/hub-context';
-import { findAccount } from './account-repository';
+import { verifyCredentials } from './account-service';
 import type { Caller } from './caller';
-import { verifyPassword } from './passwords';
 import { deleteSession, extendSession, findSession, insertSession } from './session-repository';
 import { signToken, verifyToken, type TokenClaims } from './tokens';
 
@@ -49,10 +48,13 @@ export async function openSession(
   return issueTokens(context, user, { sessionId: id, generation: 1 });
 }
 
-export async function signIn(context: HubContext, request: SignInRequest): Promise<SessionResponse> {
-  const account = await findAccount(context.database, request.email);
-  const isCorrect = await verifyPassword(account?.passwordHash ?? null, request.password);
-  if (!account || !isCorrect) throw new HubError('invalidCredentials');
+export async function signIn(
+  context: HubContext,
+  request: SignInRequest,
+  clientAddress: string,
+): Promise<SessionResponse> {
+  const account = await verifyCredentials(context.database, request, clientAddress);
+  if (!account) throw new HubError('invalidCredentials');
   if (!account.isActive) throw new HubError('accountDeactivated');
   return openSession(context, account.id, request.deviceId);
 }

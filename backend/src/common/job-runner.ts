@@ -1,10 +1,14 @@
-import { Logger as WorkerLogger, parseCronItems, run, runMigrations } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
+import { Logger as WorkerLogger, parseCronItems, run, runMigrations, type Runner } from 'graphile-worker';
 import pg from 'pg';
 import { buildConnectionConfig } from './database';
 import type { HubContext } from './hub-context';
+import { unlockWorkerPools } from './job-repository';
 import type { JobDefinition } from './jobs';
 
 const JOB_CONCURRENCY = 3;
+const RESTART_DELAY_MS = 1_000;
 
 /** graphile-worker's own messages quote error texts, so failures are logged from its events instead. */
 const SILENT_LOGGER = new WorkerLogger(() => () => undefined);
@@ -30,13 +34,14 @@ export async function migrateJobQueue(databaseUrl: string): Promise<void> {
   }
 }
 
-export async function startJobRunner(context: HubContext, jobs: JobDefinition[]): Promise<JobRunner> {
-  const pgPool = createQueuePool(context.settings.databaseUrl);
+async function startWorkers(context: HubContext, jobs: JobDefinition[], pgPool: pg.Pool): Promise<Runner> {
   const runner = await run({
     pgPool,
     logger: SILENT_LOGGER,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Unbatched, a failure to store a job's result is an unhandled rejection. Batched, it stops the runner.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(
       jobs.map((job) => [job.name, (payload: unknown) => job.run(context, payload)]),
     ),
@@ -47,10 +52,38 @@ export async function startJobRunner(context: HubContext, jobs: JobDefinition[])
   runner.events.on('job:error', ({ job, error }) => {
     context.logger.warn({ err: error, job: job.task_identifier, attempt: job.attempts }, 'Job failed');
   });
+  return runner;
+}
+
+/** Runs `jobs` until `stop` is called, and restarts the workers when a database failure stops them. */
+export function startJobRunner(context: HubContext, jobs: JobDefinition[]): JobRunner {
+  const pgPool = createQueuePool(context.settings.databaseUrl);
+  const stopRequest = new AbortController();
+  const stopRequested = once(stopRequest.signal, 'abort');
+  const failedPoolIds = new Set<string>();
+
+  async function runWorkers(): Promise<void> {
+    await unlockWorkerPools(context.database, [...failedPoolIds]);
+    failedPoolIds.clear();
+    const runner = await startWorkers(context, jobs, pgPool);
+    runner.events.on('pool:fatalError', ({ workerPool }) => failedPoolIds.add(workerPool.id));
+    await Promise.race([runner.promise, stopRequested]);
+    if (stopRequest.signal.aborted) await runner.stop();
+  }
+
+  async function superviseWorkers(): Promise<void> {
+    while (!stopRequest.signal.aborted) {
+      await runWorkers().catch((error: unknown) => context.logger.warn({ err: error }, 'Job runner failed'));
+      await Promise.race([delay(RESTART_DELAY_MS, undefined, { ref: false }), stopRequested]);
+    }
+    await pgPool.end();
+  }
+
+  const supervision = superviseWorkers();
   return {
-    async stop() {
-      await runner.stop();
-      await pgPool.end();
+    stop() {
+      stopRequest.abort();
+      return supervision;
     },
   };
 }

@@ -20,13 +20,29 @@ export interface MailMessage {
   attachments?: MailAttachment[];
 }
 
-async function sendMail(settings: HubSettings, message: MailMessage): Promise<void> {
-  await createTransport(settings.smtpUrl).sendMail({ ...message, from: settings.mailFrom });
+const SMTP_CONNECT_TIMEOUT_MS = 10_000;
+const SMTP_SOCKET_TIMEOUT_MS = 60_000;
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+/** The backoff grows to six hours, so this spans about four weeks. The job then waits for the operator. */
+export const MAX_MAIL_ATTEMPTS = 125;
+
+/** Sends at once, so only a job may call it. Options in the query of `smtpUrl` override those below. */
+export async function sendMail({ smtpUrl, mailFrom }: HubSettings, message: MailMessage): Promise<void> {
+  const transport = createTransport({
+    url: smtpUrl,
+    requireTLS: !LOOPBACK_HOSTS.includes(new URL(smtpUrl).hostname),
+    connectionTimeout: SMTP_CONNECT_TIMEOUT_MS,
+    socketTimeout: SMTP_SOCKET_TIMEOUT_MS,
+    disableFileAccess: true,
+    disableUrlAccess: true,
+  });
+  await transport.sendMail({ ...message, from: mailFrom, headers: { 'Auto-Submitted': 'auto-generated' } });
 }
 
 export const sendMailJob: JobDefinition<MailMessage> = {
   name: 'sendMail',
-  maxAttempts: 1_000,
+  maxAttempts: MAX_MAIL_ATTEMPTS,
   run: ({ settings }, message) => sendMail(settings, message),
 };
 
