@@ -1,0 +1,64 @@
+import { errorResponseSchema, LIMITS } from '@stammweg/domain';
+import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { z } from 'zod';
+import { getErrorMessage, HubResponseError, HubUnreachableError } from './hub-errors';
+import { runWithIdleTimeout, type TaskControl } from './idle-timeout';
+
+export interface HubRequest<Body> extends Pick<AxiosRequestConfig, 'data' | 'params' | 'responseType'> {
+  method: 'GET' | 'POST';
+  url: string;
+  headers?: Record<string, string>;
+  /** Tells the hub's response from that of a captive portal. A 204 is parsed as `undefined`. */
+  responseSchema: z.ZodType<Body>;
+  signal?: AbortSignal;
+  /** If set, the timeout counts from the last transferred bytes instead of from the start. */
+  onProgress?: () => void;
+}
+
+export type SendRequest = <Body>(request: HubRequest<Body>) => Promise<Body>;
+
+function parseResponse<Body>({ status, data }: AxiosResponse<unknown>, request: HubRequest<Body>): Body {
+  if (status >= 200 && status < 300) {
+    const body = request.responseSchema.safeParse(status === 204 ? undefined : data);
+    if (body.success) return body.data;
+  }
+  // A reverse proxy answers 413 with a body of its own.
+  if (status === 413) {
+    throw new HubResponseError(status, { code: 'payloadTooLarge', message: 'Request body is too large', field: null });
+  }
+  const errorBody = errorResponseSchema.safeParse(data);
+  if (status >= 400 && errorBody.success) throw new HubResponseError(status, errorBody.data);
+  throw new HubUnreachableError(`${request.url}: status ${status} with a body that is not the hub's`, {
+    isTimeout: status === 408 || status === 504,
+  });
+}
+
+export function createHttpTransport(hubUrl: string, adapter: AxiosAdapter): SendRequest {
+  const http = axios.create({ baseURL: hubUrl, adapter, validateStatus: null });
+
+  async function fetchResponse(
+    { responseSchema, onProgress, ...config }: HubRequest<unknown>,
+    { signal, reportProgress }: TaskControl,
+  ): Promise<AxiosResponse<unknown>> {
+    const handleProgress = (): void => {
+      reportProgress();
+      onProgress?.();
+    };
+    const progressConfig = onProgress && { onUploadProgress: handleProgress, onDownloadProgress: handleProgress };
+    try {
+      return await http.request({ ...config, ...progressConfig, signal });
+    } catch (error) {
+      throw new HubUnreachableError(`${config.url}: ${getErrorMessage(error)}`);
+    }
+  }
+
+  return async (request) => {
+    const timeoutMs = LIMITS.requestTimeoutMs;
+    const createTimeoutError = (): Error =>
+      new HubUnreachableError(`${request.url}: timeout after ${timeoutMs} ms`, { isTimeout: true });
+    const response = await runWithIdleTimeout({ timeoutMs, createTimeoutError, signal: request.signal }, (control) =>
+      fetchResponse(request, control),
+    );
+    return parseResponse(response, request);
+  };
+}

@@ -1,0 +1,65 @@
+import type { OrderAggregate } from '@stammweg/domain';
+import { IN_LIST, type SqlSession } from './sql-session';
+
+/** The JSON of the aggregate that the user sees, for the `order_rows` row `r`. */
+export const VISIBLE_AGGREGATE = `coalesce(
+  (SELECT data FROM projected_orders WHERE id = r.id),
+  (SELECT data FROM confirmed_orders WHERE id = r.id))`;
+
+export async function saveConfirmedOrders(sql: SqlSession, aggregates: readonly OrderAggregate[]): Promise<void> {
+  if (aggregates.length === 0) return;
+  await sql.runStatement(
+    `REPLACE INTO confirmed_orders (id, version, data)
+     SELECT value ->> '$.order.id', value ->> '$.order.version', value FROM json_each(?)`,
+    [aggregates],
+  );
+}
+
+export async function deleteConfirmedOrders(sql: SqlSession, orderIds: readonly string[]): Promise<void> {
+  if (orderIds.length === 0) return;
+  await sql.runStatement(`DELETE FROM confirmed_orders WHERE id ${IN_LIST}`, [orderIds]);
+}
+
+export async function listConfirmedOrders(sql: SqlSession, orderIds: readonly string[]): Promise<OrderAggregate[]> {
+  if (orderIds.length === 0) return [];
+  return sql.selectJson(`SELECT data FROM confirmed_orders WHERE id ${IN_LIST}`, [orderIds]);
+}
+
+export async function readConfirmedVersions(sql: SqlSession, orderIds: readonly string[]): Promise<Map<string, number>> {
+  const rows = await sql.selectRows<{ id: string; version: number }>(
+    `SELECT id, version FROM confirmed_orders WHERE id ${IN_LIST}`,
+    [orderIds],
+  );
+  return new Map(rows.map(({ id, version }) => [id, version]));
+}
+
+/** Replaces the projections of `orderIds` with `aggregates`. */
+export async function saveProjectedOrders(
+  sql: SqlSession,
+  orderIds: readonly string[],
+  aggregates: readonly OrderAggregate[],
+): Promise<void> {
+  await sql.runStatement(`DELETE FROM projected_orders WHERE id ${IN_LIST}`, [orderIds]);
+  if (aggregates.length === 0) return;
+  await sql.runStatement(
+    `INSERT INTO projected_orders (id, data) SELECT value ->> '$.order.id', value FROM json_each(?)`,
+    [aggregates],
+  );
+}
+
+export async function listVisibleOrders(sql: SqlSession, orderIds: readonly string[]): Promise<OrderAggregate[]> {
+  if (orderIds.length === 0) return [];
+  return sql.selectJson(`SELECT ${VISIBLE_AGGREGATE} AS data FROM order_rows r WHERE r.id ${IN_LIST}`, [orderIds]);
+}
+
+export async function listLinkedTransports(
+  sql: SqlSession,
+  sourceOrderIds: readonly string[],
+  excludedIds: readonly string[] = [],
+): Promise<OrderAggregate[]> {
+  if (sourceOrderIds.length === 0) return [];
+  return sql.selectJson(
+    `SELECT ${VISIBLE_AGGREGATE} AS data FROM order_rows r WHERE r.source_order_id ${IN_LIST} AND r.id NOT ${IN_LIST}`,
+    [sourceOrderIds, excludedIds],
+  );
+}

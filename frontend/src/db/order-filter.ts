@@ -1,0 +1,84 @@
+import { ORDER_STATUSES, type OrderStatus, type OrderType } from '@stammweg/domain';
+import { buildMasterSubquery } from './master-records';
+import { buildCondition, buildFlagCondition, buildSearchCondition, joinConditions, type SqlCondition } from './sql-condition';
+import { IN_LIST } from './sql-session';
+
+/** An order must match every property that is set. A flag that is false does not filter. */
+export interface OrderFilter {
+  search?: string;
+  ids?: readonly string[];
+  statuses?: readonly OrderStatus[];
+  type?: OrderType;
+  /** Matches any line or pile. */
+  articleCode?: string;
+  /** Plain dates. The planned window must overlap them. */
+  dateFrom?: string;
+  dateTo?: string;
+  locationId?: string;
+  haulierId?: string;
+  foresterId?: string;
+  parentOrderId?: string;
+  sourceOrderId?: string;
+  sourcePileId?: string;
+  importProcessId?: string;
+  scope?: 'ownOrganisation' | 'assignedToMe';
+  needsReview?: boolean;
+  isUnread?: boolean;
+  excludeContainers?: boolean;
+}
+
+/** Builds the condition on the `order_rows` row `r`. */
+export function buildOrderCondition(filter: OrderFilter): SqlCondition {
+  return joinConditions('AND', [
+    buildCondition(`r.id ${IN_LIST}`, filter.ids),
+    buildCondition(`r.status ${IN_LIST}`, filter.statuses?.length ? filter.statuses : undefined),
+    buildCondition('r.type = ?', filter.type),
+    buildCondition(
+      `r.article_code = ?
+       OR (r.other_article_codes IS NOT NULL AND ? IN (SELECT value FROM json_each(r.other_article_codes)))`,
+      filter.articleCode,
+    ),
+    buildCondition('r.planned_end >= ?', filter.dateFrom),
+    buildCondition('r.planned_start <= ?', filter.dateTo),
+    buildCondition('r.location_id = ?', filter.locationId),
+    buildCondition('r.haulier_id = ?', filter.haulierId),
+    buildCondition('r.forester_id = ?', filter.foresterId),
+    buildCondition('r.parent_order_id = ?', filter.parentOrderId),
+    buildCondition('r.source_order_id = ?', filter.sourceOrderId),
+    buildCondition('r.source_pile_id = ?', filter.sourcePileId),
+    buildCondition('r.import_process_id = ?', filter.importProcessId),
+    buildFlagCondition('r.is_own = 1', filter.scope === 'ownOrganisation'),
+    buildFlagCondition('r.is_assigned = 1', filter.scope === 'assignedToMe'),
+    buildFlagCondition('r.needs_review = 1', filter.needsReview),
+    buildFlagCondition('r.is_unread = 1', filter.isUnread),
+    buildFlagCondition('r.is_container = 0', filter.excludeContainers),
+    buildSearchCondition(filter.search, { 'r.location_id': 'location', 'r.haulier_id': 'haulier' }),
+  ]);
+}
+
+const STATUS_INDEX = `CASE r.status ${ORDER_STATUSES.map((status, index) => `WHEN '${status}' THEN ${index}`).join(' ')} END`;
+
+const SORT_EXPRESSIONS = {
+  createdAt: ['r.created_at'],
+  updatedAt: ['r.updated_at'],
+  plannedStart: ['r.planned_start'],
+  plannedEnd: ['r.planned_end'],
+  number: ['r.type', 'length(r.number)', 'r.number'],
+  type: ['r.type'],
+  status: [STATUS_INDEX],
+  quantity: ['r.quantity'],
+  location: [buildMasterSubquery('location', 'r.location_id', 'search_text')],
+  destination: [buildMasterSubquery('location', 'r.destination_id', 'search_text')],
+  article: [buildMasterSubquery('article', 'r.article_code', 'search_text')],
+  haulier: [buildMasterSubquery('haulier', 'r.haulier_id', 'search_text')],
+};
+
+export interface OrderSort {
+  column: keyof typeof SORT_EXPRESSIONS;
+  direction: 'asc' | 'desc';
+}
+
+export function buildOrderByClause({ column, direction }: OrderSort): string {
+  const expressions = new Set([...SORT_EXPRESSIONS[column], 'r.created_at', 'r.rowid']);
+  return [...expressions].map((expression) => `${expression} ${direction}`).join(', ');
+}

@@ -1,0 +1,43 @@
+import { parseSearchTerms } from '@stammweg/domain';
+import type { MasterKind } from './master-records';
+import type { SqlParameter } from './sql-session';
+
+export interface SqlCondition {
+  text: string;
+  parameters: SqlParameter[];
+}
+
+/** Keeps a pasted paragraph within SQLite's limit on expression depth. */
+const MAX_SEARCH_TERM_COUNT = 20;
+
+/** Binds `value` to every placeholder in `text`. Returns null, which means no condition, if it is undefined. */
+export function buildCondition(text: string, value: SqlParameter | undefined): SqlCondition | null {
+  if (value === undefined) return null;
+  const placeholderCount = text.split('?').length - 1;
+  return { text, parameters: Array.from({ length: placeholderCount }, () => value) };
+}
+
+export function buildFlagCondition(text: string, isEnabled: boolean | undefined): SqlCondition | null {
+  return isEnabled ? { text, parameters: [] } : null;
+}
+
+export function joinConditions(operator: 'AND' | 'OR', conditions: readonly (SqlCondition | null)[]): SqlCondition {
+  const operands = conditions.filter((condition) => condition !== null);
+  return {
+    text: operands.map(({ text }) => `(${text})`).join(` ${operator} `) || 'true',
+    parameters: operands.flatMap(({ parameters }) => parameters),
+  };
+}
+
+/** Every term must occur in `r.search_text`, or in the name of a record that a column of `references` points to. */
+export function buildSearchCondition(query: string | undefined, references: Record<string, MasterKind>): SqlCondition {
+  const nameMatches = Object.entries(references).map(
+    ([column, kind]) =>
+      `${column} IN (SELECT m.id FROM master_records m WHERE m.kind = '${kind}' AND instr(m.search_text, ?))`,
+  );
+  const spellingMatch = ['instr(r.search_text, ?)', ...nameMatches].join(' OR ');
+  const termConditions = parseSearchTerms(query ?? '')
+    .slice(0, MAX_SEARCH_TERM_COUNT)
+    .map((spellings) => joinConditions('OR', spellings.map((spelling) => buildCondition(spellingMatch, spelling))));
+  return joinConditions('AND', termConditions);
+}

@@ -1,0 +1,71 @@
+import type { SqlConnection, SqlValue } from '../device/service-adapters';
+
+/** What a transaction changed, so that only the queries that depend on it run again. */
+export type ChangeTopic = 'session' | 'syncState' | 'master' | 'orders' | 'outbox' | 'deliveryNumbers' | 'exchange' | 'alerts';
+
+/** A list is bound as JSON, for use with `IN_LIST` or `json_each`. */
+export type SqlParameter = SqlValue | readonly unknown[];
+export type SqlRow = Record<string, SqlValue | boolean>;
+
+export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+export const NO_LIMIT = -1;
+
+function bindParameters(parameters: readonly SqlParameter[]): SqlValue[] {
+  return parameters.map((value) => (typeof value === 'object' && value !== null ? JSON.stringify(value) : value));
+}
+
+/** Exclusive use of the connection for one task of the database queue. */
+export class SqlSession {
+  readonly changedTopics = new Set<ChangeTopic>();
+  private readonly connection: SqlConnection;
+
+  constructor(connection: SqlConnection) {
+    this.connection = connection;
+  }
+
+  markChanged(topic: ChangeTopic): void {
+    this.changedTopics.add(topic);
+  }
+
+  runStatement(statement: string, parameters: readonly SqlParameter[] = []): Promise<void> {
+    return this.connection.runStatement(statement, bindParameters(parameters));
+  }
+
+  selectRows<Row>(query: string, parameters: readonly SqlParameter[] = []): Promise<Row[]> {
+    return this.connection.selectRows<Row>(query, bindParameters(parameters));
+  }
+
+  /** Returns the values of a query that has one column. */
+  async selectValues<Value extends SqlValue>(query: string, parameters: readonly SqlParameter[] = []): Promise<Value[]> {
+    const rows = await this.selectRows<Record<string, Value>>(query, parameters);
+    return rows.flatMap((row) => Object.values(row));
+  }
+
+  /** Returns the parsed values of a query that has one JSON column. */
+  async selectJson<Value>(query: string, parameters: readonly SqlParameter[] = []): Promise<Value[]> {
+    const texts = await this.selectValues<string>(query, parameters);
+    return texts.map((text) => JSON.parse(text) as Value);
+  }
+
+  /**
+   * Inserts all `rows` with one statement. They must have the same keys in the same sequence.
+   * Without `conflictUpdate` (the assignments of `DO UPDATE SET`), a conflicting row is replaced.
+   */
+  async upsertRows(table: string, rows: readonly SqlRow[], conflictUpdate?: string): Promise<void> {
+    const [firstRow] = rows;
+    if (!firstRow) return;
+    const columns = Object.keys(firstRow);
+    // `WHERE true` keeps SQLite from parsing `ON CONFLICT` as a join constraint.
+    const insertion = `INTO ${table} (${columns.join(', ')})
+      SELECT ${columns.map((_column, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true`;
+    await this.runStatement(
+      conflictUpdate ? `INSERT ${insertion} ON CONFLICT DO UPDATE SET ${conflictUpdate}` : `REPLACE ${insertion}`,
+      [rows.map((row) => Object.values(row))],
+    );
+  }
+}
+
+/** Builds the `conflictUpdate` assignments that overwrite `columns`. */
+export function buildOverwrite(columns: readonly string[]): string {
+  return columns.map((column) => `${column} = excluded.${column}`).join(', ');
+}

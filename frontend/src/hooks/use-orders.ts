@@ -1,0 +1,84 @@
+import { keepPreviousData, useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import type { OrderFilter, OrderSort } from '../db/order-filter';
+import type { OrderListRow, OrderTotal, TransportSuggestion } from '../db/order-list';
+import type { PileFilter, PileTotal, ReadyPile } from '../db/pile-rows';
+import type { ChangeTopic } from '../db/sql-session';
+import type { OrderDetail } from '../services/order-detail';
+import { buildQueryKey } from '../store/query-client';
+import { useServices } from '../store/services-context';
+import { useDatabaseQuery, type DatabaseQueryOptions } from './use-database-query';
+
+/** Rows show, and searches match, the names of master records. */
+const ORDER_TOPICS: readonly ChangeTopic[] = ['orders', 'master'];
+const DEFAULT_PAGE_SIZE = 60;
+
+interface OrderListResult {
+  rows: OrderListRow[];
+  isLoading: boolean;
+  isError: boolean;
+  hasMore: boolean;
+  loadMore: () => void;
+  refetch: () => Promise<unknown>;
+}
+
+export function useOrderList(
+  filter: OrderFilter,
+  { sort, pageSize = DEFAULT_PAGE_SIZE }: { sort?: OrderSort; pageSize?: number } = {},
+): OrderListResult {
+  const { queries } = useServices();
+  const { data, isLoading, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: buildQueryKey(ORDER_TOPICS, ['orderList', filter, sort, pageSize]),
+    queryFn: ({ pageParam }) => queries.listOrderRows(filter, { sort, limit: pageSize, offset: pageParam }),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, _pages, lastOffset) => (lastPage.length === pageSize ? lastOffset + pageSize : undefined),
+    placeholderData: keepPreviousData,
+  });
+  const rows = useMemo(() => data?.pages.flat() ?? [], [data]);
+  // Cancelling a running refresh would leave the earlier pages outdated.
+  const loadMore = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
+  return { rows, isLoading, isError, hasMore: hasNextPage, loadMore, refetch };
+}
+
+function useFilteredQuery<Filter, Data>(name: string, filter: Filter, loadData: (filter: Filter) => Promise<Data>): UseQueryResult<Data> {
+  return useDatabaseQuery(ORDER_TOPICS, [name, filter], () => loadData(filter), { keepPrevious: true });
+}
+
+export function useOrderCount(filter: OrderFilter): UseQueryResult<number> {
+  return useFilteredQuery('orderCount', filter, useServices().queries.countOrders);
+}
+
+export function useOrderTotals(filter: OrderFilter): UseQueryResult<OrderTotal[]> {
+  return useFilteredQuery('orderTotals', filter, useServices().queries.listOrderTotals);
+}
+
+export function useOrderCountsByLocation(filter: OrderFilter): UseQueryResult<Record<string, number>> {
+  return useFilteredQuery('orderCountsByLocation', filter, useServices().queries.countOrdersByLocation);
+}
+
+export function useReadyTimber(filter: PileFilter = {}): UseQueryResult<ReadyPile[]> {
+  return useFilteredQuery('readyTimber', filter, useServices().queries.listReadyPiles);
+}
+
+export function useReadyTimberTotals(filter: PileFilter = {}): UseQueryResult<PileTotal[]> {
+  return useFilteredQuery('readyTimberTotals', filter, useServices().queries.listPileTotals);
+}
+
+/** By haulier id. */
+export function useOpenJobCounts(): UseQueryResult<Record<string, number>> {
+  return useDatabaseQuery(['orders'], ['openJobCounts'], useServices().queries.countOpenJobs);
+}
+
+/** The data is null without an `orderId`, and if the order is not, or no longer, on the device. */
+export function useOrderDetail(orderId: string | undefined, options?: DatabaseQueryOptions): UseQueryResult<OrderDetail | null> {
+  const { queries } = useServices();
+  const loadDetail = async (): Promise<OrderDetail | null> => (orderId === undefined ? null : queries.loadOrderDetail(orderId));
+  return useDatabaseQuery(ORDER_TOPICS, ['orderDetail', orderId], loadDetail, options);
+}
+
+export function useTransportSuggestion(articleCode: string | undefined): UseQueryResult<TransportSuggestion> {
+  const { queries } = useServices();
+  return useDatabaseQuery(ORDER_TOPICS, ['transportSuggestion', articleCode], async () =>
+    articleCode ? queries.findTransportSuggestion(articleCode) : { destinationId: null, haulierId: null },
+  );
+}

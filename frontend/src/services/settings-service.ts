@@ -1,0 +1,18 @@
+import { languageSchema } from '@stammweg/domain';
+import { z } from 'zod';
+import type { KeyValueStore } from '../device/service-adapters';
+import { UserValueStore } from './user-value-store';
+
+const userSettingsSchema = z
+  .object({
+    /** Null follows the device's language. */
+    languageOverride: languageSchema.nullable().default(null),
+    rememberedPlate: z.string().default(''),
+  })
+  .prefault({});
+
+export type UserSettings = z.infer<typeof userSettingsSchema>;
+
+export function createSettingsStore(storage: KeyValueStore): UserValueStore<UserSettings> {
+  return new UserValueStore(storage, 'settings', userSettingsSchema);
+}

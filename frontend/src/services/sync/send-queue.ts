@@ -1,0 +1,40 @@
+import type { ChangeKind } from '@stammweg/domain';
+import { requireUser } from '../../db/device-state';
+import { listOutboxHeaders, type OutboxHeader } from '../../db/outbox';
+import type { SqlSession } from '../../db/sql-session';
+
+/** The ids of the outbox items that can be sent now, in sending sequence. */
+export interface SendQueue {
+  itemIds: string[];
+  photoItemIds: string[];
+}
+
+/** Small items overtake photos, except these: after them the hub would refuse the user's earlier photos. */
+const KINDS_AFTER_PHOTOS: readonly ChangeKind[] = ['cancelOrder', 'splitOrder'];
+
+export async function readSendQueue(sql: SqlSession): Promise<SendQueue> {
+  const user = await requireUser(sql);
+  const blockedIds = new Set<string>();
+  const idsWithPhotos = new Set<string>();
+  const itemIds: string[] = [];
+  const photos: OutboxHeader[] = [];
+
+  for (const header of await listOutboxHeaders(sql, { userId: user.id, states: ['queued', 'failed'] })) {
+    const { state, kind, targetIds } = header;
+    const waitsForPhotos = KINDS_AFTER_PHOTOS.includes(kind) && targetIds.some((id) => idsWithPhotos.has(id));
+    const isSendable = state === 'queued' && !waitsForPhotos && !targetIds.some((id) => blockedIds.has(id));
+    if (kind === 'addPhoto') {
+      // No later item depends on a photo, so a failed one blocks nothing.
+      if (!isSendable) continue;
+      photos.push(header);
+      targetIds.forEach((id) => idsWithPhotos.add(id));
+    } else if (isSendable) {
+      itemIds.push(header.id);
+    } else {
+      targetIds.forEach((id) => blockedIds.add(id));
+    }
+  }
+  // A photo whose upload keeps failing must not starve the others.
+  photos.sort((a, b) => a.attempts - b.attempts);
+  return { itemIds, photoItemIds: photos.map(({ id }) => id) };
+}
