@@ -8,6 +8,7 @@ import { BottomBar, type NavigationBarProps } from './BottomBar';
 import { MoreScreen } from './MoreScreen';
 import { TAB_SCREENS } from './route-registry';
 import { ScreenBoundary } from './ScreenBoundary';
+import { SideBar } from './SideBar';
 import { partitionBottomTabs, selectTabsForRoles } from './tab-selection';
 import type { TabParams } from './types';
 
