@@ -1,9 +1,13 @@
 import type { Knex } from 'knex';
 import * as masterData from './001-master-data';
 import * as accounts from './002-accounts';
+import * as orders from './003-orders';
+import * as sync from './004-sync';
 
 /** Listed statically, so that the build bundles them. Applied in this order. */
 export const MIGRATIONS: Record<string, Knex.Migration> = {
   '001-master-data': masterData,
   '002-accounts': accounts,
+  '003-orders': orders,
+  '004-sync': sync,
 };

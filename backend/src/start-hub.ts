@@ -11,6 +11,7 @@ import type { HubSettings } from './common/settings';
 import { createHttpApp } from './http-app';
 import { HUB_JOBS } from './jobs';
 import { HUB_ROUTES } from './routes';
+import { ChangeListener } from './sync/change-listener';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 20;
@@ -40,7 +41,8 @@ export async function startHub(settings: HubSettings): Promise<RunningHub> {
   const database = connectDatabase(settings, logger);
   const shutdown = new AbortController();
   setMaxListeners(0, shutdown.signal);
-  const context: HubContext = { settings, database, logger, shutdownSignal: shutdown.signal };
+  const changeListener = new ChangeListener(settings.databaseUrl, logger);
+  const context: HubContext = { settings, database, logger, changeListener, shutdownSignal: shutdown.signal };
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     createHttpApp(context, HUB_ROUTES),
@@ -49,13 +51,14 @@ export async function startHub(settings: HubSettings): Promise<RunningHub> {
 
   async function releaseResources(): Promise<void> {
     shutdown.abort();
-    await Promise.all([closeServer(server), jobRunner?.stop()]);
+    await Promise.all([closeServer(server), jobRunner?.stop(), changeListener.stop()]);
     await database.destroy();
   }
 
   try {
     await mkdir(settings.mediaDirectory, { recursive: true, mode: 0o700 });
     await migrateDatabase(database, settings.databaseUrl);
+    await changeListener.connect();
     jobRunner = await startJobRunner(context, HUB_JOBS);
     await once(server.listen(settings.port, settings.host), 'listening');
   } catch (error) {

@@ -1,3 +1,4 @@
+import type { ChangeListener } from '../sync/change-listener';
 import type { Database } from './database';
 import type { Logger } from './logger';
 import type { HubSettings } from './settings';
@@ -7,6 +8,7 @@ export interface HubContext {
   settings: HubSettings;
   database: Database;
   logger: Logger;
+  changeListener: ChangeListener;
   /** Aborted when shutdown begins, so that long polls return. */
   shutdownSignal: AbortSignal;
 }

@@ -14,12 +14,15 @@ const cursorSchema = z.string().regex(/^[\w.:-]{1,200}$/, 'Expected a cursor tha
 export const syncRequestSchema = z.object({
   cursor: cursorSchema.nullable().default(null),
   items: z.array(z.looseObject({ id: uuidSchema })).max(LIMITS.maxSyncItems),
+  pageSize: z.int().min(1).max(LIMITS.maxSyncPageSize).default(LIMITS.maxSyncPageSize),
 });
 
 export interface SyncRequest {
   cursor: string | null;
   /** `addPhoto` items travel through `POST /photos` instead. */
   items: OutboxItem[];
+  /** The most orders that the response may hold. A device lowers it when a page times out. */
+  pageSize?: number;
 }
 
 /**

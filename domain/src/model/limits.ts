@@ -24,6 +24,7 @@ export const LIMITS = {
   minPasswordLength: 10,
   maxPasswordLength: 200,
   maxSyncItems: 1_000,
+  maxSyncPageSize: 1_000,
   maxSyncBodyBytes: 4 * 1024 * 1024,
   requestTimeoutMs: 20_000,
   longPollTimeoutMs: 15_000,

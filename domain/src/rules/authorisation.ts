@@ -3,7 +3,7 @@ import type { FieldRecord, HaulierScoped, StatusEvent } from '../model/order-chi
 import type { OrderAction } from '../model/status';
 import type { ActionRule } from './action-rules';
 import type { ChangeContext } from './context';
-import { findActionRule, hasRoleForAction } from './permissions';
+import { canUseExchange, findActionRule, hasRoleForAction } from './permissions';
 import { ConflictError, RejectionError } from './rejection';
 import { canSeeOrder } from './visibility';
 
@@ -21,8 +21,17 @@ function hasUnseenStatusChangeByOtherUser(aggregate: OrderAggregate, context: Ch
   );
 }
 
+/** An accept on the exchange is in no outbox, so any haulier may have won a posting that a restore recalled. */
+function mayHaveLostClaim({ order, events }: OrderAggregate, { actor, restoredAt }: ChangeContext): boolean {
+  if (restoredAt === undefined || !canUseExchange(actor) || order.haulierId === actor.haulierId) return false;
+  return events.some((event) => event.action === 'withdraw' && event.userId === null);
+}
+
 /** Whether the actor was the order's forester or haulier at the version that they acted on, and lost it since. */
-export function isFormerAssignee({ order }: OrderAggregate, { actor, metadata }: ChangeContext): boolean {
+export function isFormerAssignee(aggregate: OrderAggregate, context: ChangeContext): boolean {
+  if (mayHaveLostClaim(aggregate, context)) return true;
+  const { order } = aggregate;
+  const { actor, metadata } = context;
   const isFelling = order.type === 'felling';
   if (!actor.roles.includes(isFelling ? 'forester' : 'haulier')) return false;
   const assigneeId = isFelling ? actor.id : actor.haulierId;

@@ -29,6 +29,8 @@ export interface DecisionContext {
   actor: Actor;
   orders: OrderLookup;
   master: MasterLookup;
+  /** Set on the hub while devices may be resending because it was restored from a backup at this time. */
+  restoredAt?: string;
 }
 
 /** Who causes the events of one change, and when. A null `actor` is the hub. */

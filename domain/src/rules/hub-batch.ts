@@ -1,18 +1,16 @@
 import type { SyncItemResult } from '../api/sync';
 import { isOrderChange } from '../changes/change';
 import { listReferencedOrderIds, listTargetOrderIds, type OutboxItem } from '../changes/outbox-item';
-import type { Actor, Location } from '../model/master-data';
+import type { Location } from '../model/master-data';
 import type { OrderAggregate } from '../model/order';
-import type { EventOrigin, MasterLookup } from './context';
-import { decideChange } from './decide-change';
+import type { DecisionContext, EventOrigin, MasterLookup } from './context';
 import { acknowledgeFellingOrder, completeOrderIfDue } from './hub-steps';
 import { createRejection, type Rejection } from './rejection';
+import { decideChangeOnHub } from './restore-recovery';
 import { canSeeOrder } from './visibility';
 import type { OrderWorkingSet } from './working-set';
 
-export interface HubBatchOptions {
-  actor: Actor;
-  master: MasterLookup;
+export interface HubBatchOptions extends DecisionContext {
   /** Holds every referenced order with its family: its parents and source, and their children and transports. */
   orders: OrderWorkingSet;
   /** The hub's time. */
@@ -46,7 +44,7 @@ export class HubBatch {
     if (listReferencedOrderIds(item.payload).some((orderId) => this.blockedOrderIds.has(orderId))) {
       return this.rejectItem(item, createRejection('blockedByEarlierItem'));
     }
-    const decision = decideChange(item, { actor, orders, master: this.master });
+    const decision = decideChangeOnHub(item, { ...this.options, master: this.master });
     if (decision.outcome === 'rejected') return this.rejectItem(item, decision.rejection);
 
     for (const location of decision.locations) this.changedLocations.set(location.id, location);

@@ -49,6 +49,18 @@ export function recallPosting(aggregate: OrderAggregate, metadata: StepMetadata)
   return aggregate.order.onExchange ? applyHubAction(aggregate, 'withdraw', metadata) : null;
 }
 
+/** Recalls a posting that was made before `restoredAt` and has reached the hub again through a resend. */
+export function recallResentPosting(
+  aggregate: OrderAggregate,
+  restoredAt: string,
+  metadata: StepMetadata,
+): OrderAggregate | null {
+  const postedAt = aggregate.events
+    .filter(({ action }) => action === 'post' || action === 'fallBack')
+    .at(-1)?.at;
+  return postedAt !== undefined && postedAt < restoredAt ? recallPosting(aggregate, metadata) : null;
+}
+
 function endContainer(
   aggregate: OrderAggregate,
   orders: OrderLookup,

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { ChangeOfKind } from '../../changes/change';
 import { LIMITS } from '../../model/limits';
 import type { OrderAggregate } from '../../model/order';
@@ -49,5 +50,6 @@ export function shareOrder(change: ChangeOfKind<'shareOrder'>, context: ChangeCo
   if (sharedWithOrgIds.length > LIMITS.maxSharedOrganisations) {
     throw new RejectionError('tooManyPartners', 'addedOrgIds');
   }
+  if (isDeepEqual(sharedWithOrgIds, current.order.sharedWithOrgIds)) return [];
   return [patchOrder(current, { sharedWithOrgIds })];
 }

@@ -1,0 +1,41 @@
+import {
+  buildPosting,
+  canUseExchange,
+  decideClaim,
+  type Actor,
+  type ExchangeResponse,
+} from '@stammweg/domain';
+import type { Database } from '../common/database';
+import { HubError } from '../common/errors';
+import type { HubContext } from '../common/hub-context';
+import { createWriteMetadata, writeOrders } from '../orders/order-write-service';
+import { listReferencedRecords } from '../orders/reference-repository';
+import { listPostedOrders, readExchangeStamp } from './exchange-repository';
+
+async function assertActiveHaulier(database: Database, actor: Actor): Promise<void> {
+  const [haulier] = await listReferencedRecords(database, 'hauliers', [actor.haulierId]);
+  if (!canUseExchange(actor) || !haulier?.active) throw new HubError('notPermitted');
+}
+
+export async function listPostings(database: Database, actor: Actor): Promise<ExchangeResponse> {
+  await assertActiveHaulier(database, actor);
+  // Read first: a stamp older than the list only causes one more refresh.
+  const stamp = await readExchangeStamp(database);
+  const postedOrders = await listPostedOrders(database);
+  return { stamp, postings: postedOrders.map((order) => buildPosting(order, order.location)) };
+}
+
+export async function claimPosting(
+  { database, settings }: HubContext,
+  actor: Actor,
+  orderId: string,
+): Promise<void> {
+  await assertActiveHaulier(database, actor);
+  await database.transaction((transaction) =>
+    writeOrders({ transaction, settings }, [orderId], (orders) => {
+      const decision = decideClaim(orders.getOrder(orderId), actor, createWriteMetadata());
+      if (decision.outcome === 'rejected') throw HubError.fromRejection(decision.rejection);
+      if (decision.outcome === 'claimed') orders.putOrder(decision.aggregate);
+    }),
+  );
+}

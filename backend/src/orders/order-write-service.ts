@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { OrderWorkingSet, type EventOrigin, type OrderAggregate } from '@stammweg/domain';
+import type { Transaction } from '../common/database';
+import type { CommandSettings } from '../common/settings';
+import { scheduleExchangeJobs } from '../exchange/exchange-schedule';
+import { raiseFeed } from '../sync/feed-repository';
+import { assignNumbers } from './order-number-service';
+import { lockLocationsAndListOpenOrderIds, lockOrderFamilies } from './order-repository';
+import type { OrderWrite } from './order-write';
+import { saveOrders } from './order-write-repository';
+
+export interface WriteScope {
+  transaction: Transaction;
+  settings: Pick<CommandSettings, 'timeZone'>;
+}
+
+function listWrites(loadedOrders: OrderAggregate[], orders: OrderWorkingSet): OrderWrite[] {
+  const loadedById = new Map(loadedOrders.map((aggregate) => [aggregate.order.id, aggregate]));
+  return orders.listChangedOrders().map((after) => ({ before: loadedById.get(after.order.id), after }));
+}
+
+/**
+ * The only way to write an order. Locks and loads the families of `orderIds`, runs `decide`, and stores and
+ * publishes the orders that it passed to `putOrder`. Call it once per transaction, shortly before the commit.
+ *
+ * Lock order: the user's receipts, the master clock, locations, order families, feed counters.
+ */
+export async function writeOrders<Result>(
+  { transaction, settings }: WriteScope,
+  orderIds: readonly string[],
+  decide: (orders: OrderWorkingSet) => Result | Promise<Result>,
+): Promise<Result> {
+  const loadedOrders = await lockOrderFamilies(transaction, orderIds);
+  const orders = new OrderWorkingSet(loadedOrders);
+  const result = await decide(orders);
+  await assignNumbers(transaction, orders);
+  const writes = listWrites(loadedOrders, orders);
+  if (writes.length === 0) return result;
+
+  await saveOrders(transaction, writes, orders);
+  // Whatever follows from a write belongs here, so that it commits or rolls back with the write.
+  await scheduleExchangeJobs(transaction, writes, settings.timeZone);
+  await raiseFeed(transaction, writes);
+  return result;
+}
+
+/** Applies `update` to each existing order of `orderIds`, and returns how many it changed. Null skips an order. */
+export function updateOrders(
+  scope: WriteScope,
+  orderIds: readonly string[],
+  update: (aggregate: OrderAggregate) => OrderAggregate | null,
+): Promise<number> {
+  return writeOrders(scope, orderIds, (orders) => {
+    for (const orderId of orderIds) {
+      const aggregate = orders.getOrder(orderId);
+      const updated = aggregate && update(aggregate);
+      if (updated) orders.putOrder(updated);
+    }
+    return orders.listChangedOrders().length;
+  });
+}
+
+/** Sends the open orders at `locationIds` to their readers again, who get a location only with an order. */
+export async function republishOrdersAtLocations(
+  scope: WriteScope,
+  locationIds: readonly string[],
+): Promise<void> {
+  const orderIds = await lockLocationsAndListOpenOrderIds(scope.transaction, locationIds);
+  await updateOrders(scope, orderIds, (aggregate) => aggregate);
+}
+
+/** Creates the id and time of a write that no outbox item caused. */
+export function createWriteMetadata(): EventOrigin['metadata'] {
+  return { id: randomUUID(), createdAt: new Date().toISOString() };
+}

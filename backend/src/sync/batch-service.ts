@@ -1,0 +1,99 @@
+import {
+  HubBatch,
+  isOrderChange,
+  listAvailableDeliveryNumbers,
+  listReferencedOrderIds,
+  type Change,
+  type Location,
+  type MasterLookup,
+  type OrderWorkingSet,
+} from '@stammweg/domain';
+import type { Caller } from '../auth/caller';
+import type { Transaction } from '../common/database';
+import { listUsableNumbers } from '../delivery-numbers/delivery-number-repository';
+import { lockMasterClock } from '../master/master-clock-repository';
+import { saveMasterData } from '../master/master-save-service';
+import { lockLocationsAndListOpenOrderIds } from '../orders/order-repository';
+import { writeOrders, type WriteScope } from '../orders/order-write-service';
+import { listReferencedRecords } from '../orders/reference-repository';
+import { listChangeReferences } from './change-references';
+import { listArticles, listForesters, lockLocationKeys } from './master-lookup-repository';
+
+interface BatchScope extends WriteScope {
+  /** As `DecisionContext.restoredAt`. Omitted for a write that devices never resend. */
+  restoredAt?: string;
+}
+
+function createGetter<Row>(rows: Row[], key: keyof Row): (value: string) => Row | undefined {
+  const rowsByKey = new Map<unknown, Row>(rows.map((row) => [row[key], row]));
+  return (value) => rowsByKey.get(value);
+}
+
+async function loadMasterLookup(
+  transaction: Transaction,
+  caller: Caller,
+  changes: readonly Change[],
+  { locations, orders }: { locations: Location[]; orders: OrderWorkingSet },
+): Promise<MasterLookup> {
+  // The children of a split inherit the parent's haulier, which the change does not name.
+  const inheritedHaulierIds = changes
+    .filter((change) => change.kind === 'splitOrder')
+    .map((change) => orders.getOrder(change.orderId)?.order.haulierId ?? null);
+  const haulierIds = [...listChangeReferences(changes, 'haulierIds'), ...inheritedHaulierIds];
+  const hauliers = await listReferencedRecords(transaction, 'hauliers', haulierIds);
+  const articles = await listArticles(transaction, listChangeReferences(changes, 'articleCodes'));
+  const foresters = await listForesters(transaction, listChangeReferences(changes, 'foresterIds'));
+  const numbers = await listUsableNumbers(
+    transaction,
+    caller,
+    listChangeReferences(changes, 'deliveryNumbers'),
+  );
+  const getDeliveryNumber = createGetter(numbers, 'value');
+  return {
+    getArticle: createGetter(articles, 'code'),
+    getLocation: createGetter(locations, 'id'),
+    getHaulier: createGetter(hauliers, 'id'),
+    getForester: createGetter(foresters, 'id'),
+    isPartner: (orgId) => caller.partnerOrgIds.includes(orgId),
+    canUseDeliveryNumber(value, usedAt) {
+      const entry = getDeliveryNumber(value);
+      return entry !== undefined && listAvailableDeliveryNumbers([entry], usedAt).length > 0;
+    },
+  };
+}
+
+function republishAffectedOrders(orders: OrderWorkingSet, orderIds: string[], locations: Location[]): void {
+  const locationIds = new Set<string | null>(locations.map((location) => location.id));
+  for (const aggregate of orderIds.flatMap((orderId) => orders.getOrder(orderId) ?? [])) {
+    const { locationId, destinationId } = aggregate.order;
+    if (locationIds.has(locationId) || locationIds.has(destinationId)) orders.putOrder(aggregate);
+  }
+}
+
+/** Locks and loads all that the caller's `changes` refer to, and stores what `decide` does with the batch. */
+export async function writeBatch<Result>(
+  scope: BatchScope,
+  caller: Caller,
+  changes: readonly Change[],
+  decide: (batch: HubBatch, orders: OrderWorkingSet) => Result | Promise<Result>,
+): Promise<Result> {
+  const { transaction, restoredAt } = scope;
+  if (!changes.every(isOrderChange)) await lockMasterClock(transaction);
+  const editedLocationIds = changes
+    .filter((change) => change.kind === 'saveRoutes')
+    .map((change) => change.locationId);
+  const openOrderIds = await lockLocationsAndListOpenOrderIds(transaction, editedLocationIds);
+  const locations = await lockLocationKeys(transaction, listChangeReferences(changes, 'locationIds'));
+
+  return writeOrders(scope, [...changes.flatMap(listReferencedOrderIds), ...openOrderIds], async (orders) => {
+    const master = await loadMasterLookup(transaction, caller, changes, { locations, orders });
+    const now = new Date().toISOString();
+    const batch = new HubBatch({ actor: caller.user, master, orders, now, restoredAt });
+    const result = await decide(batch, orders);
+
+    const changedLocations = batch.listChangedLocations();
+    if (changedLocations.length > 0) await saveMasterData(transaction, { locations: changedLocations });
+    republishAffectedOrders(orders, openOrderIds, changedLocations);
+    return result;
+  });
+}

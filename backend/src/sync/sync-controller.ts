@@ -1,0 +1,25 @@
+import { changesQuerySchema, LIMITS, syncRequestSchema } from '@stammweg/domain';
+import { parseInput } from '../common/errors';
+import type { HubRoute } from '../common/route';
+import { waitForChanges } from './changes-service';
+import { synchroniseDevice } from './sync-service';
+
+export const syncRoutes: HubRoute[] = [
+  {
+    method: 'post',
+    path: '/sync',
+    maxBodyBytes: LIMITS.maxSyncBodyBytes,
+    handle: ({ context, caller, request }) =>
+      synchroniseDevice(context, caller, parseInput(syncRequestSchema, request.body)),
+  },
+  {
+    method: 'get',
+    path: '/changes',
+    handle: ({ context, caller, request, response }) => {
+      const query = parseInput(changesQuerySchema, request.query);
+      const disconnect = new AbortController();
+      response.once('close', () => disconnect.abort());
+      return waitForChanges(context, caller, query, disconnect.signal);
+    },
+  },
+];
