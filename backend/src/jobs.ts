@@ -1,7 +1,16 @@
 import { sendSignInCodeJob } from './auth/sign-in-code-service';
 import type { JobDefinition } from './common/jobs';
+import { postingExpiryJob, replyDeadlineJob } from './exchange/exchange-jobs';
 import { sendMailJob } from './mail/mail-service';
 import { cleanUpJob } from './maintenance/maintenance-service';
+import { cleanUpSyncJob } from './sync/sync-jobs';
 
 /** Every background job of the hub. */
-export const HUB_JOBS: JobDefinition[] = [sendMailJob, sendSignInCodeJob, cleanUpJob];
+export const HUB_JOBS: JobDefinition[] = [
+  sendMailJob,
+  sendSignInCodeJob,
+  cleanUpJob,
+  replyDeadlineJob,
+  postingExpiryJob,
+  cleanUpSyncJob,
+];

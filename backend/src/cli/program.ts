@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { registerAfterRestoreCommand } from './after-restore-command';
 import { registerMigrateCommand } from './migrate-command';
 
 export function createProgram(): Command {
@@ -6,5 +7,6 @@ export function createProgram(): Command {
     .description("The operator's commands for a Stammweg hub.")
     .showHelpAfterError('Add --help to see the usage.');
   registerMigrateCommand(program);
+  registerAfterRestoreCommand(program);
   return program;
 }
