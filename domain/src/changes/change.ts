@@ -3,9 +3,12 @@ import { LIMITS } from '../model/limits';
 import { locationSchema } from '../model/master-data';
 import {
   createTextSchema,
+  emailSchema,
   instantSchema,
+  languageSchema,
   latLngSchema,
   masterIdSchema,
+  nameSchema,
   nonNegativeQuantitySchema,
   noteTextSchema,
   plainDateSchema,
@@ -17,6 +20,7 @@ import {
 } from '../model/primitives';
 import { ORDER_TYPES } from '../model/status';
 import {
+  externalPileSchema,
   importReferenceSchema,
   orderFieldsSchema,
   reportInputSchema,
@@ -64,6 +68,8 @@ const orderChangeSchemas = [
     fields: orderFieldsSchema.partial(),
     baseFields: orderFieldsSchema.partial(),
     importReference: importReferenceSchema.optional(),
+    /** The pile as the revision named in `importReference` gives it. */
+    externalPile: externalPileSchema.optional(),
     ...eventShape,
   }),
   defineOrderChange('sendFellingOrder', {}),
@@ -108,6 +114,12 @@ const orderChangeSchemas = [
     report: reportInputSchema,
     eudrReference: referenceSchema.nullable().optional(),
   }),
+  defineOrderChange('importHarvestReport', {
+    locationId: masterIdSchema,
+    report: reportInputSchema,
+    eudrReference: referenceSchema.nullable(),
+    importReference: importReferenceSchema,
+  }),
   defineOrderChange('releaseTimber', eventShape),
   defineOrderChange('writeOffPile', { pileId: uuidSchema, quantity: quantitySchema, ...eventShape }),
   defineOrderChange('recordLoad', {
@@ -121,6 +133,15 @@ const orderChangeSchemas = [
     loadId: uuidSchema,
     loadStatus: z.enum(['inTransit', 'delivered']),
     ...eventShape,
+  }),
+  defineOrderChange('sendDocument', {
+    transmissionId: uuidSchema,
+    documentId: nameSchema,
+    /** Null sends the newest revision, also one that the hub makes from changes queued before this one. */
+    sequence: z.int32().min(1).nullable(),
+    recipientName: nameSchema.nullable(),
+    recipientEmail: emailSchema,
+    language: languageSchema,
   }),
 ] as const;
 

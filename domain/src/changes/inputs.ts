@@ -59,10 +59,12 @@ export const reportInputSchema = z.strictObject({
 });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
+export const externalPileSchema = z.strictObject(pilePositionShape);
+
 /** Where a transport's timber comes from: a felling order here, or a pile named in a partner's file. */
 export const transportSourceSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('order'), orderId: uuidSchema, pileId: uuidSchema.nullable() }),
-  z.strictObject({ type: z.literal('externalPile'), ...pilePositionShape }),
+  externalPileSchema.extend({ type: z.literal('externalPile') }),
 ]);
 export type TransportSource = z.infer<typeof transportSourceSchema>;
 
@@ -95,9 +97,16 @@ export const splitPartsSchema = z
   .max(LIMITS.maxSplitParts)
   .refine(hasUniqueIds, DUPLICATE_ID_MESSAGE);
 
+export const MAX_EARLIER_MODULE_IDS = 50;
+
 export const importReferenceSchema = z.strictObject({
-  processId: nameSchema,
-  moduleId: nameSchema,
-  itemKey: createTextSchema(200),
+  processId: referenceSchema,
+  documentKey: uuidSchema,
+  itemKey: uuidSchema,
+  moduleId: referenceSchema,
+  earlierModuleIds: z.array(referenceSchema).max(MAX_EARLIER_MODULE_IDS),
+  isRevision: z.boolean(),
+  issuedAt: instantSchema.nullable(),
+  placeKeys: z.array(uuidSchema).max(2),
   senderName: createTextSchema(LIMITS.maxNameLength),
 });

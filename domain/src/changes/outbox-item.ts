@@ -11,6 +11,7 @@ const ENTITIES = [
   'photo',
   'load',
   'location',
+  'transmission',
 ] as const;
 const OPERATIONS = ['create', 'update', 'delete'] as const;
 
@@ -39,11 +40,13 @@ const ADDRESS_BY_KIND: Record<ChangeKind, Omit<ItemAddress, 'entityId'>> = {
   addPhoto: { entity: 'photo', op: 'create' },
   saveFeedback: { entity: 'dailyFeedback', op: 'create' },
   saveHarvestReport: { entity: 'harvestReport', op: 'create' },
+  importHarvestReport: { entity: 'harvestReport', op: 'create' },
   releaseTimber: { entity: 'harvestReport', op: 'update' },
   writeOffPile: { entity: 'harvestReport', op: 'update' },
   recordLoad: { entity: 'load', op: 'create' },
   correctLoad: { entity: 'load', op: 'update' },
   advanceLoad: { entity: 'load', op: 'update' },
+  sendDocument: { entity: 'transmission', op: 'create' },
   createLocation: { entity: 'location', op: 'create' },
   saveRoutes: { entity: 'location', op: 'update' },
 };
@@ -54,6 +57,7 @@ function getEntityId(change: Change): string {
   if ('noteId' in change) return change.noteId;
   if ('photoId' in change) return change.photoId;
   if ('feedbackId' in change) return change.feedbackId;
+  if ('transmissionId' in change) return change.transmissionId;
   return change.orderId;
 }
 

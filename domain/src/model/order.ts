@@ -30,9 +30,17 @@ export interface FormerAssignee {
 /** The partner's ELDAT document that an order was imported from. */
 export interface ImportReference {
   processId: string;
-  moduleId: string;
+  /** The same for every revision of the document. */
+  documentKey: string;
   /** Identifies the order among several that one document yields. */
   itemKey: string;
+  /** The imported revision, and those known to precede it. */
+  moduleId: string;
+  earlierModuleIds: string[];
+  isRevision: boolean;
+  issuedAt: string | null;
+  /** The file's places, so that a revision keeps what the user chose for those that it repeats. */
+  placeKeys: string[];
   senderName: string;
 }
 

@@ -12,9 +12,11 @@ import { createOrder } from './handlers/create-order';
 import { acceptAssignment, dispatchTransport, withdrawTransport } from './handlers/dispatch';
 import { saveFeedback, scheduleWork, sendFellingOrder } from './handlers/felling';
 import { releaseTimber, saveHarvestReport, writeOffPile } from './handlers/harvest-report';
+import { importHarvestReport } from './handlers/import-report';
 import { cancelOrder, closeOrder, declineOrder, reviewLateWork, shareOrder } from './handlers/lifecycle';
 import { advanceLoad, correctLoad, recordLoad } from './handlers/loads';
 import { createLocation, saveRoutes } from './handlers/locations';
+import { sendDocument } from './handlers/send-document';
 import { splitOrder } from './handlers/split-order';
 import { ConflictError, RejectionError, type Rejection } from './rejection';
 
@@ -48,11 +50,13 @@ const ORDER_CHANGE_HANDLERS: { [Kind in OrderChange['kind']]: OrderChangeHandler
   addPhoto,
   saveFeedback,
   saveHarvestReport,
+  importHarvestReport,
   releaseTimber,
   writeOffPile,
   recordLoad,
   correctLoad,
   advanceLoad,
+  sendDocument,
 };
 
 function listUserTexts(change: OrderChange): string[] {

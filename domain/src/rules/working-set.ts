@@ -10,7 +10,7 @@ export class OrderWorkingSet implements OrderLookup {
   private readonly ordersById = new Map<string, OrderAggregate>();
   private readonly idsBySourceId = new Map<string, Set<string>>();
   private readonly idsByParentId = new Map<string, Set<string>>();
-  private readonly changedIds = new Set<string>();
+  private readonly writtenStatesById = new Map<string, OrderAggregate[]>();
 
   constructor(loadedOrders: Iterable<OrderAggregate> = []) {
     for (const aggregate of loadedOrders) this.indexOrder(aggregate);
@@ -30,12 +30,18 @@ export class OrderWorkingSet implements OrderLookup {
 
   putOrder(aggregate: OrderAggregate): void {
     this.indexOrder(aggregate);
-    this.changedIds.add(aggregate.order.id);
+    const { id } = aggregate.order;
+    this.writtenStatesById.set(id, [...this.listWrittenStates(id), aggregate]);
+  }
+
+  /** Returns every state of the order that was passed to `putOrder`, oldest first. */
+  listWrittenStates(orderId: string): OrderAggregate[] {
+    return this.writtenStatesById.get(orderId) ?? [];
   }
 
   /** Returns the orders passed to `putOrder`, in the sequence of their first change. */
   listChangedOrders(): OrderAggregate[] {
-    return this.listOrders(this.changedIds);
+    return this.listOrders(this.writtenStatesById.keys());
   }
 
   private indexOrder(aggregate: OrderAggregate): void {

@@ -6,6 +6,7 @@ import type { OrderStatus } from '../../model/status';
 import { patchOrder, recordEvent, releaseAssignee } from '../aggregate-updates';
 import { authoriseAction, listUnseenEvents, requireOrder } from '../authorisation';
 import type { ChangeContext } from '../context';
+import { advanceImportReference } from '../import-revisions';
 import {
   getOrderFields,
   listChangedFields,
@@ -43,19 +44,32 @@ function getStatusAfterAmendment(status: OrderStatus, changedFields: OrderFieldN
   return status;
 }
 
+/** Returns what an imported revision sets besides the fields, or null if the order has it or a later one. */
+function buildImportPatch(
+  order: Order,
+  change: ChangeOfKind<'amendOrder'>,
+  { actor }: ChangeContext,
+): Partial<Order> | null {
+  if (!change.importReference) return {};
+  if (order.orgId !== actor.orgId) throw new RejectionError('notPermitted', 'importReference');
+  const importReference = advanceImportReference(change.importReference, order.importReference);
+  if (!importReference) return null;
+  if (!change.externalPile || order.pileNumber === null || order.sourceOrderId !== null)
+    return { importReference };
+  const { number, lat, lng } = change.externalPile;
+  return { importReference, pileNumber: number, pileLat: lat, pileLng: lng };
+}
+
 export function amendOrder(change: ChangeOfKind<'amendOrder'>, context: ChangeContext): OrderAggregate[] {
   const current = requireOrder(change.orderId, context);
-  const { type, status, orgId } = current.order;
+  const { type, status } = current.order;
+  const importPatch = buildImportPatch(current.order, change, context);
+  if (!importPatch) return [];
   authoriseAction(current, 'amend', context);
-  if (change.importReference && orgId !== context.actor.orgId) {
-    throw new RejectionError('notPermitted', 'importReference');
-  }
 
   const currentFields = getOrderFields(current);
   const changedFields = listChangedFields(currentFields, change.fields);
-  const importReference = change.importReference ?? current.order.importReference;
-  if (changedFields.length === 0)
-    return change.importReference ? [patchOrder(current, { importReference })] : [];
+  if (changedFields.length === 0) return change.importReference ? [patchOrder(current, importPatch)] : [];
   if (changedFields.some((name) => !isDeepEqual(currentFields[name], change.baseFields[name]))) {
     throw new ConflictError();
   }
@@ -69,5 +83,5 @@ export function amendOrder(change: ChangeOfKind<'amendOrder'>, context: ChangeCo
   assertStillMatchesPile(amended.order, context);
 
   const step = { action: 'amend' as const, to: getStatusAfterAmendment(status, changedFields) };
-  return [recordEvent(patchOrder(amended, { importReference }), step, context, { ...change, changedFields })];
+  return [recordEvent(patchOrder(amended, importPatch), step, context, { ...change, changedFields })];
 }

@@ -4,10 +4,12 @@ import type { Order, OrderAggregate } from '../../model/order';
 import type { OrderType } from '../../model/status';
 import { patchOrder, recordEvent } from '../aggregate-updates';
 import type { ChangeContext } from '../context';
-import { ORDER_FIELD_NAMES, summariseLines } from '../order-fields';
+import { findImportedOrder } from '../import-revisions';
+import { getOrderFields, ORDER_FIELD_NAMES, summariseLines } from '../order-fields';
 import { canCreateOrders, findActionRule } from '../permissions';
 import { RejectionError } from '../rejection';
 import { assertMatchesPile, assertUsableDeliveryNumber, assertValidOrderFields } from '../validation';
+import { amendOrder } from './amend-order';
 
 /** Builds a draft of the actor's organisation, without events. It does not validate `fields`. */
 export function buildDraftAggregate(
@@ -89,12 +91,30 @@ function resolveSource(transport: Order, source: TransportSource, context: Chang
   return { ...link, sourcePileId: pile.id, pileNumber: pile.number, pileLat: pile.lat, pileLng: pile.lng };
 }
 
+/** Another device imported the document first, so this import counts only if it has a later revision. */
+function reviseImportedOrder(
+  { orderId, fields, source, importReference }: ChangeOfKind<'createOrder'>,
+  current: OrderAggregate,
+  context: ChangeContext,
+): OrderAggregate[] {
+  const baseFields = getOrderFields(current);
+  const externalPile = source?.type === 'externalPile' ? source : undefined;
+  return amendOrder(
+    { kind: 'amendOrder', orderId, fields, baseFields, externalPile, importReference },
+    context,
+  );
+}
+
 export function createOrder(change: ChangeOfKind<'createOrder'>, context: ChangeContext): OrderAggregate[] {
   if (!canCreateOrders(context.actor)) throw new RejectionError('notPermitted');
   if (change.type === 'felling' && change.source) throw new RejectionError('fieldNotApplicable', 'source');
   if (change.type === 'felling' && change.deliveryNumber) {
     throw new RejectionError('fieldNotApplicable', 'deliveryNumber');
   }
+  const imported =
+    change.importReference && findImportedOrder(change.orderId, change.importReference, context);
+  if (imported) return reviseImportedOrder(change, imported, context);
+
   const draft = buildDraftAggregate(change.orderId, change.type, change.fields, context);
   assertValidOrderFields(change.type, change.fields, ORDER_FIELD_NAMES, context);
   if (change.copiedFromId) requireOwnOrder(change.copiedFromId, 'copiedFromId', context);

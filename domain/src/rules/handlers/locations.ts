@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { ChangeOfKind } from '../../changes/change';
 import type { Actor, Location } from '../../model/master-data';
 import type { Order } from '../../model/order';
@@ -15,7 +16,11 @@ export function canDrawRoutes(location: Location, actor: Actor, viaOrder: Order 
 
 export function createLocation(change: ChangeOfKind<'createLocation'>, context: ChangeContext): Location {
   if (!canCreateOrders(context.actor)) throw new RejectionError('notPermitted');
-  if (context.master.getLocation(change.locationId)) throw new RejectionError('idInUse', 'locationId');
+  const stored = context.master.getLocation(change.locationId);
+  // Two devices that import the same file create the same location.
+  if (stored?.orgId === context.actor.orgId && isDeepEqual(stored, { ...stored, ...change.fields }))
+    return stored;
+  if (stored) throw new RejectionError('idInUse', 'locationId');
   const { defaultForesterId } = change.fields;
   if (defaultForesterId !== null) assertUsableForester(defaultForesterId, 'defaultForesterId', context);
   return {

@@ -18,6 +18,8 @@ export const error: typeof english.error = {
   unknownLine: 'Diese Position gehört nicht mehr zum Auftrag.',
   unknownPile: 'Dieser Polter steht nicht mehr in der Bereitstellungsmeldung.',
   unknownLoad: 'Diese Fuhre gehört nicht zum Auftrag.',
+  unknownDocument: 'Dieses Dokument ist nicht mehr verfügbar.',
+  tooManyTransmissions: 'Für diesen Auftrag können keine weiteren Dokumente gesendet werden.',
   unitNotAllowed: 'Dieses Sortiment wird nicht in dieser Einheit gemessen.',
   fractionalPieces: 'Die Stückzahl muss eine ganze Zahl sein.',
   endBeforeStart: 'Das Ende darf nicht vor dem Beginn liegen.',

@@ -18,6 +18,8 @@ const hubError = {
   unknownLine: 'This line is no longer part of the order.',
   unknownPile: 'This pile is no longer in the harvest report.',
   unknownLoad: 'This load is not part of the order.',
+  unknownDocument: 'This document is no longer available.',
+  tooManyTransmissions: 'No more documents can be sent for this order.',
   unitNotAllowed: 'This article is not measured in this unit.',
   fractionalPieces: 'Pieces must be a whole number.',
   endBeforeStart: 'The end must be on or after the start.',

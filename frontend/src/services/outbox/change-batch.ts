@@ -59,7 +59,10 @@ function parseItem(item: OutboxItem): OutboxItem {
   return result.data;
 }
 
-function decideItem(item: OutboxItem, context: DecisionContext): { orders: OrderAggregate[]; locations: Location[] } {
+function decideItem(
+  item: OutboxItem,
+  context: DecisionContext,
+): { orders: OrderAggregate[]; locations: Location[] } {
   const decision = decideChange(item, context);
   if (decision.outcome === 'rejected') throw new ChangeRejectedError(decision.rejection);
   // A pull changed the order under an open form. The conflict is queued only if it has text to preserve.
@@ -105,9 +108,11 @@ export class ChangeBatch {
     const item = this.buildItem(change);
     const { orders, locations } = decideItem(item, this.buildDecisionContext());
     const subject = orders.find(({ order }) => order.id === subjectId);
-    const isHeld = isNewOrder ? change.kind === 'createOrder' && !correctedEntry : this.isUnsentDraft(subjectId);
+    const isHeld = isNewOrder
+      ? change.kind === 'createOrder' && !correctedEntry
+      : this.isUnsentDraft(subjectId);
     this.storeResults(orders, locations);
-    if (change.kind === 'amendOrder' && subject && this.foldIntoCreation(subject)) return;
+    if (change.kind === 'amendOrder' && subject && this.foldIntoCreation(subject, change)) return;
 
     const createdLocation = change.kind === 'createLocation' ? locations[0] : undefined;
     this.putEntry(
@@ -127,14 +132,20 @@ export class ChangeBatch {
   private findCorrectedEntry(change: Change, correctedItemId: string | undefined): OutboxEntry | undefined {
     const failedEntries = this.listEntries(getSubjectId(change)).filter(({ state }) => state === 'failed');
     return failedEntries.find(
-      ({ item }) => item.id === correctedItemId || (item.payload.kind === change.kind && SUPERSEDING_KINDS.includes(change.kind)),
+      ({ item }) =>
+        item.id === correctedItemId ||
+        (item.payload.kind === change.kind && SUPERSEDING_KINDS.includes(change.kind)),
     );
   }
 
   private buildItem(change: Change): OutboxItem {
     const { confirmedVersions, createId, now } = this.context;
     const subjectId = getSubjectId(change);
-    const numberedChange = assignDeliveryNumbers(change, this.state.orders.get(subjectId)?.order, this.listAvailableNumbers());
+    const numberedChange = assignDeliveryNumbers(
+      change,
+      this.state.orders.get(subjectId)?.order,
+      this.listAvailableNumbers(),
+    );
     const version = confirmedVersions.get(subjectId) ?? 0;
     return parseItem(buildOutboxItem(numberedChange, { id: createId(), version, createdAt: now }));
   }
@@ -146,8 +157,10 @@ export class ChangeBatch {
       actor,
       orders: {
         getOrder: (orderId) => orders.get(orderId),
-        listLinkedTransports: (orderId) => [...orders.values()].filter(({ order }) => order.sourceOrderId === orderId),
-        listChildOrders: (orderId) => [...orders.values()].filter(({ order }) => order.parentOrderId === orderId),
+        listLinkedTransports: (orderId) =>
+          [...orders.values()].filter(({ order }) => order.sourceOrderId === orderId),
+        listChildOrders: (orderId) =>
+          [...orders.values()].filter(({ order }) => order.parentOrderId === orderId),
       },
       master: {
         ...master,
@@ -169,11 +182,19 @@ export class ChangeBatch {
   }
 
   /** Writes an edit into the order's held or failed `createOrder`, so that the earlier wording is never sent. */
-  private foldIntoCreation(amended: OrderAggregate): boolean {
+  private foldIntoCreation(amended: OrderAggregate, { externalPile }: ChangeOfKind<'amendOrder'>): boolean {
     const [entry] = this.listEntries(amended.order.id);
     if (entry?.item.payload.kind !== 'createOrder' || entry.state === 'queued') return false;
     const importReference = amended.order.importReference ?? undefined;
-    const rewritten = this.rewriteCreation(entry, { ...entry.item.payload, fields: getOrderFields(amended), importReference });
+    const source = externalPile
+      ? { ...externalPile, type: 'externalPile' as const }
+      : entry.item.payload.source;
+    const rewritten = this.rewriteCreation(entry, {
+      ...entry.item.payload,
+      fields: getOrderFields(amended),
+      source,
+      importReference,
+    });
     this.putEntry({ ...rewritten, state: entry.state === 'held' ? 'held' : 'queued' }, entry);
     return true;
   }
@@ -190,7 +211,10 @@ export class ChangeBatch {
     const { actor, orders, master } = this.buildDecisionContext();
     const decision = decideItem(item, {
       actor,
-      orders: { ...orders, getOrder: (orderId) => (orderId === change.orderId ? undefined : orders.getOrder(orderId)) },
+      orders: {
+        ...orders,
+        getOrder: (orderId) => (orderId === change.orderId ? undefined : orders.getOrder(orderId)),
+      },
       master: { ...master, canUseDeliveryNumber: () => true },
     });
     return { ...entry, item, createdRecord: decision.orders[0] ?? null };
@@ -198,8 +222,13 @@ export class ChangeBatch {
 
   /** Queues the held entries of the draft and its split family, behind everything that they may depend on. */
   private releaseDraft(orderId: string): void {
-    const heldEntries = [...this.state.entriesBySubject.values()].flat().filter(({ state }) => state === 'held');
-    const familyIds = expandToFamilies([orderId], heldEntries.map(({ item }) => listTargetOrderIds(item.payload)));
+    const heldEntries = [...this.state.entriesBySubject.values()]
+      .flat()
+      .filter(({ state }) => state === 'held');
+    const familyIds = expandToFamilies(
+      [orderId],
+      heldEntries.map(({ item }) => listTargetOrderIds(item.payload)),
+    );
     const familyEntries = heldEntries.filter(({ item }) => familyIds.has(getSubjectId(item.payload)));
     for (const entry of familyEntries.sort((a, b) => a.sequence - b.sequence)) {
       this.putEntry({ ...this.prepareForHub(entry), state: 'queued', sequence: this.takeSequence() }, entry);
@@ -233,7 +262,9 @@ export class ChangeBatch {
     const entries = this.listEntries(subjectId);
     this.state.entriesBySubject.set(
       subjectId,
-      replacedEntry ? entries.map((current) => (current === replacedEntry ? entry : current)) : [...entries, entry],
+      replacedEntry
+        ? entries.map((current) => (current === replacedEntry ? entry : current))
+        : [...entries, entry],
     );
   }
 

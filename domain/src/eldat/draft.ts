@@ -1,0 +1,76 @@
+import type { DocumentKind, DocumentLine } from '../model/document';
+import type { DocumentContent } from './content';
+import { EMPTY_FACTS, type DocumentState } from './facts';
+import {
+  measureSiteRoutes,
+  resolveDocumentContent,
+  type DocumentMasterLookup,
+  type DocumentOwner,
+} from './resolve-content';
+
+type Unfinished<Values> = { [Key in keyof Values]?: Values[Key] | null };
+
+/** The values of a form that is being filled in. Any of them may be missing or empty. */
+export interface DocumentDraft extends Unfinished<{
+  haulierId: string;
+  locationId: string;
+  destinationId: string;
+  lines: Unfinished<DocumentLine>[];
+  /** The report's note, or the transport's service description. */
+  remark: string;
+  plannedStart: string;
+  plannedEnd: string;
+  deliveryNumber: string;
+  eudrReference: string;
+  /** The number of the felling order that a transport hauls from. */
+  sourceNumber: string;
+  completedOn: string;
+  readyForPickup: boolean;
+}> {
+  kind: Exclude<DocumentKind, 'deliveryNote'>;
+}
+
+function completeLine(line: Unfinished<DocumentLine>): DocumentLine {
+  return {
+    number: line.number || null,
+    articleCode: line.articleCode ?? '',
+    quantity: line.quantity || 0,
+    unit: line.unit ?? 'fm',
+    lat: line.lat ?? null,
+    lng: line.lng ?? null,
+  };
+}
+
+/** Builds the document that the hub would make from `draft`. */
+export function buildDraftContent(
+  draft: DocumentDraft,
+  order: DocumentOwner & { contactId: string | null },
+  master: DocumentMasterLookup,
+): DocumentContent {
+  const facts = {
+    ...EMPTY_FACTS,
+    contactId: order.contactId,
+    locationId: draft.locationId || null,
+    destinationId: draft.destinationId || null,
+    lines: (draft.lines ?? []).map(completeLine),
+    remark: draft.remark?.trim() ?? '',
+    plannedStart: draft.plannedStart || null,
+    plannedEnd: draft.plannedEnd || null,
+    deliveryNumber: draft.deliveryNumber || null,
+    eudrReference: draft.eudrReference?.trim() || null,
+    sourceNumber: draft.sourceNumber || null,
+    completedOn: draft.completedOn || null,
+    readyForPickup: draft.readyForPickup ?? true,
+  };
+  const state: DocumentState = {
+    documentId: '',
+    kind: draft.kind,
+    haulierId: draft.haulierId || null,
+    facts,
+  };
+  return resolveDocumentContent(
+    { ...state, facts: { ...facts, ...measureSiteRoutes(state, master) } },
+    order,
+    master,
+  );
+}

@@ -1,0 +1,131 @@
+import type { ImportReference, OrderAggregate } from '../../model/order';
+import { LIMITS } from '../../model/limits';
+import { listKnownModuleIds } from '../../rules/import-revisions';
+import type { DocumentItem } from '../content';
+import { deriveUuid } from '../derived-id';
+import { groupBy } from '../group-by';
+import type { EldatFile } from '../read/read-document';
+import { shortenText } from '../remarks';
+
+/** The part of a file that becomes one order: a lot of a harvest report, or an article on a pile of a freight order. */
+export interface ImportUnit {
+  /** Derived from the file, so that two devices that import it create the same order. */
+  orderId: string;
+  reference: Omit<ImportReference, 'placeKeys'>;
+  items: [DocumentItem, ...DocumentItem[]];
+  /** The order that an earlier import made of this part. */
+  existing: OrderAggregate | undefined;
+}
+
+function listOwnNumbers({ content }: EldatFile): string[] {
+  return [content.orderNumber, content.deliveryNumber].filter((number) => number !== null);
+}
+
+/** Returns the id that the imported orders of all of a file's revisions share. 1.0.2 has none, so it is derived. */
+export function getImportProcessId(file: EldatFile): string {
+  const { kind, client, completedOn, items } = file.content;
+  if (file.processId !== null) return file.processId;
+  if (kind === 'harvestReport') return deriveUuid('report', client.name, completedOn);
+  const numbers = listOwnNumbers(file);
+  const piles = items.map(({ lotNumber, pileNumber }) => [lotNumber, pileNumber]);
+  return deriveUuid('transport', client.name, numbers.length > 0 ? numbers : piles);
+}
+
+function divideItems({ content }: EldatFile): { itemKey: string; items: ImportUnit['items'] }[] {
+  if (content.kind === 'harvestReport') {
+    // A pile number is unique only within its lot.
+    const lots = groupBy(content.items, (item) => item.lotNumber);
+    return lots.map((items) => ({ itemKey: deriveUuid(items[0].lotNumber), items }));
+  }
+  return groupBy(content.items, (item) => `${item.lotNumber}/${item.pileNumber}`).flatMap((pileItems) =>
+    pileItems.map((item, index) => {
+      const { lotNumber, pileNumber, species, grade } = item;
+      const occurrence = pileItems
+        .slice(0, index)
+        .filter((other) => other.species === species && other.grade === grade).length;
+      return { itemKey: deriveUuid(lotNumber, pileNumber, species, grade, occurrence), items: [item] };
+    }),
+  );
+}
+
+/** One process can hold several freight orders. Their numbers tell them apart, or else their first revision. */
+function deriveDocumentKey(file: EldatFile): string {
+  const processId = getImportProcessId(file);
+  if (file.content.kind === 'harvestReport') return deriveUuid('report', processId);
+  const numbers = listOwnNumbers(file);
+  return deriveUuid(
+    'transport',
+    processId,
+    numbers.length > 0 ? numbers : (file.previousModuleId ?? file.moduleId),
+  );
+}
+
+/** Returns the key of the imported document that `file` is a revision of, as far as the ids show. */
+function findChainKey(file: EldatFile, references: readonly ImportReference[]): string | undefined {
+  const chained = references.find((reference) =>
+    listKnownModuleIds(reference).some((id) => id === file.moduleId || id === file.previousModuleId),
+  );
+  if (chained || file.content.kind === 'harvestReport' || listOwnNumbers(file).length > 0)
+    return chained?.documentKey;
+
+  // A revision in between was never imported, and there is no number: only the piles connect the two.
+  const itemKeys = divideItems(file).map(({ itemKey }) => itemKey);
+  return references.find(
+    (reference) => (file.isRevision || reference.isRevision) && itemKeys.includes(reference.itemKey),
+  )?.documentKey;
+}
+
+/** A further report of the same process that repeats none of the piles is a document of its own. */
+function isFurtherReport(file: EldatFile, sameKeyOrders: readonly OrderAggregate[]): boolean {
+  const knownPiles = sameKeyOrders.flatMap(({ report }) => report?.lines ?? []);
+  const repeatsPile = file.content.items.some((item) =>
+    knownPiles.some(({ number }) => number === item.pileNumber),
+  );
+  return knownPiles.length > 0 && !repeatsPile && !file.isRevision;
+}
+
+/**
+ * Divides `file` into orders, and pairs each with the one among `processOrders` that it revises.
+ * `droppedOrders` are the transports whose pile a revision no longer lists.
+ */
+export function identifyImportUnits(
+  file: EldatFile,
+  orgId: string,
+  processOrders: readonly OrderAggregate[],
+): { units: ImportUnit[]; droppedOrders: OrderAggregate[] } {
+  const orderType = file.content.kind === 'harvestReport' ? 'felling' : 'transport';
+  const candidates = processOrders.filter(
+    ({ order }) => order.type === orderType && order.parentOrderId === null,
+  );
+  const listOrdersOf = (documentKey: string): OrderAggregate[] =>
+    candidates.filter(({ order }) => order.importReference?.documentKey === documentKey);
+
+  const derivedKey = deriveDocumentKey(file);
+  const documentKey =
+    findChainKey(
+      file,
+      candidates.flatMap(({ order }) => order.importReference ?? []),
+    ) ??
+    (isFurtherReport(file, listOrdersOf(derivedKey)) ? deriveUuid(derivedKey, file.moduleId) : derivedKey);
+  const documentOrders = listOrdersOf(documentKey);
+
+  const units = divideItems(file).map(({ itemKey, items }) => {
+    const existing = documentOrders.find(({ order }) => order.importReference?.itemKey === itemKey);
+    const reference = {
+      processId: getImportProcessId(file),
+      documentKey,
+      itemKey,
+      moduleId: file.moduleId,
+      earlierModuleIds: file.previousModuleId === null ? [] : [file.previousModuleId],
+      isRevision: file.isRevision,
+      issuedAt: file.issuedAt,
+      senderName: shortenText(file.content.client.name, LIMITS.maxNameLength),
+    };
+    return { orderId: deriveUuid('import', orgId, documentKey, itemKey), reference, items, existing };
+  });
+  const replacesAllParts = file.isRevision && (orderType === 'transport' || file.processId !== null);
+  const unlistedOrders = documentOrders.filter(
+    (aggregate) => !units.some(({ existing }) => existing === aggregate),
+  );
+  return { units, droppedOrders: replacesAllParts ? unlistedOrders : [] };
+}

@@ -1,0 +1,194 @@
+import type { Change, ChangeOfKind, OrderChange } from '../../changes/change';
+import type { OrderFields, PileInput } from '../../changes/inputs';
+import { roundQuantity, sumQuantities } from '../../lib/quantity';
+import { LIMITS } from '../../model/limits';
+import type { ImportReference } from '../../model/order';
+import type { LatLng } from '../../model/primitives';
+import { buildAmendChange } from '../../rules/order-fields';
+import type { DocumentItem, DocumentRoute } from '../content';
+import { deriveUuid } from '../derived-id';
+import { groupBy } from '../group-by';
+import { shortenText } from '../remarks';
+import { getArticleMatchKey, type ImportPlan, type PlaceMatch, type PlannedUnit } from './plan-import';
+
+/** The chosen location id or article code for the `key` of each match. A place's own key means a new location. */
+export type ImportChoices = Readonly<Record<string, string | undefined>>;
+
+/** Returns the matches, with a new location for each unmatched place that has a position. */
+export function getDefaultChoices({ places, articles }: ImportPlan): ImportChoices {
+  return Object.fromEntries([
+    ...places.map(({ key, matchedId, place }) => [key, matchedId ?? (place.position ? key : undefined)]),
+    ...articles.map(({ key, matchedCode }) => [key, matchedCode ?? undefined]),
+  ]);
+}
+
+export function listChoiceKeys({ siteKey, destinationKey, items }: PlannedUnit): string[] {
+  return [siteKey, ...(destinationKey ? [destinationKey] : []), ...items.map(getArticleMatchKey)];
+}
+
+function getChoice(choices: ImportChoices, key: string): string {
+  const choice = choices[key];
+  if (choice === undefined) throw new Error(`choices has no entry for key ${key}`);
+  return choice;
+}
+
+function buildReference({ reference, siteKey, destinationKey }: PlannedUnit): ImportReference {
+  return { ...reference, placeKeys: destinationKey ? [siteKey, destinationKey] : [siteKey] };
+}
+
+/** The sender's own numbers go into the text, because our order and delivery numbers come from the hub. */
+function buildDescription({ file: { content } }: ImportPlan, { items }: PlannedUnit): string {
+  const numbers = new Set([content.orderNumber, items[0].lotNumber, content.deliveryNumber]);
+  const origin = [content.client.name, ...numbers].filter(Boolean).join(' · ');
+  const contact = content.contact && `${content.contact.name} ${content.contact.phone}`.trim();
+  const certificate =
+    content.certificate && `${content.certificate.type.toUpperCase()}: ${content.certificate.number}`;
+  const pileRemarks = items.map(
+    ({ pileNumber, remark }) => remark && [pileNumber, remark].filter(Boolean).join(': '),
+  );
+  const lines = new Set([origin, content.remark, contact, certificate, ...pileRemarks].filter(Boolean));
+  return shortenText([...lines].join('\n'), LIMITS.maxDescriptionLength);
+}
+
+function findPosition(
+  item: DocumentItem,
+  plan: ImportPlan,
+  unit: PlannedUnit,
+  choices: ImportChoices,
+): LatLng {
+  const site = plan.places.find(({ key }) => key === unit.siteKey);
+  const position =
+    item.position ?? site?.place.position ?? site?.candidates.find(({ id }) => id === choices[unit.siteKey]);
+  if (!position) throw new Error(`choices names no location for key ${unit.siteKey}`);
+  return { lat: position.lat, lng: position.lng };
+}
+
+/** Items of one pile that the user mapped to one article become one line. */
+function buildPiles(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices): PileInput[] {
+  const piles = unit.items.map((item, index) => {
+    const number = item.pileNumber ?? `#${index + 1}`;
+    const articleCode = getChoice(choices, getArticleMatchKey(item));
+    const id = deriveUuid('pile', unit.orderId, number, articleCode, item.unit);
+    return {
+      id,
+      number,
+      articleCode,
+      quantity: item.quantity,
+      unit: item.unit,
+      ...findPosition(item, plan, unit, choices),
+    };
+  });
+  return groupBy(piles, (pile) => pile.id).map((parts) => ({
+    ...parts[0],
+    quantity: sumQuantities(parts.map((part) => part.quantity)),
+  }));
+}
+
+function buildReportChange(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices): OrderChange {
+  const { completedOn, readyForPickup, eudrReference } = plan.file.content;
+  return {
+    kind: 'importHarvestReport',
+    orderId: unit.orderId,
+    locationId: getChoice(choices, unit.siteKey),
+    report: {
+      lines: buildPiles(plan, unit, choices),
+      completedOn: completedOn ?? '',
+      readyForPickup,
+      note: buildDescription(plan, unit),
+    },
+    eudrReference,
+    importReference: buildReference(unit),
+  };
+}
+
+/** What the file leaves open stays as the user has set it since the last import. */
+function buildTransportFields(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices): OrderFields {
+  const { content } = plan.file;
+  const [item] = unit.items;
+  const current = unit.existing?.order;
+  const line = {
+    id: unit.existing?.lines[0]?.id ?? deriveUuid('line', unit.orderId),
+    articleCode: getChoice(choices, getArticleMatchKey(item)),
+    quantity: roundQuantity(item.quantity),
+    unit: item.unit,
+  };
+  return {
+    locationId: getChoice(choices, unit.siteKey),
+    destinationId: unit.destinationKey
+      ? getChoice(choices, unit.destinationKey)
+      : (current?.destinationId ?? null),
+    foresterId: null,
+    lines: [line],
+    serviceDescription: buildDescription(plan, unit),
+    plannedStart: content.windowStart ?? current?.plannedStart ?? null,
+    plannedEnd: content.windowEnd ?? current?.plannedEnd ?? null,
+    eudrReference: content.eudrReference ?? current?.eudrReference ?? null,
+  };
+}
+
+function buildTransportChange(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices): OrderChange {
+  const {
+    orderId,
+    existing,
+    items: [item],
+  } = unit;
+  const fields = buildTransportFields(plan, unit, choices);
+  const importReference = buildReference(unit);
+  const externalPile = { number: item.pileNumber ?? '#1', ...findPosition(item, plan, unit, choices) };
+  if (!existing) {
+    const source = { type: 'externalPile' as const, ...externalPile };
+    return { kind: 'createOrder', orderId, type: 'transport', fields, source, importReference };
+  }
+  const amendment = buildAmendChange(existing, fields) ?? {
+    kind: 'amendOrder',
+    orderId,
+    fields: {},
+    baseFields: {},
+  };
+  return { ...amendment, externalPile, importReference };
+}
+
+/** `choices` must have an entry for each of `listChoiceKeys(unit)`. */
+export function buildUnitChange(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices): OrderChange {
+  const buildChange = plan.file.content.kind === 'harvestReport' ? buildReportChange : buildTransportChange;
+  return buildChange(plan, unit, choices);
+}
+
+/** Thins out a recorded track evenly, and keeps both ends. */
+function fitPath(route: DocumentRoute | null): LatLng[] | undefined {
+  if (!route) return undefined;
+  const step = Math.ceil((route.path.length - 1) / (LIMITS.maxRoutePoints - 1));
+  return route.path.filter((_, index) => index % step === 0 || index === route.path.length - 1);
+}
+
+/** The file's routes belong to its first site. They never replace a route that somebody here has drawn. */
+function buildRouteChange(
+  plan: ImportPlan,
+  match: PlaceMatch,
+  locationId: string,
+): ChangeOfKind<'saveRoutes'> | null {
+  const stored = match.candidates.find(({ id }) => id === locationId);
+  const isEditable = stored ? stored.orgId !== null : locationId === match.key;
+  if (match !== plan.places[0] || !isEditable) return null;
+  const approachPath = stored?.approachPath.length ? undefined : fitPath(plan.file.content.approachRoute);
+  const exitPath = stored?.exitPath.length ? undefined : fitPath(plan.file.content.exitRoute);
+  return approachPath || exitPath ? { kind: 'saveRoutes', locationId, approachPath, exitPath } : null;
+}
+
+export function buildPlaceChanges(plan: ImportPlan, match: PlaceMatch, choices: ImportChoices): Change[] {
+  const { key, kind, place, candidates } = match;
+  const locationId = getChoice(choices, key);
+  const changes: Change[] = [];
+  if (locationId === key && place.position && !candidates.some(({ id }) => id === key)) {
+    const fields = {
+      kind,
+      name: place.name,
+      ...place.position,
+      forestDistrict: place.district,
+      defaultForesterId: null,
+    };
+    changes.push({ kind: 'createLocation', locationId, fields });
+  }
+  const routeChange = buildRouteChange(plan, match, locationId);
+  return routeChange ? [...changes, routeChange] : changes;
+}

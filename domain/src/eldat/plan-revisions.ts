@@ -1,0 +1,95 @@
+import isDeepEqual from 'fast-deep-equal';
+import type { DocumentFacts, DocumentRevision } from '../model/document';
+import type { OrderAggregate } from '../model/order';
+import { isEndedStatus } from '../model/status';
+import { EMPTY_FACTS, listDocumentStates, type DocumentState } from './facts';
+import { isWithdrawnStage, type DocumentHistory } from './history';
+
+export type MasterFacts = Pick<DocumentFacts, 'approachMeters' | 'exitMeters' | 'masterChecksum'>;
+
+export interface RevisionInputs {
+  sourceNumber: string | null;
+  getMasterFacts: (state: DocumentState) => MasterFacts;
+}
+
+function diffFacts(previous: DocumentFacts, next: DocumentFacts): Partial<DocumentFacts> {
+  const changedEntries = Object.entries(next).filter(
+    ([key, value]) => !isDeepEqual(previous[key as keyof DocumentFacts], value),
+  );
+  return Object.fromEntries(changedEntries);
+}
+
+function buildRevision(
+  { documentId, kind, haulierId, facts }: DocumentState,
+  history: DocumentHistory,
+  createdAt: string,
+): DocumentRevision {
+  const previous = history.findLatest(documentId);
+  const sequence = (previous?.sequence ?? 0) + 1;
+  const changes = diffFacts(previous?.facts ?? EMPTY_FACTS, facts);
+  return { documentId, kind, haulierId, sequence, createdAt, changes };
+}
+
+/** Ends a request or freight order that no longer applies. It keeps its last facts, so it tells nothing new. */
+function findWithdrawal(
+  { events }: OrderAggregate,
+  states: readonly DocumentState[],
+  history: DocumentHistory,
+): DocumentState | null {
+  const latest = history.findLatestMainRevision();
+  if (!latest || isWithdrawnStage(latest.facts.stage)) return null;
+  const hasSuccessor = states.some(
+    ({ documentId, kind }) =>
+      documentId === latest.documentId || (latest.kind === 'transportRequest' && kind === 'freightOrder'),
+  );
+  if (hasSuccessor) return null;
+  const lastEvent = events.findLast(({ haulierId }) => haulierId === latest.haulierId);
+  const stage = lastEvent?.action === 'decline' ? 'declined' : 'cancelled';
+  return { ...latest, facts: { ...latest.facts, stage } };
+}
+
+/** Master data revises only the main document of an order whose work is still to be done. */
+function followsMasterData({ order }: OrderAggregate, { kind, facts }: DocumentState): boolean {
+  const isFinished = isEndedStatus(order.status) || order.isContainer || facts.stage === 'ended';
+  return kind !== 'deliveryNote' && !isFinished;
+}
+
+/** Returns `state` with its master facts, or null if its document needs no revision. */
+function findRevisedState(
+  aggregate: OrderAggregate,
+  state: DocumentState,
+  history: DocumentHistory,
+  { getMasterFacts }: RevisionInputs,
+): DocumentState | null {
+  const completeState = (): DocumentState => ({
+    ...state,
+    facts: { ...state.facts, ...getMasterFacts(state) },
+  });
+  const previous = history.findLatest(state.documentId);
+  if (!previous) return completeState();
+
+  const { stage, approachMeters, exitMeters, masterChecksum } = previous.facts;
+  if (state.facts.stage === 'cancelled') {
+    return stage === 'cancelled' ? null : { ...state, facts: { ...previous.facts, stage: 'cancelled' } };
+  }
+  const isPostedAgain = state.kind === 'transportRequest' && history.findLatestMainRevision() !== previous;
+  const orderFacts = { ...state.facts, approachMeters, exitMeters, masterChecksum };
+  if (isPostedAgain || !isDeepEqual(orderFacts, previous.facts)) return completeState();
+  if (!followsMasterData(aggregate, state)) return null;
+
+  const currentState = completeState();
+  return isDeepEqual(currentState.facts, previous.facts) ? null : currentState;
+}
+
+/** Returns the revisions that bring `history` up to `aggregate`: at most one per document. */
+export function planRevisions(
+  aggregate: OrderAggregate,
+  history: DocumentHistory,
+  inputs: RevisionInputs,
+): DocumentRevision[] {
+  const states = listDocumentStates(aggregate, inputs.sourceNumber);
+  return [
+    findWithdrawal(aggregate, states, history),
+    ...states.map((state) => findRevisedState(aggregate, state, history, inputs)),
+  ].flatMap((state) => (state ? buildRevision(state, history, aggregate.order.updatedAt) : []));
+}

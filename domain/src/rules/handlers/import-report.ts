@@ -1,0 +1,100 @@
+import type { ChangeOfKind } from '../../changes/change';
+import type { LineInput, OrderFields, PileInput } from '../../changes/inputs';
+import { sumQuantities } from '../../lib/quantity';
+import { LIMITS } from '../../model/limits';
+import type { OrderAggregate } from '../../model/order';
+import type { HarvestReport } from '../../model/order-children';
+import { patchOrder, recordEvent } from '../aggregate-updates';
+import type { ChangeContext } from '../context';
+import { advanceImportReference, findImportedOrder } from '../import-revisions';
+import { setOrderFields } from '../order-fields';
+import { canCreateOrders } from '../permissions';
+import { RejectionError } from '../rejection';
+import { assertValidOrderFields } from '../validation';
+import { buildDraftAggregate } from './create-order';
+import { assertValidPiles, updateLinkedTransports } from './harvest-report';
+
+type ImportChange = ChangeOfKind<'importHarvestReport'>;
+
+/** A revision replaces the piles. Any other file, such as a release of some piles, leaves the rest as they are. */
+function mergePiles(
+  { report, importReference }: ImportChange,
+  current: OrderAggregate | undefined,
+): PileInput[] {
+  if (!current?.report || importReference.isRevision) return report.lines;
+  const otherPiles = current.report.lines.filter(
+    (pile) => !report.lines.some(({ number }) => number === pile.number),
+  );
+  const piles = [...otherPiles, ...report.lines];
+  if (piles.length > LIMITS.maxPilesPerReport) throw new RejectionError('invalidInput', 'report.lines');
+  return piles;
+}
+
+/** An imported report has no plan, so the order's lines are the totals of its piles. */
+function sumPilesByArticle(piles: readonly PileInput[]): LineInput[] {
+  const lines = new Map<string, LineInput>();
+  for (const { id, articleCode, quantity, unit } of piles) {
+    const key = `${unit}/${articleCode}`;
+    const line = lines.get(key) ?? { id, articleCode, quantity: 0, unit };
+    lines.set(key, { ...line, quantity: sumQuantities([line.quantity, quantity]) });
+  }
+  return [...lines.values()];
+}
+
+function buildOrderFields(
+  change: ImportChange,
+  piles: readonly PileInput[],
+  current: OrderAggregate | undefined,
+  context: ChangeContext,
+): OrderFields {
+  // Transports share the location of their source, so it stays once there are any.
+  const hasTransports = context.orders.listLinkedTransports(change.orderId).length > 0;
+  return {
+    locationId: current && hasTransports ? current.order.locationId : change.locationId,
+    destinationId: null,
+    foresterId: null,
+    lines: sumPilesByArticle(piles),
+    serviceDescription: '',
+    plannedStart: change.report.completedOn,
+    plannedEnd: change.report.completedOn,
+    eudrReference: change.eudrReference,
+  };
+}
+
+/** Creates or revises a harvested felling order, without a forester, from a partner's harvest report. */
+export function importHarvestReport(change: ImportChange, context: ChangeContext): OrderAggregate[] {
+  const { orderId } = change;
+  const { actor, metadata } = context;
+  if (!canCreateOrders(actor)) throw new RejectionError('notPermitted');
+  const current = findImportedOrder(orderId, change.importReference, context);
+  const importReference = advanceImportReference(
+    change.importReference,
+    current?.order.importReference ?? null,
+  );
+  if (!importReference) return [];
+  if (current && current.order.status !== 'harvested') throw new RejectionError('invalidStatus');
+
+  const piles = mergePiles(change, current);
+  const fields = buildOrderFields(change, piles, current, context);
+  const hasNewLocation = fields.locationId !== current?.order.locationId;
+  assertValidOrderFields('felling', fields, hasNewLocation ? ['locationId'] : [], context);
+  assertValidPiles(orderId, piles, context);
+
+  const report: HarvestReport = {
+    ...change.report,
+    id: current?.report?.id ?? metadata.id,
+    orderId,
+    userId: actor.id,
+    userName: actor.name,
+    isLate: false,
+    lines: piles.map((pile) => ({ ...pile, orderId })),
+  };
+  const base = current
+    ? setOrderFields(current, fields)
+    : buildDraftAggregate(orderId, 'felling', fields, context);
+  const imported = patchOrder({ ...base, report }, { importReference });
+  return [
+    recordEvent(imported, { action: current ? 'correctReport' : 'importReport', to: 'harvested' }, context),
+    ...updateLinkedTransports(report, context),
+  ];
+}

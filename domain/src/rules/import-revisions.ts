@@ -1,0 +1,49 @@
+import { MAX_EARLIER_MODULE_IDS } from '../changes/inputs';
+import type { ImportReference, OrderAggregate } from '../model/order';
+import type { ChangeContext } from './context';
+import { RejectionError } from './rejection';
+
+type RevisionMarks = Pick<ImportReference, 'moduleId' | 'earlierModuleIds' | 'isRevision' | 'issuedAt'>;
+
+export function listKnownModuleIds({ moduleId, earlierModuleIds }: RevisionMarks): string[] {
+  return [...earlierModuleIds, moduleId];
+}
+
+/** Places `incoming` against `stored`: by their chain of ids, else by time, else an original before a revision. */
+export function compareImportRevisions(
+  incoming: RevisionMarks,
+  stored: RevisionMarks,
+): 'same' | 'older' | 'newer' {
+  if (incoming.moduleId === stored.moduleId) return 'same';
+  if (stored.earlierModuleIds.includes(incoming.moduleId)) return 'older';
+  if (incoming.earlierModuleIds.includes(stored.moduleId)) return 'newer';
+  if (incoming.issuedAt && stored.issuedAt && incoming.issuedAt !== stored.issuedAt) {
+    return incoming.issuedAt > stored.issuedAt ? 'newer' : 'older';
+  }
+  return stored.isRevision && !incoming.isRevision ? 'older' : 'newer';
+}
+
+/** Returns the reference to store for `incoming`, or null if the order already has this revision or a later one. */
+export function advanceImportReference(
+  incoming: ImportReference,
+  stored: ImportReference | null,
+): ImportReference | null {
+  if (!stored) return incoming;
+  if (compareImportRevisions(incoming, stored) !== 'newer') return null;
+  const earlierModuleIds = new Set([...listKnownModuleIds(stored), ...incoming.earlierModuleIds]);
+  return { ...incoming, earlierModuleIds: [...earlierModuleIds].slice(-MAX_EARLIER_MODULE_IDS) };
+}
+
+/** Returns the order that another import, perhaps on another device, has made of the same document. */
+export function findImportedOrder(
+  orderId: string,
+  reference: ImportReference,
+  context: ChangeContext,
+): OrderAggregate | undefined {
+  const aggregate = context.orders.getOrder(orderId);
+  if (!aggregate) return undefined;
+  const { orgId, importReference } = aggregate.order;
+  if (orgId === context.actor.orgId && importReference?.documentKey === reference.documentKey)
+    return aggregate;
+  throw new RejectionError('idInUse', 'orderId');
+}
