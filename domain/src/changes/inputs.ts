@@ -6,7 +6,6 @@ import {
   latitudeSchema,
   longitudeSchema,
   masterIdSchema,
-  nameSchema,
   noteTextSchema,
   plainDateSchema,
   quantitySchema,
