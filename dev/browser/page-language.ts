@@ -1,10 +1,10 @@
-import i18next from 'i18next';
+import { i18n } from '@stammweg/frontend/src/i18n';
 
 /** Keeps the page's `lang` attribute equal to the app's language, for screen readers and hyphenation. */
 export function followAppLanguage(): void {
   const updateAttribute = (): void => {
-    document.documentElement.lang = i18next.language ?? 'en';
+    document.documentElement.lang = i18n.language;
   };
   updateAttribute();
-  i18next.on('languageChanged', updateAttribute);
+  i18n.on('languageChanged', updateAttribute);
 }

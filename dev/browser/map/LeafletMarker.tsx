@@ -25,6 +25,8 @@ export function LeafletMarker({ map, marker, onPress }: LeafletMarkerProps): Rea
       keyboard: false,
       zIndexOffset: isSelected ? SELECTED_Z_INDEX_OFFSET : 0,
     }).addTo(map);
+    // Leaflet passes a click on to the map unless the marker has a listener.
+    leafletMarker.on('click', () => undefined);
     return () => void leafletMarker.remove();
   }, [map, container, position.lat, position.lng, isPressable, isSelected]);
 

@@ -6,8 +6,8 @@ import { LAYER_STYLES, type LayerStyle, type Rgb } from './layer-styles';
 const TILE_PIXELS = 256;
 const SHADOW: Rgb = [10, 20, 16];
 /** Surfaces are sampled on a coarse grid and interpolated, which is many times faster than sampling each pixel. */
-const GRID_STEP_PIXELS = 4;
-const GRID_SIZE = TILE_PIXELS / GRID_STEP_PIXELS + 1;
+const CELL_PIXELS = 4;
+const CELL_COUNT = TILE_PIXELS / CELL_PIXELS;
 
 interface TileArea {
   left: number;
@@ -18,27 +18,30 @@ interface TileArea {
 /** `slopeX` and `slopeY` are the value's change per pixel. */
 type PixelVisitor = (pixelIndex: number, value: number, slopeX: number, slopeY: number) => void;
 
-function visitPixels({ left, top, unitsPerPixel }: TileArea, surface: Surface, visit: PixelVisitor): void {
-  const step = GRID_STEP_PIXELS * unitsPerPixel;
-  const samples = new Float64Array(GRID_SIZE ** 2).map((_, index) =>
-    surface(left + (index % GRID_SIZE) * step, top + Math.floor(index / GRID_SIZE) * step),
-  );
-  for (let pixelIndex = 0; pixelIndex < TILE_PIXELS ** 2; pixelIndex++) {
-    const gridX = (pixelIndex % TILE_PIXELS) / GRID_STEP_PIXELS;
-    const gridY = Math.floor(pixelIndex / TILE_PIXELS) / GRID_STEP_PIXELS;
-    const fractionX = gridX - Math.floor(gridX);
-    const fractionY = gridY - Math.floor(gridY);
-    const sampleIndex = Math.floor(gridY) * GRID_SIZE + Math.floor(gridX);
-    const topLeft = samples[sampleIndex] ?? 0;
-    const changeX = (samples[sampleIndex + 1] ?? 0) - topLeft;
-    const changeY = (samples[sampleIndex + GRID_SIZE] ?? 0) - topLeft;
-    const twist = (samples[sampleIndex + GRID_SIZE + 1] ?? 0) - topLeft - changeX - changeY;
-    visit(
-      pixelIndex,
-      topLeft + changeX * fractionX + changeY * fractionY + twist * fractionX * fractionY,
-      (changeX + twist * fractionY) / GRID_STEP_PIXELS,
-      (changeY + twist * fractionX) / GRID_STEP_PIXELS,
+/** With `isNearZeroOnly`, skips the grid cells that are far from the line where the surface is 0. */
+function visitPixels(area: TileArea, surface: Surface, visit: PixelVisitor, isNearZeroOnly = false): void {
+  const step = CELL_PIXELS * area.unitsPerPixel;
+  const sampleRow = (row: number): number[] =>
+    Array.from({ length: CELL_COUNT + 1 }, (_, column) =>
+      surface(area.left + column * step, area.top + row * step),
     );
+
+  let lowerSamples = sampleRow(0);
+  for (let row = 0; row < CELL_COUNT; row++) {
+    const upperSamples = lowerSamples;
+    lowerSamples = sampleRow(row + 1);
+    for (let column = 0; column < CELL_COUNT; column++) {
+      const corner = upperSamples[column] ?? 0;
+      const slopeX = ((upperSamples[column + 1] ?? 0) - corner) / CELL_PIXELS;
+      const slopeY = ((lowerSamples[column] ?? 0) - corner) / CELL_PIXELS;
+      if (isNearZeroOnly && Math.abs(calculateDistance(corner, slopeX, slopeY)) > 3 * CELL_PIXELS) continue;
+      const cornerIndex = (row * TILE_PIXELS + column) * CELL_PIXELS;
+      for (let y = 0; y < CELL_PIXELS; y++) {
+        for (let x = 0; x < CELL_PIXELS; x++) {
+          visit(cornerIndex + y * TILE_PIXELS + x, corner + slopeX * x + slopeY * y, slopeX, slopeY);
+        }
+      }
+    }
   }
 }
 
@@ -77,10 +80,11 @@ function paintTile(area: TileArea, style: LayerStyle): ImageData {
     );
   });
   for (const { surface, color, widthPixels } of style.lines) {
-    visitPixels(area, surface, (pixelIndex, value, slopeX, slopeY) => {
+    const paintLine: PixelVisitor = (pixelIndex, value, slopeX, slopeY) => {
       const coverage = (widthPixels + 1) / 2 - Math.abs(calculateDistance(value, slopeX, slopeY));
       blendPixel(pixels, pixelIndex, color, coverage);
-    });
+    };
+    visitPixels(area, surface, paintLine, true);
   }
   return new ImageData(pixels, TILE_PIXELS);
 }

@@ -1,0 +1,101 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import sharp from 'sharp';
+import { WINDOW_SIZES, type WindowSizeName } from './app-devices';
+
+const SYNC_TIMEOUT_MS = 40_000;
+const STABLE_FRAME_COUNT = 8;
+const MAX_FRAME_COUNT = 180;
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+export async function submitSignIn(page: Page, { email, password }: Credentials) {
+  await page.getByTestId('sign-in-email').fill(email);
+  await page.getByTestId('sign-in-password').fill(password);
+  await page.getByTestId('sign-in-submit').click();
+}
+
+/** Waits until the sync badge reports that nothing is pending. After a write, first assert its visible effect. */
+export async function waitUntilSynced(page: Page) {
+  // Every test waits here, and a locator's polling interval grows to half a second.
+  await page.waitForFunction(() => document.querySelector('[data-testid="sync-badge-synced"]'), null, {
+    polling: 25,
+    timeout: SYNC_TIMEOUT_MS,
+  });
+}
+
+/** Switches flight mode. */
+export async function setOffline(page: Page, isOffline: boolean) {
+  await page.context().setOffline(isOffline);
+  await page.waitForFunction((expectedOnline) => navigator.onLine === expectedOnline, !isOffline);
+}
+
+/** Waits until fonts and images have loaded and the page has stopped changing, or for `MAX_FRAME_COUNT` frames. */
+export async function waitUntilStable(page: Page) {
+  await page.evaluate(
+    async ([stableFrameCount, maxFrameCount]) => {
+      let unchangedFrames = 0;
+      const observer = new MutationObserver(() => (unchangedFrames = 0));
+      observer.observe(document.body, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+        characterData: true,
+      });
+      for (let frame = 0; frame < maxFrameCount && unchangedFrames < stableFrameCount; frame++) {
+        await new Promise(requestAnimationFrame);
+        const isLoading =
+          document.fonts.status === 'loading' || [...document.images].some(({ complete }) => !complete);
+        const isAnimating = document
+          .getAnimations()
+          .some(({ playState, effect }) => playState === 'running' && effect?.getTiming().iterations === 1);
+        unchangedFrames = isLoading || isAnimating ? 0 : unchangedFrames + 1;
+      }
+      observer.disconnect();
+    },
+    [STABLE_FRAME_COUNT, MAX_FRAME_COUNT],
+  );
+}
+
+/** Changes the window's size, as a rotation or split screen does. */
+export async function resizeWindow(page: Page, size: WindowSizeName) {
+  await page.setViewportSize(WINDOW_SIZES[size]);
+  await waitUntilStable(page);
+}
+
+/** Opens a tab by its route name. On a phone, a tab that has no room in the bar is opened through More. */
+export async function openTab(page: Page, routeName: string) {
+  await page.getByTestId('tab-Home').waitFor();
+  const tab = page.getByTestId(`tab-${routeName}`);
+  if (await tab.isVisible()) return tab.click();
+  await page.getByTestId('tab-More').click();
+  await page.getByTestId(`more-${routeName}`).click();
+}
+
+/** As `getByText`, but leaves out covered screens and panes, which stay mounted. */
+export function getShownText(page: Page, text: string | RegExp) {
+  return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)'));
+}
+
+/** Presses a date field and picks `date`, given as YYYY-MM-DD. */
+export async function pickDate(dateField: Locator, date: string) {
+  await dateField.click();
+  const picker = dateField.page().getByTestId('date-picker');
+  await picker.locator('input').fill(date);
+  await picker.getByRole('button', { name: 'OK' }).click();
+  await expect(picker).toBeHidden();
+}
+
+/** Presses a button that opens the file picker, and picks a file with this name and content. */
+export async function pickFile(button: Locator, name: string, content: Buffer | string) {
+  const [chooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+/** Presses a button that opens the camera, and takes a plain picture of the given size. */
+export async function takePhoto(button: Locator, { width = 800, height = 600, background = '#6B8E4E' } = {}) {
+  const picture = sharp({ create: { width, height, background, channels: 3 } });
+  await pickFile(button, 'photo.jpg', await picture.jpeg().toBuffer());
+}

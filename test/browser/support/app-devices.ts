@@ -1,0 +1,73 @@
+import type { Browser, BrowserContext } from '@playwright/test';
+import type { LatLng } from '@stammweg/domain';
+import type { AppServers } from './app-servers';
+
+export const WINDOW_SIZES = {
+  narrow: { width: 320, height: 640 },
+  phone: { width: 390, height: 844 },
+  portrait: { width: 820, height: 1180 },
+  landscape: { width: 1180, height: 820 },
+};
+
+export type WindowSizeName = keyof typeof WINDOW_SIZES;
+
+type Permission = 'camera' | 'geolocation';
+export const ALL_PERMISSIONS: Permission[] = ['camera', 'geolocation'];
+
+export interface DeviceOptions {
+  size?: WindowSizeName;
+  locale?: string;
+  colorScheme?: 'light' | 'dark';
+  /** Both are granted by default. One that is not listed is denied. */
+  permissions?: Permission[];
+  geolocation?: LatLng;
+}
+
+const DEFAULT_OPTIONS: Required<DeviceOptions> = {
+  size: 'phone',
+  locale: 'en-GB',
+  colorScheme: 'light',
+  permissions: ALL_PERMISSIONS,
+  geolocation: { lat: 49.0169, lng: 13.2353 },
+};
+
+/** Opens the app in browser contexts, each with its own storage as a device has. */
+export function createDevicePool(browser: Browser, { appUrl, hub }: AppServers) {
+  const contexts: BrowserContext[] = [];
+  /** Uncaught errors, and requests to any host but the app and the hub. */
+  const violations: string[] = [];
+
+  function recordViolations(context: BrowserContext) {
+    context.on('weberror', (webError) => {
+      violations.push(`Uncaught error: ${webError.error().stack || webError.error().message}`);
+    });
+    context.on('request', (request) => {
+      const { protocol, origin, href } = new URL(request.url());
+      if (protocol !== 'data:' && ![appUrl, hub.url].includes(origin)) violations.push(`Request to ${href}`);
+    });
+  }
+
+  async function openDevice(options: DeviceOptions = {}) {
+    const { size, locale, colorScheme, permissions, geolocation } = { ...DEFAULT_OPTIONS, ...options };
+    const context = await browser.newContext({
+      viewport: WINDOW_SIZES[size],
+      locale,
+      colorScheme,
+      timezoneId: hub.context.settings.timeZone,
+      geolocation: { latitude: geolocation.lat, longitude: geolocation.lng },
+      reducedMotion: 'reduce',
+    });
+    contexts.push(context);
+    recordViolations(context);
+    await context.grantPermissions(permissions);
+    const page = await context.newPage();
+    await page.goto(appUrl);
+    return page;
+  }
+
+  async function closeAll() {
+    await Promise.all(contexts.splice(0).map((context) => context.close()));
+  }
+
+  return { openDevice, violations, closeAll };
+}

@@ -1,0 +1,5 @@
+import { exportWebBuild } from './web-build';
+
+export default async function setUpBrowserTests() {
+  await exportWebBuild();
+}

@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './browser/support/chromium';
+
+export default defineConfig({
+  testDir: 'browser',
+  globalSetup: './browser/support/global-setup.ts',
+  fullyParallel: true,
+  // Each worker runs its own Chromium and hub.
+  workers: 2,
+  // The timeouts only end a test that hangs, so they allow for a slow and busy machine.
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: getChromiumLaunchOptions(),
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});

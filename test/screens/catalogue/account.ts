@@ -1,0 +1,3 @@
+import type { CatalogueScreen } from '../catalogue-screen';
+
+export const ACCOUNT_SCREENS: CatalogueScreen[] = [];

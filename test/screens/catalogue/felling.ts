@@ -1,0 +1,3 @@
+import type { CatalogueScreen } from '../catalogue-screen';
+
+export const FELLING_SCREENS: CatalogueScreen[] = [];

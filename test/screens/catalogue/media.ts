@@ -1,0 +1,3 @@
+import type { CatalogueScreen } from '../catalogue-screen';
+
+export const MEDIA_SCREENS: CatalogueScreen[] = [];
