@@ -96,3 +96,8 @@ img {
   background: none;
   color: inherit;
 }
+
+/* A phone detaches covered screens. Here they keep their layout, which FlashList needs, but take no focus. */
+[data-testid='covered-screen'] {
+  visibility: hidden;
+}

@@ -1,24 +1,30 @@
-import { NavigationContainer } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashBoundary, LoadingView, OverlayProvider } from '../src/components';
+import { CrashBoundary } from '../src/components';
 import type { ScreenAdapters } from '../src/device/screen-adapters';
 import { ScreenAdaptersContext } from '../src/device/screen-adapters-context';
 import type { ServiceAdapters } from '../src/device/service-adapters';
-import { useNavigationTheme } from './navigation/use-navigation-theme';
+import { ServicesProvider } from '../src/store/ServicesProvider';
+import { LaunchView, RootNavigator } from './navigation/RootNavigator';
 import { useBundledFonts } from './use-bundled-fonts';
+
+void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
   serviceAdapters: ServiceAdapters;
   screenAdapters: ScreenAdapters;
 }
 
-export function App({ screenAdapters }: AppProps): ReactElement {
+export function App({ serviceAdapters, screenAdapters }: AppProps): ReactElement {
   const areFontsReady = useBundledFonts();
-  const navigationTheme = useNavigationTheme();
+  useEffect(() => {
+    if (areFontsReady) SplashScreen.hide();
+  }, [areFontsReady]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -26,9 +32,9 @@ export function App({ screenAdapters }: AppProps): ReactElement {
           <ScreenAdaptersContext value={screenAdapters}>
             <StatusBar style="auto" />
             <CrashBoundary>
-              <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-                <OverlayProvider>{areFontsReady && <LoadingView />}</OverlayProvider>
-              </NavigationContainer>
+              <ServicesProvider adapters={serviceAdapters}>
+                {areFontsReady ? <RootNavigator /> : <LaunchView />}
+              </ServicesProvider>
             </CrashBoundary>
           </ScreenAdaptersContext>
         </KeyboardProvider>

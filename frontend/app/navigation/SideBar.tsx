@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SIZE, SPACE } from '../../constants';
 import { AppText, BrandMark, HStack, VStack } from '../../src/components';
+import { SyncIndicator } from '../account/SyncBadge';
 import { UserSummary } from '../account/UserSummary';
 import type { NavigationBarProps } from './BottomBar';
 import { CompactTabButton, SidebarTabButton } from './TabButtons';
@@ -46,6 +47,7 @@ export function SideBar({ tabs, selectedName, onSelect, user, isRail }: SideBarP
             />
           ))}
         </VStack>
+        <SyncIndicator isCompact={isRail} />
         {!isRail && (
           <View style={styles.inset}>
             <UserSummary user={user} />

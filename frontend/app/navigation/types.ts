@@ -45,6 +45,17 @@ export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
   NativeStackScreenProps<RootStackParams>
 >;
 
+export type SignedOutStackParams = {
+  SignIn: undefined;
+  CodeRequest: { email: string };
+  CodeRedemption: { email: string; isCodeRequested: boolean };
+};
+
+export type SignedOutScreenProps<Name extends keyof SignedOutStackParams> = NativeStackScreenProps<
+  SignedOutStackParams,
+  Name
+>;
+
 export interface TabOptions {
   labelKey: TextKey;
   icon: IconName;

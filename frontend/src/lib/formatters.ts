@@ -1,7 +1,11 @@
 import type { Amount, Course, Language, LatLng, Order } from '@stammweg/domain';
-import { differenceInHours, differenceInMinutes, format, isSameYear, parseISO } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
 import { i18n, useLanguage } from '../i18n';
 
 const LOCALE_SETTINGS = {

@@ -35,6 +35,7 @@ export interface ButtonProps {
   /** Distinguishes buttons with the same `label`, and should start with it. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
+  testID?: string;
 }
 
 export function Button({
@@ -47,6 +48,7 @@ export function Button({
   isLoading,
   accessibilityLabel = label,
   style,
+  testID,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
@@ -60,6 +62,7 @@ export function Button({
       disabled={isDisabled}
       onPress={isBusy ? undefined : handlePress}
       style={[styles.button, styles.labelled, styles[variant], isLarge && styles.large, style]}
+      testID={testID}
     >
       <View style={[styles.content, isBusy && styles.hidden]}>
         {icon && <Icon name={icon} size={isLarge ? 24 : 20} color={color} />}
@@ -92,6 +95,7 @@ export function IconButton({
   isDisabled,
   isLoading,
   style,
+  testID,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
@@ -104,6 +108,7 @@ export function IconButton({
       disabled={isDisabled}
       onPress={isBusy ? undefined : handlePress}
       style={[styles.button, styles.square, styles[variant], style]}
+      testID={testID}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={palette[color]} />

@@ -9,7 +9,7 @@ import { IconButton } from '../base/Button';
 import { LabelledInput, type LabelledInputProps } from '../inputs/LabelledInput';
 import type { FieldBinding } from './field-binding';
 
-type TextFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> &
+export type TextFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> &
   Omit<LabelledInputProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'>;
 
 /** Pass `multiline` for notes and descriptions. */

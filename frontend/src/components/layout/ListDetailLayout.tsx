@@ -32,7 +32,11 @@ export function ListDetailLayout({
 
   return (
     <View style={styles.panes}>
-      <View aria-hidden={isListCovered} style={isTablet ? styles.listPane : styles.fill}>
+      <View
+        aria-hidden={isListCovered}
+        testID={isListCovered ? 'covered-screen' : 'list-pane'}
+        style={isTablet ? styles.listPane : styles.fill}
+      >
         <InsetBoundary consumedEdge={isTablet ? 'right' : null}>{list}</InsetBoundary>
       </View>
       {(isTablet || isListCovered) && (

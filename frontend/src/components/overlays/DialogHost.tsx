@@ -1,5 +1,5 @@
 import { noteTextSchema } from '@stammweg/domain';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
@@ -7,7 +7,7 @@ import { useSchemaForm } from '../../lib';
 import { Button } from '../base/Button';
 import { TextField } from '../form/TextFields';
 import { ButtonRow } from '../layout/Stacks';
-import { useDialogQueue, type DialogRequest } from './dialog-store';
+import { dismissAllDialogs, useDialogQueue, type DialogRequest } from './dialog-store';
 import { MessageDialog } from './MessageDialog';
 
 const optionalReasonSchema = z.object({ reason: noteTextSchema });
@@ -62,5 +62,6 @@ function RequestDialog({ request }: { request: DialogRequest }): ReactElement {
 
 export function DialogHost(): ReactElement | null {
   const request = useDialogQueue(({ requests }) => requests[0]);
+  useEffect(() => dismissAllDialogs, []);
   return request ? <RequestDialog key={request.id} request={request} /> : null;
 }

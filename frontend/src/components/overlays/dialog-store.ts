@@ -44,6 +44,10 @@ function enqueueDialog(options: Omit<DialogRequest, 'id' | 'close'>): Promise<st
   });
 }
 
+export function dismissAllDialogs(): void {
+  for (const request of useDialogQueue.getState().requests) request.close(null);
+}
+
 /** Resolves to true if the user confirms. */
 export async function confirmAction(options: ConfirmOptions): Promise<boolean> {
   return (await enqueueDialog({ ...options, kind: 'confirm' })) !== null;

@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants';
+import { AppText, EmptyView, ErrorView, LoadingView, ScreenFrame } from '../../src/components';
+import { useFailedItems } from '../../src/hooks/use-sync';
+import { useAppNavigation } from '../navigation/use-app-navigation';
+import { FailedItemCard } from './FailedItemCard';
+
+function FailedItemList(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { data: items, error, refetch } = useFailedItems();
+  if (error) return <ErrorView error={error} onRetry={refetch} />;
+  if (!items) return <LoadingView />;
+  if (items.length === 0) {
+    return (
+      <EmptyView
+        icon="checkmark-done-outline"
+        tone="green"
+        title={t('account.failedItems.emptyTitle')}
+        message={t('account.failedItems.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      ListHeaderComponent={
+        <AppText color="textSecondary" style={styles.cell}>
+          {t('account.failedItems.explanation')}
+        </AppText>
+      }
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <FailedItemCard
+            item={item}
+            onOpenOrder={(orderId) => navigation.navigate('OrderDetail', { orderId })}
+          />
+        </View>
+      )}
+    />
+  );
+}
+
+export function FailedItemsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame title={t('account.failedItems.title')} isScrollable={false} width="column">
+      <FailedItemList />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg } });

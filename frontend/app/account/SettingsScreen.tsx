@@ -1,0 +1,143 @@
+import { LANGUAGES, type Language } from '@stammweg/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ColumnGrid,
+  confirmAction,
+  ContentCard,
+  Divider,
+  KeyValueRow,
+  ListRow,
+  RadioRow,
+  RowGroup,
+  ScreenFrame,
+  Section,
+  showErrorToast,
+  SwitchRow,
+  VStack,
+} from '../../src/components';
+import { useScreenAdapters } from '../../src/device/screen-adapters-context';
+import { useOwnOrganisation } from '../../src/hooks/use-master-data';
+import { useCurrentUser, useSessionCommands } from '../../src/hooks/use-session';
+import { useSettings, useUpdateSettings } from '../../src/hooks/use-settings';
+import { useSyncStatus } from '../../src/hooks/use-sync';
+import { resolveLanguage } from '../../src/i18n';
+import { DeviceDataSection } from './DeviceDataSection';
+import { PasswordChangeSheet } from './PasswordChangeSheet';
+import { UserSummary } from './UserSummary';
+
+function AccountSection(): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { data: organisation } = useOwnOrganisation();
+  const { updatePreferences } = useSessionCommands();
+  const [isChangingPassword, setIsChangingPassword] = useState(false);
+  return (
+    <Section title={t('account.settings.account')}>
+      <ContentCard>
+        <UserSummary user={user} />
+        <Divider />
+        {organisation && (
+          <KeyValueRow isStacked label={t('account.settings.organisation')} value={organisation.name} />
+        )}
+        <KeyValueRow isStacked label={t('account.email')} value={user.email} />
+      </ContentCard>
+      <RowGroup>
+        <SwitchRow
+          icon="mail-outline"
+          label={t('account.settings.notifications')}
+          description={t('account.settings.notificationsHint')}
+          isChecked={user.emailNotifications}
+          onChange={(emailNotifications) => updatePreferences({ emailNotifications }).catch(showErrorToast)}
+        />
+        <ListRow
+          icon="key-outline"
+          title={t('account.passwordChange.title')}
+          onPress={() => setIsChangingPassword(true)}
+        />
+      </RowGroup>
+      {isChangingPassword && <PasswordChangeSheet onClose={() => setIsChangingPassword(false)} />}
+    </Section>
+  );
+}
+
+function LanguageSection(): ReactElement {
+  const { t } = useTranslation();
+  const { getLanguageTags } = useScreenAdapters();
+  const { languageOverride } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const { updatePreferences } = useSessionCommands();
+
+  function selectLanguage(language: Language | null): void {
+    updateSettings({ languageOverride: language });
+    // The hub writes its e-mails in the account's language.
+    updatePreferences({ language: language ?? resolveLanguage(getLanguageTags()) }).catch(showErrorToast);
+  }
+
+  return (
+    <Section title={t('account.settings.language')}>
+      <RowGroup>
+        <RadioRow
+          label={t('account.settings.deviceLanguage')}
+          isChecked={languageOverride === null}
+          onChange={() => selectLanguage(null)}
+        />
+        {LANGUAGES.map((language) => (
+          <RadioRow
+            key={language}
+            label={t(`account.settings.languageName.${language}`)}
+            isChecked={languageOverride === language}
+            onChange={() => selectLanguage(language)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const { signOut } = useSessionCommands();
+  const { pendingCount, failedCount } = useSyncStatus();
+  const unsentCount = pendingCount + failedCount;
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      icon: unsentCount > 0 ? 'warning-outline' : 'log-out-outline',
+      title: t('account.signOut.title'),
+      message:
+        unsentCount > 0 ? t('account.signOut.unsent', { count: unsentCount }) : t('account.signOut.message'),
+      confirmLabel: t('account.signOut.button'),
+      isDestructive: unsentCount > 0,
+    });
+    if (isConfirmed) await signOut();
+  }
+
+  return (
+    <Button
+      variant="dangerOutline"
+      icon="log-out-outline"
+      label={t('account.signOut.button')}
+      onPress={confirmSignOut}
+    />
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame title={t('common.tab.settings')}>
+      <ColumnGrid minColumnWidth={320} maxColumns={2} gap="xl">
+        <VStack gap="xl">
+          <AccountSection />
+          <LanguageSection />
+        </VStack>
+        <VStack gap="xl">
+          <DeviceDataSection />
+          <SignOutButton />
+        </VStack>
+      </ColumnGrid>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,63 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../constants';
+import { BrandMark, ErrorView, OverlayProvider, ScreenFrame } from '../../src/components';
+import { useScreenAdapters } from '../../src/device/screen-adapters-context';
+import { useSession, useSessionCommands } from '../../src/hooks/use-session';
+import { useSettings } from '../../src/hooks/use-settings';
+import { i18n, resolveLanguage } from '../../src/i18n';
+import { SyncAlertDialog } from '../account/SyncAlertDialog';
+import { SignedInStack } from './SignedInStack';
+import { SignedOutStack } from './SignedOutStack';
+import { useNavigationTheme } from './use-navigation-theme';
+
+function useLanguageSetting(): void {
+  const { getLanguageTags } = useScreenAdapters();
+  const language = useSettings().languageOverride ?? resolveLanguage(getLanguageTags());
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [language]);
+}
+
+/** Continues the splash screen until the fonts and the stored session have loaded. */
+export function LaunchView(): ReactElement {
+  return (
+    <View style={useStyles().launch}>
+      <BrandMark size={200} />
+    </View>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { status, user, startError } = useSession();
+  const { retryStart } = useSessionCommands();
+  const theme = useNavigationTheme();
+  useLanguageSetting();
+
+  if (status === 'loading') return <LaunchView />;
+  if (status === 'unavailable') {
+    return (
+      <ScreenFrame title={t('common.appName')}>
+        <ErrorView error={startError} onRetry={retryStart} />
+      </ScreenFrame>
+    );
+  }
+
+  const signedInUser = status === 'signedIn' ? user : null;
+  return (
+    // The key drops the previous user's screens, sheets and dialogs.
+    <NavigationContainer key={signedInUser?.id} theme={theme} documentTitle={{ enabled: false }}>
+      <OverlayProvider>
+        {signedInUser ? <SignedInStack user={signedInUser} /> : <SignedOutStack />}
+        {signedInUser && <SyncAlertDialog />}
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  launch: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.brand },
+}));
