@@ -49,6 +49,7 @@ export async function up(database: Knex): Promise<void> {
       language text not null check (language in ('en', 'de')),
       email_notifications boolean not null,
       password_hash text,
+      erased_at timestamptz,
       active boolean not null,
       updated_at timestamptz(3) not null
     );

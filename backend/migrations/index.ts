@@ -3,6 +3,7 @@ import * as masterData from './001-master-data';
 import * as accounts from './002-accounts';
 import * as orders from './003-orders';
 import * as sync from './004-sync';
+import * as notifications from './009-notifications';
 
 /** Listed statically, so that the build bundles them. Applied in this order. */
 export const MIGRATIONS: Record<string, Knex.Migration> = {
@@ -10,4 +11,5 @@ export const MIGRATIONS: Record<string, Knex.Migration> = {
   '002-accounts': accounts,
   '003-orders': orders,
   '004-sync': sync,
+  '009-notifications': notifications,
 };

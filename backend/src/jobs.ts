@@ -3,12 +3,14 @@ import type { JobDefinition } from './common/jobs';
 import { postingExpiryJob, replyDeadlineJob } from './exchange/exchange-jobs';
 import { sendMailJob } from './mail/mail-service';
 import { cleanUpJob } from './maintenance/maintenance-service';
+import { bundleNotificationsJob } from './notifications/notification-service';
 import { cleanUpSyncJob } from './sync/sync-jobs';
 
 /** Every background job of the hub. */
 export const HUB_JOBS: JobDefinition[] = [
   sendMailJob,
   sendSignInCodeJob,
+  bundleNotificationsJob,
   cleanUpJob,
   replyDeadlineJob,
   postingExpiryJob,

@@ -59,7 +59,7 @@ export async function startHub(settings: HubSettings): Promise<RunningHub> {
     await mkdir(settings.mediaDirectory, { recursive: true, mode: 0o700 });
     await migrateDatabase(database, settings.databaseUrl);
     await changeListener.connect();
-    jobRunner = await startJobRunner(context, HUB_JOBS);
+    jobRunner = startJobRunner(context, HUB_JOBS);
     await once(server.listen(settings.port, settings.host), 'listening');
   } catch (error) {
     await releaseResources();

@@ -73,3 +73,11 @@ export function deleteUserSessions(
 export async function deleteSessionsExpiredBefore(database: Database, cutoff: Date): Promise<void> {
   await database('sessions').where('expiresAt', '<', cutoff).delete();
 }
+
+export async function deleteSessionsOfInactiveUsers(database: Database, userIds: string[]): Promise<void> {
+  await queryRows(
+    database,
+    'delete from sessions using users where users.id = user_id and not users.active and user_id = any(:userIds)',
+    { userIds },
+  );
+}

@@ -47,7 +47,7 @@ export const sendSignInCodeJob: JobDefinition<{ email: string; purpose: CodePurp
 };
 
 export function queueSignInCodes(database: Database, purpose: CodePurpose, emails: string[]): Promise<void> {
-  const requests = emails.map((email) => ({ payload: { email, purpose } }));
+  const requests = emails.map((email) => ({ payload: { email, purpose }, flags: [email] }));
   return enqueueJobs(database, sendSignInCodeJob, requests);
 }
 

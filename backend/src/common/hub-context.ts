@@ -1,7 +1,7 @@
 import type { ChangeListener } from '../sync/change-listener';
 import type { Database } from './database';
 import type { Logger } from './logger';
-import type { HubSettings } from './settings';
+import type { CommandSettings, HubSettings } from './settings';
 
 /** The resources of one hub process, passed to every route and job. */
 export interface HubContext {
@@ -11,4 +11,10 @@ export interface HubContext {
   changeListener: ChangeListener;
   /** Aborted when shutdown begins, so that long polls return. */
   shutdownSignal: AbortSignal;
+}
+
+/** The resources of one of the operator's commands. */
+export interface CommandContext {
+  settings: CommandSettings;
+  database: Database;
 }

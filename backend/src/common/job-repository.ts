@@ -39,3 +39,9 @@ export async function unlockWorkerPools(database: Database, poolIds: string[]): 
   if (poolIds.length === 0) return;
   await queryRows(database, 'select graphile_worker.force_unlock_workers(:poolIds)', { poolIds });
 }
+
+export function listJobIdsWithFlag(database: Database, flag: string): Promise<number[]> {
+  return database('graphileWorker.jobs')
+    .whereJsonSupersetOf('flags', { [flag]: true })
+    .pluck('id');
+}

@@ -15,6 +15,8 @@ interface JobRequest<Payload> {
   payload: Payload;
   /** Defaults to now. */
   runAt?: Date | string;
+  /** Labels by which the job can be found. The queue offers no search by payload. */
+  flags?: string[];
 }
 
 /** Enqueues jobs in the caller's transaction, so that they exist only if that commits. */
@@ -24,9 +26,10 @@ export async function enqueueJobs<Payload extends object>(
   requests: JobRequest<Payload>[],
 ): Promise<void> {
   if (requests.length === 0) return;
-  const specs = requests.map(({ payload, runAt }) => ({
+  const specs = requests.map(({ payload, runAt, flags }) => ({
     identifier: job.name,
     payload,
+    flags,
     run_at: runAt,
     max_attempts: job.maxAttempts,
   }));

@@ -1,5 +1,6 @@
 import { createTransport } from 'nodemailer';
 import type { Database } from '../common/database';
+import { deleteJobs, listJobIdsWithFlag } from '../common/job-repository';
 import { enqueueJobs, type JobDefinition } from '../common/jobs';
 import type { HubSettings } from '../common/settings';
 
@@ -48,5 +49,10 @@ export const sendMailJob: JobDefinition<MailMessage> = {
 
 /** Queues `message` in the caller's transaction. It is retried until the SMTP server accepts it. */
 export function enqueueMail(transaction: Database, message: MailMessage): Promise<void> {
-  return enqueueJobs(transaction, sendMailJob, [{ payload: message }]);
+  return enqueueJobs(transaction, sendMailJob, [{ payload: message, flags: [message.to] }]);
+}
+
+/** Deletes the queued mail to `address`. A mail job has its recipient as a flag. */
+export async function cancelMailTo(transaction: Database, address: string): Promise<void> {
+  await deleteJobs(transaction, await listJobIdsWithFlag(transaction, address));
 }

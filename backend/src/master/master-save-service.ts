@@ -1,7 +1,9 @@
+import { deleteSessionsOfInactiveUsers } from '../auth/session-repository';
 import type { Transaction } from '../common/database';
 import { advanceMasterClock, lockMasterClock } from './master-clock-repository';
 import { MASTER_KINDS, type MasterRecords } from './master-records';
 import {
+  deactivateOrphanedHauliers,
   recordForesterOrganisations,
   updatePasswordHashes,
   upsertMasterRecords,
@@ -27,10 +29,16 @@ export async function saveMasterData(
 ): Promise<{ stamp: string }> {
   const stamp = await lockMasterClock(transaction);
   const rows = { ...records, partnerships: addReverseDirections(records.partnerships ?? []) };
+  if (records.users) {
+    // A reactivated user signs in again, so that a lost device does not regain access.
+    const activeUserIds = records.users.filter(({ active }) => active).map(({ id }) => id);
+    await deleteSessionsOfInactiveUsers(transaction, activeUserIds);
+  }
   let changedRowCount = 0;
   for (const kind of MASTER_KINDS) {
     changedRowCount += await upsertMasterRecords(transaction, kind, rows[kind] ?? [], stamp);
   }
+  if (records.organisations) await deactivateOrphanedHauliers(transaction, stamp);
   if (records.users) {
     await updatePasswordHashes(transaction, records.users);
     await recordForesterOrganisations(transaction, stamp);

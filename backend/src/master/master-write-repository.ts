@@ -52,3 +52,11 @@ export async function recordForesterOrganisations(transaction: Transaction, stam
     { stamp },
   );
 }
+
+/** Nobody could answer a request that is assigned to the haulier of a deactivated organisation. */
+export async function deactivateOrphanedHauliers(transaction: Transaction, stamp: string): Promise<void> {
+  await transaction('hauliers')
+    .where('active', true)
+    .whereIn('orgId', transaction('organisations').where('active', false).select('id'))
+    .update({ active: false, updatedAt: stamp });
+}

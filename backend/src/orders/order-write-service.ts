@@ -3,6 +3,7 @@ import { OrderWorkingSet, type EventOrigin, type OrderAggregate } from '@stammwe
 import type { Transaction } from '../common/database';
 import type { CommandSettings } from '../common/settings';
 import { scheduleExchangeJobs } from '../exchange/exchange-schedule';
+import { queueOrderNotifications } from '../notifications/notification-service';
 import { raiseFeed } from '../sync/feed-repository';
 import { assignNumbers } from './order-number-service';
 import { lockLocationsAndListOpenOrderIds, lockOrderFamilies } from './order-repository';
@@ -40,6 +41,7 @@ export async function writeOrders<Result>(
   await saveOrders(transaction, writes, orders);
   // Whatever follows from a write belongs here, so that it commits or rolls back with the write.
   await scheduleExchangeJobs(transaction, writes, settings.timeZone);
+  await queueOrderNotifications(transaction, writes);
   await raiseFeed(transaction, writes);
   return result;
 }

@@ -1,0 +1,86 @@
+import type { Language } from '@stammweg/domain';
+import { composeMail } from '../mail/compose-mail';
+import type { MailMessage } from '../mail/mail-service';
+import type { PendingNotification, Recipient } from './notification-repository';
+import type { NotificationKind } from './order-notifications';
+
+interface NotificationTexts {
+  locale: string;
+  titles: Record<NotificationKind, string>;
+  formatBundleSubject: (orderCount: number) => string;
+  pieces: string;
+  footer: string;
+}
+
+const TEXTS: Record<Language, NotificationTexts> = {
+  en: {
+    locale: 'en-GB',
+    titles: {
+      fellingOrder: 'New felling order',
+      assigned: 'New freight order, please accept or decline',
+      termsChanged: 'Freight order changed, please confirm again',
+      withdrawn: 'Order is no longer assigned to you',
+      accepted: 'Transport accepted',
+      declined: 'Order declined',
+      needsHaulier: 'Transport request needs a haulier',
+      timberReady: 'Timber is ready for pickup',
+      cancelled: 'Order cancelled',
+    },
+    formatBundleSubject: (orderCount) => `News on ${orderCount} orders`,
+    pieces: 'pcs',
+    footer: 'Open Stammweg for the details. You can switch these e-mails off in Settings.',
+  },
+  de: {
+    locale: 'de-DE',
+    titles: {
+      fellingOrder: 'Neuer Einschlagsauftrag',
+      assigned: 'Neuer Transportauftrag, bitte annehmen oder ablehnen',
+      termsChanged: 'Transportauftrag geändert, bitte erneut bestätigen',
+      withdrawn: 'Auftrag ist Ihnen nicht mehr zugewiesen',
+      accepted: 'Transport angenommen',
+      declined: 'Auftrag abgelehnt',
+      needsHaulier: 'Transportanfrage braucht einen Fuhrunternehmer',
+      timberReady: 'Holz ist abfuhrbereit',
+      cancelled: 'Auftrag storniert',
+    },
+    formatBundleSubject: (orderCount) => `Neues zu ${orderCount} Aufträgen`,
+    pieces: 'Stk.',
+    footer:
+      'Die Einzelheiten finden Sie in Stammweg. Diese E-Mails können Sie in den Einstellungen abschalten.',
+  },
+};
+
+/** Mail passes through other people's servers, so it holds no notes, descriptions or people's names. */
+function describeOrder(notification: PendingNotification, { locale, pieces }: NotificationTexts): string {
+  const { kind, number, locationName, quantity, unit, plannedStart, plannedEnd } = notification;
+  if (kind === 'withdrawn') return number;
+  const parts = [
+    number,
+    locationName,
+    `${quantity.toLocaleString(locale)} ${unit === 'pcs' ? pieces : unit}`,
+  ];
+  if (plannedStart && plannedEnd) {
+    const dateFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' });
+    parts.push(dateFormat.formatRange(new Date(plannedStart), new Date(plannedEnd)));
+  }
+  return parts.join(' · ').replace(/\s+/g, ' ');
+}
+
+export function composeNotificationMail(
+  recipient: Recipient,
+  notifications: PendingNotification[],
+): MailMessage {
+  const texts = TEXTS[recipient.language];
+  const sections = [...new Set(notifications.map(({ kind }) => kind))].map((kind) => {
+    const lines = notifications
+      .filter((notification) => notification.kind === kind)
+      .map((notification) => `- ${describeOrder(notification, texts)}`);
+    return [`${texts.titles[kind]}:`, ...lines].join('\n');
+  });
+  const [first] = notifications;
+  const subject =
+    first && notifications.length === 1
+      ? `${first.number}: ${texts.titles[first.kind]}`
+      : texts.formatBundleSubject(notifications.length);
+  return composeMail(recipient, subject, [...sections, texts.footer]);
+}

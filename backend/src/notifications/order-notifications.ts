@@ -1,0 +1,82 @@
+import type { Order, OrderAction, StatusEvent } from '@stammweg/domain';
+import type { OrderWrite } from '../orders/order-write';
+
+export type NotificationKind =
+  | 'fellingOrder'
+  | 'assigned'
+  | 'termsChanged'
+  | 'withdrawn'
+  | 'accepted'
+  | 'declined'
+  | 'needsHaulier'
+  | 'timberReady'
+  | 'cancelled';
+
+/** The recipients are the union of the properties that are set. */
+interface Audience {
+  userId?: string | null;
+  /** The firm's users with the haulier role. */
+  haulierId?: string | null;
+  /** The organisation's users with the dispatcher role. */
+  dispatcherOrgId?: string;
+}
+
+type AddressedKind = Audience & { kind: NotificationKind };
+
+export interface OrderNotification extends AddressedKind {
+  orderId: string;
+  /** The user who made the change, who is not notified. */
+  actorId: string | null;
+}
+
+/** A draft names its forester before it is sent to them. */
+function getAssigneeId(order: Order | undefined): string | null {
+  return !order || order.status === 'draft' ? null : (order.haulierId ?? order.foresterId);
+}
+
+function addressAssignee({ foresterId, haulierId }: Order, kind: NotificationKind): AddressedKind {
+  return { kind, userId: foresterId, haulierId };
+}
+
+/** Compares the states around the write, so that steps which undo each other within it notify nobody. */
+function listAssigneeNotifications(before: Order | undefined, after: Order): AddressedKind[] {
+  const previousId = getAssigneeId(before);
+  const currentId = getAssigneeId(after);
+  const isCancelled = after.status === 'cancelled';
+  const notifications: AddressedKind[] = [];
+
+  if (previousId !== currentId) {
+    if (before && previousId !== null) notifications.push(addressAssignee(before, 'withdrawn'));
+    if (after.status === 'assigned') notifications.push(addressAssignee(after, 'assigned'));
+    if (after.type === 'felling' && currentId !== null && !isCancelled) {
+      notifications.push(addressAssignee(after, 'fellingOrder'));
+    }
+  } else if (currentId !== null && before?.status !== after.status) {
+    if (after.status === 'assigned') notifications.push(addressAssignee(after, 'termsChanged'));
+    if (isCancelled) notifications.push(addressAssignee(after, 'cancelled'));
+  }
+  return notifications;
+}
+
+function listOwnerNotifications({ before, after }: OrderWrite, events: StatusEvent[]): AddressedKind[] {
+  const { creatorId: userId, orgId: dispatcherOrgId, status } = after.order;
+  const hasAction = (action: OrderAction): boolean => events.some((event) => event.action === action);
+
+  if (hasAction('cancel')) return [{ kind: 'cancelled', userId }];
+  if (hasAction('decline')) return [{ kind: 'declined', userId, dispatcherOrgId }];
+  if (hasAction('accept') || hasAction('claim')) return [{ kind: 'accepted', userId, dispatcherOrgId }];
+  const wasReturnedByHub = status === 'draft' && events.at(-1)?.userId === null;
+  if (wasReturnedByHub) return [{ kind: 'needsHaulier', userId, dispatcherOrgId }];
+  const wasReleased = after.report?.readyForPickup && !before?.report?.readyForPickup;
+  return wasReleased ? [{ kind: 'timberReady', userId, dispatcherOrgId }] : [];
+}
+
+/** Decides who is told about a write. A split parent only notifies the haulier who lost it. */
+export function listOrderNotifications(write: OrderWrite): OrderNotification[] {
+  const { before, after } = write;
+  const events = after.events.slice(before?.events.length ?? 0);
+  const actorId = events.find((event) => event.userId !== null)?.userId ?? null;
+  return [...listAssigneeNotifications(before?.order, after.order), ...listOwnerNotifications(write, events)]
+    .filter(({ kind }) => !after.order.isContainer || kind === 'withdrawn')
+    .map((notification) => ({ ...notification, orderId: after.order.id, actorId }));
+}

@@ -1,0 +1,140 @@
+import { startMailCatcher, type MailCatcher } from '@stammweg/dev/mail/mail-catcher';
+import type { User } from '@stammweg/domain';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { buildHaulierTarget, buildTransportDraft, EXCHANGE_TARGET } from '../support/change-builders';
+import { flushMailQueue } from '../support/job-queue';
+import { createScenario, type Scenario } from '../support/scenario';
+import { startTestHub, type TestHub } from '../support/test-hub';
+
+let mailCatcher: MailCatcher;
+let hub: TestHub;
+let scenario: Scenario;
+
+beforeAll(async () => {
+  mailCatcher = await startMailCatcher();
+  hub = await startTestHub({ SMTP_URL: mailCatcher.smtpUrl });
+});
+beforeEach(async () => {
+  scenario = await createScenario(hub);
+});
+afterAll(async () => {
+  await hub.stop();
+  await mailCatcher.stop();
+});
+
+async function discardMail() {
+  await flushMailQueue(hub.database);
+  mailCatcher.messages.length = 0;
+}
+
+async function receiveMail(user: User) {
+  await flushMailQueue(hub.database);
+  return mailCatcher.findMessagesTo(user.email);
+}
+
+/** Returns the subject, without its order number, for each of the scenario's users who got mail. */
+async function receiveSubjects() {
+  await flushMailQueue(hub.database);
+  return Object.fromEntries(
+    Object.entries(scenario.users).flatMap(([key, { email }]) =>
+      mailCatcher.findMessagesTo(email).map(({ subject }) => [key, subject.replace(/^[FT]-\d+: /, '')]),
+    ),
+  );
+}
+
+function reassignToHaulierB(orderId: string) {
+  const target = buildHaulierTarget(scenario.hauliers.b);
+  return scenario.applyChanges(scenario.users.dispatcher, { kind: 'dispatchTransport', orderId, target });
+}
+
+describe('mail goes to whoever has to act', () => {
+  const ASSIGNED = 'New freight order, please accept or decline';
+
+  test('on a new felling order', async () => {
+    await scenario.createFellingOrder();
+    expect(await receiveSubjects()).toEqual({ forester: 'New felling order' });
+  });
+
+  test('on a harvest report', async () => {
+    await scenario.createHarvestedOrder();
+    expect(await receiveSubjects()).toMatchObject({ dispatcher: 'Timber is ready for pickup' });
+  });
+
+  test('on an assignment', async () => {
+    await scenario.createTransport();
+    expect(await receiveSubjects()).toEqual({ driverA: ASSIGNED, otherDriverA: ASSIGNED });
+  });
+
+  test('on an acceptance', async () => {
+    const orderId = await scenario.createTransport();
+    await discardMail();
+    await scenario.applyChanges(scenario.users.driverA, { kind: 'acceptAssignment', orderId });
+    expect(await receiveSubjects()).toEqual({ dispatcher: 'Transport accepted' });
+  });
+
+  test('on an acceptance from the exchange', async () => {
+    const orderId = await scenario.createTransport({ target: EXCHANGE_TARGET });
+    const session = await scenario.getSession(scenario.users.driverB);
+    await session.fetchBody(`/exchange/${orderId}/accept`, {});
+    expect(await receiveSubjects()).toEqual({ dispatcher: 'Transport accepted' });
+  });
+
+  test('on a decline', async () => {
+    const orderId = await scenario.createFellingOrder();
+    await discardMail();
+    await scenario.applyChanges(scenario.users.forester, {
+      kind: 'declineOrder',
+      orderId,
+      note: 'Too steep',
+    });
+    expect(await receiveSubjects()).toEqual({ client: 'Order declined', dispatcher: 'Order declined' });
+  });
+
+  test('on a cancellation', async () => {
+    const orderId = await scenario.createTransport();
+    await discardMail();
+    await scenario.applyChanges(scenario.users.dispatcher, { kind: 'cancelOrder', orderId });
+    expect(await receiveSubjects()).toEqual({ driverA: 'Order cancelled', otherDriverA: 'Order cancelled' });
+  });
+});
+
+describe('order mail', () => {
+  test('bundles the orders of a bulk action', async () => {
+    const drafts = [1, 2, 3].map(() => buildTransportDraft(scenario));
+    const target = buildHaulierTarget(scenario.hauliers.a);
+    const assignments = drafts.map(({ orderId }) => ({
+      kind: 'dispatchTransport' as const,
+      orderId,
+      target,
+    }));
+    await scenario.applyChanges(scenario.users.dispatcher, ...drafts, ...assignments);
+    expect(await receiveMail(scenario.users.driverA)).toMatchObject([{ subject: 'News on 3 orders' }]);
+  });
+
+  test("is in the recipient's language", async () => {
+    const session = await scenario.getSession(scenario.users.forester);
+    await session.fetchBody('/account/preferences', { language: 'de' });
+    await scenario.createFellingOrder({ quantity: 12.5 });
+    const [mail] = await receiveMail(session.user);
+    expect(mail.text).toMatch(/Neuer Einschlagsauftrag:\n- F-\d+ · Müllerschlag · 12,5 fm/);
+  });
+
+  test('can be switched off', async () => {
+    const session = await scenario.getSession(scenario.users.forester);
+    await session.fetchBody('/account/preferences', { emailNotifications: false });
+    await scenario.createFellingOrder();
+    expect(await receiveSubjects()).toEqual({});
+  });
+
+  test('holds no description', async () => {
+    await scenario.createFellingOrder({ serviceDescription: 'Gate code 4711' });
+    const [mail] = await receiveMail(scenario.users.forester);
+    expect(mail.text).not.toContain('Gate code');
+  });
+
+  test('tells a replaced haulier only the order number', async () => {
+    await reassignToHaulierB(await scenario.createTransport());
+    const mail = (await receiveMail(scenario.users.driverA)).at(-1);
+    expect(mail?.text).toMatch(/no longer assigned to you:\n- T-\d+\n/);
+  });
+});
