@@ -4,6 +4,7 @@ import { dispatchRoutes } from '../dispatch/routes';
 import { documentsRoutes } from '../documents/routes';
 import { exchangeRoutes } from '../exchange/routes';
 import { fellingRoutes } from '../felling/routes';
+import { harvestRoutes } from '../harvest/routes';
 import { homeRoutes } from '../home/routes';
 import { mapRoutes } from '../map/routes';
 import { mediaRoutes } from '../media/routes';
@@ -17,6 +18,7 @@ const AREAS = [
   documentsRoutes,
   exchangeRoutes,
   fellingRoutes,
+  harvestRoutes,
   homeRoutes,
   mapRoutes,
   mediaRoutes,

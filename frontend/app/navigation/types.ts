@@ -10,6 +10,7 @@ import type { DispatchStackParams, DispatchTabParams } from '../dispatch/routes'
 import type { DocumentsStackParams } from '../documents/routes';
 import type { ExchangeStackParams, ExchangeTabParams } from '../exchange/routes';
 import type { FellingStackParams } from '../felling/routes';
+import type { HarvestStackParams } from '../harvest/routes';
 import type { HomeStackParams, HomeTabParams } from '../home/routes';
 import type { MapStackParams, MapTabParams } from '../map/routes';
 import type { MediaStackParams } from '../media/routes';
@@ -29,6 +30,7 @@ export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefin
   DocumentsStackParams &
   ExchangeStackParams &
   FellingStackParams &
+  HarvestStackParams &
   HomeStackParams &
   MapStackParams &
   MediaStackParams &
