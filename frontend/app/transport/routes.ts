@@ -1,7 +1,12 @@
 import { PendingScreen } from '../navigation/PendingScreen';
 import type { AreaRoutes } from '../navigation/types';
 
-export type TransportStackParams = Record<never, never>;
+export type TransportStackParams = {
+  /** `orderId` edits or sends an existing request. Otherwise it is a new one, from the given source if any. */
+  TransportRequest: { orderId?: string; sourceOrderId?: string; pileId?: string } | undefined;
+  SplitOrder: { orderId: string };
+  ReassignTransport: { orderId: string };
+};
 
 export type TransportTabParams = {
   Timber: undefined;
@@ -9,7 +14,7 @@ export type TransportTabParams = {
 };
 
 export const transportRoutes: AreaRoutes<keyof TransportStackParams, keyof TransportTabParams> = {
-  screens: {},
+  screens: { TransportRequest: PendingScreen, SplitOrder: PendingScreen, ReassignTransport: PendingScreen },
   tabs: {
     Timber: {
       component: PendingScreen,
