@@ -33,7 +33,7 @@ const NO_EXPRESS = forbidImports('Only controllers know HTTP.', '^express$|contr
 function restrictLayer(files, patterns, ignores = []) {
   return {
     files,
-    ignores: [...TEST_FILES, ...ignores],
+    ignores: [...TEST_FILES, '**/*.{js,cjs,mjs}', ...ignores],
     rules: {
       '@typescript-eslint/no-restricted-imports': ['error', { patterns: [NO_DEV_CODE, ...patterns] }],
     },

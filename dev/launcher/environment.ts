@@ -2,9 +2,11 @@ import { existsSync, readFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
+import { OperatorError } from '@stammweg/backend/src/common/errors';
 import type { Environment } from '@stammweg/backend/src/common/settings';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
+export const DATABASE_URL_HINT = 'set DATABASE_URL=postgres://user:password@host:port/database in .env';
 
 /** Returns the variables of the process and of the repository's `.env`. The process wins, and an empty value is unset. */
 export function readEnvironment(): Environment {
@@ -14,8 +16,14 @@ export function readEnvironment(): Environment {
   return Object.fromEntries(entries.filter(([, value]) => value));
 }
 
-/** Returns DATABASE_URL, or else the URL of a local server with a role named after the current user. */
+/** Returns DATABASE_URL, or else a local server. The database is `stammweg_dev` unless the URL names one of its own. */
 export function readDatabaseUrl(): string {
-  const userName = encodeURIComponent(os.userInfo().username);
-  return readEnvironment().DATABASE_URL ?? `postgres://${userName}@127.0.0.1:5432/stammweg_dev`;
+  const defaultUrl = `postgres://${encodeURIComponent(os.userInfo().username)}@127.0.0.1:5432`;
+  const value = readEnvironment().DATABASE_URL ?? defaultUrl;
+  if (!/^postgres(ql)?:\/\//.test(value) || !URL.canParse(value)) {
+    throw new OperatorError(`DATABASE_URL is not a PostgreSQL URL: ${DATABASE_URL_HINT}.`);
+  }
+  const url = new URL(value);
+  if (['', '/', '/postgres'].includes(url.pathname)) url.pathname = '/stammweg_dev';
+  return url.href;
 }

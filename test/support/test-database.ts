@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
-import { parseEnv } from 'node:util';
 import { connectDatabase } from '@stammweg/backend/src/common/database';
+import { readDatabaseUrl } from '@stammweg/dev/launcher/environment';
 
-export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
+export { REPOSITORY_ROOT } from '@stammweg/dev/launcher/environment';
 
 export interface TestDatabase {
   name: string;
@@ -13,17 +10,8 @@ export interface TestDatabase {
   drop(): Promise<void>;
 }
 
-function readServerUrl() {
-  const envFile = path.join(REPOSITORY_ROOT, '.env');
-  const fileValues: { DATABASE_URL?: string } = existsSync(envFile)
-    ? parseEnv(readFileSync(envFile, 'utf8'))
-    : {};
-  const defaultUrl = `postgres://${encodeURIComponent(os.userInfo().username)}@127.0.0.1:5432`;
-  return process.env.DATABASE_URL || fileValues.DATABASE_URL || defaultUrl;
-}
-
 function buildDatabaseUrl(name: string) {
-  const url = new URL(readServerUrl());
+  const url = new URL(readDatabaseUrl());
   url.pathname = `/${name}`;
   return url.href;
 }
