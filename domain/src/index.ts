@@ -23,7 +23,7 @@ export * from './model/status';
 export * from './rules/action-rules';
 export * from './rules/context';
 export * from './rules/decide-change';
-export { getDeliveryNoteIdentity } from './rules/document-identity';
+export { findDeliveryNoteLoadId, getDeliveryNoteId } from './rules/document-identity';
 export { canDrawRoutes } from './rules/handlers/locations';
 export { calculateSplitRemainder, isSplitBalanced } from './rules/handlers/split-order';
 export * from './rules/hub-batch';

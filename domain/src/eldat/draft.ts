@@ -1,12 +1,9 @@
 import type { DocumentKind, DocumentLine } from '../model/document';
+import type { Order } from '../model/order';
 import type { DocumentContent } from './content';
 import { EMPTY_FACTS, type DocumentState } from './facts';
-import {
-  measureSiteRoutes,
-  resolveDocumentContent,
-  type DocumentMasterLookup,
-  type DocumentOwner,
-} from './resolve-content';
+import { loadDocumentMaster, type DocumentMasterSource } from './master-lookup';
+import { measureSiteRoutes, resolveDocumentContent, type DocumentOwner } from './resolve-content';
 
 type Unfinished<Values> = { [Key in keyof Values]?: Values[Key] | null };
 
@@ -41,15 +38,10 @@ function completeLine(line: Unfinished<DocumentLine>): DocumentLine {
   };
 }
 
-/** Builds the document that the hub would make from `draft`. */
-export function buildDraftContent(
-  draft: DocumentDraft,
-  order: DocumentOwner & { contactId: string | null },
-  master: DocumentMasterLookup,
-): DocumentContent {
+function completeDraft(draft: DocumentDraft, contactId: string | null): DocumentState {
   const facts = {
     ...EMPTY_FACTS,
-    contactId: order.contactId,
+    contactId,
     locationId: draft.locationId || null,
     destinationId: draft.destinationId || null,
     lines: (draft.lines ?? []).map(completeLine),
@@ -62,15 +54,17 @@ export function buildDraftContent(
     completedOn: draft.completedOn || null,
     readyForPickup: draft.readyForPickup ?? true,
   };
-  const state: DocumentState = {
-    documentId: '',
-    kind: draft.kind,
-    haulierId: draft.haulierId || null,
-    facts,
-  };
-  return resolveDocumentContent(
-    { ...state, facts: { ...facts, ...measureSiteRoutes(state, master) } },
-    order,
-    master,
-  );
+  return { documentId: 'draft', kind: draft.kind, haulierId: draft.haulierId || null, facts };
+}
+
+/** Builds the document that the hub would make from `draft`. */
+export async function buildDraftContent(
+  draft: DocumentDraft,
+  order: DocumentOwner & Pick<Order, 'creatorId' | 'foresterId'>,
+  source: DocumentMasterSource,
+): Promise<DocumentContent> {
+  const state = completeDraft(draft, draft.kind === 'harvestReport' ? order.foresterId : order.creatorId);
+  const master = await loadDocumentMaster([{ ...state, orgId: order.orgId }], source);
+  const facts = { ...state.facts, ...measureSiteRoutes(state, master) };
+  return resolveDocumentContent({ ...state, facts }, order, master);
 }

@@ -6,8 +6,9 @@ import { calculateChecksum, deriveUuid } from './derived-id';
 import type { DocumentEnvelope } from './envelope';
 import type { DocumentState } from './facts';
 import { DocumentHistory, type RevisionSnapshot } from './history';
+import type { DocumentMasterLookup } from './master-lookup';
 import { planRevisions, type MasterFacts } from './plan-revisions';
-import { measureSiteRoutes, resolveDocumentContent, type DocumentMasterLookup } from './resolve-content';
+import { measureSiteRoutes, resolveDocumentContent } from './resolve-content';
 
 /** A new revision, with all that its file is written from. */
 export interface IssuedRevision {

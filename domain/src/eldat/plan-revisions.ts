@@ -81,13 +81,21 @@ function findRevisedState(
   return isDeepEqual(currentState.facts, previous.facts) ? null : currentState;
 }
 
+/** A delivery note is a business record, so it keeps its driver's name when their account is erased. */
+function keepDriverName(state: DocumentState, history: DocumentHistory): DocumentState {
+  const { driverName } = (history.findLatest(state.documentId) ?? state).facts;
+  return { ...state, facts: { ...state.facts, driverName } };
+}
+
 /** Returns the revisions that bring `history` up to `aggregate`: at most one per document. */
 export function planRevisions(
   aggregate: OrderAggregate,
   history: DocumentHistory,
   inputs: RevisionInputs,
 ): DocumentRevision[] {
-  const states = listDocumentStates(aggregate, inputs.sourceNumber);
+  const states = listDocumentStates(aggregate, inputs.sourceNumber).map((state) =>
+    keepDriverName(state, history),
+  );
   return [
     findWithdrawal(aggregate, states, history),
     ...states.map((state) => findRevisedState(aggregate, state, history, inputs)),

@@ -1,6 +1,6 @@
 import { getPathLength } from 'geolib';
 import type { DocumentFacts, DocumentLine } from '../model/document';
-import type { Article, Haulier, Location, Organisation, Person } from '../model/master-data';
+import type { Organisation } from '../model/master-data';
 import type { Order } from '../model/order';
 import type { LatLng } from '../model/primitives';
 import {
@@ -13,14 +13,7 @@ import {
   type DocumentRoute,
 } from './content';
 import type { DocumentState } from './facts';
-
-export interface DocumentMasterLookup {
-  getArticle: (code: string) => Article | undefined;
-  getLocation: (locationId: string) => Location | undefined;
-  getHaulier: (haulierId: string) => Haulier | undefined;
-  getOrganisation: (orgId: string) => Organisation | undefined;
-  getPerson: (userId: string) => Person | undefined;
-}
+import type { DocumentMasterLookup } from './master-lookup';
 
 export type DocumentOwner = Pick<Order, 'orgId' | 'number'>;
 

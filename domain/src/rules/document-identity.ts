@@ -2,6 +2,8 @@ import type { DocumentIdentity } from '../model/document';
 import type { Order, OrderAggregate } from '../model/order';
 import type { Load } from '../model/order-children';
 
+const DELIVERY_NOTE_PREFIX = 'note-';
+
 export function findReportIdentity({ report }: OrderAggregate): DocumentIdentity | null {
   return report && !report.isLate ? { documentId: 'report', kind: 'harvestReport', haulierId: null } : null;
 }
@@ -12,8 +14,16 @@ export function findTransportIdentity({ haulierId, onExchange }: Order): Documen
   return onExchange ? { documentId: 'request', kind: 'transportRequest', haulierId } : null;
 }
 
+export function getDeliveryNoteId(loadId: string): string {
+  return DELIVERY_NOTE_PREFIX + loadId;
+}
+
+export function findDeliveryNoteLoadId({ kind, documentId }: DocumentIdentity): string | null {
+  return kind === 'deliveryNote' ? documentId.slice(DELIVERY_NOTE_PREFIX.length) : null;
+}
+
 export function getDeliveryNoteIdentity({ id, haulierId }: Load): DocumentIdentity {
-  return { documentId: `note-${id}`, kind: 'deliveryNote', haulierId };
+  return { documentId: getDeliveryNoteId(id), kind: 'deliveryNote', haulierId };
 }
 
 /** Returns the documents that the order's present state calls for. */

@@ -6,9 +6,21 @@ import type { LocalDatabase } from '../db/local-database';
 import { findRecord, listAllRecords, listRecordsById, listSelectableRecords } from '../db/master-records';
 import { listVisibleOrders } from '../db/order-aggregates';
 import type { OrderFilter } from '../db/order-filter';
-import { countOrders, countOrdersByColumn, findTransportSuggestion, listOrderRows, listOrderTotals } from '../db/order-list';
+import {
+  countOrders,
+  countOrdersByColumn,
+  findTransportSuggestion,
+  listOrderRows,
+  listOrderTotals,
+} from '../db/order-list';
 import { listPileTotals, listReadyPiles } from '../db/pile-rows';
 import type { SqlSession } from '../db/sql-session';
+import {
+  listDocumentRecipients,
+  loadDraftDocument,
+  loadImportPlan,
+  loadOrderDocuments,
+} from './document-queries';
 import { readCachedExchange } from './exchange-service';
 import { listFailedItems } from './failed-items';
 import { loadOrderDetail } from './order-detail';
@@ -28,7 +40,12 @@ const QUERY_FUNCTIONS = {
   listOrderPhotos,
   listFailedItems,
   readCachedExchange,
-  countOrdersByLocation: (sql: SqlSession, filter: OrderFilter) => countOrdersByColumn(sql, 'location_id', filter),
+  loadOrderDocuments,
+  loadDraftDocument,
+  listDocumentRecipients,
+  loadImportPlan,
+  countOrdersByLocation: (sql: SqlSession, filter: OrderFilter) =>
+    countOrdersByColumn(sql, 'location_id', filter),
   countOpenJobs: (sql: SqlSession) => countOrdersByColumn(sql, 'haulier_id', { statuses: OPEN_JOB_STATUSES }),
   listAlerts: async (sql: SqlSession) => listAlerts(sql, (await requireUser(sql)).id),
   listDeliveryNumbers: async (sql: SqlSession, now: Date) => {
@@ -36,15 +53,21 @@ const QUERY_FUNCTIONS = {
     return listAvailableDeliveryNumbers(pool, now.toISOString());
   },
   listLocations: (sql: SqlSession) => listSelectableRecords(sql, 'location'),
-  listMapLocations: async (sql: SqlSession) => (await listAllRecords(sql, 'location')).filter(({ active }) => active),
+  listMapLocations: async (sql: SqlSession) =>
+    (await listAllRecords(sql, 'location')).filter(({ active }) => active),
   findLocation: (sql: SqlSession, locationId: string | null) => findRecord(sql, 'location', locationId),
   listArticles: (sql: SqlSession) => listSelectableRecords(sql, 'article'),
   listHauliers: (sql: SqlSession) => listSelectableRecords(sql, 'haulier'),
   listForesters: (sql: SqlSession) => listSelectableRecords(sql, 'forester'),
   listOrganisations: (sql: SqlSession) => listAllRecords(sql, 'organisation'),
-  findOwnOrganisation: async (sql: SqlSession) => findRecord(sql, 'organisation', (await requireUser(sql)).orgId),
+  findOwnOrganisation: async (sql: SqlSession) =>
+    findRecord(sql, 'organisation', (await requireUser(sql)).orgId),
   listPartners: async (sql: SqlSession) => {
-    const partners = await listRecordsById(sql, 'organisation', (await readState(sql, 'partnerOrgIds')) ?? []);
+    const partners = await listRecordsById(
+      sql,
+      'organisation',
+      (await readState(sql, 'partnerOrgIds')) ?? [],
+    );
     return partners.filter(({ active }) => active);
   },
 };

@@ -73,7 +73,7 @@ export function describeAmount(amount: DocumentAmount, locale: DocumentLocale): 
   return joinTexts([locale.formatAmount(amount), basis], ' ');
 }
 
-export function describeItems(items: readonly DocumentItem[], locale: DocumentLocale): ReadableRow[] {
+function describeItems(items: readonly DocumentItem[], locale: DocumentLocale): ReadableRow[] {
   const { language } = locale;
   const hasSeveralLots = items.some(({ lotNumber }) => lotNumber !== items[0]?.lotNumber);
   return items.map((item) => {
@@ -91,14 +91,17 @@ export function describeItems(items: readonly DocumentItem[], locale: DocumentLo
   });
 }
 
-function describeTimber({ items }: DocumentContent, locale: DocumentLocale): ReadableRow[] {
-  const totals = groupBy(items, (item) => item.tonneBasis ?? item.unit).map((group) =>
-    describeAmount({ ...group[0], quantity: sumQuantities(group.map((item) => item.quantity)) }, locale),
+/** Gives one total per unit. The two kinds of tonne are different units. */
+export function describeTotals(amounts: readonly DocumentAmount[], locale: DocumentLocale): string {
+  const totals = groupBy(amounts, ({ tonneBasis, unit }) => tonneBasis ?? unit).map((group) =>
+    describeAmount({ ...group[0], quantity: sumQuantities(group.map(({ quantity }) => quantity)) }, locale),
   );
-  return [
-    ...describeItems(items, locale),
-    ...buildRows({ total: items.length > 1 && [joinTexts(totals)] }, locale),
-  ];
+  return joinTexts(totals);
+}
+
+function describeTimber({ items }: DocumentContent, locale: DocumentLocale): ReadableRow[] {
+  const totalRows = buildRows({ total: items.length > 1 && [describeTotals(items, locale)] }, locale);
+  return [...describeItems(items, locale), ...totalRows];
 }
 
 function describePlace(place: DocumentPlace | null, locale: DocumentLocale): OptionalText[] | null {

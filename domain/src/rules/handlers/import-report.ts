@@ -17,7 +17,7 @@ import { assertValidPiles, updateLinkedTransports } from './harvest-report';
 type ImportChange = ChangeOfKind<'importHarvestReport'>;
 
 /** A revision replaces the piles. Any other file, such as a release of some piles, leaves the rest as they are. */
-function mergePiles(
+export function mergeImportedPiles(
   { report, importReference }: ImportChange,
   current: OrderAggregate | undefined,
 ): PileInput[] {
@@ -25,9 +25,7 @@ function mergePiles(
   const otherPiles = current.report.lines.filter(
     (pile) => !report.lines.some(({ number }) => number === pile.number),
   );
-  const piles = [...otherPiles, ...report.lines];
-  if (piles.length > LIMITS.maxPilesPerReport) throw new RejectionError('invalidInput', 'report.lines');
-  return piles;
+  return [...otherPiles, ...report.lines];
 }
 
 /** An imported report has no plan, so the order's lines are the totals of its piles. */
@@ -74,7 +72,8 @@ export function importHarvestReport(change: ImportChange, context: ChangeContext
   if (!importReference) return [];
   if (current && current.order.status !== 'harvested') throw new RejectionError('invalidStatus');
 
-  const piles = mergePiles(change, current);
+  const piles = mergeImportedPiles(change, current);
+  if (piles.length > LIMITS.maxPilesPerReport) throw new RejectionError('invalidInput', 'report.lines');
   const fields = buildOrderFields(change, piles, current, context);
   const hasNewLocation = fields.locationId !== current?.order.locationId;
   assertValidOrderFields('felling', fields, hasNewLocation ? ['locationId'] : [], context);

@@ -1,0 +1,109 @@
+import { findDeliveryNoteLoadId } from '@stammweg/domain';
+import { DOCUMENT_KIND_NAMES, getDocumentNumber } from '@stammweg/domain/eldat';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, FormLayout, IconButton, RowGroup, ScreenFrame, Section } from '../../src/components';
+import { useLanguage } from '../../src/i18n';
+import { joinMetaParts } from '../../src/lib';
+import type { OrderDocument, ReadableRevision } from '../../src/services/document-queries';
+import type { StackScreenProps } from '../navigation/types';
+import { useAppNavigation } from '../navigation/use-app-navigation';
+import { DocumentCard } from './DocumentCard';
+import { DocumentLoader } from './DocumentLoader';
+import { RevisionChanges } from './RevisionChanges';
+import { RevisionChips, RevisionRow } from './RevisionRow';
+import { SendDocumentButton } from './SendDocumentButton';
+import { TransmissionList } from './TransmissionList';
+
+interface RevisionListProps {
+  revisions: ReadableRevision[];
+  selected: ReadableRevision;
+  onSelect: (sequence: number) => void;
+}
+
+function RevisionList({ revisions, selected, onSelect }: RevisionListProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('documents.revisions')}>
+      <RowGroup>
+        {[...revisions].reverse().map((revision) => (
+          <RevisionRow
+            key={revision.sequence}
+            revision={revision}
+            title={t('documents.revision', { sequence: revision.sequence })}
+            isSelected={revision === selected}
+            onPress={() => onSelect(revision.sequence)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function DocumentRevisions({ document }: { document: OrderDocument }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const [selectedSequence, setSelectedSequence] = useState<number | null>(null);
+  const { orderId, revisions, latest, canSend } = document;
+  const revision = revisions.find(({ sequence }) => sequence === selectedSequence) ?? latest;
+  const previous = revisions[revisions.indexOf(revision) - 1];
+  const loadId = findDeliveryNoteLoadId(revision);
+
+  return (
+    <ScreenFrame
+      title={DOCUMENT_KIND_NAMES[revision.kind][language]}
+      subtitle={joinMetaParts([
+        getDocumentNumber(revision.content),
+        t('documents.revision', { sequence: revision.sequence }),
+      ])}
+      scrollKey={selectedSequence ?? 'latest'}
+      actions={
+        loadId !== null && (
+          <IconButton
+            icon="expand-outline"
+            label={t('documents.showFullScreen')}
+            onPress={() => navigation.navigate('DeliveryNote', { orderId, loadId })}
+          />
+        )
+      }
+      footer={canSend && <SendDocumentButton document={document} revision={revision} isLarge />}
+    >
+      <FormLayout
+        showsSummaryOnPhone
+        summary={
+          <>
+            <RevisionList revisions={revisions} selected={revision} onSelect={setSelectedSequence} />
+            <TransmissionList documents={[document]} />
+          </>
+        }
+      >
+        {revision.isPending && <Banner icon="cloud-upload-outline" message={t('documents.pending')} />}
+        {revision !== latest && (
+          <Banner tone="amber" message={t('documents.outdated')}>
+            <Button
+              variant="outline"
+              label={t('documents.showLatest')}
+              onPress={() => setSelectedSequence(null)}
+            />
+          </Banner>
+        )}
+        {previous && <RevisionChanges previous={previous} current={revision} />}
+        <DocumentCard content={revision.content}>
+          <RevisionChips revision={revision} />
+        </DocumentCard>
+      </FormLayout>
+    </ScreenFrame>
+  );
+}
+
+export function DocumentScreen({ route }: StackScreenProps<'Document'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <DocumentLoader
+      {...route.params}
+      title={t('documents.document')}
+      renderDocument={(document) => <DocumentRevisions document={document} />}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { DOCUMENT_KIND_NAMES } from '@stammweg/domain/eldat';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorView, RowGroup, Section, VStack } from '../../src/components';
+import { useOrderDocuments } from '../../src/hooks/use-documents';
+import { useLanguage } from '../../src/i18n';
+import { joinMetaParts } from '../../src/lib';
+import { useAppNavigation } from '../navigation/use-app-navigation';
+import { DOCUMENT_ICONS } from './DocumentCard';
+import { RevisionRow } from './RevisionRow';
+import { TransmissionList } from './TransmissionList';
+
+const COLLAPSED_ROW_COUNT = 5;
+
+/** An order's documents, and to whom they went. Renders nothing while the order has none. */
+export function DocumentsSection({ orderId }: { orderId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const { data: documents = [], error, refetch } = useOrderDocuments(orderId);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (error) return <ErrorView error={error} onRetry={() => refetch()} />;
+  if (documents.length === 0) return null;
+
+  const visibleDocuments = isExpanded ? documents : documents.slice(0, COLLAPSED_ROW_COUNT);
+  return (
+    <VStack gap="lg" testID="documents-section">
+      <Section title={t('documents.title')}>
+        <RowGroup>
+          {visibleDocuments.map(({ latest }) => (
+            <RevisionRow
+              key={latest.documentId}
+              revision={latest}
+              icon={DOCUMENT_ICONS[latest.kind]}
+              title={DOCUMENT_KIND_NAMES[latest.kind][language]}
+              meta={joinMetaParts([
+                latest.kind === 'deliveryNote' ? latest.content.deliveryNumber : latest.content.haulier?.name,
+                t('documents.revision', { sequence: latest.sequence }),
+              ])}
+              onPress={() => navigation.navigate('Document', { orderId, documentId: latest.documentId })}
+            />
+          ))}
+        </RowGroup>
+        {visibleDocuments.length < documents.length && (
+          <Button
+            variant="ghost"
+            label={t('documents.showAll', { count: documents.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </Section>
+      <TransmissionList documents={documents} />
+    </VStack>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  compareAmendment,
+  describeTotals,
+  type EldatFile,
+  type ImportEntry,
+  type ImportOutcome,
+  type ImportPlan,
+} from '@stammweg/domain/eldat';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ColorTone } from '../../../constants';
+import { HStack, ListRow, RowGroup, ToneChip, VStack } from '../../../src/components';
+import { joinMetaParts } from '../../../src/lib';
+import { DOCUMENT_ICONS } from '../DocumentCard';
+import { DifferenceList } from '../RevisionChanges';
+import { useDocumentLocale } from '../use-document-locale';
+
+const OUTCOME_TONES: Record<ImportOutcome, ColorTone> = {
+  create: 'green',
+  amend: 'amber',
+  cancel: 'red',
+  duplicate: 'grey',
+  outdated: 'grey',
+  locked: 'red',
+  ignored: 'grey',
+};
+
+interface ImportEntryListProps {
+  file: EldatFile;
+  entries: ImportEntry[];
+  /** With it, an amendment lists what it changes. */
+  plan?: ImportPlan;
+  onOpenOrder?: (orderId: string) => void;
+}
+
+function ImportEntryRow({
+  entry,
+  file,
+  plan,
+  onOpenOrder,
+}: Omit<ImportEntryListProps, 'entries'> & { entry: ImportEntry }): ReactElement {
+  const { t } = useTranslation();
+  const locale = useDocumentLocale();
+  const { orderId, outcome, items, existing } = entry;
+  const isReport = file.content.kind === 'harvestReport';
+  const lotNumber = items[0]?.lotNumber;
+  const pileNumber = items[0]?.pileNumber ?? existing?.order.pileNumber;
+  const differences = plan ? compareAmendment(plan, entry, locale) : [];
+
+  const title = joinMetaParts([
+    t(isReport ? 'documents.import.readyTimber' : 'documents.import.transport'),
+    existing?.order.number,
+  ]);
+  const meta = joinMetaParts([
+    lotNumber && t('documents.import.lot', { number: lotNumber }),
+    !isReport && pileNumber && t('documents.import.pile', { number: pileNumber }),
+    isReport && items.length > 0 && t('documents.import.pileCount', { count: items.length }),
+    items.length > 0 ? describeTotals(items, locale) : t('documents.import.noLongerListed'),
+  ]);
+  return (
+    <ListRow
+      icon={DOCUMENT_ICONS[file.content.kind]}
+      title={title}
+      meta={meta}
+      onPress={onOpenOrder && (() => onOpenOrder(orderId))}
+      testID="import-entry"
+    >
+      <VStack gap="sm">
+        <HStack>
+          <ToneChip label={t(`documents.import.outcome.${outcome}`)} tone={OUTCOME_TONES[outcome]} />
+        </HStack>
+        {differences.length > 0 && <DifferenceList differences={differences} />}
+      </VStack>
+    </ListRow>
+  );
+}
+
+export function ImportEntryList({ entries, ...rowProps }: ImportEntryListProps): ReactElement {
+  return (
+    <RowGroup>
+      {entries.map((entry) => (
+        <ImportEntryRow key={entry.orderId} entry={entry} {...rowProps} />
+      ))}
+    </RowGroup>
+  );
+}
