@@ -1,0 +1,78 @@
+import { expect, test, vi } from 'vitest';
+import { EXCHANGE_TARGET } from '../support/change-builders';
+import type { TestDevice } from '../support/test-device';
+import { recordRequests, scenario, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
+
+setUpHub();
+
+/** Below the long poll's own timeout, so only a wake-up by the hub can satisfy a test. */
+const WAKE_UP_TIMEOUT = { timeout: 12_000 };
+
+async function listPostingIds(device: TestDevice) {
+  return (await device.services.queries.readCachedExchange()).postings.map(({ id }) => id);
+}
+
+test('an idle sync is one request', async () => {
+  await scenario.createFellingOrder();
+  const device = await startDevice(scenario.users.client);
+  const requests = recordRequests(device);
+
+  await device.syncNow();
+
+  expect(requests.map(({ url }) => url)).toEqual(['/sync']);
+});
+
+test('an open app receives a new order by itself', async () => {
+  const device = await startDevice(scenario.users.forester, { isForeground: true });
+  const orderId = await scenario.createFellingOrder();
+
+  await expect.poll(() => device.listOrderIds(), WAKE_UP_TIMEOUT).toEqual([orderId]);
+});
+
+test('the app syncs when it returns to the foreground', async () => {
+  const device = await startDevice(scenario.users.forester);
+  const orderId = await scenario.createFellingOrder();
+
+  device.foregroundState.setValue(true);
+  await device.waitUntilIdle();
+
+  expect(await device.listOrderIds()).toEqual([orderId]);
+});
+
+test('an open app receives a new posting by itself', async () => {
+  const device = await startDevice(scenario.users.driverA, { isForeground: true });
+  await vi.waitUntil(async () => (await device.services.queries.readCachedExchange()).checkedAt, WAKE_UP_TIMEOUT);
+  const postingId = await scenario.createTransport({ target: EXCHANGE_TARGET });
+
+  await expect.poll(() => listPostingIds(device), WAKE_UP_TIMEOUT).toContain(postingId);
+});
+
+test('the last list of postings is available offline', async () => {
+  const postingId = await scenario.createTransport({ target: EXCHANGE_TARGET });
+  const device = await startDevice(scenario.users.driverA);
+  await device.services.exchange.refreshPostings();
+  device.goOffline();
+  await device.restartApp();
+
+  expect(await listPostingIds(device)).toContain(postingId);
+});
+
+test('the first haulier to accept has the order at once, and the second gets "Already taken"', async () => {
+  const postingId = await scenario.createTransport({ target: EXCHANGE_TARGET });
+  const [winner, loser] = [await startDevice(scenario.users.driverA), await startDevice(scenario.users.driverB)];
+
+  await winner.services.exchange.acceptPosting(postingId);
+
+  expect(await winner.listOrderIds({ statuses: ['accepted'] })).toEqual([postingId]);
+  expect(await loser.services.exchange.acceptPosting(postingId)).toEqual({ ok: false, code: 'alreadyTaken' });
+});
+
+test('an accept without a connection is not queued', async () => {
+  const postingId = await scenario.createTransport({ target: EXCHANGE_TARGET });
+  const device = await startOfflineDevice(scenario.users.driverA);
+  expect(await device.services.exchange.acceptPosting(postingId)).toEqual({ ok: false, code: 'unreachable' });
+
+  await device.goOnline();
+
+  expect((await scenario.pullOrder(postingId)).order.status).toBe('posted');
+});
