@@ -15,7 +15,12 @@ test('after unsharing, the order, its site and its downloaded photos leave the d
   const partner = await startDevice(scenario.users.partner);
   await partner.services.photos.loadPhotoUri((await partner.services.queries.listOrderPhotos(orderId))[0]);
 
-  await scenario.applyChanges(scenario.users.client, { kind: 'shareOrder', orderId, addedOrgIds: [], removedOrgIds: partnerIds });
+  await scenario.applyChanges(scenario.users.client, {
+    kind: 'shareOrder',
+    orderId,
+    addedOrgIds: [],
+    removedOrgIds: partnerIds,
+  });
   await partner.syncNow();
 
   expect(partner.database.all('SELECT id FROM confirmed_orders')).toEqual([]);
@@ -37,7 +42,11 @@ async function reassignDuringOfflineWork() {
 test("a replaced haulier's unsent load and photo are still sent", async () => {
   const { orderId } = await reassignDuringOfflineWork();
 
-  expect(await scenario.pullOrder(orderId)).toMatchObject({ order: { needsReview: true }, loads: [{ isLate: true }], photos: [{ isLate: true }] });
+  expect(await scenario.pullOrder(orderId)).toMatchObject({
+    order: { needsReview: true },
+    loads: [{ isLate: true }],
+    photos: [{ isLate: true }],
+  });
 });
 
 test('a replaced haulier with unsent work loses the order and is told', async () => {

@@ -1,9 +1,17 @@
 import { buildAmendChange } from '@stammweg/domain';
 import { millisecondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
-import { buildNote } from '../support/change-builders';
 import type { TestDevice } from '../support/test-device';
-import { dropNextResponse, listHubOrderIds, runDuringNextSync, scenario, sendFellingOrder, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
+import {
+  dropNextResponse,
+  listHubOrderIds,
+  runDuringNextSync,
+  scenario,
+  sendFellingOrder,
+  setUpHub,
+  startDevice,
+  startOfflineDevice,
+} from './device-fixture';
 
 setUpHub();
 
@@ -35,7 +43,9 @@ test('a device that is killed at any step of storing a page has the rows and the
     await killDuring(device, callIndex, () => device.syncNow());
     const orderCount = (await device.listOrderIds()).length;
     const pileCount = (await device.services.queries.listReadyPiles({})).length;
-    outcomes.add(`${orderCount} orders, ${pileCount} piles, ${readCursor(device) === previousCursor ? 'old' : 'new'} cursor`);
+    outcomes.add(
+      `${orderCount} orders, ${pileCount} piles, ${readCursor(device) === previousCursor ? 'old' : 'new'} cursor`,
+    );
   }
 
   expect([...outcomes]).toEqual(['0 orders, 0 piles, old cursor', '1 orders, 1 piles, new cursor']);
@@ -47,7 +57,9 @@ test('a device that is killed at any step of a save has the change and its outbo
 
   for (let callIndex = 0; (await device.listOrderIds()).length === 0; callIndex++) {
     await killDuring(device, callIndex, () => sendFellingOrder(device));
-    outcomes.add(`${(await device.listOrderIds()).length} orders, ${device.getSyncStatus().pendingCount} items`);
+    outcomes.add(
+      `${(await device.listOrderIds()).length} orders, ${device.getSyncStatus().pendingCount} items`,
+    );
   }
 
   expect([...outcomes]).toEqual(['0 orders, 0 items', '1 orders, 2 items']);
@@ -78,7 +90,9 @@ test('an edit made while its order is being sent survives', async () => {
   const device = await startOfflineDevice(scenario.users.client);
   const orderId = await sendFellingOrder(device);
   await device.waitUntilIdle();
-  const amendment = buildAmendChange((await device.requireOrder(orderId)).aggregate, { serviceDescription: 'Edited' })!;
+  const amendment = buildAmendChange((await device.requireOrder(orderId)).aggregate, {
+    serviceDescription: 'Edited',
+  })!;
   runDuringNextSync(device, async () => {
     await device.submitChanges(amendment);
     device.goOffline();
@@ -128,7 +142,9 @@ test('clearing the cache while a page is in flight skips no order', async () => 
   const olderId = await scenario.createFellingOrder();
   const device = await startDevice(scenario.users.client);
   const newerId = await scenario.createFellingOrder();
-  const cleared = new Promise((resolve) => runDuringNextSync(device, () => device.services.sessionCommands.clearCache().then(resolve)));
+  const cleared = new Promise((resolve) =>
+    runDuringNextSync(device, () => device.services.sessionCommands.clearCache().then(resolve)),
+  );
 
   await Promise.all([device.syncNow(), cleared]);
   await device.syncNow();

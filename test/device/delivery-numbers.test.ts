@@ -4,7 +4,15 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 import { buildTransportDraft, getDateInDays } from '../support/change-builders';
 import type { TestDevice } from '../support/test-device';
-import { buildDispatch, dropNextResponse, scenario, sendTransport, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
+import {
+  buildDispatch,
+  dropNextResponse,
+  scenario,
+  sendTransport,
+  setUpHub,
+  startDevice,
+  startOfflineDevice,
+} from './device-fixture';
 
 setUpHub();
 
@@ -95,7 +103,12 @@ test('a copy has no number until it is sent', async () => {
 test("a split's first part keeps the parent's number and the others take theirs from the pool", async () => {
   const { device, pool } = await startWithPool(3);
   const orderId = await sendTransport(device);
-  const parts = [50, 30, 20].map((quantity) => ({ id: randomUUID(), quantity, deliveryNumber: null, target: null }));
+  const parts = [50, 30, 20].map((quantity) => ({
+    id: randomUUID(),
+    quantity,
+    deliveryNumber: null,
+    target: null,
+  }));
   await device.submitChanges({ kind: 'splitOrder', orderId, parts });
   await device.syncNow();
 

@@ -1,7 +1,13 @@
 import type { OutboxItem, User } from '@stammweg/domain';
 import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
-import { buildFellingDraft, buildHaulierTarget, buildTransportDraft, type OrderOverrides, type TransportOverrides } from '../support/change-builders';
+import {
+  buildFellingDraft,
+  buildHaulierTarget,
+  buildTransportDraft,
+  type OrderOverrides,
+  type TransportOverrides,
+} from '../support/change-builders';
 import { createScenario, type Scenario } from '../support/scenario';
 import { startTestDevice, type TestDevice, type TestDeviceOptions } from '../support/test-device';
 import { startHubProcess, startTestHub, type TestHub } from '../support/test-hub';
@@ -61,7 +67,11 @@ export async function listHubOrderIds() {
   return [...session.orders.keys()];
 }
 
-export function buildResponse(config: InternalAxiosRequestConfig, status: number, data: unknown): AxiosResponse {
+export function buildResponse(
+  config: InternalAxiosRequestConfig,
+  status: number,
+  data: unknown,
+): AxiosResponse {
   return { status, statusText: '', headers: {}, config, data };
 }
 

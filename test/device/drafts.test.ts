@@ -1,10 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { buildAmendChange, type TransportTarget } from '@stammweg/domain';
 import { expect, test } from 'vitest';
-import { buildFellingDraft, buildNote, buildTransportDraft, EXCHANGE_TARGET, getDateInDays } from '../support/change-builders';
+import {
+  buildFellingDraft,
+  buildNote,
+  buildTransportDraft,
+  EXCHANGE_TARGET,
+  getDateInDays,
+} from '../support/change-builders';
 import type { TestDevice } from '../support/test-device';
 import { createJpeg } from '../support/test-jpeg';
-import { hub, listHubOrderIds, recordRequests, scenario, sendFellingOrder, setUpHub, startDevice } from './device-fixture';
+import {
+  hub,
+  listHubOrderIds,
+  recordRequests,
+  scenario,
+  sendFellingOrder,
+  setUpHub,
+  startDevice,
+} from './device-fixture';
 
 setUpHub();
 
@@ -14,7 +28,11 @@ async function saveDraft(draft = buildFellingDraft(scenario)) {
   return { device, orderId: draft.orderId };
 }
 
-async function amendOrder(device: TestDevice, orderId: string, fields: Parameters<typeof buildAmendChange>[1]) {
+async function amendOrder(
+  device: TestDevice,
+  orderId: string,
+  fields: Parameters<typeof buildAmendChange>[1],
+) {
   await device.submitChanges(buildAmendChange((await device.requireOrder(orderId)).aggregate, fields)!);
 }
 
@@ -46,11 +64,16 @@ test('sending a draft also sends the notes that were held with it', async () => 
   await device.submitChanges(buildNote(orderId, 'Barrier code 1234'));
   await sendDraft(device, orderId);
 
-  expect(await scenario.pullOrder(orderId)).toMatchObject({ order: { status: 'received' }, notes: [{ text: 'Barrier code 1234' }] });
+  expect(await scenario.pullOrder(orderId)).toMatchObject({
+    order: { status: 'received' },
+    notes: [{ text: 'Barrier code 1234' }],
+  });
 });
 
 test('the earlier wording of an edited draft never leaves the device', async () => {
-  const { device, orderId } = await saveDraft(buildFellingDraft(scenario, { serviceDescription: 'First wording' }));
+  const { device, orderId } = await saveDraft(
+    buildFellingDraft(scenario, { serviceDescription: 'First wording' }),
+  );
   const requests = recordRequests(device);
   await amendOrder(device, orderId, { serviceDescription: 'Final wording' });
   await sendDraft(device, orderId);
@@ -63,7 +86,14 @@ test('a draft can be moved to a map pin that was created after it', async () => 
   const { device, orderId } = await saveDraft();
   device.goOffline();
   const locationId = randomUUID();
-  const fields = { kind: 'harvestSite' as const, name: 'Windwurf', lat: 49, lng: 13, forestDistrict: '', defaultForesterId: null };
+  const fields = {
+    kind: 'harvestSite' as const,
+    name: 'Windwurf',
+    lat: 49,
+    lng: 13,
+    forestDistrict: '',
+    defaultForesterId: null,
+  };
   await device.submitChanges({ kind: 'createLocation', locationId, fields });
   await amendOrder(device, orderId, { locationId });
   await sendDraft(device, orderId);
@@ -93,7 +123,10 @@ test('sending a draft whose site was deactivated is refused at once', async () =
 
 test('a group of changes is stored whole or not at all', async () => {
   const device = await startDevice(scenario.users.client);
-  const [incomplete, complete] = [buildFellingDraft(scenario, { plannedEnd: null }), buildFellingDraft(scenario)];
+  const [incomplete, complete] = [
+    buildFellingDraft(scenario, { plannedEnd: null }),
+    buildFellingDraft(scenario),
+  ];
 
   const rejections = await device.services.commands.submitChangeGroups(
     [incomplete, complete].map((draft) => [draft, { kind: 'sendFellingOrder', orderId: draft.orderId }]),
@@ -108,7 +141,10 @@ test('the parts of a split draft stay on the device', async () => {
   await device.submitChanges(buildSplit(orderId));
   await device.syncNow();
 
-  expect((await device.requireOrder(orderId)).children).toMatchObject([{ syncState: 'local' }, { syncState: 'local' }]);
+  expect((await device.requireOrder(orderId)).children).toMatchObject([
+    { syncState: 'local' },
+    { syncState: 'local' },
+  ]);
   expect(await listHubOrderIds()).toEqual([]);
 });
 
@@ -149,15 +185,18 @@ test('a queued order cannot be deleted', async () => {
   expect(await device.services.commands.deleteDraft(orderId)).toMatchObject({ code: 'invalidStatus' });
 });
 
-test.each(['kept', 'deleted'])('the copy of an unsent draft that is %s can be sent', async (originalState) => {
-  const { device, orderId: originalId } = await saveDraft();
-  const { orderId } = await device.services.commands.copyOrder(originalId);
-  if (originalState === 'deleted') await device.services.commands.deleteDraft(originalId);
-  await amendOrder(device, orderId, { plannedStart: getDateInDays(1), plannedEnd: getDateInDays(2) });
-  await sendDraft(device, orderId);
+test.each(['kept', 'deleted'])(
+  'the copy of an unsent draft that is %s can be sent',
+  async (originalState) => {
+    const { device, orderId: originalId } = await saveDraft();
+    const { orderId } = await device.services.commands.copyOrder(originalId);
+    if (originalState === 'deleted') await device.services.commands.deleteDraft(originalId);
+    await amendOrder(device, orderId, { plannedStart: getDateInDays(1), plannedEnd: getDateInDays(2) });
+    await sendDraft(device, orderId);
 
-  expect(await listHubOrderIds()).toEqual([orderId]);
-});
+    expect(await listHubOrderIds()).toEqual([orderId]);
+  },
+);
 
 test('the copy of a sent order names its original on the hub', async () => {
   const originalId = await scenario.createFellingOrder();

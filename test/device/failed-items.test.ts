@@ -1,7 +1,19 @@
 import { buildAmendChange } from '@stammweg/domain';
 import { expect, test } from 'vitest';
 import { buildNote } from '../support/change-builders';
-import { buildDispatch, buildResponse, hub, listHubOrderIds, listSentItems, scenario, sendFellingOrder, sendTransport, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
+import {
+  buildDispatch,
+  buildResponse,
+  hub,
+  listHubOrderIds,
+  listSentItems,
+  scenario,
+  sendFellingOrder,
+  sendTransport,
+  setUpHub,
+  startDevice,
+  startOfflineDevice,
+} from './device-fixture';
 
 setUpHub();
 
@@ -21,7 +33,11 @@ async function sendRejectedOrder() {
 
 /** Sends three notes on three orders, of which the hub refuses any request that holds the second. */
 async function sendRefusedNote() {
-  const orderIds = [await scenario.createFellingOrder(), await scenario.createFellingOrder(), await scenario.createFellingOrder()];
+  const orderIds = [
+    await scenario.createFellingOrder(),
+    await scenario.createFellingOrder(),
+    await scenario.createFellingOrder(),
+  ];
   const device = await startDevice(scenario.users.client);
   const notes = orderIds.map((orderId) => buildNote(orderId));
   device.interceptRequest = async (request, sendToHub) =>
@@ -62,14 +78,19 @@ test('a retry succeeds once the cause is gone, and releases the items behind it'
   await device.services.failedItems.retryFailedItem(failedItem.id);
   await device.waitUntilIdle();
 
-  expect(await device.requireOrder(orderId)).toMatchObject({ syncState: 'synced', aggregate: { order: { status: 'received' } } });
+  expect(await device.requireOrder(orderId)).toMatchObject({
+    syncState: 'synced',
+    aggregate: { order: { status: 'received' } },
+  });
 });
 
 test('editing an order whose creation failed corrects and resends it', async () => {
   const { device, orderId } = await sendRejectedOrder();
   const locationId = scenario.locations.pickup.id;
 
-  await device.submitChanges(buildAmendChange((await device.requireOrder(orderId)).aggregate, { locationId })!);
+  await device.submitChanges(
+    buildAmendChange((await device.requireOrder(orderId)).aggregate, { locationId })!,
+  );
   await device.waitUntilIdle();
 
   expect((await scenario.pullOrder(orderId)).order).toMatchObject({ status: 'received', locationId });
@@ -94,13 +115,18 @@ test('dispatching again replaces a failed dispatch', async () => {
   await device.submitChanges(buildDispatch(orderId, scenario.hauliers.b));
   await device.waitUntilIdle();
 
-  expect(await device.requireOrder(orderId)).toMatchObject({ syncState: 'synced', haulier: { id: scenario.hauliers.b.id } });
+  expect(await device.requireOrder(orderId)).toMatchObject({
+    syncState: 'synced',
+    haulier: { id: scenario.hauliers.b.id },
+  });
 });
 
 test('a 4xx for a whole batch fails only the item that causes it', async () => {
   const { device, refusedNote } = await sendRefusedNote();
 
-  expect(await device.services.queries.listFailedItems()).toMatchObject([{ change: refusedNote, rejection: { message: 'Unreadable body' } }]);
+  expect(await device.services.queries.listFailedItems()).toMatchObject([
+    { change: refusedNote, rejection: { message: 'Unreadable body' } },
+  ]);
   expect(device.getSyncStatus().pendingCount).toBe(0);
 });
 
@@ -108,8 +134,14 @@ test('a failed item can be replaced by a corrected change', async () => {
   const { device, refusedNote } = await sendRefusedNote();
   const [failedItem] = await device.services.queries.listFailedItems();
 
-  await device.services.failedItems.correctFailedItem(failedItem.id, buildNote(refusedNote.orderId, 'Corrected'));
+  await device.services.failedItems.correctFailedItem(
+    failedItem.id,
+    buildNote(refusedNote.orderId, 'Corrected'),
+  );
   await device.waitUntilIdle();
 
-  expect(await device.requireOrder(refusedNote.orderId)).toMatchObject({ syncState: 'synced', aggregate: { notes: [{ text: 'Corrected' }] } });
+  expect(await device.requireOrder(refusedNote.orderId)).toMatchObject({
+    syncState: 'synced',
+    aggregate: { notes: [{ text: 'Corrected' }] },
+  });
 });

@@ -41,7 +41,10 @@ test('the app syncs when it returns to the foreground', async () => {
 
 test('an open app receives a new posting by itself', async () => {
   const device = await startDevice(scenario.users.driverA, { isForeground: true });
-  await vi.waitUntil(async () => (await device.services.queries.readCachedExchange()).checkedAt, WAKE_UP_TIMEOUT);
+  await vi.waitUntil(
+    async () => (await device.services.queries.readCachedExchange()).checkedAt,
+    WAKE_UP_TIMEOUT,
+  );
   const postingId = await scenario.createTransport({ target: EXCHANGE_TARGET });
 
   await expect.poll(() => listPostingIds(device), WAKE_UP_TIMEOUT).toContain(postingId);
@@ -59,7 +62,10 @@ test('the last list of postings is available offline', async () => {
 
 test('the first haulier to accept has the order at once, and the second gets "Already taken"', async () => {
   const postingId = await scenario.createTransport({ target: EXCHANGE_TARGET });
-  const [winner, loser] = [await startDevice(scenario.users.driverA), await startDevice(scenario.users.driverB)];
+  const [winner, loser] = [
+    await startDevice(scenario.users.driverA),
+    await startDevice(scenario.users.driverB),
+  ];
 
   await winner.services.exchange.acceptPosting(postingId);
 

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { buildAmendChange, type Change, type OrderAggregate } from '@stammweg/domain';
 import { expect, test } from 'vitest';
-import { buildDeliveredLoad, buildFeedback, buildHarvestReport, buildLoad, buildNote, EXCHANGE_TARGET, getDateInDays } from '../support/change-builders';
+import {
+  buildDeliveredLoad,
+  buildFeedback,
+  buildHarvestReport,
+  buildLoad,
+  buildNote,
+  EXCHANGE_TARGET,
+  getDateInDays,
+} from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
 import { buildDispatch, scenario, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
 
@@ -61,38 +69,55 @@ const OFFLINE_CASES: OfflineCase[] = [
     buildChanges: (orderId) => [{ kind: 'closeOrder', orderId }] },
 ];
 
-test.each(OFFLINE_CASES)('$name made offline shows after a restart and reaches the hub', async (offlineCase) => {
-  const orderId = await offlineCase.createOrder();
-  const device = await startOfflineDevice(scenario.users[offlineCase.user]);
-  await device.submitChanges(...offlineCase.buildChanges(orderId, (await device.requireOrder(orderId)).aggregate));
-  await device.restartApp();
-  expect(await device.requireOrder(orderId)).toMatchObject({ syncState: 'queued', aggregate: offlineCase.expected });
+test.each(OFFLINE_CASES)(
+  '$name made offline shows after a restart and reaches the hub',
+  async (offlineCase) => {
+    const orderId = await offlineCase.createOrder();
+    const device = await startOfflineDevice(scenario.users[offlineCase.user]);
+    await device.submitChanges(
+      ...offlineCase.buildChanges(orderId, (await device.requireOrder(orderId)).aggregate),
+    );
+    await device.restartApp();
+    expect(await device.requireOrder(orderId)).toMatchObject({
+      syncState: 'queued',
+      aggregate: offlineCase.expected,
+    });
 
-  await device.goOnline();
+    await device.goOnline();
 
-  expect((await device.requireOrder(orderId)).syncState).toBe('synced');
-  expect(await scenario.pullOrder(orderId)).toMatchObject(offlineCase.expected);
-});
+    expect((await device.requireOrder(orderId)).syncState).toBe('synced');
+    expect(await scenario.pullOrder(orderId)).toMatchObject(offlineCase.expected);
+  },
+);
 
-test.each(['client', 'driverA'] as const)('a route that %s draws offline shows at once and reaches other devices', async (userName) => {
-  const viaOrderId = await scenario.createAcceptedTransport();
-  const locationId = scenario.locations.site.id;
-  const approachPath = [{ lat: 49.04, lng: 13.28 }, { lat: 49.05, lng: 13.29 }];
-  const device = await startOfflineDevice(scenario.users[userName]);
-  await device.submitChanges({ kind: 'saveRoutes', locationId, viaOrderId, approachPath });
-  expect(await device.services.queries.findLocation(locationId)).toMatchObject({ approachPath });
+test.each(['client', 'driverA'] as const)(
+  'a route that %s draws offline shows at once and reaches other devices',
+  async (userName) => {
+    const viaOrderId = await scenario.createAcceptedTransport();
+    const locationId = scenario.locations.site.id;
+    const approachPath = [
+      { lat: 49.04, lng: 13.28 },
+      { lat: 49.05, lng: 13.29 },
+    ];
+    const device = await startOfflineDevice(scenario.users[userName]);
+    await device.submitChanges({ kind: 'saveRoutes', locationId, viaOrderId, approachPath });
+    expect(await device.services.queries.findLocation(locationId)).toMatchObject({ approachPath });
 
-  await device.goOnline();
+    await device.goOnline();
 
-  for (const { services } of [device, await startDevice(scenario.users.dispatcher)]) {
-    expect(await services.queries.findLocation(locationId)).toMatchObject({ approachPath });
-  }
-});
+    for (const { services } of [device, await startDevice(scenario.users.dispatcher)]) {
+      expect(await services.queries.findLocation(locationId)).toMatchObject({ approachPath });
+    }
+  },
+);
 
 test('100 fm hauled in four loads by two offline devices add up, with four note numbers', async () => {
   const { source } = await scenario.createHarvestedOrder();
   const orderId = await scenario.createAcceptedTransport({ source });
-  const devices = [await startOfflineDevice(scenario.users.driverA), await startOfflineDevice(scenario.users.otherDriverA)];
+  const devices = [
+    await startOfflineDevice(scenario.users.driverA),
+    await startOfflineDevice(scenario.users.otherDriverA),
+  ];
   const { order } = await scenario.pullOrder(orderId);
   for (const [index, quantity] of [24.9, 25.35, 26.01, 23.74].entries()) {
     await devices[index % 2].submitChanges(...buildDeliveredLoad(order, { quantity, isLast: index === 3 }));
@@ -104,7 +129,9 @@ test('100 fm hauled in four loads by two offline devices add up, with four note 
   const { aggregate } = await dispatcher.requireOrder(orderId);
   expect(aggregate.order.status).toBe('delivered');
   expect(new Set(aggregate.loads.map(({ noteNumber }) => noteNumber)).size).toBe(4);
-  expect((await dispatcher.requireOrder(source.orderId)).piles).toMatchObject([{ balance: { hauled: 100, remaining: 0 } }]);
+  expect((await dispatcher.requireOrder(source.orderId)).piles).toMatchObject([
+    { balance: { hauled: 100, remaining: 0 } },
+  ]);
 });
 
 test('a load hauled while the dispatcher cancels is kept and flagged', async () => {
@@ -115,16 +142,23 @@ test('a load hauled while the dispatcher cancels is kept and flagged', async () 
   await driver.goOnline();
 
   const dispatcher = await startDevice(scenario.users.dispatcher);
-  expect(await dispatcher.services.queries.listOrderRows({ needsReview: true })).toMatchObject([{ id: orderId, status: 'cancelled', hauledQuantity: 25 }]);
+  expect(await dispatcher.services.queries.listOrderRows({ needsReview: true })).toMatchObject([
+    { id: orderId, status: 'cancelled', hauledQuantity: 25 },
+  ]);
 });
 
 test("in a conflict the hub's status wins, the user's text becomes a note and the user is alerted", async () => {
   const orderId = await scenario.createFellingOrder();
   const device = await startOfflineDevice(scenario.users.client);
-  await device.submitChanges(buildAmendChange((await device.requireOrder(orderId)).aggregate, { serviceDescription: 'My text' })!);
+  await device.submitChanges(
+    buildAmendChange((await device.requireOrder(orderId)).aggregate, { serviceDescription: 'My text' })!,
+  );
   await scenario.applyChanges(scenario.users.dispatcher, { kind: 'cancelOrder', orderId });
   await device.goOnline();
 
-  expect((await device.requireOrder(orderId)).aggregate).toMatchObject({ order: { status: 'cancelled' }, notes: [{ kind: 'conflict', text: 'My text' }] });
+  expect((await device.requireOrder(orderId)).aggregate).toMatchObject({
+    order: { status: 'cancelled' },
+    notes: [{ kind: 'conflict', text: 'My text' }],
+  });
   expect(await device.services.queries.listAlerts()).toMatchObject([{ kind: 'conflict', orderId }]);
 });

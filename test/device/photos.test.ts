@@ -2,7 +2,15 @@ import { expect, test } from 'vitest';
 import { buildNote } from '../support/change-builders';
 import type { TestDevice } from '../support/test-device';
 import { createJpeg } from '../support/test-jpeg';
-import { buildResponse, dropNextResponse, recordRequests, scenario, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
+import {
+  buildResponse,
+  dropNextResponse,
+  recordRequests,
+  scenario,
+  setUpHub,
+  startDevice,
+  startOfflineDevice,
+} from './device-fixture';
 
 setUpHub();
 
@@ -72,7 +80,10 @@ test("a photo taken before the user's own cancellation is stored", async () => {
   await device.submitChanges({ kind: 'cancelOrder', orderId });
   await device.goOnline();
 
-  expect(await scenario.pullOrder(orderId)).toMatchObject({ order: { status: 'cancelled' }, photos: [{ isLate: false }] });
+  expect(await scenario.pullOrder(orderId)).toMatchObject({
+    order: { status: 'cancelled' },
+    photos: [{ isLate: false }],
+  });
 });
 
 test('a photo whose response was lost is stored once', async () => {
@@ -116,7 +127,8 @@ test('a download renews an expired access token', async () => {
 
 test("a captive portal's page is not stored as a photo", async () => {
   const { viewer, photo } = await startViewerOfPhoto();
-  viewer.interceptRequest = async (request) => buildResponse(request, 200, Buffer.from('<html>Accept our terms</html>'));
+  viewer.interceptRequest = async (request) =>
+    buildResponse(request, 200, Buffer.from('<html>Accept our terms</html>'));
 
   await expect(viewer.services.photos.loadPhotoUri(photo)).rejects.toThrow("not the hub's");
   expect(viewer.listDocumentUris()).toEqual([]);

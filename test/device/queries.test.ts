@@ -1,17 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { buildNote, buildPile, getDateInDays } from '../support/change-builders';
-import { hub, scenario, sendFellingOrder, sendTransport, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
+import {
+  hub,
+  scenario,
+  sendFellingOrder,
+  sendTransport,
+  setUpHub,
+  startDevice,
+  startOfflineDevice,
+} from './device-fixture';
 
 setUpHub();
 
-test.each(['müller', 'muller', 'MUELLER', 'lerschl'])('the search %j finds the site Müllerschlag only', async (search) => {
-  const orderId = await scenario.createFellingOrder();
-  await scenario.createFellingOrder({ locationId: scenario.locations.pickup.id });
-  const device = await startDevice(scenario.users.client);
+test.each(['müller', 'muller', 'MUELLER', 'lerschl'])(
+  'the search %j finds the site Müllerschlag only',
+  async (search) => {
+    const orderId = await scenario.createFellingOrder();
+    await scenario.createFellingOrder({ locationId: scenario.locations.pickup.id });
+    const device = await startDevice(scenario.users.client);
 
-  expect(await device.listOrderIds({ search })).toEqual([orderId]);
-});
+    expect(await device.listOrderIds({ search })).toEqual([orderId]);
+  },
+);
 
 test('the search matches number, delivery number, haulier and unsent note text', async () => {
   const orderId = await scenario.createTransport();
@@ -29,7 +40,8 @@ test('SQL wildcards and quotes in a search are plain text', async () => {
   await scenario.createFellingOrder();
   const device = await startDevice(scenario.users.client);
 
-  for (const search of ['%', '_', "' OR 1 --", '?']) expect(await device.listOrderIds({ search }), search).toEqual([]);
+  for (const search of ['%', '_', "' OR 1 --", '?'])
+    expect(await device.listOrderIds({ search }), search).toEqual([]);
 });
 
 test('the search follows a renamed site', async () => {
@@ -47,12 +59,20 @@ test("a haulier's row names records that are not in their master data", async ()
   const device = await startDevice(scenario.users.driverA);
 
   expect(await device.services.queries.listOrderRows({ scope: 'assignedToMe' })).toMatchObject([
-    { locationName: 'Müllerschlag', destinationName: 'Sägewerk Talmühle', organisationName: 'Forstverein Tannberg', woodType: 'Spruce', lastAction: 'assign' },
+    {
+      locationName: 'Müllerschlag',
+      destinationName: 'Sägewerk Talmühle',
+      organisationName: 'Forstverein Tannberg',
+      woodType: 'Spruce',
+      lastAction: 'assign',
+    },
   ]);
 });
 
 test('the article filter also matches a pile of an unplanned article', async () => {
-  const { orderId } = await scenario.createHarvestedOrder({ lines: [buildPile({ articleCode: 'BU-IS', unit: 'rm' })] });
+  const { orderId } = await scenario.createHarvestedOrder({
+    lines: [buildPile({ articleCode: 'BU-IS', unit: 'rm' })],
+  });
   await scenario.createFellingOrder();
   const device = await startDevice(scenario.users.client);
 
@@ -60,28 +80,43 @@ test('the article filter also matches a pile of an unplanned article', async () 
 });
 
 test('the date filter matches a window that overlaps it by one day', async () => {
-  const orderId = await scenario.createFellingOrder({ plannedStart: getDateInDays(1), plannedEnd: getDateInDays(5) });
+  const orderId = await scenario.createFellingOrder({
+    plannedStart: getDateInDays(1),
+    plannedEnd: getDateInDays(5),
+  });
   await scenario.createFellingOrder({ plannedStart: getDateInDays(1), plannedEnd: getDateInDays(4) });
   await scenario.createFellingOrder({ plannedStart: getDateInDays(10), plannedEnd: getDateInDays(12) });
   const device = await startDevice(scenario.users.client);
 
-  expect(await device.listOrderIds({ dateFrom: getDateInDays(5), dateTo: getDateInDays(9) })).toEqual([orderId]);
+  expect(await device.listOrderIds({ dateFrom: getDateInDays(5), dateTo: getDateInDays(9) })).toEqual([
+    orderId,
+  ]);
 });
 
 test('pages follow the sort column', async () => {
   for (const quantity of [30, 10, 40, 20]) await scenario.createFellingOrder({ quantity });
   const device = await startDevice(scenario.users.client);
 
-  const page = await device.services.queries.listOrderRows({}, { sort: { column: 'quantity', direction: 'desc' }, limit: 2, offset: 1 });
+  const page = await device.services.queries.listOrderRows(
+    {},
+    { sort: { column: 'quantity', direction: 'desc' }, limit: 2, offset: 1 },
+  );
 
   expect(page.map(({ quantity }) => quantity)).toEqual([30, 20]);
 });
 
 test('totals leave out split parents and keep units apart', async () => {
   const orderId = await scenario.createTransport({ quantity: 0.3 });
-  await scenario.createTransport({ lines: [{ id: randomUUID(), articleCode: 'BU-IS', quantity: 40, unit: 'rm' }] });
+  await scenario.createTransport({
+    lines: [{ id: randomUUID(), articleCode: 'BU-IS', quantity: 40, unit: 'rm' }],
+  });
   const device = await startOfflineDevice(scenario.users.dispatcher);
-  const parts = [0.1, 0.2].map((quantity) => ({ id: randomUUID(), quantity, deliveryNumber: null, target: null }));
+  const parts = [0.1, 0.2].map((quantity) => ({
+    id: randomUUID(),
+    quantity,
+    deliveryNumber: null,
+    target: null,
+  }));
   await device.submitChanges({ kind: 'splitOrder', orderId, parts });
 
   expect(await device.services.queries.listOrderTotals({})).toMatchObject([
@@ -101,7 +136,7 @@ test('ready timber counts a request that is still queued', async () => {
   ]);
 });
 
-test("a pile returns to ready timber when another user cancels its transport", async () => {
+test('a pile returns to ready timber when another user cancels its transport', async () => {
   const { source } = await scenario.createHarvestedOrder();
   const orderId = await scenario.createTransport({ source });
   const device = await startDevice(scenario.users.client);
@@ -110,7 +145,9 @@ test("a pile returns to ready timber when another user cancels its transport", a
   await scenario.applyChanges(scenario.users.dispatcher, { kind: 'cancelOrder', orderId });
   await device.syncNow();
 
-  expect(await device.services.queries.listPileTotals({})).toEqual([{ unit: 'fm', pileCount: 1, quantity: 100 }]);
+  expect(await device.services.queries.listPileTotals({})).toEqual([
+    { unit: 'fm', pileCount: 1, quantity: 100 },
+  ]);
 });
 
 test('the last destination of an article is suggested, and a deactivated haulier is not', async () => {
@@ -118,7 +155,10 @@ test('the last destination of an article is suggested, and a deactivated haulier
   await hub.saveMasterData({ hauliers: [{ ...scenario.hauliers.a, active: false }] });
   const device = await startDevice(scenario.users.dispatcher);
 
-  expect(await device.services.queries.findTransportSuggestion('FI-SG')).toEqual({ destinationId: scenario.locations.mill.id, haulierId: null });
+  expect(await device.services.queries.findTransportSuggestion('FI-SG')).toEqual({
+    destinationId: scenario.locations.mill.id,
+    haulierId: null,
+  });
 });
 
 test("neither the first pull nor the user's own changes mark an order unread", async () => {

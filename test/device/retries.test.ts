@@ -4,7 +4,15 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { buildFellingDraft, buildNote } from '../support/change-builders';
 import type { TestDevice } from '../support/test-device';
 import { createJpeg } from '../support/test-jpeg';
-import { buildResponse, listSentItems, scenario, sendFellingOrder, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
+import {
+  buildResponse,
+  listSentItems,
+  scenario,
+  sendFellingOrder,
+  setUpHub,
+  startDevice,
+  startOfflineDevice,
+} from './device-fixture';
 
 setUpHub({ usesHubProcess: true });
 afterEach(() => void vi.useRealTimers());
@@ -32,7 +40,9 @@ function stallNextRequest(device: TestDevice, url: string) {
 
 async function queueFellingOrders(device: TestDevice, orderCount: number) {
   const drafts = Array.from({ length: orderCount }, () => buildFellingDraft(scenario));
-  await device.submitChanges(...drafts.flatMap((draft) => [draft, { kind: 'sendFellingOrder' as const, orderId: draft.orderId }]));
+  await device.submitChanges(
+    ...drafts.flatMap((draft) => [draft, { kind: 'sendFellingOrder' as const, orderId: draft.orderId }]),
+  );
   await device.waitUntilIdle();
 }
 
@@ -103,7 +113,9 @@ test('a backlog of 5,000 items drains through a proxy that answers large batches
   const device = await startOfflineDevice(scenario.users.client);
   await queueFellingOrders(device, 2_500);
   device.interceptRequest = async (request, sendToHub) =>
-    listSentItems(request).length > 300 ? buildResponse(request, 413, '<html>Too large</html>') : sendToHub(request);
+    listSentItems(request).length > 300
+      ? buildResponse(request, 413, '<html>Too large</html>')
+      : sendToHub(request);
 
   await device.goOnline();
 
@@ -194,15 +206,22 @@ test.each([
   [401, '<html>Proxy login</html>'],
   [403, '<html>Blocked</html>'],
   [404, '{"error":"not found"}'],
-])("a %i with the body %j is not the hub's, so it counts as unreachable and nothing leaves the queue", async (status, body) => {
-  const device = await startDevice(scenario.users.client);
-  device.interceptRequest = async (request) => buildResponse(request, status, body);
+])(
+  "a %i with the body %j is not the hub's, so it counts as unreachable and nothing leaves the queue",
+  async (status, body) => {
+    const device = await startDevice(scenario.users.client);
+    device.interceptRequest = async (request) => buildResponse(request, status, body);
 
-  await queueFellingOrders(device, 1);
+    await queueFellingOrders(device, 1);
 
-  expect(device.getSyncStatus()).toMatchObject({ lastFailure: 'unreachable', pendingCount: 2, failedCount: 0 });
-  expect(device.getSession().status).toBe('signedIn');
-});
+    expect(device.getSyncStatus()).toMatchObject({
+      lastFailure: 'unreachable',
+      pendingCount: 2,
+      failedCount: 0,
+    });
+    expect(device.getSession().status).toBe('signedIn');
+  },
+);
 
 test.each([
   [408, 'invalidInput'],
@@ -211,7 +230,8 @@ test.each([
   [500, 'internalError'],
 ])("the hub's %i keeps the items queued", async (status, code) => {
   const device = await startDevice(scenario.users.client);
-  device.interceptRequest = async (request) => buildResponse(request, status, { code, message: code, field: null });
+  device.interceptRequest = async (request) =>
+    buildResponse(request, status, { code, message: code, field: null });
 
   await queueFellingOrders(device, 1);
 

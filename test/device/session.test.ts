@@ -2,7 +2,18 @@ import { expect, test, vi } from 'vitest';
 import { buildFellingDraft } from '../support/change-builders';
 import type { TestDevice } from '../support/test-device';
 import { createJpeg } from '../support/test-jpeg';
-import { dropNextResponse, hub, listHubOrderIds, recordRequests, runDuringNextSync, scenario, sendFellingOrder, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
+import {
+  dropNextResponse,
+  hub,
+  listHubOrderIds,
+  recordRequests,
+  runDuringNextSync,
+  scenario,
+  sendFellingOrder,
+  setUpHub,
+  startDevice,
+  startOfflineDevice,
+} from './device-fixture';
 
 setUpHub();
 
@@ -15,7 +26,10 @@ async function startWithUnsentOrder() {
 
 /** Restarts the app with stored tokens that the hub refuses, and leaves it idle with signal. */
 async function replaceTokens(device: TestDevice, tokens: { accessToken: string; refreshToken?: string }) {
-  device.secureValues.set('tokens', JSON.stringify({ ...JSON.parse(device.secureValues.get('tokens')!), ...tokens }));
+  device.secureValues.set(
+    'tokens',
+    JSON.stringify({ ...JSON.parse(device.secureValues.get('tokens')!), ...tokens }),
+  );
   device.hasSignal = false;
   await device.restartApp();
   await device.waitUntilIdle();
@@ -53,7 +67,10 @@ test('an offline sign-in with a wrong password is refused', async () => {
   const device = await startOfflineDevice(scenario.users.client);
   await device.services.sessionCommands.signOut();
 
-  expect(await signInWith(device, scenario.users.client, 'another-password')).toEqual({ ok: false, code: 'invalidCredentials' });
+  expect(await signInWith(device, scenario.users.client, 'another-password')).toEqual({
+    ok: false,
+    code: 'invalidCredentials',
+  });
 });
 
 test('another user cannot sign in offline', async () => {
@@ -68,7 +85,11 @@ test('the password is stored nowhere on the device', async () => {
   await device.services.sessionCommands.signOut();
   await device.signIn(scenario.users.client, scenario.password);
 
-  const storedValues = [...device.secureValues, ...device.settingsValues, device.database.all('SELECT * FROM device_state')];
+  const storedValues = [
+    ...device.secureValues,
+    ...device.settingsValues,
+    device.database.all('SELECT * FROM device_state'),
+  ];
   expect(JSON.stringify(storedValues)).not.toContain(scenario.password);
 });
 
@@ -183,11 +204,16 @@ test('a deactivated account is signed out, loses its cached orders and cannot si
 
 test('after a password change the new password signs in offline', async () => {
   const device = await startDevice(scenario.users.client);
-  await device.services.sessionCommands.changePassword({ currentPassword: scenario.password, newPassword: 'spruce and beech 2027' });
+  await device.services.sessionCommands.changePassword({
+    currentPassword: scenario.password,
+    newPassword: 'spruce and beech 2027',
+  });
   device.goOffline();
   await device.services.sessionCommands.signOut();
 
-  expect(await signInWith(device, scenario.users.client, 'spruce and beech 2027')).toMatchObject({ ok: true });
+  expect(await signInWith(device, scenario.users.client, 'spruce and beech 2027')).toMatchObject({
+    ok: true,
+  });
 });
 
 test('preferences set offline survive a restart and reach the hub', async () => {

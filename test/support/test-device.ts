@@ -13,7 +13,10 @@ import axios, { type AxiosAdapter, type AxiosResponse, type InternalAxiosRequest
 import { Database } from 'node-sqlite3-wasm';
 
 /** Sits between the device and the hub. It may drop, repeat, delay or answer a request. */
-export type RequestInterceptor = (request: InternalAxiosRequestConfig, sendToHub: AxiosAdapter) => Promise<AxiosResponse>;
+export type RequestInterceptor = (
+  request: InternalAxiosRequestConfig,
+  sendToHub: AxiosAdapter,
+) => Promise<AxiosResponse>;
 
 /** Runs before each storage call, and may throw or hang. `operation` is SQL text, or a name such as `secureStore.getItem`. */
 export type StorageInterceptor = (operation: string) => void | Promise<void>;
@@ -157,16 +160,22 @@ export class TestDevice {
 
   private buildAdapters(appProcess: { isRunning: boolean }): ServiceAdapters {
     /** Makes each method asynchronous, as on a device, and subject to `interceptStorage` and `killApp`. */
-    const wrapStorage = <Adapter>(name: string, methods: Record<keyof Adapter, (...parameters: never[]) => unknown>) => {
-      const entries = Object.entries<(...parameters: never[]) => unknown>(methods).map(([methodName, method]) => [
-        methodName,
-        async (...parameters: never[]) => {
-          await yieldToEventLoop();
-          if (appProcess.isRunning) await this.interceptStorage?.(name === 'sql' ? parameters[0] : `${name}.${methodName}`);
-          if (!appProcess.isRunning) throw new Error('The app process was killed');
-          return method(...parameters);
-        },
-      ]);
+    const wrapStorage = <Adapter>(
+      name: string,
+      methods: Record<keyof Adapter, (...parameters: never[]) => unknown>,
+    ) => {
+      const entries = Object.entries<(...parameters: never[]) => unknown>(methods).map(
+        ([methodName, method]) => [
+          methodName,
+          async (...parameters: never[]) => {
+            await yieldToEventLoop();
+            if (appProcess.isRunning)
+              await this.interceptStorage?.(name === 'sql' ? parameters[0] : `${name}.${methodName}`);
+            if (!appProcess.isRunning) throw new Error('The app process was killed');
+            return method(...parameters);
+          },
+        ],
+      );
       return Object.fromEntries(entries) as Adapter;
     };
     const wrapValues = (name: string, values: Map<string, string>) =>
@@ -196,7 +205,8 @@ export class TestDevice {
       secureStore: wrapValues('secureStore', this.secureValues),
       settingsStore: wrapValues('settingsStore', this.settingsValues),
       files: wrapStorage<FileStore>('files', {
-        importFile: (sourceUri: string, path: string) => void this.files.set(buildUri(path), readFile(sourceUri)),
+        importFile: (sourceUri: string, path: string) =>
+          void this.files.set(buildUri(path), readFile(sourceUri)),
         writeFile: (path: string, bytes: Uint8Array) => void this.files.set(buildUri(path), bytes),
         getFileUri: (path: string) => (this.files.has(buildUri(path)) ? buildUri(path) : null),
         appendJpegToForm: (form: FormData, fieldName: string, path: string) =>

@@ -17,6 +17,14 @@ export interface HubRequest<Body> extends Pick<AxiosRequestConfig, 'data' | 'par
 
 export type SendRequest = <Body>(request: HubRequest<Body>) => Promise<Body>;
 
+function decodeJson(bytes: unknown): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes as ArrayBuffer));
+  } catch {
+    return undefined;
+  }
+}
+
 function parseResponse<Body>({ status, data }: AxiosResponse<unknown>, request: HubRequest<Body>): Body {
   if (status >= 200 && status < 300) {
     const body = request.responseSchema.safeParse(status === 204 ? undefined : data);
@@ -24,9 +32,15 @@ function parseResponse<Body>({ status, data }: AxiosResponse<unknown>, request: 
   }
   // A reverse proxy answers 413 with a body of its own.
   if (status === 413) {
-    throw new HubResponseError(status, { code: 'payloadTooLarge', message: 'Request body is too large', field: null });
+    throw new HubResponseError(status, {
+      code: 'payloadTooLarge',
+      message: 'Request body is too large',
+      field: null,
+    });
   }
-  const errorBody = errorResponseSchema.safeParse(data);
+  const errorBody = errorResponseSchema.safeParse(
+    request.responseType === 'arraybuffer' ? decodeJson(data) : data,
+  );
   if (status >= 400 && errorBody.success) throw new HubResponseError(status, errorBody.data);
   throw new HubUnreachableError(`${request.url}: status ${status} with a body that is not the hub's`, {
     isTimeout: status === 408 || status === 504,
@@ -44,7 +58,10 @@ export function createHttpTransport(hubUrl: string, adapter: AxiosAdapter): Send
       reportProgress();
       onProgress?.();
     };
-    const progressConfig = onProgress && { onUploadProgress: handleProgress, onDownloadProgress: handleProgress };
+    const progressConfig = onProgress && {
+      onUploadProgress: handleProgress,
+      onDownloadProgress: handleProgress,
+    };
     try {
       return await http.request({ ...config, ...progressConfig, signal });
     } catch (error) {
@@ -56,8 +73,9 @@ export function createHttpTransport(hubUrl: string, adapter: AxiosAdapter): Send
     const timeoutMs = LIMITS.requestTimeoutMs;
     const createTimeoutError = (): Error =>
       new HubUnreachableError(`${request.url}: timeout after ${timeoutMs} ms`, { isTimeout: true });
-    const response = await runWithIdleTimeout({ timeoutMs, createTimeoutError, signal: request.signal }, (control) =>
-      fetchResponse(request, control),
+    const response = await runWithIdleTimeout(
+      { timeoutMs, createTimeoutError, signal: request.signal },
+      (control) => fetchResponse(request, control),
     );
     return parseResponse(response, request);
   };

@@ -49,16 +49,22 @@ async function saveConfirmedRecords(
   if (rows.length === 0) return;
   // Only `GET /master` updates a listed record, because a page of orders can be older than the last pull of it.
   const conflictUpdate = `${buildOverwrite(['name', 'search_text', 'is_listed', 'confirmed_data'])}
-    WHERE excluded.is_listed OR NOT is_listed`;
+    WHERE excluded.is_listed OR (NOT is_listed AND confirmed_data IS NOT excluded.confirmed_data)`;
   await sql.upsertRows('master_records', rows, conflictUpdate);
-  sql.markChanged('master');
+  await sql.markChangedIfRowsChanged('master');
 }
 
 export function saveMasterRecords(sql: SqlSession, master: MasterResponse): Promise<void> {
   const { locations, organisations, hauliers, articles, foresters } = master;
   return saveConfirmedRecords(
     sql,
-    { location: locations, organisation: organisations, haulier: hauliers, article: articles, forester: foresters },
+    {
+      location: locations,
+      organisation: organisations,
+      haulier: hauliers,
+      article: articles,
+      forester: foresters,
+    },
     { isListed: true },
   );
 }
@@ -79,7 +85,9 @@ export async function saveProjectedLocations(
   locations: readonly Location[],
 ): Promise<void> {
   const condition = `kind = 'location' AND id ${IN_LIST}`;
-  await sql.runStatement(`DELETE FROM master_records WHERE ${condition} AND confirmed_data IS NULL`, [locationIds]);
+  await sql.runStatement(`DELETE FROM master_records WHERE ${condition} AND confirmed_data IS NULL`, [
+    locationIds,
+  ]);
   await sql.runStatement(`UPDATE master_records SET projected_data = NULL WHERE ${condition}`, [locationIds]);
   const rows = locations.map((location) => ({
     ...buildKeyColumns('location', location),
@@ -97,7 +105,7 @@ export async function deleteUnreferencedLocations(sql: SqlSession): Promise<void
        AND NOT EXISTS (SELECT 1 FROM order_rows WHERE location_id = master_records.id)
        AND NOT EXISTS (SELECT 1 FROM order_rows WHERE destination_id = master_records.id)`,
   );
-  sql.markChanged('master');
+  await sql.markChangedIfRowsChanged('master');
 }
 
 export function listConfirmedLocations(sql: SqlSession, locationIds: readonly string[]): Promise<Location[]> {
@@ -113,7 +121,10 @@ export function listRecordsById<Kind extends MasterKind>(
   kind: Kind,
   ids: readonly string[],
 ): Promise<RecordByKind[Kind][]> {
-  return sql.selectJson(`${SELECT_RECORDS} WHERE kind = ? AND id ${IN_LIST} ORDER BY search_text`, [kind, ids]);
+  return sql.selectJson(`${SELECT_RECORDS} WHERE kind = ? AND id ${IN_LIST} ORDER BY search_text`, [
+    kind,
+    ids,
+  ]);
 }
 
 export async function findRecord<Kind extends MasterKind>(
@@ -127,7 +138,10 @@ export async function findRecord<Kind extends MasterKind>(
 }
 
 /** Includes inactive records and those that came with an order. */
-export function listAllRecords<Kind extends MasterKind>(sql: SqlSession, kind: Kind): Promise<RecordByKind[Kind][]> {
+export function listAllRecords<Kind extends MasterKind>(
+  sql: SqlSession,
+  kind: Kind,
+): Promise<RecordByKind[Kind][]> {
   return sql.selectJson(`${SELECT_RECORDS} WHERE kind = ? ORDER BY search_text`, [kind]);
 }
 

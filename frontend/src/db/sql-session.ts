@@ -1,7 +1,8 @@
 import type { SqlConnection, SqlValue } from '../device/service-adapters';
 
 /** What a transaction changed, so that only the queries that depend on it run again. */
-export type ChangeTopic = 'session' | 'syncState' | 'master' | 'orders' | 'outbox' | 'deliveryNumbers' | 'exchange' | 'alerts';
+export type ChangeTopic =
+  'session' | 'syncState' | 'master' | 'orders' | 'outbox' | 'deliveryNumbers' | 'exchange' | 'alerts';
 
 /** A list is bound as JSON, for use with `IN_LIST` or `json_each`. */
 export type SqlParameter = SqlValue | readonly unknown[];
@@ -11,7 +12,9 @@ export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 export const NO_LIMIT = -1;
 
 function bindParameters(parameters: readonly SqlParameter[]): SqlValue[] {
-  return parameters.map((value) => (typeof value === 'object' && value !== null ? JSON.stringify(value) : value));
+  return parameters.map((value) =>
+    typeof value === 'object' && value !== null ? JSON.stringify(value) : value,
+  );
 }
 
 /** Exclusive use of the connection for one task of the database queue. */
@@ -27,6 +30,12 @@ export class SqlSession {
     this.changedTopics.add(topic);
   }
 
+  /** Marks `topic` only if the last statement changed a row. */
+  async markChangedIfRowsChanged(topic: ChangeTopic): Promise<void> {
+    const [rowCount] = await this.selectValues<number>('SELECT changes()');
+    if (rowCount) this.markChanged(topic);
+  }
+
   runStatement(statement: string, parameters: readonly SqlParameter[] = []): Promise<void> {
     return this.connection.runStatement(statement, bindParameters(parameters));
   }
@@ -36,7 +45,10 @@ export class SqlSession {
   }
 
   /** Returns the values of a query that has one column. */
-  async selectValues<Value extends SqlValue>(query: string, parameters: readonly SqlParameter[] = []): Promise<Value[]> {
+  async selectValues<Value extends SqlValue>(
+    query: string,
+    parameters: readonly SqlParameter[] = [],
+  ): Promise<Value[]> {
     const rows = await this.selectRows<Record<string, Value>>(query, parameters);
     return rows.flatMap((row) => Object.values(row));
   }
@@ -59,7 +71,9 @@ export class SqlSession {
     const insertion = `INTO ${table} (${columns.join(', ')})
       SELECT ${columns.map((_column, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true`;
     await this.runStatement(
-      conflictUpdate ? `INSERT ${insertion} ON CONFLICT DO UPDATE SET ${conflictUpdate}` : `REPLACE ${insertion}`,
+      conflictUpdate
+        ? `INSERT ${insertion} ON CONFLICT DO UPDATE SET ${conflictUpdate}`
+        : `REPLACE ${insertion}`,
       [rows.map((row) => Object.values(row))],
     );
   }

@@ -72,6 +72,21 @@ function decideItem(
   return decision;
 }
 
+function buildAmendedCreation(
+  creation: ChangeOfKind<'createOrder'>,
+  amended: OrderAggregate,
+): ChangeOfKind<'createOrder'> {
+  const { importReference, pileNumber: number, pileLat: lat, pileLng: lng } = amended.order;
+  const hasExternalPile =
+    creation.source?.type === 'externalPile' && number !== null && lat !== null && lng !== null;
+  return {
+    ...creation,
+    fields: getOrderFields(amended),
+    source: hasExternalPile ? { type: 'externalPile', number, lat, lng } : creation.source,
+    importReference: importReference ?? undefined,
+  };
+}
+
 /** Turns the user's changes into outbox entries, in memory. The caller stores `state` afterwards. */
 export class ChangeBatch {
   state: BatchState;
@@ -185,16 +200,7 @@ export class ChangeBatch {
   private foldIntoCreation(amended: OrderAggregate, { externalPile }: ChangeOfKind<'amendOrder'>): boolean {
     const [entry] = this.listEntries(amended.order.id);
     if (entry?.item.payload.kind !== 'createOrder' || entry.state === 'queued') return false;
-    const importReference = amended.order.importReference ?? undefined;
-    const source = externalPile
-      ? { ...externalPile, type: 'externalPile' as const }
-      : entry.item.payload.source;
-    const rewritten = this.rewriteCreation(entry, {
-      ...entry.item.payload,
-      fields: getOrderFields(amended),
-      source,
-      importReference,
-    });
+    const rewritten = this.rewriteCreation(entry, buildAmendedCreation(entry.item.payload, amended));
     this.putEntry({ ...rewritten, state: entry.state === 'held' ? 'held' : 'queued' }, entry);
     return true;
   }
@@ -237,7 +243,7 @@ export class ChangeBatch {
 
   private prepareForHub(entry: OutboxEntry): OutboxEntry {
     const { payload } = entry.item;
-    if (payload.kind !== 'createOrder') return entry;
+    if (payload.kind !== 'createOrder' || !entry.createdRecord) return entry;
     // The hub refuses a reference to an order that it does not have.
     const isOriginalUnsent = payload.copiedFromId !== undefined && this.isUnsentDraft(payload.copiedFromId);
     return this.rewriteCreation(entry, isOriginalUnsent ? { ...payload, copiedFromId: undefined } : payload);

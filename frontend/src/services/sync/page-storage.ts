@@ -1,4 +1,11 @@
-import { listTargetOrderIds, type Change, type MasterResponse, type SyncItemResult, type SyncResponse, type User } from '@stammweg/domain';
+import {
+  listTargetOrderIds,
+  type Change,
+  type MasterResponse,
+  type SyncItemResult,
+  type SyncResponse,
+  type User,
+} from '@stammweg/domain';
 import { deleteCachedData } from '../../db/cached-data';
 import { saveDeliveryNumbers } from '../../db/delivery-numbers';
 import { readState, requireUser, writeState } from '../../db/device-state';
@@ -39,9 +46,13 @@ async function storeMasterData(sql: SqlSession, master: MasterResponse): Promise
 async function updateOutbox(sql: SqlSession, user: User, { response, now }: PulledPage): Promise<Change[]> {
   const results = response.results.filter(isFinalResult);
   await saveItemResults(sql, results, now);
-  const answeredItems = await listOutboxItems(sql, results.map(({ id }) => id));
+  const answeredItems = await listOutboxItems(
+    sql,
+    results.map(({ id }) => id),
+  );
   // Only at the end of the feed does the confirmed state include every acknowledged item.
-  const confirmedChanges = response.remainingCount === 0 ? await confirmAcknowledgedEntries(sql, user.id) : [];
+  const confirmedChanges =
+    response.remainingCount === 0 ? await confirmAcknowledgedEntries(sql, user.id) : [];
   return [...answeredItems.map(({ payload }) => payload), ...confirmedChanges];
 }
 
@@ -61,13 +72,21 @@ export async function storePage(sql: SqlSession, page: PulledPage): Promise<void
   await deleteConfirmedOrders(sql, removedOrderIds);
   const settledChanges = await updateOutbox(sql, user, page);
 
-  const orderIds = [...orders.map(({ order }) => order.id), ...removedOrderIds, ...settledChanges.flatMap(listTargetOrderIds)];
+  const orderIds = [
+    ...orders.map(({ order }) => order.id),
+    ...removedOrderIds,
+    ...settledChanges.flatMap(listTargetOrderIds),
+  ];
   const isFirstPull = (await readState(sql, 'lastSyncAt')) === null;
   await projectOrders(sql, user, orderIds, { orders, marksUnread: !isFirstPull });
-  const routeEntries = await listOutboxEntries(sql, { userId: user.id, states: UNCONFIRMED_STATES, kind: 'saveRoutes' });
+  const routeEntries = await listOutboxEntries(sql, {
+    userId: user.id,
+    states: UNCONFIRMED_STATES,
+    kind: 'saveRoutes',
+  });
   await projectLocations(sql, user, [...settledChanges, ...listChanges(routeEntries)]);
   if (reset) await projectOutbox(sql, user);
-  if (removedOrderIds.length > 0) await deleteUnreferencedLocations(sql);
+  if (orderIds.length > 0) await deleteUnreferencedLocations(sql);
 
   await writeState(sql, 'cursor', response.cursor);
   if (response.remainingCount === 0) await writeState(sql, 'lastSyncAt', now);

@@ -12,7 +12,10 @@ export interface SendQueue {
 /** Small items overtake photos, except these: after them the hub would refuse the user's earlier photos. */
 const KINDS_AFTER_PHOTOS: readonly ChangeKind[] = ['cancelOrder', 'splitOrder'];
 
-export async function readSendQueue(sql: SqlSession): Promise<SendQueue> {
+export async function readSendQueue(
+  sql: SqlSession,
+  deferredItemIds: ReadonlySet<string>,
+): Promise<SendQueue> {
   const user = await requireUser(sql);
   const blockedIds = new Set<string>();
   const idsWithPhotos = new Set<string>();
@@ -22,7 +25,8 @@ export async function readSendQueue(sql: SqlSession): Promise<SendQueue> {
   for (const header of await listOutboxHeaders(sql, { userId: user.id, states: ['queued', 'failed'] })) {
     const { state, kind, targetIds } = header;
     const waitsForPhotos = KINDS_AFTER_PHOTOS.includes(kind) && targetIds.some((id) => idsWithPhotos.has(id));
-    const isSendable = state === 'queued' && !waitsForPhotos && !targetIds.some((id) => blockedIds.has(id));
+    const isDue = state === 'queued' && !deferredItemIds.has(header.id);
+    const isSendable = isDue && !waitsForPhotos && !targetIds.some((id) => blockedIds.has(id));
     if (kind === 'addPhoto') {
       // No later item depends on a photo, so a failed one blocks nothing.
       if (!isSendable) continue;

@@ -1,12 +1,19 @@
+import { LIMITS } from '@stammweg/domain';
 import { getErrorMessage, hasErrorCode } from '../../api/hub-errors';
 import { runWithIdleTimeout } from '../../api/idle-timeout';
 import type { Unsubscribe } from '../../device/service-adapters';
 import type { ServiceContext } from '../service-context';
 import type { UserValueStore } from '../user-value-store';
-import { BatchLimit } from './batch-limit';
+import { AdaptiveLimit } from './adaptive-limit';
 import { runLongPoll } from './long-poll';
 import { RetryTimer } from './retry-timer';
-import { classifyFailure, createSyncLogStore, prependLogEntry, type SyncCounts, type SyncLogEntry } from './sync-log';
+import {
+  classifyFailure,
+  createSyncLogStore,
+  prependLogEntry,
+  type SyncCounts,
+  type SyncLogEntry,
+} from './sync-log';
 import { SyncRun } from './sync-run';
 import { createSyncStatusStore, readStoredSyncStatus, type PullProgress } from './sync-status';
 
@@ -19,7 +26,10 @@ export class SyncEngine {
   readonly log: UserValueStore<SyncLogEntry[]>;
   private readonly context: ServiceContext;
   private readonly onAccountDeactivated: () => void;
-  private readonly batchLimit = new BatchLimit();
+  private readonly limits = {
+    batchSize: new AdaptiveLimit(LIMITS.maxSyncItems),
+    pageSize: new AdaptiveLimit(LIMITS.maxSyncPageSize),
+  };
   private readonly retryTimer = new RetryTimer(() => void this.requestSync());
   /** Null while the engine is stopped. */
   private engineController: AbortController | null = null;
@@ -89,17 +99,35 @@ export class SyncEngine {
     else this.stopLongPoll();
   }
 
-  private async runSync(signal: AbortSignal): Promise<void> {
-    const counts: SyncCounts = { sentCount: 0, photoCount: 0, receivedCount: 0, rejectedCount: 0, conflictCount: 0 };
-    const onPageStored = (pullProgress: PullProgress | null): void => this.status.setState({ isOnline: true, pullProgress });
+  /** Returns whether items were deferred. */
+  private executeWithWatchdog(signal: AbortSignal, counts: SyncCounts): Promise<boolean> {
+    const onPageStored = (pullProgress: PullProgress | null): void =>
+      this.status.setState({ isOnline: true, pullProgress });
     const createTimeoutError = (): Error => new Error(`Sync made no progress for ${STALL_TIMEOUT_MS} ms`);
+    return runWithIdleTimeout(
+      { timeoutMs: STALL_TIMEOUT_MS, createTimeoutError, signal },
+      async (control) => {
+        const run = new SyncRun(this.context, { ...control, limits: this.limits, counts, onPageStored });
+        await run.executeRun();
+        await this.refreshStatus();
+        return run.deferredItemIds.size > 0;
+      },
+    );
+  }
+
+  private async runSync(signal: AbortSignal): Promise<void> {
+    const counts: SyncCounts = {
+      sentCount: 0,
+      photoCount: 0,
+      receivedCount: 0,
+      rejectedCount: 0,
+      conflictCount: 0,
+    };
     this.status.setState({ isSyncing: true });
     try {
-      await runWithIdleTimeout({ timeoutMs: STALL_TIMEOUT_MS, createTimeoutError, signal }, async (control) => {
-        await new SyncRun(this.context, { ...control, batchLimit: this.batchLimit, counts, onPageStored }).executeRun();
-        await this.refreshStatus();
-      });
-      this.retryTimer.resetBackoff();
+      const hasDeferredItems = await this.executeWithWatchdog(signal, counts);
+      if (hasDeferredItems) this.retryTimer.scheduleRetry();
+      else this.retryTimer.resetBackoff();
       this.status.setState({ lastFailure: null });
       this.appendToLog({ ...counts, failure: null, detail: null });
       this.startLongPoll();
@@ -125,7 +153,9 @@ export class SyncEngine {
 
   private appendToLog(outcome: Omit<SyncLogEntry, 'id' | 'at'>): void {
     const { createId, getCurrentTime } = this.context.adapters;
-    this.log.updateValue((log) => prependLogEntry(log, { ...outcome, id: createId(), at: getCurrentTime().toISOString() }));
+    this.log.updateValue((log) =>
+      prependLogEntry(log, { ...outcome, id: createId(), at: getCurrentTime().toISOString() }),
+    );
   }
 
   private startLongPoll(): void {

@@ -1,32 +1,45 @@
 import type { MasterResponse, OutboxItem, SyncItemResult, SyncResponse } from '@stammweg/domain';
 import { getErrorMessage, hasErrorCode, isContentRejection } from '../../api/hub-errors';
 import { assertNotAborted, type TaskControl } from '../../api/idle-timeout';
+import { deleteCachedData } from '../../db/cached-data';
 import { readState, requireUser } from '../../db/device-state';
 import { listOutboxItems, recordFailedAttempt, saveItemResults } from '../../db/outbox';
 import type { SqlSession } from '../../db/sql-session';
 import { runInBackground } from '../background-task';
-import { projectChanges } from '../outbox/projection';
+import { projectChanges, projectOutbox } from '../outbox/projection';
 import { deleteOrphanedPhotos } from '../photo-storage';
 import type { ServiceContext } from '../service-context';
 import { confirmPreferences, readPendingPreferences } from '../session/preferences';
-import type { BatchLimit } from './batch-limit';
+import type { AdaptiveLimit } from './adaptive-limit';
 import { isFinalResult, storePage } from './page-storage';
 import { convertToRejection, uploadPhoto } from './photo-upload';
-import { readSendQueue } from './send-queue';
+import { readSendQueue, type SendQueue } from './send-queue';
 import { classifyFailure, type SyncCounts } from './sync-log';
 import type { PullProgress } from './sync-status';
 
 interface SyncRunOptions extends TaskControl {
-  batchLimit: BatchLimit;
+  limits: { batchSize: AdaptiveLimit; pageSize: AdaptiveLimit };
   /** Incremented as the run proceeds, so that a failed run reports what it did achieve. */
   counts: SyncCounts;
   onPageStored: (pullProgress: PullProgress | null) => void;
 }
 
-const COUNT_BY_RESULT_STATUS = { ok: 'sentCount', conflict: 'conflictCount', rejected: 'rejectedCount' } as const;
+const COUNT_BY_RESULT_STATUS = {
+  ok: 'sentCount',
+  conflict: 'conflictCount',
+  rejected: 'rejectedCount',
+} as const;
+
+/** An item that was blocked by a rejection in its own batch is not deferred: the next batch lacks that item. */
+function listDeferredItemIds(results: readonly SyncItemResult[]): string[] {
+  const unacceptedResults = results.filter(({ status }) => status === 'rejected');
+  return unacceptedResults.some(isFinalResult) ? [] : unacceptedResults.map(({ id }) => id);
+}
 
 /** One sync: sends all that can be sent, and pulls to the end of the feed. It throws at the first failure. */
 export class SyncRun {
+  /** Items that a restored hub cannot process until another device has resent their order. */
+  readonly deferredItemIds = new Set<string>();
   private readonly context: ServiceContext;
   private readonly options: SyncRunOptions;
 
@@ -36,23 +49,27 @@ export class SyncRun {
   }
 
   async executeRun(): Promise<void> {
-    const { database } = this.context;
-    let queue = await database.read(readSendQueue);
+    const { batchSize, pageSize } = this.options.limits;
+    let queue = await this.readQueue();
     let needsPull = true;
     while (needsPull || queue.itemIds.length > 0) {
-      await this.sendBatch(queue.itemIds.slice(0, this.options.batchLimit.itemCount));
-      queue = await database.read(readSendQueue);
-      needsPull = false;
+      needsPull = !(await this.sendBatch(queue.itemIds.slice(0, batchSize.value)));
+      queue = await this.readQueue();
       // The queue is read again after each photo, so that a new small item never waits for more than one.
       while (queue.itemIds.length === 0 && queue.photoItemIds[0] !== undefined) {
         await this.sendPhoto(queue.photoItemIds[0]);
-        queue = await database.read(readSendQueue);
+        queue = await this.readQueue();
         needsPull = true;
       }
     }
-    this.options.batchLimit.resetLimit();
+    batchSize.restoreMaximum();
+    pageSize.restoreMaximum();
     await this.sendPreferences();
     await deleteOrphanedPhotos(this.context);
+  }
+
+  private readQueue(): Promise<SendQueue> {
+    return this.context.database.read((sql) => readSendQueue(sql, this.deferredItemIds));
   }
 
   /** An aborted run must not write: another user may have signed in, or the cache may have been cleared. */
@@ -64,40 +81,67 @@ export class SyncRun {
     });
   }
 
-  private async sendBatch(itemIds: readonly string[]): Promise<void> {
-    const { adapters, database, hub } = this.context;
-    const { batchLimit, signal } = this.options;
-    const { masterStamp, ...request } = await database.read(async (sql) => ({
+  /** Returns false if the hub refused the request in a way that the next one can avoid. */
+  private async sendBatch(itemIds: readonly string[]): Promise<boolean> {
+    const { masterStamp, cursor, items } = await this.context.database.read(async (sql) => ({
       masterStamp: await readState(sql, 'masterStamp'),
       cursor: await readState(sql, 'cursor'),
       items: await listOutboxItems(sql, itemIds),
     }));
-    const startTime = adapters.getCurrentTime().getTime();
     let response: SyncResponse;
     try {
-      response = await hub.syncOrders(request, signal);
+      response = await this.postSyncRequest(cursor, items);
     } catch (error) {
-      return this.handleBatchError(request.items, error);
+      await this.recoverOrRethrow(items, error);
+      return false;
     }
-    batchLimit.recordSuccess(adapters.getCurrentTime().getTime() - startTime);
+    for (const itemId of listDeferredItemIds(response.results)) this.deferredItemIds.add(itemId);
     await this.storePages(response, masterStamp);
+    return true;
   }
 
-  /** Returns normally if the next batch can be sent at once, and rethrows `error` otherwise. */
-  private async handleBatchError(items: readonly OutboxItem[], error: unknown): Promise<void> {
-    const { batchLimit } = this.options;
+  private async postSyncRequest(cursor: string | null, items: OutboxItem[]): Promise<SyncResponse> {
+    const { adapters, hub } = this.context;
+    const { batchSize, pageSize } = this.options.limits;
+    const startTime = adapters.getCurrentTime().getTime();
+    try {
+      const response = await hub.syncOrders({ cursor, items, pageSize: pageSize.value }, this.options.signal);
+      const durationMs = adapters.getCurrentTime().getTime() - startTime;
+      if (items.length > 0) batchSize.recordSuccess(durationMs);
+      pageSize.recordSuccess(durationMs);
+      return response;
+    } catch (error) {
+      if (classifyFailure(error) !== 'timeout') throw error;
+      if (items.length > 0) batchSize.halveLimit(items.length);
+      pageSize.halveLimit(pageSize.value);
+      throw error;
+    }
+  }
+
+  private async recoverOrRethrow(items: readonly OutboxItem[], error: unknown): Promise<void> {
+    const { batchSize } = this.options.limits;
+    if (isContentRejection(error) && error.field === 'cursor') return this.discardCursor();
     const [firstItem] = items;
     if (!firstItem) throw error;
-    if (isContentRejection(error) && error.field !== 'cursor') {
+    if (isContentRejection(error)) {
       // The hub refused the request as a whole, so halving isolates the item that caused it.
-      if (items.length > 1) return batchLimit.halveLimit(items.length);
+      if (items.length > 1) return batchSize.halveLimit(items.length);
       this.options.counts.rejectedCount += 1;
-      return this.storeResult(firstItem, { id: firstItem.id, status: 'rejected', reason: convertToRejection(error) });
+      const reason = convertToRejection(error);
+      return this.storeResult(firstItem, { id: firstItem.id, status: 'rejected', reason });
     }
-    if (hasErrorCode(error, 'payloadTooLarge') && items.length > 1) return batchLimit.halveMaximum(items.length);
-    if (classifyFailure(error) === 'timeout') batchLimit.halveLimit(items.length);
+    if (hasErrorCode(error, 'payloadTooLarge') && items.length > 1)
+      return batchSize.halveMaximum(items.length);
     await this.recordAttempt(items, error);
     throw error;
+  }
+
+  /** The confirmed state is valid only with its cursor, so the next request pulls from the beginning. */
+  private discardCursor(): Promise<void> {
+    return this.writeUnlessAborted(async (sql) => {
+      await deleteCachedData(sql);
+      await projectOutbox(sql, await requireUser(sql));
+    });
   }
 
   /** Stores `firstResponse` and the pages after it. Each is fetched while its predecessor is being stored. */
@@ -107,7 +151,9 @@ export class SyncRun {
     let response: SyncResponse | null = firstResponse;
     while (response) {
       const nextResponse: Promise<SyncResponse | null> =
-        response.remainingCount > 0 ? hub.syncOrders({ cursor: response.cursor, items: [] }, this.options.signal) : Promise.resolve(null);
+        response.remainingCount > 0
+          ? hub.syncOrders({ cursor: response.cursor, items: [] }, this.options.signal)
+          : Promise.resolve(null);
       // Its rejection is handled below, or is irrelevant because storing failed first.
       runInBackground(nextResponse);
 
@@ -120,7 +166,10 @@ export class SyncRun {
     }
   }
 
-  private async fetchMasterIfStale(response: SyncResponse, masterStamp: string | null): Promise<MasterResponse | null> {
+  private async fetchMasterIfStale(
+    response: SyncResponse,
+    masterStamp: string | null,
+  ): Promise<MasterResponse | null> {
     const since = response.reset ? null : masterStamp;
     if (since !== null && response.masterStamp <= since) return null;
     return this.context.hub.fetchMasterData(since, this.options.signal);
@@ -139,6 +188,7 @@ export class SyncRun {
     if (!item) return;
     try {
       const result = await uploadPhoto(this.context, item, this.options);
+      if (!isFinalResult(result)) return void this.deferredItemIds.add(item.id);
       await this.storeResult(item, result);
       this.options.counts[result.status === 'ok' ? 'photoCount' : 'rejectedCount'] += 1;
     } catch (error) {
