@@ -27,7 +27,7 @@ describe('reading CSV', () => {
   test.each([
     ['an empty file', '', /no header/],
     ['a workbook', 'PK\u0003\u0004\0\0', /not CSV/],
-    ['a missing column', 'id;forestDistrict\nA;B', /Row 1: .* no column lat/],
+    ['a missing column', 'id;forestDistrict\nA;B', /Row 1: .* columns: lat/],
     ['a repeated column', 'id;lat;lat\nA;1;2', /column lat twice/],
     ['an unquoted decimal comma', 'id,lat\nA,49,5', /Row 2, column 3/],
     ['an unclosed quote', 'id;lat\nA;1\n"B;2\nC;3', /Row 3/],

@@ -75,7 +75,9 @@ function findHeader(text: string, knownColumns: string[]): Header | undefined {
 function assertValidHeader({ rowIndex, columns }: Header, requiredColumns: string[]): void {
   const missingColumns = requiredColumns.filter((column) => !columns.includes(column));
   if (missingColumns.length > 0) {
-    throw new OperatorError(`Row ${rowIndex + 1}: The header has no column ${missingColumns.join(', ')}.`);
+    throw new OperatorError(
+      `Row ${rowIndex + 1}: The header lacks these columns: ${missingColumns.join(', ')}.`,
+    );
   }
   const duplicate = columns.find((column, index) => column && columns.indexOf(column) !== index);
   if (duplicate) throw new OperatorError(`Row ${rowIndex + 1}: The header has column ${duplicate} twice.`);
