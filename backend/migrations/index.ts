@@ -3,6 +3,7 @@ import * as masterData from './001-master-data';
 import * as accounts from './002-accounts';
 import * as orders from './003-orders';
 import * as sync from './004-sync';
+import * as documents from './005-documents';
 import * as notifications from './009-notifications';
 
 /** Listed statically, so that the build bundles them. Applied in this order. */
@@ -11,5 +12,6 @@ export const MIGRATIONS: Record<string, Knex.Migration> = {
   '002-accounts': accounts,
   '003-orders': orders,
   '004-sync': sync,
+  '005-documents': documents,
   '009-notifications': notifications,
 };

@@ -1,5 +1,6 @@
 import { sendSignInCodeJob } from './auth/sign-in-code-service';
 import type { JobDefinition } from './common/jobs';
+import { sendDocumentJob } from './documents/document-mail-service';
 import { postingExpiryJob, replyDeadlineJob } from './exchange/exchange-jobs';
 import { sendMailJob } from './mail/mail-service';
 import { cleanUpJob } from './maintenance/maintenance-service';
@@ -10,6 +11,7 @@ import { cleanUpSyncJob } from './sync/sync-jobs';
 export const HUB_JOBS: JobDefinition[] = [
   sendMailJob,
   sendSignInCodeJob,
+  sendDocumentJob,
   bundleNotificationsJob,
   cleanUpJob,
   replyDeadlineJob,

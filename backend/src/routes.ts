@@ -1,6 +1,7 @@
 import { authRoutes } from './auth/auth-controller';
 import type { HubRoute } from './common/route';
 import { deliveryNumberRoutes } from './delivery-numbers/delivery-number-controller';
+import { documentRoutes } from './documents/document-controller';
 import { exchangeRoutes } from './exchange/exchange-controller';
 import { healthRoutes } from './health/health-controller';
 import { masterRoutes } from './master/master-controller';
@@ -18,4 +19,5 @@ export const HUB_ROUTES: HubRoute[] = [
   ...deliveryNumberRoutes,
   ...shareRoutes,
   ...photoRoutes,
+  ...documentRoutes,
 ];

@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { Database } from '@stammweg/backend/src/common/database';
 import { rescheduleJobs } from '@stammweg/backend/src/common/job-repository';
 
-const MAIL_JOB_NAMES = ['bundleNotifications', 'sendMail', 'sendSignInCode'];
+const MAIL_JOB_NAMES = ['bundleNotifications', 'sendDocument', 'sendMail', 'sendSignInCode'];
 const POLL_INTERVAL_MS = 20;
 const TIMEOUT_MS = 30_000;
 

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { registerAfterRestoreCommand } from './after-restore-command';
+import { registerEldatCommands } from './eldat-commands';
 import { registerJobCommands } from './job-commands';
 import { registerMasterDataCommands } from './master-data-commands';
 import { registerMigrateCommand } from './migrate-command';
@@ -12,6 +13,7 @@ export function createProgram(): Command {
   registerMigrateCommand(program);
   registerMasterDataCommands(program);
   registerPeopleCommands(program);
+  registerEldatCommands(program);
   registerJobCommands(program);
   registerAfterRestoreCommand(program);
   return program;

@@ -1,5 +1,6 @@
 import type { HarvestReport, OrderAggregate, Pile } from '@stammweg/domain';
 import { queryRows, type Database, type Transaction } from '../common/database';
+import { REVISIONS_TABLE, TRANSMISSIONS_TABLE } from '../documents/document-tables';
 import { CHILD_TABLES, ORDER_COLUMNS } from './order-tables';
 import { buildChildrenSubquery, buildSelectList } from './record-sql';
 
@@ -17,8 +18,8 @@ const AGGREGATE_QUERY = `
   select
     (select to_json(header) from (select ${buildSelectList(ORDER_COLUMNS)}) as header) as "order",
     ${CHILD_SUBQUERIES.join(', ')},
-    '[]'::json as documents,
-    '[]'::json as transmissions
+    ${buildChildrenSubquery(REVISIONS_TABLE)} as documents,
+    ${buildChildrenSubquery(TRANSMISSIONS_TABLE)} as transmissions
   from orders`;
 
 async function listAggregates(

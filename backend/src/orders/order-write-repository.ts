@@ -26,12 +26,12 @@ function buildChildDelete({ name }: ChildTable): string {
     where child.order_id = input."orderId" and child.id = input.id`;
 }
 
-async function executeForRows(transaction: Transaction, sql: string, rows: object[]): Promise<void> {
+export async function executeForRows(transaction: Transaction, sql: string, rows: object[]): Promise<void> {
   if (rows.length > 0) await queryRows(transaction, sql, { rows: JSON.stringify(rows) });
 }
 
 /** Unchanged children keep their identity in the rules, so comparing references finds the changes. */
-async function saveChildren(
+export async function saveChildren(
   transaction: Transaction,
   table: ChildTable,
   writes: readonly OrderWrite[],

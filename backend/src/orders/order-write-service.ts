@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { OrderWorkingSet, type EventOrigin, type OrderAggregate } from '@stammweg/domain';
 import type { Transaction } from '../common/database';
 import type { CommandSettings } from '../common/settings';
+import { processDocuments } from '../documents/document-issue-service';
 import { scheduleExchangeJobs } from '../exchange/exchange-schedule';
 import { queueOrderNotifications } from '../notifications/notification-service';
 import { raiseFeed } from '../sync/feed-repository';
@@ -40,6 +41,7 @@ export async function writeOrders<Result>(
 
   await saveOrders(transaction, writes, orders);
   // Whatever follows from a write belongs here, so that it commits or rolls back with the write.
+  await processDocuments(transaction, writes, orders);
   await scheduleExchangeJobs(transaction, writes, settings.timeZone);
   await queueOrderNotifications(transaction, writes);
   await raiseFeed(transaction, writes);

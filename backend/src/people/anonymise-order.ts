@@ -14,5 +14,6 @@ export function anonymiseOrder(aggregate: OrderAggregate, userId: string, userNa
     feedback: aggregate.feedback.map(anonymise),
     report: aggregate.report && anonymise(aggregate.report),
     loads: aggregate.loads.map(anonymise),
+    transmissions: aggregate.transmissions.map(anonymise),
   };
 }

@@ -30,6 +30,11 @@ function getChangeReferences(change: Change): ChangeReferences {
       };
     case 'saveHarvestReport':
       return { articleCodes: change.report.lines.map((pile) => pile.articleCode) };
+    case 'importHarvestReport':
+      return {
+        articleCodes: change.report.lines.map((pile) => pile.articleCode),
+        locationIds: [change.locationId],
+      };
     case 'createLocation':
       return { locationIds: [change.locationId], foresterIds: [change.fields.defaultForesterId] };
     case 'saveRoutes':

@@ -1,4 +1,4 @@
-import type { DocumentRevision } from '../model/document';
+import type { DocumentRevision, DocumentStatus } from '../model/document';
 import type { Order, OrderAggregate } from '../model/order';
 import type { OrderLookup } from '../rules/context';
 import type { DocumentContent } from './content';
@@ -13,6 +13,7 @@ import { measureSiteRoutes, resolveDocumentContent } from './resolve-content';
 /** A new revision, with all that its file is written from. */
 export interface IssuedRevision {
   revision: DocumentRevision;
+  status: DocumentStatus;
   content: DocumentContent;
   envelope: DocumentEnvelope;
 }
@@ -113,17 +114,22 @@ export function issueRevisions(states: readonly OrderAggregate[], context: Issue
     return planRevisions({ ...state, order: numberedOrder }, history, inputs).map((revision) => {
       const snapshot = history.addRevision(revision);
       const content = resolveDocumentContent(snapshot, order, context.master);
-      return { revision, content, envelope: buildEnvelope(order, snapshot, history, context) };
+      return {
+        revision,
+        status: snapshot.status,
+        content,
+        envelope: buildEnvelope(order, snapshot, history, context),
+      };
     });
   });
 }
 
-/** Adds `revisions`, and fixes which revision each transmission of "the newest" stands for. */
+/** Adds the `issued` revisions, and fixes which revision each transmission of "the newest" stands for. */
 export function attachRevisions(
   aggregate: OrderAggregate,
-  revisions: readonly DocumentRevision[],
+  issued: readonly IssuedRevision[],
 ): OrderAggregate {
-  const documents = [...aggregate.documents, ...revisions];
+  const documents = [...aggregate.documents, ...issued.map(({ revision }) => revision)];
   const transmissions = aggregate.transmissions.map((transmission) => {
     if (transmission.sequence !== null) return transmission;
     const latest = documents.findLast(({ documentId }) => documentId === transmission.documentId);

@@ -22,10 +22,12 @@ function diffFacts(previous: DocumentFacts, next: DocumentFacts): Partial<Docume
 function buildRevision(
   { documentId, kind, haulierId, facts }: DocumentState,
   history: DocumentHistory,
-  createdAt: string,
+  changedAt: string,
 ): DocumentRevision {
   const previous = history.findLatest(documentId);
   const sequence = (previous?.sequence ?? 0) + 1;
+  // Device clocks differ, and a recipient sorts a document's statuses by time.
+  const createdAt = previous && previous.createdAt > changedAt ? previous.createdAt : changedAt;
   const changes = diffFacts(previous?.facts ?? EMPTY_FACTS, facts);
   return { documentId, kind, haulierId, sequence, createdAt, changes };
 }

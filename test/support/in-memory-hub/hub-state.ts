@@ -16,7 +16,9 @@ import {
   type SyncItemResult,
   type User,
 } from '@stammweg/domain';
+import { attachRevisions, issueRevisions } from '@stammweg/domain/eldat';
 import { addDays } from 'date-fns';
+import { buildDocumentMaster } from '../document-master';
 import { buildMasterLookup } from '../master-lookup';
 import type { ScenarioData } from '../scenario-data';
 
@@ -65,7 +67,10 @@ export class InMemoryHubState {
       const usedNumber = numbers.find(({ value }) => value === order.deliveryNumber);
       if (usedNumber) usedNumber.usedByOrderId = order.id;
     }
-    this.orderLog.push({ ...aggregate, order });
+    const numbered = { ...aggregate, order };
+    const orders = { getOrder: (orderId: string) => this.findOrder(orderId) };
+    const master = buildDocumentMaster(this.data, this.locations);
+    this.orderLog.push(attachRevisions(numbered, issueRevisions([numbered], { orders, master })));
   }
 
   /** Returns what changed for `user` after `cursor`. */

@@ -38,6 +38,8 @@ const PROJECTED_SYSTEMS = new Map([
 const GEOGRAPHIC_SYSTEMS = ['4326', '4258', 'WGS84', ''];
 
 const MAX_MERIDIAN_OFFSET_DEGREES = 10;
+/** About a metre, which is as exact as these conversions are. */
+const DEGREE_DECIMALS = 5;
 
 function isBetween(value: number, minimum: number, maximum: number): boolean {
   return value >= minimum && value <= maximum;
@@ -62,7 +64,9 @@ async function convertToDegrees(coordinate: RawCoordinate, system: ProjectedSyst
   const { x: lng, y: lat } = proj4(system.definition, 'WGS84', { x: easting, y: northing });
   const isInZone =
     Math.abs(lng - system.centralMeridian) <= MAX_MERIDIAN_OFFSET_DEGREES && isBetween(lat, 35, 72);
-  return isInZone ? { lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) } : null;
+  return isInZone
+    ? { lat: Number(lat.toFixed(DEGREE_DECIMALS)), lng: Number(lng.toFixed(DEGREE_DECIMALS)) }
+    : null;
 }
 
 /** Returns the position in WGS 84. 0, 0 is what senders write when they have none. */

@@ -31,8 +31,14 @@ function assertLinkedPilesKept(orderId: string, piles: readonly PileInput[], con
   }
 }
 
-export function assertValidPiles(orderId: string, piles: readonly PileInput[], context: ChangeContext): void {
-  assertValidLines(piles, context, { allowInactiveArticles: true });
+/** `enteredPiles` are those of `piles` that the change itself names. */
+export function assertValidPiles(
+  orderId: string,
+  piles: readonly PileInput[],
+  context: ChangeContext,
+  enteredPiles = piles,
+): void {
+  assertValidLines(enteredPiles, context, { allowInactiveArticles: true });
   assertDistinctPiles(piles);
   assertLinkedPilesKept(orderId, piles, context);
 }

@@ -77,7 +77,7 @@ export function importHarvestReport(change: ImportChange, context: ChangeContext
   const fields = buildOrderFields(change, piles, current, context);
   const hasNewLocation = fields.locationId !== current?.order.locationId;
   assertValidOrderFields('felling', fields, hasNewLocation ? ['locationId'] : [], context);
-  assertValidPiles(orderId, piles, context);
+  assertValidPiles(orderId, piles, context, change.report.lines);
 
   const report: HarvestReport = {
     ...change.report,
