@@ -4,7 +4,15 @@ import type { MasterRecordTypes } from '../master/master-records';
 export type UserRecord = MasterRecordTypes['users'];
 
 /** The order children that carry `user_id` and `user_name`. */
-const AUTHORED_TABLES = ['statusEvents', 'notes', 'photos', 'dailyFeedback', 'harvestReports', 'loads'];
+const AUTHORED_TABLES = [
+  'statusEvents',
+  'notes',
+  'photos',
+  'dailyFeedback',
+  'harvestReports',
+  'loads',
+  'documentTransmissions',
+];
 
 export function findUserRecord(database: Database, email: string): Promise<UserRecord | undefined> {
   return database('users').where({ email, erasedAt: null }).first();
