@@ -6,7 +6,7 @@ import { OperatorError } from '@stammweg/backend/src/common/errors';
 /** Run with Node itself, because the `expo` command is a batch file on Windows. */
 const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 
-/** Keeps the Expo CLI from contacting Expo's servers, probing the local network and opening a browser. */
+/** Keeps the Expo CLI from contacting Expo's servers, advertising itself on the local network and opening a browser. */
 const EXPO_OFFLINE_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',

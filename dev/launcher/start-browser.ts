@@ -32,18 +32,23 @@ async function serveApp({ hubPort, appPort, stopSignal, printOverview }: LaunchC
   const expoServer = spawnExpoServer(
     ['--localhost', '--port', String(appPort)],
     { EXPO_PUBLIC_HUB_URL: hubUrl },
-    { cwd: path.join(REPOSITORY_ROOT, 'dev'), signal: stopSignal, stdio: ['ignore', 'pipe', 'inherit'] },
+    { cwd: path.join(REPOSITORY_ROOT, 'dev'), signal: stopSignal, stdio: ['ignore', 'ignore', 'pipe'] },
   );
-  // Through a pipe, Expo logs without its interactive menu and QR code, which are for phones.
-  expoServer.stdout?.pipe(process.stdout);
+  // The first bundle warns about images in Leaflet's CSS that the app never uses, so its output shows only on failure.
+  let startupOutput = '';
+  expoServer.stderr?.on('data', (chunk) => (startupOutput += chunk));
+  const expoExit = waitForExpoExit(expoServer);
+  try {
+    await Promise.race([expoExit, buildFirstBundle(`http://${LOOPBACK_ADDRESS}:${appPort}`, stopSignal)]);
+  } catch (error) {
+    if (!stopSignal.aborted) console.error(startupOutput);
+    throw error;
+  }
+  expoServer.stderr?.removeAllListeners('data').pipe(process.stderr);
 
   const appRows = Object.entries(APP_HOSTS).map(([label, host]) => [label, `http://${host}:${appPort}`]);
-  await Promise.all([
-    waitForExpoExit(expoServer),
-    buildFirstBundle(`http://${LOOPBACK_ADDRESS}:${appPort}`, stopSignal).then(() =>
-      printOverview([...appRows, ['Hub', hubUrl]]),
-    ),
-  ]);
+  printOverview([...appRows, ['Hub', hubUrl]]);
+  await expoExit;
 }
 
 void runLauncher({

@@ -1,6 +1,7 @@
 import os from 'node:os';
 import path from 'node:path';
 import { OperatorError } from '@stammweg/backend/src/common/errors';
+import { renderUnicodeCompact } from 'uqr';
 import { readEnvironment, REPOSITORY_ROOT } from './environment';
 import { spawnExpoServer, waitForExpoExit } from './expo-cli';
 import { findLanAddress } from './lan-address';
@@ -15,12 +16,16 @@ async function serveApp({ hubPort, appPort, stopSignal, printOverview }: LaunchC
   }
 
   const hubUrl = `http://${lanAddress}:${hubPort}`;
+  const expoGoUrl = `exp://${lanAddress}:${appPort}`;
   printOverview([
-    ['App', `exp://${lanAddress}:${appPort}, or scan the QR code below`],
+    ['App', expoGoUrl],
     ['Hub', hubUrl],
   ]);
+  console.log(`Scan this with Expo Go on Android, or with the camera on iOS:\n`);
+  console.log(`${renderUnicodeCompact(expoGoUrl, { border: 2 })}\n`);
+
   const expoServer = spawnExpoServer(
-    ['--lan', '--port', String(appPort), ...process.argv.slice(2)],
+    ['--lan', '--port', String(appPort)],
     { EXPO_PUBLIC_HUB_URL: hubUrl, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress },
     { cwd: path.join(REPOSITORY_ROOT, 'frontend'), signal: stopSignal, stdio: 'inherit' },
   );
