@@ -5,7 +5,6 @@ import {
   buildDeliveredLoad,
   buildFeedback,
   buildHarvestReport,
-  buildLoad,
   buildNote,
   EXCHANGE_TARGET,
   getDateInDays,

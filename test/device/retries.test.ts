@@ -17,7 +17,7 @@ import {
 setUpHub({ usesHubProcess: true });
 afterEach(() => void vi.useRealTimers());
 
-function useFakeTimeouts() {
+function installFakeTimeouts() {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
 }
 
@@ -48,7 +48,7 @@ async function queueFellingOrders(device: TestDevice, orderCount: number) {
 
 test('retries follow after 5 s, 30 s, 2 min and then every 10 min', async () => {
   const device = await startDevice(scenario.users.client);
-  useFakeTimeouts();
+  installFakeTimeouts();
   let requestCount = 0;
   device.interceptRequest = async (request) => {
     requestCount += 1;
@@ -67,7 +67,7 @@ test('retries follow after 5 s, 30 s, 2 min and then every 10 min', async () => 
 
 test('writes made without signal do not lengthen the backoff', async () => {
   const device = await startDevice(scenario.users.client);
-  useFakeTimeouts();
+  installFakeTimeouts();
   device.hasSignal = false;
   for (let orderCount = 0; orderCount < 4; orderCount++) await queueFellingOrders(device, 1);
 
@@ -79,7 +79,7 @@ test('writes made without signal do not lengthen the backoff', async () => {
 
 test('a request times out after 20 s and its items stay queued', async () => {
   const device = await startDevice(scenario.users.client);
-  useFakeTimeouts();
+  installFakeTimeouts();
   const stalledRequest = stallNextRequest(device, '/sync');
   await sendFellingOrder(device);
   const { signal } = await stalledRequest;
@@ -94,7 +94,7 @@ test('a request times out after 20 s and its items stay queued', async () => {
 test('an upload times out only after 20 s without progress', async () => {
   const orderId = await scenario.createFellingOrder();
   const device = await startDevice(scenario.users.client);
-  useFakeTimeouts();
+  installFakeTimeouts();
   const stalledRequest = stallNextRequest(device, '/photos');
   await device.addPhoto(orderId, await createJpeg());
   const { signal, onUploadProgress } = await stalledRequest;
@@ -125,7 +125,7 @@ test('a backlog of 5,000 items drains through a proxy that answers large batches
 
 test('the batch is halved after a timeout', async () => {
   const device = await startDevice(scenario.users.client);
-  useFakeTimeouts();
+  installFakeTimeouts();
   const stalledRequest = stallNextRequest(device, '/sync');
   void queueFellingOrders(device, 20);
   await stalledRequest;
@@ -140,7 +140,7 @@ test('the batch is halved after a timeout', async () => {
 test('after an exception at any storage call of a sync, the timers alone drain the queue', async () => {
   const orderId = await scenario.createFellingOrder();
   const device = await startDevice(scenario.users.client);
-  useFakeTimeouts();
+  installFakeTimeouts();
 
   let hasThrown = true;
   for (let callIndex = 0; hasThrown; callIndex++) {
@@ -167,7 +167,7 @@ test.each(['secureStore.getItem', 'files.getFileUri', 'files.appendJpegToForm'])
     const device = await startOfflineDevice(scenario.users.client);
     await device.addPhoto(orderId, await createJpeg());
     device.killApp();
-    useFakeTimeouts();
+    installFakeTimeouts();
     device.hasSignal = true;
     device.interceptStorage = (operation) => {
       if (operation !== hangingOperation) return;
@@ -189,7 +189,7 @@ test.each([
   ['"Sync now"', (device: TestDevice) => device.syncNow()],
 ])('with the connectivity hint stuck on offline, %s still sends', async (_trigger, triggerSync) => {
   const device = await startOfflineDevice(scenario.users.client);
-  useFakeTimeouts();
+  installFakeTimeouts();
   await queueFellingOrders(device, 1);
 
   device.hasSignal = true;
@@ -236,4 +236,18 @@ test.each([
   await queueFellingOrders(device, 1);
 
   expect(device.getSyncStatus()).toMatchObject({ pendingCount: 2, failedCount: 0 });
+});
+
+test('the page size is halved after a timeout', async () => {
+  const device = await startDevice(scenario.users.client);
+  installFakeTimeouts();
+  const stalledRequest = stallNextRequest(device, '/sync');
+  void device.syncNow();
+  const { pageSize } = JSON.parse((await stalledRequest).data);
+  await advanceTime(device, 20_000);
+
+  const retry = stallNextRequest(device, '/sync');
+  await vi.advanceTimersByTimeAsync(5_000);
+
+  expect(JSON.parse((await retry).data).pageSize).toBe(pageSize / 2);
 });

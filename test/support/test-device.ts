@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import type { Change, User } from '@stammweg/domain';
+import type { Change, LatLng, User } from '@stammweg/domain';
 import type {
   FileStore,
   KeyValueStore,
@@ -81,6 +81,7 @@ export class TestDevice {
 
   /** As a killed process: it reaches neither storage nor network again, and its open transaction is lost. */
   killApp() {
+    if (!this.appProcess.isRunning) return;
     this.appProcess.isRunning = false;
     this.services.session.suspendSession();
     if (this.database.inTransaction) this.database.exec('ROLLBACK');
@@ -138,10 +139,10 @@ export class TestDevice {
   }
 
   /** Puts `jpeg` into the cache directory, as the camera does, and adds it to the order. */
-  async addPhoto(orderId: string, jpeg: Uint8Array) {
+  async addPhoto(orderId: string, jpeg: Uint8Array, position?: LatLng) {
     const temporaryUri = `file:///cache/${randomUUID()}.jpg`;
     this.files.set(temporaryUri, jpeg);
-    return this.services.photos.addPhoto({ orderId, temporaryUri });
+    return this.services.photos.addPhoto({ orderId, temporaryUri, position });
   }
 
   listDocumentUris() {

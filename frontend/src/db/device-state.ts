@@ -15,6 +15,8 @@ interface DeviceState {
   /** A reservation whose response has not arrived. */
   pendingReservation: ReservationRequest;
   cursor: string;
+  /** The cursor of a deleted cache, kept until the hub has said whether it was restored since. */
+  previousCursor: string;
   /** When a pull last reached the end of the feed. Unset until the first pull has. */
   lastSyncAt: string;
   masterStamp: string;
@@ -30,6 +32,7 @@ const TOPIC_BY_KEY: Record<StateKey, ChangeTopic> = {
   pendingPreferences: 'session',
   pendingReservation: 'deliveryNumbers',
   cursor: 'syncState',
+  previousCursor: 'syncState',
   lastSyncAt: 'syncState',
   masterStamp: 'syncState',
   partnerOrgIds: 'master',
@@ -37,12 +40,21 @@ const TOPIC_BY_KEY: Record<StateKey, ChangeTopic> = {
   exchangeCheckedAt: 'exchange',
 };
 
-export async function readState<Key extends StateKey>(sql: SqlSession, key: Key): Promise<DeviceState[Key] | null> {
-  const [value] = await sql.selectJson<DeviceState[Key]>('SELECT data FROM device_state WHERE key = ?', [key]);
+export async function readState<Key extends StateKey>(
+  sql: SqlSession,
+  key: Key,
+): Promise<DeviceState[Key] | null> {
+  const [value] = await sql.selectJson<DeviceState[Key]>('SELECT data FROM device_state WHERE key = ?', [
+    key,
+  ]);
   return value ?? null;
 }
 
-export async function writeState<Key extends StateKey>(sql: SqlSession, key: Key, value: DeviceState[Key]): Promise<void> {
+export async function writeState<Key extends StateKey>(
+  sql: SqlSession,
+  key: Key,
+  value: DeviceState[Key],
+): Promise<void> {
   await sql.runStatement('REPLACE INTO device_state (key, data) VALUES (?, ?)', [key, JSON.stringify(value)]);
   sql.markChanged(TOPIC_BY_KEY[key]);
 }

@@ -5,7 +5,10 @@ import { SqlSession, type ChangeTopic } from './sql-session';
 type DatabaseTask<Result> = (sql: SqlSession) => Promise<Result>;
 type ChangeListener = (topics: ReadonlySet<ChangeTopic>) => void;
 
-async function runInTransaction<Result>(connection: SqlConnection, task: () => Promise<Result>): Promise<Result> {
+async function runInTransaction<Result>(
+  connection: SqlConnection,
+  task: () => Promise<Result>,
+): Promise<Result> {
   try {
     await connection.executeScript('BEGIN IMMEDIATE');
     const result = await task();
@@ -25,7 +28,9 @@ async function migrateSchema(connection: SqlConnection): Promise<void> {
   }
   for (const [index, script] of MIGRATIONS.entries()) {
     if (index < storedVersion) continue;
-    await runInTransaction(connection, () => connection.executeScript(`${script} PRAGMA user_version = ${index + 1};`));
+    await runInTransaction(connection, () =>
+      connection.executeScript(`${script} PRAGMA user_version = ${index + 1};`),
+    );
   }
 }
 
@@ -69,6 +74,7 @@ export class LocalDatabase {
   private async getConnection(): Promise<SqlConnection> {
     if (this.connection) return this.connection;
     const connection = await this.openConnection();
+    await connection.executeScript('PRAGMA journal_mode = WAL');
     await migrateSchema(connection);
     this.connection = connection;
     return connection;

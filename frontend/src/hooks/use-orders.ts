@@ -31,16 +31,26 @@ export function useOrderList(
     queryKey: buildQueryKey(ORDER_TOPICS, ['orderList', filter, sort, pageSize]),
     queryFn: ({ pageParam }) => queries.listOrderRows(filter, { sort, limit: pageSize, offset: pageParam }),
     initialPageParam: 0,
-    getNextPageParam: (lastPage, _pages, lastOffset) => (lastPage.length === pageSize ? lastOffset + pageSize : undefined),
+    getNextPageParam: (lastPage, _pages, lastOffset) =>
+      lastPage.length === pageSize ? lastOffset + pageSize : undefined,
     placeholderData: keepPreviousData,
   });
   const rows = useMemo(() => data?.pages.flat() ?? [], [data]);
-  // Cancelling a running refresh would leave the earlier pages outdated.
-  const loadMore = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
+  const pageCount = data?.pages.length ?? 0;
+  const loadMore = useCallback(async () => {
+    // A refresh of the loaded pages takes precedence over the next page, which is then requested again.
+    let result;
+    do result = await fetchNextPage({ cancelRefetch: false });
+    while (result.isSuccess && result.hasNextPage && result.data.pages.length === pageCount);
+  }, [fetchNextPage, pageCount]);
   return { rows, isLoading, isError, hasMore: hasNextPage, loadMore, refetch };
 }
 
-function useFilteredQuery<Filter, Data>(name: string, filter: Filter, loadData: (filter: Filter) => Promise<Data>): UseQueryResult<Data> {
+function useFilteredQuery<Filter, Data>(
+  name: string,
+  filter: Filter,
+  loadData: (filter: Filter) => Promise<Data>,
+): UseQueryResult<Data> {
   return useDatabaseQuery(ORDER_TOPICS, [name, filter], () => loadData(filter), { keepPrevious: true });
 }
 
@@ -70,9 +80,13 @@ export function useOpenJobCounts(): UseQueryResult<Record<string, number>> {
 }
 
 /** The data is null without an `orderId`, and if the order is not, or no longer, on the device. */
-export function useOrderDetail(orderId: string | undefined, options?: DatabaseQueryOptions): UseQueryResult<OrderDetail | null> {
+export function useOrderDetail(
+  orderId: string | undefined,
+  options?: DatabaseQueryOptions,
+): UseQueryResult<OrderDetail | null> {
   const { queries } = useServices();
-  const loadDetail = async (): Promise<OrderDetail | null> => (orderId === undefined ? null : queries.loadOrderDetail(orderId));
+  const loadDetail = async (): Promise<OrderDetail | null> =>
+    orderId === undefined ? null : queries.loadOrderDetail(orderId);
   return useDatabaseQuery(ORDER_TOPICS, ['orderDetail', orderId], loadDetail, options);
 }
 

@@ -1,12 +1,7 @@
 import {
   buildOutboxItem,
-  createRejection,
-  createSchemaRejection,
-  decideChange,
-  getOrderFields,
   listAvailableDeliveryNumbers,
   listTargetOrderIds,
-  outboxItemSchema,
   type Actor,
   type Change,
   type ChangeKind,
@@ -21,6 +16,7 @@ import {
 } from '@stammweg/domain';
 import { getSubjectId, type OutboxEntry } from '../../db/outbox';
 import { assignDeliveryNumbers } from './delivery-number-assignment';
+import { buildAmendedCreation, ChangeRejectedError, decideItem, parseItem } from './local-decision';
 import { expandToFamilies } from './split-family';
 
 export interface BatchState {
@@ -43,49 +39,6 @@ interface BatchContext {
 
 /** Each of these states its result in full, so a new one is the correction of a failed one. */
 const SUPERSEDING_KINDS: readonly ChangeKind[] = ['dispatchTransport', 'scheduleWork', 'saveHarvestReport'];
-
-class ChangeRejectedError extends Error {
-  readonly rejection: Rejection;
-
-  constructor(rejection: Rejection) {
-    super(rejection.message);
-    this.rejection = rejection;
-  }
-}
-
-function parseItem(item: OutboxItem): OutboxItem {
-  const result = outboxItemSchema.safeParse(item);
-  if (!result.success) throw new ChangeRejectedError(createSchemaRejection(result.error));
-  return result.data;
-}
-
-function decideItem(
-  item: OutboxItem,
-  context: DecisionContext,
-): { orders: OrderAggregate[]; locations: Location[] } {
-  const decision = decideChange(item, context);
-  if (decision.outcome === 'rejected') throw new ChangeRejectedError(decision.rejection);
-  // A pull changed the order under an open form. The conflict is queued only if it has text to preserve.
-  if (decision.outcome === 'conflict' && decision.orders.length === 0) {
-    throw new ChangeRejectedError(createRejection('invalidStatus'));
-  }
-  return decision;
-}
-
-function buildAmendedCreation(
-  creation: ChangeOfKind<'createOrder'>,
-  amended: OrderAggregate,
-): ChangeOfKind<'createOrder'> {
-  const { importReference, pileNumber: number, pileLat: lat, pileLng: lng } = amended.order;
-  const hasExternalPile =
-    creation.source?.type === 'externalPile' && number !== null && lat !== null && lng !== null;
-  return {
-    ...creation,
-    fields: getOrderFields(amended),
-    source: hasExternalPile ? { type: 'externalPile', number, lat, lng } : creation.source,
-    importReference: importReference ?? undefined,
-  };
-}
 
 /** Turns the user's changes into outbox entries, in memory. The caller stores `state` afterwards. */
 export class ChangeBatch {
@@ -127,7 +80,7 @@ export class ChangeBatch {
       ? change.kind === 'createOrder' && !correctedEntry
       : this.isUnsentDraft(subjectId);
     this.storeResults(orders, locations);
-    if (change.kind === 'amendOrder' && subject && this.foldIntoCreation(subject, change)) return;
+    if (change.kind === 'amendOrder' && subject && this.foldIntoCreation(subject)) return;
 
     const createdLocation = change.kind === 'createLocation' ? locations[0] : undefined;
     this.putEntry(
@@ -197,7 +150,7 @@ export class ChangeBatch {
   }
 
   /** Writes an edit into the order's held or failed `createOrder`, so that the earlier wording is never sent. */
-  private foldIntoCreation(amended: OrderAggregate, { externalPile }: ChangeOfKind<'amendOrder'>): boolean {
+  private foldIntoCreation(amended: OrderAggregate): boolean {
     const [entry] = this.listEntries(amended.order.id);
     if (entry?.item.payload.kind !== 'createOrder' || entry.state === 'queued') return false;
     const rewritten = this.rewriteCreation(entry, buildAmendedCreation(entry.item.payload, amended));

@@ -4,8 +4,8 @@ import type { ServiceAdapters } from '../../device/service-adapters';
 
 const VERIFIER_KEY = 'passwordVerifier';
 const SALT_BYTE_COUNT = 16;
-/** 16 MiB. Hermes has no JIT compiler, so a higher cost would make an offline sign-in take too long. */
-const SCRYPT_COST = { N: 2 ** 14, r: 8, p: 1 };
+/** 8 MiB. Hermes has no JIT compiler, so a higher cost would make an offline sign-in take too long. */
+const SCRYPT_COST = { N: 2 ** 13, r: 8, p: 1 };
 /** The hash yields to the event loop at this interval, so that the screen stays responsive. */
 const TIME_SLICE_MS = 8;
 
@@ -17,7 +17,9 @@ interface StoredVerifier {
 }
 
 async function hashPassword(password: string, salt: string, cost: StoredVerifier['cost']): Promise<string> {
-  return bytesToHex(await scryptAsync(password.normalize('NFKC'), salt, { ...cost, asyncTick: TIME_SLICE_MS }));
+  return bytesToHex(
+    await scryptAsync(password.normalize('NFKC'), salt, { ...cost, asyncTick: TIME_SLICE_MS }),
+  );
 }
 
 /** The last user's salted password hash in the secure store, for signing in offline. */
@@ -29,8 +31,10 @@ export class PasswordVerifier {
     this.adapters = adapters;
   }
 
-  savePassword(userId: string, password: string): Promise<void> {
+  /** Hashing starts once `precedingWork` has ended, so that the two do not compete for the JavaScript thread. */
+  savePassword(userId: string, password: string, precedingWork?: Promise<void>): Promise<void> {
     return this.enqueueOperation(async () => {
+      await precedingWork;
       const salt = bytesToHex(this.adapters.getSecureRandomBytes(SALT_BYTE_COUNT));
       const hash = await hashPassword(password, salt, SCRYPT_COST);
       const verifier: StoredVerifier = { userId, cost: SCRYPT_COST, salt, hash };
@@ -44,7 +48,9 @@ export class PasswordVerifier {
       const text = await this.adapters.secureStore.getItem(VERIFIER_KEY);
       const verifier = text === null ? null : (JSON.parse(text) as StoredVerifier);
       if (verifier?.userId !== userId) return 'unknown';
-      return (await hashPassword(password, verifier.salt, verifier.cost)) === verifier.hash ? 'valid' : 'invalid';
+      return (await hashPassword(password, verifier.salt, verifier.cost)) === verifier.hash
+        ? 'valid'
+        : 'invalid';
     });
   }
 

@@ -82,7 +82,7 @@ export class SessionManager {
     await database.write((sql) => storeSignIn(sql, response.user));
     await deleteOrphanedPhotos(this.dependencies);
     await this.activateSession(response.user.id);
-    runInBackground(passwordVerifier.savePassword(response.user.id, password));
+    runInBackground(passwordVerifier.savePassword(response.user.id, password, sync.waitUntilIdle()));
   }
 
   async openOfflineSession(user: User, credentials: SignInRequest): Promise<void> {
@@ -99,7 +99,8 @@ export class SessionManager {
     await database.write((sql) => storeSignOut(sql, { deletesCache: isDeactivated }));
     runInBackground(tokens.endSession());
     this.store.setState({ status: 'signedOut', signOutReason });
-    if (isDeactivated) await Promise.all([passwordVerifier.deletePassword(), deleteOrphanedPhotos(this.dependencies)]);
+    if (isDeactivated)
+      await Promise.all([passwordVerifier.deletePassword(), deleteOrphanedPhotos(this.dependencies)]);
   }
 
   async refreshUser(): Promise<void> {
@@ -111,7 +112,12 @@ export class SessionManager {
 
   private async activateSession(userId: string): Promise<void> {
     const { adapters, database, settings, sync } = this.dependencies;
-    await Promise.all([settings.loadValue(userId), sync.log.loadValue(userId), sync.refreshStatus(), this.refreshUser()]);
+    await Promise.all([
+      settings.loadValue(userId),
+      sync.log.loadValue(userId),
+      sync.refreshStatus(),
+      this.refreshUser(),
+    ]);
     this.store.setState({ status: 'signedIn', signOutReason: null, startError: null });
     if (this.isSuspended) return;
     sync.startSyncing();

@@ -2,7 +2,6 @@ import {
   listTargetOrderIds,
   type Change,
   type MasterResponse,
-  type SyncItemResult,
   type SyncResponse,
   type User,
 } from '@stammweg/domain';
@@ -21,6 +20,7 @@ import {
 } from '../../db/outbox';
 import type { SqlSession } from '../../db/sql-session';
 import { listChanges, projectLocations, projectOrders, projectOutbox } from '../outbox/projection';
+import { isFinalResult } from './item-results';
 import { recordAlerts } from './sync-alerts';
 
 export interface PulledPage {
@@ -28,11 +28,6 @@ export interface PulledPage {
   /** Null if the device's master data is current. After a reset it is complete. */
   master: MasterResponse | null;
   now: string;
-}
-
-/** A blocked item was not processed, and stays queued. */
-export function isFinalResult(result: SyncItemResult): boolean {
-  return result.status !== 'rejected' || result.reason.code !== 'blockedByEarlierItem';
 }
 
 async function storeMasterData(sql: SqlSession, master: MasterResponse): Promise<void> {

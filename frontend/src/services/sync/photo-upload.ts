@@ -1,22 +1,20 @@
 import {
   createRejection,
   PHOTO_FILE_FIELD,
-  REJECTION_CODES,
   type ChangeOfKind,
   type OutboxItem,
-  type Rejection,
   type SyncItemResult,
 } from '@stammweg/domain';
-import { isContentRejection, type HubResponseError } from '../../api/hub-errors';
+import { isContentRejection } from '../../api/hub-errors';
 import type { TaskControl } from '../../api/idle-timeout';
 import { buildPhotoFilePath } from '../photo-storage';
 import type { ServiceContext } from '../service-context';
+import { convertToRejection } from './item-results';
 
-export function convertToRejection({ code, field, message }: HubResponseError): Rejection {
-  return { code: REJECTION_CODES.find((knownCode) => knownCode === code) ?? 'invalidInput', field, message };
-}
-
-function buildUploadForm({ photoId, orderId, takenAt, position }: ChangeOfKind<'addPhoto'>, version: number): FormData {
+function buildUploadForm(
+  { photoId, orderId, takenAt, position }: ChangeOfKind<'addPhoto'>,
+  version: number,
+): FormData {
   const form = new FormData();
   const fields = { id: photoId, orderId, takenAt, version, ...position };
   for (const [name, value] of Object.entries(fields)) form.append(name, String(value));

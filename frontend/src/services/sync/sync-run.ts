@@ -2,8 +2,8 @@ import type { MasterResponse, OutboxItem, SyncItemResult, SyncResponse } from '@
 import { getErrorMessage, hasErrorCode, isContentRejection } from '../../api/hub-errors';
 import { assertNotAborted, type TaskControl } from '../../api/idle-timeout';
 import { deleteCachedData } from '../../db/cached-data';
-import { readState, requireUser } from '../../db/device-state';
-import { listOutboxItems, recordFailedAttempt, saveItemResults } from '../../db/outbox';
+import { deleteState, readState, requireUser } from '../../db/device-state';
+import { listOutboxItems, recordFailedAttempt, requeueSentEntries, saveItemResults } from '../../db/outbox';
 import type { SqlSession } from '../../db/sql-session';
 import { runInBackground } from '../background-task';
 import { projectChanges, projectOutbox } from '../outbox/projection';
@@ -11,8 +11,10 @@ import { deleteOrphanedPhotos } from '../photo-storage';
 import type { ServiceContext } from '../service-context';
 import { confirmPreferences, readPendingPreferences } from '../session/preferences';
 import type { AdaptiveLimit } from './adaptive-limit';
-import { isFinalResult, storePage } from './page-storage';
-import { convertToRejection, uploadPhoto } from './photo-upload';
+import { isCursorRejection, wasHubRestoredSince } from './cursor-checks';
+import { convertToRejection, isFinalResult, listDeferredItemIds } from './item-results';
+import { storePage } from './page-storage';
+import { uploadPhoto } from './photo-upload';
 import { readSendQueue, type SendQueue } from './send-queue';
 import { classifyFailure, type SyncCounts } from './sync-log';
 import type { PullProgress } from './sync-status';
@@ -30,12 +32,6 @@ const COUNT_BY_RESULT_STATUS = {
   rejected: 'rejectedCount',
 } as const;
 
-/** An item that was blocked by a rejection in its own batch is not deferred: the next batch lacks that item. */
-function listDeferredItemIds(results: readonly SyncItemResult[]): string[] {
-  const unacceptedResults = results.filter(({ status }) => status === 'rejected');
-  return unacceptedResults.some(isFinalResult) ? [] : unacceptedResults.map(({ id }) => id);
-}
-
 /** One sync: sends all that can be sent, and pulls to the end of the feed. It throws at the first failure. */
 export class SyncRun {
   /** Items that a restored hub cannot process until another device has resent their order. */
@@ -50,6 +46,7 @@ export class SyncRun {
 
   async executeRun(): Promise<void> {
     const { batchSize, pageSize } = this.options.limits;
+    await this.checkPreviousCursor();
     let queue = await this.readQueue();
     let needsPull = true;
     while (needsPull || queue.itemIds.length > 0) {
@@ -66,6 +63,18 @@ export class SyncRun {
     pageSize.restoreMaximum();
     await this.sendPreferences();
     await deleteOrphanedPhotos(this.context);
+  }
+
+  private async checkPreviousCursor(): Promise<void> {
+    const cursor = await this.context.database.read((sql) => readState(sql, 'previousCursor'));
+    if (cursor === null) return;
+    const wasRestored = await wasHubRestoredSince(this.context.hub, cursor, this.options.signal);
+    await this.writeUnlessAborted(async (sql) => {
+      await deleteState(sql, ['previousCursor']);
+      if (!wasRestored) return;
+      await requeueSentEntries(sql);
+      await projectOutbox(sql, await requireUser(sql));
+    });
   }
 
   private readQueue(): Promise<SendQueue> {
@@ -120,7 +129,7 @@ export class SyncRun {
 
   private async recoverOrRethrow(items: readonly OutboxItem[], error: unknown): Promise<void> {
     const { batchSize } = this.options.limits;
-    if (isContentRejection(error) && error.field === 'cursor') return this.discardCursor();
+    if (isCursorRejection(error)) return this.discardCursor();
     const [firstItem] = items;
     if (!firstItem) throw error;
     if (isContentRejection(error)) {
