@@ -1,9 +1,11 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DarkModeContext } from '../constants';
 import { CrashBoundary } from '../src/components';
 import type { ScreenAdapters } from '../src/device/screen-adapters';
 import { ScreenAdaptersContext } from '../src/device/screen-adapters-context';
@@ -20,6 +22,7 @@ interface AppProps {
 }
 
 export function App({ serviceAdapters, screenAdapters }: AppProps): ReactElement {
+  const isDarkMode = useColorScheme() === 'dark';
   const areFontsReady = useBundledFonts();
   useEffect(() => {
     if (areFontsReady) SplashScreen.hide();
@@ -31,11 +34,13 @@ export function App({ serviceAdapters, screenAdapters }: AppProps): ReactElement
         <KeyboardProvider>
           <ScreenAdaptersContext value={screenAdapters}>
             <StatusBar style="auto" />
-            <CrashBoundary>
-              <ServicesProvider adapters={serviceAdapters}>
-                {areFontsReady ? <RootNavigator /> : <LaunchView />}
-              </ServicesProvider>
-            </CrashBoundary>
+            <DarkModeContext value={isDarkMode}>
+              <CrashBoundary>
+                <ServicesProvider adapters={serviceAdapters}>
+                  {areFontsReady ? <RootNavigator /> : <LaunchView />}
+                </ServicesProvider>
+              </CrashBoundary>
+            </DarkModeContext>
           </ScreenAdaptersContext>
         </KeyboardProvider>
       </SafeAreaProvider>

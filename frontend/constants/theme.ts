@@ -1,8 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palette';
 
+/** Provided once at the root, so that not every text and icon subscribes to the system's colour scheme. */
+export const DarkModeContext = createContext(false);
+
 export function useIsDarkMode(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(DarkModeContext);
 }
 
 export function usePalette(): Palette {

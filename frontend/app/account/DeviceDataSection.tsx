@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmAction, CountBadge, ListRow, RowGroup, Section, showToast } from '../../src/components';
 import { useSessionCommands } from '../../src/hooks/use-session';
 import { useSyncStatus } from '../../src/hooks/use-sync';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 import { SyncBadge } from './SyncBadge';
+import { SyncLogSheet } from './SyncLogSheet';
 
 function ClearCacheRow(): ReactElement {
   const { t } = useTranslation();
@@ -48,6 +49,7 @@ export function DeviceDataSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { failedCount } = useSyncStatus();
+  const [isLogOpen, setIsLogOpen] = useState(false);
   return (
     <Section title={t('account.settings.data')}>
       <SyncBadge />
@@ -64,10 +66,11 @@ export function DeviceDataSection(): ReactElement {
           icon="time-outline"
           title={t('account.syncLog.title')}
           meta={t('account.syncLog.hint')}
-          onPress={() => navigation.navigate('SyncLog')}
+          onPress={() => setIsLogOpen(true)}
         />
         <ClearCacheRow />
       </RowGroup>
+      {isLogOpen && <SyncLogSheet onClose={() => setIsLogOpen(false)} />}
     </Section>
   );
 }

@@ -130,11 +130,11 @@ export function SettingsScreen(): ReactElement {
     <ScreenFrame title={t('common.tab.settings')}>
       <ColumnGrid minColumnWidth={320} maxColumns={2} gap="xl">
         <VStack gap="xl">
-          <AccountSection />
+          <DeviceDataSection />
           <LanguageSection />
         </VStack>
         <VStack gap="xl">
-          <DeviceDataSection />
+          <AccountSection />
           <SignOutButton />
         </VStack>
       </ColumnGrid>

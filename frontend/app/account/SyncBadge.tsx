@@ -102,16 +102,18 @@ export function SyncBadge(): ReactElement {
   );
 }
 
-/** The sync state in the sidebar or the rail. It opens the failed items if there are any, else the sync log. */
+/** The sync state in the sidebar or the rail. It opens the failed items if there are any, and otherwise syncs. */
 export function SyncIndicator({ isCompact }: { isCompact: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const status = useSyncStatus();
   const state = summariseSyncStatus(status);
+  const syncNow = useSyncNow();
   return (
     <TouchTarget
-      onPress={() => navigation.navigate(state === 'failed' ? 'FailedItems' : 'SyncLog')}
+      accessibilityHint={t(state === 'failed' ? 'account.failedItems.title' : 'account.sync.now')}
+      onPress={() => (state === 'failed' ? navigation.navigate('FailedItems') : syncNow())}
       style={isCompact ? styles.compactIndicator : styles.indicator}
       testID={`sync-indicator-${state}`}
     >

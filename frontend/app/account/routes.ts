@@ -1,10 +1,8 @@
 import type { AreaRoutes } from '../navigation/types';
 import { FailedItemsScreen } from './FailedItemsScreen';
 import { SettingsScreen } from './SettingsScreen';
-import { SyncLogScreen } from './SyncLogScreen';
 
 export type AccountStackParams = {
-  SyncLog: undefined;
   FailedItems: undefined;
 };
 
@@ -13,7 +11,7 @@ export type AccountTabParams = {
 };
 
 export const accountRoutes: AreaRoutes<keyof AccountStackParams, keyof AccountTabParams> = {
-  screens: { SyncLog: SyncLogScreen, FailedItems: FailedItemsScreen },
+  screens: { FailedItems: FailedItemsScreen },
   tabs: {
     Settings: {
       component: SettingsScreen,

@@ -10,7 +10,7 @@ import { i18n, useLanguage } from '../i18n';
 
 const LOCALE_SETTINGS = {
   en: { locale: enGB, day: 'd MMM yyyy', shortDay: 'd MMM', weekday: 'EEE d MMM' },
-  de: { locale: de, day: 'd. MMM yyyy', shortDay: 'd. MMM', weekday: 'EEE, d. MMM' },
+  de: { locale: de, day: 'dd.MM.yyyy', shortDay: 'd. MMM', weekday: 'EEE, d. MMM' },
 };
 
 /** Date parameters are plain dates or ISO instants. Instants are shown in the device's time zone. */

@@ -13,6 +13,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TouchTarget } from './TouchTarget';
 import { useAsyncPress, type PressHandler } from './use-async-press';
+import { usePressCooldown } from './use-press-cooldown';
 
 const CONTENT_COLORS = {
   filled: 'onPrimaryFill',
@@ -32,6 +33,8 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** For work that `onPress` does not return as a promise. */
   isLoading?: boolean;
+  /** Ignores presses briefly after mounting, because it may appear under a double tap. Defaults to `isLarge`. */
+  hasInitialCooldown?: boolean;
   /** Distinguishes buttons with the same `label`, and should start with it. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -43,9 +46,10 @@ export function Button({
   onPress,
   variant = 'filled',
   icon,
-  isLarge,
-  isDisabled,
+  isLarge = false,
+  isDisabled = false,
   isLoading,
+  hasInitialCooldown = isLarge,
   accessibilityLabel = label,
   style,
   testID,
@@ -54,13 +58,18 @@ export function Button({
   const palette = usePalette();
   const { isPending, handlePress } = useAsyncPress(onPress);
   const isBusy = isPending || isLoading;
+  const { isCoolingDown, startCooldown } = usePressCooldown(hasInitialCooldown);
   const color = CONTENT_COLORS[variant];
   return (
     <TouchTarget
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
-      disabled={isDisabled}
-      onPress={isBusy ? undefined : handlePress}
+      disabled={isDisabled || isBusy || isCoolingDown}
+      isDimmed={isDisabled}
+      onPress={() => {
+        startCooldown();
+        handlePress();
+      }}
       style={[styles.button, styles.labelled, styles[variant], isLarge && styles.large, style]}
       testID={testID}
     >
@@ -80,7 +89,7 @@ export function Button({
   );
 }
 
-type IconButtonProps = Omit<ButtonProps, 'isLarge' | 'accessibilityLabel'> & {
+type IconButtonProps = Omit<ButtonProps, 'isLarge' | 'hasInitialCooldown' | 'accessibilityLabel'> & {
   icon: IconName;
   color?: ColorName;
 };

@@ -11,20 +11,24 @@ import { OPACITY, SIZE } from '../../../constants';
 
 interface TouchTargetProps extends Omit<PressableProps, 'style' | 'hitSlop'> {
   style?: StyleProp<ViewStyle>;
+  /** Defaults to `disabled`. False for a control that is only briefly disabled. */
+  isDimmed?: boolean;
   ref?: Ref<View>;
 }
 
 /** The base of every control: the minimum size, a role, and the pressed and disabled states. */
-export function TouchTarget({ role = 'button', style, ...pressableProps }: TouchTargetProps): ReactElement {
+export function TouchTarget({
+  role = 'button',
+  disabled,
+  isDimmed = Boolean(disabled),
+  style,
+  ...pressableProps
+}: TouchTargetProps): ReactElement {
   return (
     <Pressable
       role={role}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
-      ]}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

@@ -130,7 +130,6 @@ export function DateInput({
   maximumDate,
   ...buttonProps
 }: DateInputProps): ReactElement {
-  const { t } = useTranslation();
   const { DatePicker } = useScreenAdapters();
   const { formatDay } = useFormatters();
   const language = useLanguage();
@@ -150,7 +149,6 @@ export function DateInput({
   return (
     <View>
       <PickerButton
-        placeholder={t('common.form.chooseDate')}
         {...buttonProps}
         valueText={value ? formatDay(value) : undefined}
         icon="calendar-outline"
@@ -176,8 +174,9 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.md,
+    gap: SPACE.xs,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
     paddingVertical: SPACE.sm,
   },
 });

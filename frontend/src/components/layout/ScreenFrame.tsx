@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, SIZE, SPACE } from '../../../constants';
+import { BREAKPOINT, createThemedStyles, SIZE, SPACE } from '../../../constants';
 import { Button, type ButtonProps } from '../base/Button';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
@@ -36,7 +36,9 @@ export function ScreenFrame({
 }: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerSize, setFooterSize] = useState({ width: 0, height: 0 });
+  // A button across a whole landscape tablet would no longer look like one.
+  const isFooterTrailing = width === 'wide' && footerSize.width >= BREAKPOINT.landscape;
   const centeredStyle: ViewStyle = { width: '100%', maxWidth: MAX_WIDTHS[width], alignSelf: 'center' };
   const contentBottomInset = footer ? 0 : insets.bottom;
 
@@ -51,7 +53,7 @@ export function ScreenFrame({
       {isScrollable ? (
         <KeyboardAwareScrollView
           key={scrollKey}
-          bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight : 0)}
+          bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerSize.height : 0)}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={styles.scrollContainer}
@@ -66,11 +68,10 @@ export function ScreenFrame({
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-            <View
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-              style={[centeredStyle, styles.footerContent]}
-            >
-              {footer}
+            <View onLayout={(event) => setFooterSize(event.nativeEvent.layout)} style={centeredStyle}>
+              <View style={[styles.footerContent, isFooterTrailing && styles.trailingFooterContent]}>
+                {footer}
+              </View>
             </View>
           </View>
         </KeyboardStickyView>
@@ -92,4 +93,5 @@ const useStyles = createThemedStyles((palette) => ({
   content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, gap: SPACE.lg },
   footer: { backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.line },
   footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
+  trailingFooterContent: { width: '50%', alignSelf: 'flex-end' },
 }));

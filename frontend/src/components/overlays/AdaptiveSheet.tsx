@@ -84,7 +84,7 @@ function PhonePanel(props: PanelProps): ReactElement {
         enableOverDrag={false}
         enablePanDownToClose={!hasUnsavedChanges}
         keyboardBlurBehavior="restore"
-        topInset={insets.top + SPACE.xl}
+        topInset={insets.top + SPACE.md}
         onClose={onClose}
         style={styles.sheet}
       >

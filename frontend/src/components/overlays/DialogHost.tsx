@@ -42,6 +42,7 @@ function RequestDialog({ request }: { request: DialogRequest }): ReactElement {
           <Button
             variant={request.isDestructive ? 'danger' : 'filled'}
             label={request.confirmLabel}
+            hasInitialCooldown
             onPress={form.handleSubmit(({ reason }) => request.close(reason))}
           />
         </ButtonRow>

@@ -4,6 +4,7 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { usePalette } from '../../../constants';
 import { useAndroidBack } from '../../lib';
+import { usePressCooldown } from '../base/use-press-cooldown';
 
 /** The ids of the open overlays, with the topmost last. */
 export const useOverlayStack = create<{ ids: string[] }>(() => ({ ids: [] }));
@@ -22,6 +23,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
   const id = useId();
   const palette = usePalette();
   const isCovered = useOverlayStack(({ ids }) => ids.includes(id) && ids.at(-1) !== id);
+  const { isCoolingDown } = usePressCooldown(true);
   useAndroidBack(true, onClose);
 
   useEffect(() => {
@@ -43,7 +45,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={isCoolingDown ? undefined : onClose}
           style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
         />
         {children}

@@ -143,8 +143,7 @@ export const common: typeof english = {
   },
   form: {
     optional: 'optional',
-    choose: 'Auswählen…',
-    chooseDate: 'Datum wählen',
+    choose: 'Wählen…',
     clearField: '{{label}} leeren',
     showPassword: 'Passwort anzeigen',
     hidePassword: 'Passwort verbergen',

@@ -4,7 +4,7 @@ export const account = {
   brand: {
     tagline: 'From the stand to the mill',
     chain: 'Felling orders, harvest reports and transport in one place',
-    offline: 'Works without signal, and sends when it is back',
+    offline: 'Works without signal and sends later',
     privacy: 'You decide who sees which order',
   },
   email: 'E-mail address',
@@ -12,7 +12,7 @@ export const account = {
   newPasswordHint: 'At least {{length}} characters.',
   signIn: {
     title: 'Sign in',
-    subtitle: 'Use the e-mail address that you were invited with.',
+    subtitle: 'Use the address from your invitation.',
     password: 'Password',
     submit: 'Sign in',
     forgotPassword: 'Forgot your password?',

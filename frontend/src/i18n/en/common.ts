@@ -168,7 +168,6 @@ export const common = {
   form: {
     optional: 'optional',
     choose: 'Choose…',
-    chooseDate: 'Choose a date',
     clearField: 'Clear {{label}}',
     showPassword: 'Show password',
     hidePassword: 'Hide password',

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Appearance } from '../../constants';
-import { AppText, EmptyView, ListRow, RowGroup, ScreenFrame } from '../../src/components';
+import { AdaptiveSheet, EmptyView, ListRow } from '../../src/components';
 import { useSyncLog } from '../../src/hooks/use-sync';
 import { joinMetaParts, useFormatters } from '../../src/lib';
 import type { SyncLogEntry } from '../../src/services/sync/sync-log';
 import { SYNC_SUMMARY_APPEARANCE } from './sync-summary';
-import { SyncBadge } from './SyncBadge';
 
 const COUNT_NAMES = ['sent', 'photo', 'received', 'rejected', 'conflict'] as const;
 
@@ -26,39 +25,41 @@ function SyncLogRow({ entry }: { entry: SyncLogEntry }): ReactElement {
       return count > 0 && t(`account.syncLog.${name}`, { count });
     }),
   );
+  const isIdleSync = transferSummary === '' && entry.failure === null;
   return (
     <ListRow
       {...getEntryAppearance(entry)}
       title={entry.failure ? t(`account.sync.failure.${entry.failure}`) : t('account.syncLog.succeeded')}
-      meta={transferSummary || entry.failure ? transferSummary : t('account.syncLog.noChanges')}
-      trailing={
-        <AppText variant="caption" isTabular>
-          {formatInstant(entry.at)}
-        </AppText>
-      }
+      meta={joinMetaParts([
+        formatInstant(entry.at),
+        isIdleSync ? t('account.syncLog.noChanges') : transferSummary,
+      ])}
     />
   );
 }
 
-export function SyncLogScreen(): ReactElement {
+/** Open while it is mounted. */
+export function SyncLogSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const entries = useSyncLog();
   return (
-    <ScreenFrame title={t('account.syncLog.title')} width="column">
-      <SyncBadge />
-      {entries.length === 0 ? (
+    <AdaptiveSheet
+      isOpen
+      title={t('account.syncLog.title')}
+      subtitle={t('account.syncLog.hint')}
+      contentLayout="flush"
+      onClose={onClose}
+    >
+      {entries.length === 0 && (
         <EmptyView
           icon="time-outline"
           title={t('account.syncLog.emptyTitle')}
           message={t('account.syncLog.emptyMessage')}
         />
-      ) : (
-        <RowGroup>
-          {entries.map((entry) => (
-            <SyncLogRow key={entry.id} entry={entry} />
-          ))}
-        </RowGroup>
       )}
-    </ScreenFrame>
+      {entries.map((entry) => (
+        <SyncLogRow key={entry.id} entry={entry} />
+      ))}
+    </AdaptiveSheet>
   );
 }
