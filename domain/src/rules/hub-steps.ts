@@ -34,6 +34,11 @@ export function applyReplyDeadline(aggregate: OrderAggregate, metadata: StepMeta
   return applyHubAction(releaseAssignee(aggregate, { actor: null, metadata }), 'fallBack', metadata);
 }
 
+/** A request whose window has ended is not offered on the exchange. Both parameters are plain dates. */
+export function hasWindowEnded(plannedEnd: string | null, today: string): boolean {
+  return plannedEnd !== null && plannedEnd < today;
+}
+
 /** Returns a posting to draft once its window has ended. `today` is a plain date in the hub's time zone. */
 export function expirePosting(
   aggregate: OrderAggregate,
@@ -41,7 +46,7 @@ export function expirePosting(
   metadata: StepMetadata,
 ): OrderAggregate | null {
   const { plannedEnd } = aggregate.order;
-  return plannedEnd !== null && plannedEnd < today ? applyHubAction(aggregate, 'expire', metadata) : null;
+  return hasWindowEnded(plannedEnd, today) ? applyHubAction(aggregate, 'expire', metadata) : null;
 }
 
 /** Returns a posting to its dispatcher after a restore, because the backup may lack its acceptance. */
