@@ -1,5 +1,6 @@
-import { PendingScreen } from '../navigation/PendingScreen';
+import { usePostingCount } from '../../src/hooks/use-exchange';
 import type { AreaRoutes } from '../navigation/types';
+import { ExchangeScreen } from './ExchangeScreen';
 
 export type ExchangeStackParams = Record<never, never>;
 
@@ -7,15 +8,20 @@ export type ExchangeTabParams = {
   Exchange: undefined;
 };
 
+function useOpenPostingCount(): number {
+  return usePostingCount().data ?? 0;
+}
+
 export const exchangeRoutes: AreaRoutes<keyof ExchangeStackParams, keyof ExchangeTabParams> = {
   screens: {},
   tabs: {
     Exchange: {
-      component: PendingScreen,
+      component: ExchangeScreen,
       labelKey: 'common.tab.exchange',
       icon: 'megaphone-outline',
       roles: ['haulier'],
       sortOrder: 50,
+      useCount: useOpenPostingCount,
     },
   },
 };

@@ -1,3 +1,34 @@
 import type { exchange as english } from '../en/exchange';
 
-export const exchange: typeof english = {};
+export const exchange: typeof english = {
+  title: 'Frachtenbörse',
+  postingCount_one: '{{count}} offene Anfrage',
+  postingCount_other: '{{count}} offene Anfragen',
+  refresh: 'Aktualisieren',
+  filters: 'Sortierung und Filter',
+  sortBy: 'Sortierung',
+  sort: {
+    window: 'Früheste',
+    distance: 'Nächstgelegene',
+    quantity: 'Größte',
+  },
+  radius: 'Umkreis',
+  withinRadius: 'Bis {{radiusKm}} km',
+  distanceAway: '{{distance}} entfernt',
+  straightLine: 'Luftlinie',
+  position: 'Lage',
+  hiddenUntilAccepted: 'Auftraggeber und Ziel sehen Sie nach der Annahme.',
+  sortInArrivals_one: '{{count}} neue Anfrage einsortieren',
+  sortInArrivals_other: '{{count}} neue Anfragen einsortieren',
+  accept: 'Annehmen',
+  acceptLabel: 'Annehmen: {{amount}}, {{site}}',
+  confirmTitle: 'Auftrag annehmen?',
+  confirmMessage: 'Sie sagen verbindlich zu: {{amount}} {{article}} ab {{site}} ({{window}}).',
+  takenMessage: 'Ein anderer Fuhrunternehmer war schneller, oder die Anfrage wurde zurückgezogen.',
+  connectionNeeded: 'Zum Annehmen ist eine Verbindung nötig',
+  listAge: 'Stand der Liste: {{age}}',
+  neverLoaded: 'Die Liste wird bei der nächsten Verbindung geladen.',
+  emptyTitle: 'Keine offenen Anfragen',
+  emptyMessage: 'Neue Anfragen erscheinen hier, sobald sie eingestellt werden.',
+  noMatchMessage: 'Versuchen Sie einen größeren Umkreis oder ein anderes Sortiment.',
+};

@@ -1,0 +1,60 @@
+import { sumQuantities, type Unit } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CORNER, SIZE } from '../../constants';
+import { HStack, IconButton, QuantityField, type TextFieldProps } from '../../src/components';
+import { useScreenAdapters } from '../../src/device/screen-adapters-context';
+import { useFormatters } from '../../src/lib';
+import { readQuantityText } from './quantity-text';
+
+interface StepperProps {
+  unit?: Unit;
+  maximum: number;
+}
+
+/** A positive quantity that can be typed, or changed by one with buttons sized for gloves. */
+export function StepperField<Values extends FieldValues, Output>({
+  maximum,
+  ...fieldProps
+}: TextFieldProps<Values, Output> & StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDecimalInput } = useFormatters();
+  const { playHapticFeedback } = useScreenAdapters();
+  const { field } = useController({ control: fieldProps.control, name: fieldProps.name });
+  const quantity = readQuantityText(field.value);
+
+  function addToQuantity(difference: number): void {
+    playHapticFeedback('selection');
+    field.onChange(formatDecimalInput(sumQuantities([quantity, difference])));
+  }
+
+  return (
+    <>
+      <QuantityField {...fieldProps} />
+      <HStack gap="md">
+        <IconButton
+          variant="outline"
+          icon="remove"
+          label={t('transport.stepper.decrease')}
+          isDisabled={quantity <= 1}
+          onPress={() => addToQuantity(-1)}
+          style={styles.button}
+        />
+        <IconButton
+          variant="outline"
+          icon="add"
+          label={t('transport.stepper.increase')}
+          isDisabled={quantity + 1 > maximum}
+          onPress={() => addToQuantity(1)}
+          style={styles.button}
+        />
+      </HStack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, height: SIZE.nextStepButton, borderRadius: CORNER.lg },
+});

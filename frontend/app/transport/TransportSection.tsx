@@ -1,0 +1,71 @@
+import { listReleasedPiles, type Order } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../src/components';
+import { useCurrentUser } from '../../src/hooks/use-session';
+import { joinMetaParts, useFormatters } from '../../src/lib';
+import type { OrderDetail } from '../../src/services/order-detail';
+import { getJobStep, isOpenJob } from './job/job-step';
+import { LoadsSection } from './job/LoadsSection';
+import { WaypointCard } from './job/WaypointCard';
+import { PileBalancesSection } from './timber/PileBalancesSection';
+
+function FallbackBanner({ order, isHaulier }: { order: Order; isHaulier: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatWeekday, formatTime } = useFormatters();
+  const { status, fallbackToExchange, replyDeadline } = order;
+  if (status !== 'assigned' || !fallbackToExchange) return null;
+  if (replyDeadline === null)
+    return isHaulier ? null : (
+      <Banner icon="megaphone-outline" message={t('transport.target.noDeadlineHint')} />
+    );
+  const deadline = { day: formatWeekday(replyDeadline), time: formatTime(replyDeadline) };
+  return (
+    <Banner
+      tone="amber"
+      icon="time-outline"
+      message={t(isHaulier ? 'transport.job.replyBy' : 'transport.target.deadlineHint', deadline)}
+    />
+  );
+}
+
+/** Points to the destination while the driver has a load on the truck, and otherwise to the pile. */
+function NextWaypoint({ detail }: { detail: OrderDetail }): ReactElement | null {
+  const { t } = useTranslation();
+  const step = getJobStep(detail, useCurrentUser().id);
+  const { location, destination } = detail;
+  if ('load' in step && destination)
+    return (
+      <WaypointCard
+        title={t('transport.job.toDestination', { name: destination.name })}
+        target={destination}
+      />
+    );
+
+  const { pileNumber, pileLat, pileLng } = detail.aggregate.order;
+  const target = pileLat !== null && pileLng !== null ? { lat: pileLat, lng: pileLng } : location;
+  const name = joinMetaParts([
+    location?.name,
+    pileNumber && t('transport.pile.name', { number: pileNumber }),
+  ]);
+  return target && <WaypointCard title={t('transport.job.toPickup', { name })} target={target} />;
+}
+
+/** Order detail's part on hauling: a felling order's pile balances, or a transport's way and loads. */
+export function TransportSection({ detail }: { detail: OrderDetail }): ReactElement | null {
+  const { aggregate, availableActions } = detail;
+  const { order, loads } = aggregate;
+  if (order.type === 'felling') {
+    const hasReadyPiles =
+      availableActions.includes('requestTransport') && listReleasedPiles(aggregate).length > 0;
+    return hasReadyPiles ? <PileBalancesSection orderId={order.id} /> : null;
+  }
+  const isHaulier = isOpenJob(detail);
+  return (
+    <>
+      <FallbackBanner order={order} isHaulier={isHaulier} />
+      {isHaulier && <NextWaypoint detail={detail} />}
+      {loads.length > 0 && <LoadsSection key={order.id} detail={detail} />}
+    </>
+  );
+}

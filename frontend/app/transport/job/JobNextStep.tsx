@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CORNER, SIZE, STATUS_APPEARANCE, type IconName } from '../../../constants';
+import {
+  confirmWithReason,
+  HStack,
+  IconButton,
+  NextStepButton,
+  showToast,
+  VStack,
+} from '../../../src/components';
+import { useReadEventPosition } from '../../../src/hooks/use-device-position';
+import { useCurrentUser } from '../../../src/hooks/use-session';
+import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
+import type { OrderDetail } from '../../../src/services/order-detail';
+import { useDoubleTapGuard } from '../use-double-tap-guard';
+import { getJobStep, type JobStep } from './job-step';
+import { LoadSheet } from './LoadSheet';
+import { useDeclineJob } from './use-decline-job';
+
+const STEP_ICONS: Record<JobStep['name'], IconName> = {
+  accept: STATUS_APPEARANCE.accepted.icon,
+  recordLoad: STATUS_APPEARANCE.loading.icon,
+  depart: STATUS_APPEARANCE.inTransit.icon,
+  arrive: STATUS_APPEARANCE.delivered.icon,
+};
+
+/** The driver's one large button. */
+export function JobNextStep({ detail }: { detail: OrderDetail }): ReactElement {
+  const { t } = useTranslation();
+  const submitChanges = useSubmitChanges();
+  const readEventPosition = useReadEventPosition();
+  const orderId = detail.aggregate.order.id;
+  const declineJob = useDeclineJob(orderId);
+  const step = getJobStep(detail, useCurrentUser().id);
+  const isStepNew = useDoubleTapGuard(step.name);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const label = t(`transport.job.step.${step.name}`);
+
+  async function performStep(note?: string): Promise<void> {
+    if (step.name === 'recordLoad') return setIsSheetOpen(true);
+    if ('load' in step) {
+      const loadStatus = step.name === 'depart' ? 'inTransit' : 'delivered';
+      const position = await readEventPosition();
+      await submitChanges([
+        { kind: 'advanceLoad', orderId, loadId: step.load.id, loadStatus, note, position },
+      ]);
+    } else {
+      await submitChanges([{ kind: 'acceptAssignment', orderId }]);
+    }
+    showToast(t(`transport.job.done.${step.name}`));
+  }
+
+  async function performStepWithNote(): Promise<void> {
+    const note = await confirmWithReason({
+      icon: STEP_ICONS[step.name],
+      title: label,
+      reasonLabel: t('common.term.note'),
+      isReasonOptional: true,
+      confirmLabel: t('common.button.send'),
+    });
+    if (note !== null) await performStep(note);
+  }
+
+  return (
+    <HStack align="stretch">
+      {step.name === 'accept' && (
+        <NextStepButton variant="dangerOutline" label={t('transport.job.decline')} onPress={declineJob} />
+      )}
+      <VStack isFlexible>
+        <NextStepButton
+          icon={STEP_ICONS[step.name]}
+          label={label}
+          isDisabled={isStepNew}
+          onPress={performStep}
+        />
+      </VStack>
+      {'load' in step && (
+        <IconButton
+          variant="outline"
+          icon="chatbox-ellipses-outline"
+          label={t('transport.job.withNote')}
+          onPress={performStepWithNote}
+          style={styles.noteButton}
+        />
+      )}
+      {isSheetOpen && <LoadSheet aggregate={detail.aggregate} onClose={() => setIsSheetOpen(false)} />}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  noteButton: { width: SIZE.nextStepButton, height: SIZE.nextStepButton, borderRadius: CORNER.lg },
+});

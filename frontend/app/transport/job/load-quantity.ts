@@ -1,0 +1,27 @@
+import {
+  calculateOutstandingQuantity,
+  TYPICAL_LOAD_QUANTITY,
+  type Amount,
+  type OrderAggregate,
+} from '@stammweg/domain';
+
+/** A driver takes a rest up to this share of a truck load along, instead of returning for it. */
+const TOLERATED_EXCESS = 0.1;
+
+/** Returns null for a unit without a typical load, and for no quantity. */
+export function estimateLoadCount({ quantity, unit }: Amount): number | null {
+  const loadQuantity = TYPICAL_LOAD_QUANTITY[unit];
+  if (loadQuantity === null || quantity <= 0) return null;
+  return Math.max(1, Math.ceil(quantity / loadQuantity - TOLERATED_EXCESS));
+}
+
+/** Suggests what the driver `userId` loaded last time or a typical load, or the rest if that fits the truck. */
+export function suggestLoadQuantity(aggregate: OrderAggregate, userId: string): number {
+  const { order, loads } = aggregate;
+  const previousLoad = loads.filter((load) => load.userId === userId && load.unit === order.unit).at(-1);
+  const truckQuantity = previousLoad?.quantity ?? TYPICAL_LOAD_QUANTITY[order.unit] ?? order.quantity;
+  const outstanding = calculateOutstandingQuantity(aggregate);
+  return outstanding > 0 && outstanding <= truckQuantity * (1 + TOLERATED_EXCESS)
+    ? outstanding
+    : truckQuantity;
+}

@@ -1,0 +1,106 @@
+import type { DeliveryNumber } from '@stammweg/domain';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  ColumnGrid,
+  ContentCard,
+  ErrorView,
+  HStack,
+  IconSquare,
+  LoadingView,
+  ScreenFrame,
+  ToneChip,
+  VStack,
+} from '../../../src/components';
+import { useDeliveryNumbers } from '../../../src/hooks/use-delivery-numbers';
+import { useCurrentTime, useFormatters } from '../../../src/lib';
+import { ReservationCard } from './ReservationCard';
+
+const EXPIRY_WARNING_DAYS = 5;
+
+function PoolSummary({ pool }: { pool: DeliveryNumber[] }): ReactElement {
+  const { t } = useTranslation();
+  const [nextNumber] = pool;
+  return (
+    <ContentCard>
+      <HStack gap="md">
+        <IconSquare icon="pricetags-outline" tone={nextNumber ? 'teal' : 'grey'} size={56} />
+        <VStack gap="none" isFlexible>
+          <AppText variant={nextNumber ? 'title' : 'subheading'}>
+            {nextNumber
+              ? t('transport.numbers.left', { count: pool.length })
+              : t('transport.numbers.emptyTitle')}
+          </AppText>
+          <AppText variant="caption">
+            {nextNumber
+              ? t('transport.numbers.next', { number: nextNumber.value })
+              : t('transport.numbers.emptyMessage')}
+          </AppText>
+        </VStack>
+      </HStack>
+      <AppText color="textSecondary">{t('transport.numbers.explanation')}</AppText>
+    </ContentCard>
+  );
+}
+
+function BlockCard({ expiresAt, numbers }: { expiresAt: string; numbers: DeliveryNumber[] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortDay } = useFormatters();
+  const dayCount = differenceInCalendarDays(parseISO(expiresAt), useCurrentTime());
+  return (
+    <ContentCard>
+      <HStack isWrapping justify="space-between">
+        <AppText variant="strong">
+          {t('transport.numbers.validUntil', { date: formatShortDay(expiresAt) })}
+        </AppText>
+        <ToneChip
+          icon="time-outline"
+          tone={dayCount <= EXPIRY_WARNING_DAYS ? 'amber' : 'green'}
+          label={
+            dayCount > 0
+              ? t('transport.numbers.expiresIn', { count: dayCount })
+              : t('transport.numbers.expiresToday')
+          }
+        />
+      </HStack>
+      <HStack isWrapping>
+        {numbers.map(({ value }) => (
+          <ToneChip key={value} label={value} />
+        ))}
+      </HStack>
+    </ContentCard>
+  );
+}
+
+function PoolView({ pool }: { pool: DeliveryNumber[] }): ReactElement {
+  const expiryInstants = [...new Set(pool.map(({ expiresAt }) => expiresAt))];
+  return (
+    <>
+      <ColumnGrid minColumnWidth={300} maxColumns={2} gap="lg">
+        <PoolSummary pool={pool} />
+        <ReservationCard />
+      </ColumnGrid>
+      {expiryInstants.map((expiresAt) => (
+        <BlockCard
+          key={expiresAt}
+          expiresAt={expiresAt}
+          numbers={pool.filter((entry) => entry.expiresAt === expiresAt)}
+        />
+      ))}
+    </>
+  );
+}
+
+export function DeliveryNumbersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { data: pool, error, refetch } = useDeliveryNumbers();
+  const pendingView = error ? <ErrorView error={error} onRetry={refetch} /> : <LoadingView />;
+  return (
+    <ScreenFrame title={t('common.tab.deliveryNumbers')}>
+      {pool ? <PoolView pool={pool} /> : pendingView}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,55 @@
+import type { OrderAggregate } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ContentCard, KeyValueRow, SelectInput } from '../../../src/components';
+import { useDeliveryNumbers } from '../../../src/hooks/use-delivery-numbers';
+import { useFormatters } from '../../../src/lib';
+import { PartRecipientField } from '../split/PartRecipientField';
+import { TargetPicker } from '../target/TargetPicker';
+import type { RequestFormValues } from './request-schema';
+
+function DeliveryNumberField({ fixedNumber }: { fixedNumber: string | null | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortDay } = useFormatters();
+  const { field } = useController<RequestFormValues, 'deliveryNumber'>({ name: 'deliveryNumber' });
+  const { data: pool = [] } = useDeliveryNumbers();
+  const [oldestNumber] = pool;
+  const label = t('common.term.deliveryNumber');
+  if (fixedNumber) return <KeyValueRow label={label} value={fixedNumber} />;
+  if (!oldestNumber)
+    return <KeyValueRow isStacked label={label} value={t('transport.numbers.assignedByHub')} />;
+  return (
+    <SelectInput
+      label={label}
+      hint={t('transport.numbers.poolHint', { count: pool.length })}
+      options={pool.map(({ value, expiresAt }) => ({
+        value,
+        label: value,
+        description: t('transport.numbers.validUntil', { date: formatShortDay(expiresAt) }),
+      }))}
+      value={field.value ?? oldestNumber.value}
+      onChange={field.onChange}
+    />
+  );
+}
+
+export function RecipientStep({ base }: { base: OrderAggregate | null }): ReactElement {
+  const { field, fieldState } = useController<RequestFormValues, 'target'>({ name: 'target' });
+  const parts = useWatch<RequestFormValues, 'parts'>({ name: 'parts' });
+  return (
+    <>
+      <TargetPicker value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+      {parts.length > 0 && (
+        <ContentCard>
+          {parts.map((_part, index) => (
+            <PartRecipientField key={index} index={index} defaultRecipient={field.value.recipient} canPost />
+          ))}
+        </ContentCard>
+      )}
+      <ContentCard>
+        <DeliveryNumberField fixedNumber={base?.order.deliveryNumber} />
+      </ContentCard>
+    </>
+  );
+}

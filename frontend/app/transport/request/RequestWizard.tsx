@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  FormLayout,
+  HStack,
+  NextStepButton,
+  ScreenFrame,
+  showInvalidFormToast,
+  showToast,
+  StepperHeader,
+  VStack,
+} from '../../../src/components';
+import { useAndroidBack } from '../../../src/lib';
+import { EXCHANGE_RECIPIENT } from '../target/target-choice';
+import { useSentToast } from '../target/use-sent-toast';
+import { useDoubleTapGuard } from '../use-double-tap-guard';
+import { RecipientStep } from './RecipientStep';
+import {
+  draftRequestSchema,
+  REQUEST_STEPS,
+  type ParsedRequest,
+  type RequestFormValues,
+  type RequestStep,
+} from './request-schema';
+import { RequestPreview } from './RequestPreview';
+import { ScheduleStep } from './ScheduleStep';
+import { TimberStep } from './TimberStep';
+import { useRequestSubmission, type RequestEditorProps } from './use-request-submission';
+
+interface RequestWizardProps extends RequestEditorProps {
+  sourceOrderId?: string;
+  step: RequestStep;
+  onStepChange: (step: RequestStep) => void;
+}
+
+/** Takes a new request or a draft through its three steps. */
+export function RequestWizard({
+  base,
+  onStored,
+  sourceOrderId,
+  step,
+  onStepChange,
+}: RequestWizardProps): ReactElement {
+  const { t } = useTranslation();
+  const { getValues, handleSubmit, trigger } = useFormContext<RequestFormValues, unknown, ParsedRequest>();
+  const { confirmQuantity, storeRequest } = useRequestSubmission({ base, onStored });
+  const isStepNew = useDoubleTapGuard(step);
+  const showSentToast = useSentToast();
+  const stepIndex = REQUEST_STEPS.indexOf(step);
+  const previousStep = REQUEST_STEPS[stepIndex - 1];
+  const nextStep = REQUEST_STEPS[stepIndex + 1];
+
+  function showPreviousStep(): void {
+    if (previousStep) onStepChange(previousStep);
+  }
+  useAndroidBack(previousStep !== undefined, showPreviousStep);
+
+  const submitStep = handleSubmit(async (request) => {
+    if (step === 'timber' && !(await confirmQuantity(request))) return;
+    if (nextStep) return onStepChange(nextStep);
+    await storeRequest(request, { isSent: true });
+    showSentToast(request.target.recipient === EXCHANGE_RECIPIENT ? 'exchange' : 'haulier');
+  }, showInvalidFormToast);
+
+  async function saveDraft(): Promise<void> {
+    const { data: request } = draftRequestSchema.safeParse(getValues());
+    if (!request) {
+      await trigger();
+      return showInvalidFormToast();
+    }
+    if (step === 'timber' && !(await confirmQuantity(request))) return;
+    await storeRequest(request, { isSent: false });
+    showToast(t('transport.request.draftSaved'));
+  }
+
+  return (
+    <ScreenFrame
+      title={t('common.orderType.transport')}
+      onBack={previousStep && showPreviousStep}
+      scrollKey={step}
+      toolbar={
+        <StepperHeader
+          stepLabels={REQUEST_STEPS.map((name) => t(`transport.request.step.${name}`))}
+          currentIndex={stepIndex}
+        />
+      }
+      footer={
+        <HStack align="stretch">
+          <Button
+            isLarge
+            variant="outline"
+            label={t('common.button.save')}
+            accessibilityLabel={t('transport.request.saveDraft')}
+            onPress={saveDraft}
+          />
+          <VStack isFlexible>
+            <NextStepButton
+              label={t(nextStep ? 'common.button.next' : 'common.button.send')}
+              icon={nextStep ? undefined : 'paper-plane-outline'}
+              isDisabled={isStepNew}
+              onPress={submitStep}
+            />
+          </VStack>
+        </HStack>
+      }
+    >
+      <FormLayout summary={<RequestPreview base={base} />} showsSummaryOnPhone={step === 'recipient'}>
+        {step === 'timber' && <TimberStep base={base} sourceOrderId={sourceOrderId} />}
+        {step === 'schedule' && <ScheduleStep />}
+        {step === 'recipient' && <RecipientStep base={base} />}
+      </FormLayout>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SelectInput } from '../../../src/components';
+import { useReadyTimber } from '../../../src/hooks/use-orders';
+import { joinMetaParts, useFormatters } from '../../../src/lib';
+import type { RequestFormValues } from './request-schema';
+import { getPileTimber } from './request-values';
+
+/** Offers the piles of `sourceOrderId`, or without it all ready timber and also no pile at all. */
+export function SourcePileField({ sourceOrderId }: { sourceOrderId?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatAmount, formatDecimalInput } = useFormatters();
+  const { control, getValues, reset, setValue } = useFormContext<RequestFormValues>();
+  const source = useWatch({ control, name: 'source' });
+  const isOptional = sourceOrderId === undefined;
+  const { data: readyPiles = [] } = useReadyTimber({ orderId: sourceOrderId, includeExhausted: !isOptional });
+  if (readyPiles.length === 0) return null;
+
+  function selectPile(pileId: string): void {
+    const readyPile = readyPiles.find(({ pile }) => pile.id === pileId);
+    if (!readyPile) return;
+    const timber = getPileTimber(readyPile);
+    const quantity = timber.quantity > 0 ? formatDecimalInput(timber.quantity) : '';
+    reset(
+      { ...getValues(), ...timber, quantity, parts: [] },
+      { keepDefaultValues: true, keepIsSubmitted: true },
+    );
+  }
+
+  const options = readyPiles.map(({ pile, balance, locationName, articleName }) => ({
+    value: pile.id,
+    label: joinMetaParts([locationName, t('transport.pile.name', { number: pile.number })]),
+    description: joinMetaParts([
+      articleName,
+      formatAmount({ quantity: Math.max(0, balance.remaining), unit: pile.unit }),
+    ]),
+  }));
+  return (
+    <SelectInput
+      label={t('transport.request.source')}
+      placeholder={t('transport.request.noSource')}
+      options={options}
+      value={source?.pileId ?? null}
+      onChange={selectPile}
+      isOptional={isOptional}
+      onClear={isOptional ? () => setValue('source', null, { shouldDirty: true }) : undefined}
+    />
+  );
+}

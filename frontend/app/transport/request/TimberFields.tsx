@@ -1,0 +1,72 @@
+import type { OrderAggregate } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { KeyValueRow, QuantityField, SelectField, UnitField } from '../../../src/components';
+import { useArticles, useStoredLocation } from '../../../src/hooks/use-master-data';
+import { joinMetaParts, useFormatters } from '../../../src/lib';
+import { estimateLoadCount } from '../job/load-quantity';
+import { readQuantityText } from '../quantity-text';
+import type { RequestFormValues } from './request-schema';
+import { RequestLocationField } from './RequestLocationField';
+import { useRequestSource } from './use-request-source';
+
+/** The pickup location, article, quantity and unit. A pile fixes all but the quantity. */
+export function TimberFields({ base }: { base: OrderAggregate | null }): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const { control, setValue } = useFormContext<RequestFormValues>();
+  const [source, locationId, articleCode, quantityText, unit] = useWatch({
+    control,
+    name: ['source', 'locationId', 'articleCode', 'quantity', 'unit'],
+  });
+  const { available } = useRequestSource(base);
+  const { data: location } = useStoredLocation(locationId);
+  const { data: articles = [] } = useArticles();
+  const article = articles.find(({ code }) => code === articleCode);
+  const isFromPile = Boolean(source?.pileId);
+  const loadCount = estimateLoadCount({ quantity: readQuantityText(quantityText), unit });
+  const quantityHint = joinMetaParts([
+    available && t('transport.request.available', { amount: formatAmount(available) }),
+    loadCount !== null && t('transport.request.loadEstimate', { count: loadCount }),
+  ]);
+
+  function selectAllowedUnit(selectedCode: string): void {
+    const allowedUnits = articles.find(({ code }) => code === selectedCode)?.allowedUnits ?? [];
+    if (!allowedUnits.includes(unit)) setValue('unit', allowedUnits[0] ?? unit);
+  }
+
+  return (
+    <>
+      {isFromPile ? (
+        <>
+          <KeyValueRow label={t('common.locationKind.pickup')} value={location?.name} />
+          <KeyValueRow label={t('common.term.article')} value={article?.name} />
+        </>
+      ) : (
+        <>
+          <RequestLocationField name="locationId" label={t('common.locationKind.pickup')} />
+          <SelectField
+            control={control}
+            name="articleCode"
+            label={t('common.term.article')}
+            options={articles.map(({ code, name, woodType }) => ({
+              value: code,
+              label: name,
+              description: woodType,
+            }))}
+            onValueChange={selectAllowedUnit}
+          />
+        </>
+      )}
+      <QuantityField
+        control={control}
+        name="quantity"
+        label={t('common.term.quantity')}
+        unit={unit}
+        hint={quantityHint}
+      />
+      {!isFromPile && <UnitField control={control} name="unit" units={article?.allowedUnits} />}
+    </>
+  );
+}

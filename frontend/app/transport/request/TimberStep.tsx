@@ -1,0 +1,54 @@
+import type { OrderAggregate } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ContentCard, SwitchRow } from '../../../src/components';
+import { useFormatters } from '../../../src/lib';
+import { readQuantityText } from '../quantity-text';
+import { divideInHalf } from '../split/split-parts';
+import { SplitPartsEditor } from '../split/SplitPartsEditor';
+import type { RequestFormValues } from './request-schema';
+import { SourcePileField } from './SourcePileField';
+import { TimberFields } from './TimberFields';
+
+interface TimberStepProps {
+  base: OrderAggregate | null;
+  sourceOrderId?: string;
+}
+
+export function TimberStep({ base, sourceOrderId }: TimberStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDecimalInput } = useFormatters();
+  const { control, setValue } = useFormContext<RequestFormValues>();
+  const [quantityText, unit, parts] = useWatch({ control, name: ['quantity', 'unit', 'parts'] });
+  const total = { quantity: readQuantityText(quantityText), unit };
+  const isSplit = parts.length > 0;
+
+  function toggleSplit(isChecked: boolean): void {
+    const quantities = isChecked ? divideInHalf(total) : [];
+    const newParts = quantities.map((quantity) => ({
+      quantity: formatDecimalInput(quantity),
+      recipient: null,
+    }));
+    setValue('parts', newParts, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <ContentCard>
+        {!base && <SourcePileField sourceOrderId={sourceOrderId} />}
+        <TimberFields base={base} />
+      </ContentCard>
+      <ContentCard>
+        <SwitchRow
+          isFlush
+          label={t('transport.split.toggle')}
+          description={t('transport.split.toggleDescription')}
+          isChecked={isSplit}
+          onChange={toggleSplit}
+        />
+        {isSplit && <SplitPartsEditor total={total} />}
+      </ContentCard>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import {
+  calculateOutstandingQuantity,
+  sumQuantities,
+  type Amount,
+  type Order,
+  type OrderAggregate,
+  type Pile,
+} from '@stammweg/domain';
+import { useWatch } from 'react-hook-form';
+import { useOrderDetail } from '../../../src/hooks/use-orders';
+import type { RequestFormValues } from './request-schema';
+
+interface RequestSource {
+  sourceOrder: Order | undefined;
+  pile: Pile | undefined;
+  /** What this request can take without overdrawing the pile. Null without a pile. */
+  available: Amount | null;
+}
+
+/** Follows the felling order and pile that the enclosing form names. */
+export function useRequestSource(base: OrderAggregate | null): RequestSource {
+  const source = useWatch<RequestFormValues, 'source'>({ name: 'source' });
+  const { data: detail } = useOrderDetail(source?.orderId);
+  const sourceOrder = detail?.aggregate.order;
+  const entry = detail?.piles.find(({ pile }) => pile.id === source?.pileId);
+  if (!entry) return { sourceOrder, pile: undefined, available: null };
+
+  const ownQuantity = base ? calculateOutstandingQuantity(base) : 0;
+  const quantity = Math.max(0, sumQuantities([entry.balance.remaining, ownQuantity]));
+  return { sourceOrder, pile: entry.pile, available: { quantity, unit: entry.pile.unit } };
+}

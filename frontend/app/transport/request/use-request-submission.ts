@@ -1,0 +1,56 @@
+import type { OrderAggregate } from '@stammweg/domain';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { confirmAction, useLeaveGuard } from '../../../src/components';
+import { useCommands } from '../../../src/hooks/use-commands';
+import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
+import { useFormatters } from '../../../src/lib';
+import { buildRequestChanges } from './request-changes';
+import type { ParsedRequest } from './request-schema';
+import { useRequestSource } from './use-request-source';
+
+export interface RequestEditorProps {
+  /** The order as the form opened with it. Null for a new request. */
+  base: OrderAggregate | null;
+  onStored: (orderId: string) => void;
+}
+
+interface RequestSubmissionCommands {
+  /** Resolves to false if `request` exceeds what remains on its pile and the user does not confirm that. */
+  confirmQuantity: (request: ParsedRequest) => Promise<boolean>;
+  storeRequest: (request: ParsedRequest, options: { isSent: boolean }) => Promise<void>;
+}
+
+/** Stores the enclosing form's request, and guards the screen against leaving before that. */
+export function useRequestSubmission({ base, onStored }: RequestEditorProps): RequestSubmissionCommands {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const { createId, getCurrentTime } = useCommands();
+  const submitChanges = useSubmitChanges();
+  const { available } = useRequestSource(base);
+  const { allowLeaving } = useLeaveGuard(useFormState().isDirty);
+  const [orderId] = useState(() => base?.order.id ?? createId());
+
+  return {
+    confirmQuantity: async (request) => {
+      if (!available || request.quantity <= Math.max(available.quantity, base?.order.quantity ?? 0))
+        return true;
+      return confirmAction({
+        icon: 'warning-outline',
+        title: t('transport.request.excessTitle'),
+        message: t('transport.request.excessMessage', {
+          requested: formatAmount(request),
+          remaining: formatAmount(available),
+        }),
+        confirmLabel: t('transport.request.excessConfirm'),
+      });
+    },
+    storeRequest: async (request, { isSent }) => {
+      const sentAt = isSent ? getCurrentTime() : null;
+      await submitChanges(buildRequestChanges(request, { orderId, base, sentAt, createId }));
+      allowLeaving();
+      onStored(orderId);
+    },
+  };
+}

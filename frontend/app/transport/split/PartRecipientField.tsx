@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SelectField } from '../../../src/components';
+import { EXCHANGE_RECIPIENT } from '../target/target-choice';
+import { useRecipientOptions } from '../target/use-recipient-options';
+import type { PartsFormValues } from './split-parts';
+
+interface PartRecipientFieldProps {
+  index: number;
+  /** Who gets the part unless the user chooses another recipient. */
+  defaultRecipient: string | null;
+  canPost: boolean;
+}
+
+export function PartRecipientField({
+  index,
+  defaultRecipient,
+  canPost,
+}: PartRecipientFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<PartsFormValues>();
+  const options = useRecipientOptions();
+  return (
+    <SelectField
+      control={control}
+      name={`parts.${index}.recipient`}
+      label={t('transport.split.partRecipient', { number: index + 1 })}
+      placeholder={options.find(({ value }) => value === defaultRecipient)?.label}
+      options={options.filter(({ value }) => canPost || value !== EXCHANGE_RECIPIENT)}
+      isOptional
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { hasWindowEnded } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  AppText,
+  Banner,
+  ContentCard,
+  Divider,
+  FormLayout,
+  NextStepButton,
+  ScreenFrame,
+  showInvalidFormToast,
+  showToast,
+  useLeaveGuard,
+} from '../../../src/components';
+import { useCommands } from '../../../src/hooks/use-commands';
+import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
+import { joinMetaParts, toPlainDate, useCurrentTime, useFormatters, useSchemaForm } from '../../../src/lib';
+import type { OrderDetail } from '../../../src/services/order-detail';
+import type { StackScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { OrderFactsCard } from '../OrderFactsCard';
+import { OrderGate } from '../OrderGate';
+import { buildTransportTarget, createTargetChoice, EXCHANGE_RECIPIENT } from '../target/target-choice';
+import { PartRecipientField } from './PartRecipientField';
+import { divideInHalf, partsFormSchema, validateParts } from './split-parts';
+import { SplitPartsEditor } from './SplitPartsEditor';
+
+function SplitForm({ detail }: { detail: OrderDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount, formatDecimalInput } = useFormatters();
+  const navigation = useAppNavigation();
+  const { createId } = useCommands();
+  const submitChanges = useSubmitChanges();
+  const now = useCurrentTime();
+  const { order } = detail.aggregate;
+  const schema = z
+    .object({ parts: partsFormSchema })
+    .superRefine(({ parts }, context) => validateParts(parts, order, context));
+  const form = useSchemaForm(schema, {
+    parts: divideInHalf(order).map((quantity) => ({
+      quantity: formatDecimalInput(quantity),
+      recipient: null,
+    })),
+  });
+  const { allowLeaving } = useLeaveGuard(form.formState.isDirty);
+  const canChooseRecipients = order.status !== 'draft' && detail.availableActions.includes('assign');
+
+  const submitForm = form.handleSubmit(async (values) => {
+    const parts = values.parts.map(({ quantity, recipient }) => ({
+      id: createId(),
+      quantity,
+      deliveryNumber: null,
+      target: buildTransportTarget(createTargetChoice(recipient), now),
+    }));
+    await submitChanges([{ kind: 'splitOrder', orderId: order.id, parts }]);
+    showToast(t('transport.split.done', { count: parts.length }));
+    allowLeaving();
+    navigation.goBack();
+  }, showInvalidFormToast);
+
+  function renderRecipientField(index: number): ReactElement {
+    return (
+      <>
+        <PartRecipientField
+          index={index}
+          defaultRecipient={order.haulierId ?? EXCHANGE_RECIPIENT}
+          canPost={!hasWindowEnded(order.plannedEnd, toPlainDate(now))}
+        />
+        <Divider />
+      </>
+    );
+  }
+
+  return (
+    <ScreenFrame
+      title={t('transport.split.title')}
+      subtitle={joinMetaParts([order.number, detail.location?.name, formatAmount(order)])}
+      footer={
+        <NextStepButton icon="git-branch-outline" label={t('common.button.save')} onPress={submitForm} />
+      }
+    >
+      <FormLayout summary={<OrderFactsCard detail={detail} />}>
+        {order.status === 'accepted' && <Banner tone="amber" message={t('transport.split.reconfirmation')} />}
+        <ContentCard>
+          <FormProvider {...form}>
+            <SplitPartsEditor
+              total={order}
+              renderPartFields={canChooseRecipients ? renderRecipientField : undefined}
+            />
+          </FormProvider>
+        </ContentCard>
+        <AppText variant="caption">{t(`transport.split.explanation.${order.type}`)}</AppText>
+      </FormLayout>
+    </ScreenFrame>
+  );
+}
+
+export function SplitOrderScreen({ route }: StackScreenProps<'SplitOrder'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <OrderGate orderId={route.params.orderId} title={t('transport.split.title')}>
+      {(detail) => <SplitForm detail={detail} />}
+    </OrderGate>
+  );
+}

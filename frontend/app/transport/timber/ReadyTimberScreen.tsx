@@ -1,0 +1,156 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ChipBar,
+  ChoiceChip,
+  EmptyView,
+  ErrorView,
+  LoadingView,
+  NextStepButton,
+  NoMatchView,
+  SearchInput,
+} from '../../../src/components';
+import type { PileFilter, ReadyPile } from '../../../src/db/pile-rows';
+import { useArticles } from '../../../src/hooks/use-master-data';
+import { useReadyTimber, useReadyTimberTotals } from '../../../src/hooks/use-orders';
+import { useSyncNow } from '../../../src/hooks/use-sync';
+import { joinMetaParts, useFormatters } from '../../../src/lib';
+import type { TabScreenProps } from '../../navigation/types';
+import { MapListLayout } from '../map-list/MapListLayout';
+import { PickerChip } from '../map-list/PickerChip';
+import type { MapListItem } from '../map-list/site-markers';
+import { PileCard } from './PileCard';
+import { PileDetail } from './PileDetail';
+
+type PileItem = ReadyPile & MapListItem;
+
+function toPileItem(readyPile: ReadyPile): PileItem {
+  const { id, lat, lng } = readyPile.pile;
+  return {
+    ...readyPile,
+    id,
+    siteId: readyPile.locationId,
+    siteName: readyPile.locationName,
+    position: { lat, lng },
+  };
+}
+
+function PileFilterBar({
+  filter,
+  onChange,
+}: {
+  filter: PileFilter;
+  onChange: (filter: PileFilter) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { data: articles = [] } = useArticles();
+  return (
+    <>
+      <SearchInput
+        placeholder={t('transport.timber.search')}
+        value={filter.search ?? ''}
+        onChangeText={(search) => onChange({ ...filter, search })}
+      />
+      <ChipBar label={t('transport.timber.filters')}>
+        <PickerChip
+          label={t('common.term.article')}
+          options={articles.map(({ code, name }) => ({ value: code, label: name }))}
+          value={filter.articleCode ?? null}
+          onChange={(articleCode) => onChange({ ...filter, articleCode })}
+          onClear={() => onChange({ ...filter, articleCode: undefined })}
+        />
+        <ChoiceChip
+          role="checkbox"
+          label={t('transport.timber.includeExhausted')}
+          isSelected={filter.includeExhausted === true}
+          onPress={() => onChange({ ...filter, includeExhausted: !filter.includeExhausted })}
+        />
+      </ChipBar>
+    </>
+  );
+}
+
+export function ReadyTimberScreen({ navigation, route }: TabScreenProps<'Timber'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmounts } = useFormatters();
+  const syncNow = useSyncNow();
+  const [filter, setFilter] = useState<PileFilter>({});
+  const { data: readyPiles, error, refetch } = useReadyTimber(filter);
+  const { data: totals = [] } = useReadyTimberTotals(filter);
+  const { sourceOrderId, pileId } = route.params ?? {};
+  // The selected pile has its own query, so that it stays open once all of it is requested.
+  const { data: sourcePiles } = useReadyTimber(
+    sourceOrderId ? { orderId: sourceOrderId, includeExhausted: true } : { limit: 0 },
+  );
+  const selectedPile = [...(readyPiles ?? []), ...(sourcePiles ?? [])].find(({ pile }) => pile.id === pileId);
+
+  function requestTransport(item: PileItem): void {
+    navigation.navigate('TransportRequest', { sourceOrderId: item.orderId, pileId: item.id });
+  }
+
+  function renderEmptyView(): ReactElement {
+    if (error) return <ErrorView error={error} onRetry={refetch} />;
+    if (!readyPiles) return <LoadingView />;
+    if (filter.search || filter.articleCode) {
+      return (
+        <NoMatchView
+          action={{
+            variant: 'outline',
+            label: t('transport.timber.clearFilters'),
+            onPress: () => setFilter({}),
+          }}
+        />
+      );
+    }
+    return (
+      <EmptyView
+        icon="layers-outline"
+        title={t('transport.timber.emptyTitle')}
+        message={t('transport.timber.emptyMessage')}
+        action={{
+          variant: 'outline',
+          label: t('transport.timber.requestWithoutPile'),
+          onPress: () => navigation.navigate('TransportRequest'),
+        }}
+      />
+    );
+  }
+
+  return (
+    <MapListLayout
+      title={t('transport.timber.title')}
+      subtitle={joinMetaParts([
+        t('transport.timber.pileCount', { count: readyPiles?.length ?? 0 }),
+        formatAmounts(totals),
+      ])}
+      toolbar={<PileFilterBar filter={filter} onChange={setFilter} />}
+      items={readyPiles?.map(toPileItem) ?? []}
+      listKey={JSON.stringify(filter)}
+      emptyView={renderEmptyView()}
+      renderCard={(item) => (
+        <PileCard
+          readyPile={item}
+          isSelected={item.id === pileId}
+          onPress={() => navigation.setParams({ sourceOrderId: item.orderId, pileId: item.id })}
+          onRequest={() => requestTransport(item)}
+        />
+      )}
+      selectedItem={selectedPile && toPileItem(selectedPile)}
+      getDetail={(item) => ({
+        title: item.locationName,
+        subtitle: joinMetaParts([t('transport.pile.name', { number: item.pile.number }), item.articleName]),
+        content: <PileDetail readyPile={item} />,
+        footer: (
+          <NextStepButton
+            variant={item.balance.remaining > 0 ? 'filled' : 'outline'}
+            icon="material:truck-outline"
+            label={t('transport.pile.requestTransport')}
+            onPress={() => requestTransport(item)}
+          />
+        ),
+      })}
+      onSelect={(item) => navigation.setParams({ sourceOrderId: item?.orderId, pileId: item?.id })}
+      onRefresh={syncNow}
+    />
+  );
+}
