@@ -19,7 +19,12 @@ export function findFeedbackEntry(
   );
 }
 
-export function calculateLineProgress({ lines, feedback }: OrderAggregate): LineProgress[] {
+interface LinesWithFeedback {
+  lines: readonly OrderLine[];
+  feedback: readonly Pick<DailyFeedback, 'lineId' | 'quantityDone' | 'hours'>[];
+}
+
+export function calculateLineProgress({ lines, feedback }: LinesWithFeedback): LineProgress[] {
   return lines.map((line) => {
     const entries = feedback.filter((entry) => entry.lineId === line.id);
     const quantityDone = sumQuantities(entries.map((entry) => entry.quantityDone));

@@ -87,7 +87,9 @@ export function assertValidOrderFields(
 }
 
 /** Returns the fields that a draft still needs before it can be sent. */
-export function listMissingFields(order: Order): OrderFieldName[] {
+export function listMissingFields(
+  order: Pick<Order, 'type' | 'plannedStart' | 'plannedEnd' | 'foresterId' | 'destinationId'>,
+): OrderFieldName[] {
   const recipientField = order.type === 'felling' ? 'foresterId' : 'destinationId';
   return (['plannedStart', 'plannedEnd', recipientField] as const).filter((name) => order[name] === null);
 }

@@ -23,9 +23,11 @@ interface FailedItemCardProps {
   item: FailedItem;
   /** Omitted where the card is shown on its order. */
   onOpenOrder?: (orderId: string) => void;
+  /** Opens the form in which the user can correct the change. */
+  onCorrect?: () => void;
 }
 
-export function FailedItemCard({ item, onOpenOrder }: FailedItemCardProps): ReactElement {
+export function FailedItemCard({ item, onOpenOrder, onCorrect }: FailedItemCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
   const { retryFailedItem, discardFailedItem } = useFailedItemCommands();
@@ -73,7 +75,12 @@ export function FailedItemCard({ item, onOpenOrder }: FailedItemCardProps): Reac
             onPress={() => onOpenOrder(orderId)}
           />
         )}
-        <Button label={t('common.button.retry')} onPress={retryItem} />
+        <Button
+          variant={onCorrect ? 'outline' : 'filled'}
+          label={t('common.button.retry')}
+          onPress={retryItem}
+        />
+        {onCorrect && <Button label={t('orders.action.correct')} onPress={onCorrect} />}
       </ButtonRow>
     </ContentCard>
   );

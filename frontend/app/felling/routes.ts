@@ -1,13 +1,15 @@
-import { PendingScreen } from '../navigation/PendingScreen';
 import type { AreaRoutes } from '../navigation/types';
+import { DailyFeedbackScreen } from './feedback/DailyFeedbackScreen';
+import { FellingOrderFormScreen } from './form/FellingOrderFormScreen';
 
 export type FellingStackParams = {
   /** Edits the order `orderId`, or creates one without it. */
   FellingOrderForm: { orderId?: string } | undefined;
-  DailyFeedback: { orderId: string };
+  /** `date` defaults to today. */
+  DailyFeedback: { orderId: string; date?: string };
 };
 
 export const fellingRoutes: AreaRoutes<keyof FellingStackParams> = {
-  screens: { FellingOrderForm: PendingScreen, DailyFeedback: PendingScreen },
+  screens: { FellingOrderForm: FellingOrderFormScreen, DailyFeedback: DailyFeedbackScreen },
   tabs: {},
 };

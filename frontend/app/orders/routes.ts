@@ -1,6 +1,10 @@
 import type { OrderFilter } from '../../src/db/order-filter';
-import { PendingScreen } from '../navigation/PendingScreen';
+import { useOrderCount } from '../../src/hooks/use-orders';
 import type { AreaRoutes } from '../navigation/types';
+import { OrderListScreen } from './list/OrderListScreen';
+import { NewOrderScreen } from './NewOrderScreen';
+import { OrderDetailScreen } from './OrderDetailPane';
+import { SharingScreen } from './sharing/SharingScreen';
 
 export type OrdersStackParams = {
   OrderDetail: { orderId: string };
@@ -13,14 +17,19 @@ export type OrdersTabParams = {
   Orders: { filter?: OrderFilter; title?: string } | undefined;
 };
 
+function useUnreadCount(): number {
+  return useOrderCount({ isUnread: true }).data ?? 0;
+}
+
 export const ordersRoutes: AreaRoutes<keyof OrdersStackParams, keyof OrdersTabParams> = {
-  screens: { OrderDetail: PendingScreen, NewOrder: PendingScreen, Sharing: PendingScreen },
+  screens: { OrderDetail: OrderDetailScreen, NewOrder: NewOrderScreen, Sharing: SharingScreen },
   tabs: {
     Orders: {
-      component: PendingScreen,
+      component: OrderListScreen,
       labelKey: 'common.tab.orders',
       icon: 'document-text-outline',
       sortOrder: 20,
+      useCount: useUnreadCount,
     },
   },
 };

@@ -32,7 +32,6 @@ export interface OrderPage {
 
 const NEWEST_FIRST: OrderSort = { column: 'createdAt', direction: 'desc' };
 
-
 export async function listOrderRows(
   sql: SqlSession,
   filter: OrderFilter,
@@ -74,13 +73,16 @@ export async function findOrderRow(sql: SqlSession, orderId: string | null): Pro
 
 export async function countOrders(sql: SqlSession, filter: OrderFilter): Promise<number> {
   const { text, parameters } = buildOrderCondition(filter);
-  const [orderCount = 0] = await sql.selectValues<number>(`SELECT count(*) FROM order_rows r WHERE ${text}`, parameters);
+  const [orderCount = 0] = await sql.selectValues<number>(
+    `SELECT count(*) FROM order_rows r WHERE ${text}`,
+    parameters,
+  );
   return orderCount;
 }
 
 export async function countOrdersByColumn(
   sql: SqlSession,
-  column: 'haulier_id' | 'location_id',
+  column: 'haulier_id' | 'location_id' | 'status' | 'type' | 'article_code',
   filter: OrderFilter,
 ): Promise<Record<string, number>> {
   const { text, parameters } = buildOrderCondition(filter);
@@ -90,6 +92,30 @@ export async function countOrdersByColumn(
     parameters,
   );
   return Object.fromEntries(rows.map(({ id, orderCount }) => [id, orderCount]));
+}
+
+/** An order counts for each article among its lines and piles. */
+async function countOrdersByArticle(sql: SqlSession, filter: OrderFilter): Promise<Record<string, number>> {
+  const counts = await countOrdersByColumn(sql, 'article_code', filter);
+  const { text, parameters } = buildOrderCondition(filter);
+  const rows = await sql.selectRows<{ code: string; orderCount: number }>(
+    `SELECT article.value AS code, count(*) AS orderCount
+     FROM order_rows r, json_each(r.other_article_codes) article
+     WHERE r.other_article_codes IS NOT NULL AND ${text} GROUP BY code`,
+    parameters,
+  );
+  for (const { code, orderCount } of rows) counts[code] = (counts[code] ?? 0) + orderCount;
+  return counts;
+}
+
+export type OrderFacet = 'status' | 'type' | 'article';
+
+export function countOrdersByFacet(
+  sql: SqlSession,
+  facet: OrderFacet,
+  filter: OrderFilter,
+): Promise<Record<string, number>> {
+  return facet === 'article' ? countOrdersByArticle(sql, filter) : countOrdersByColumn(sql, facet, filter);
 }
 
 export interface OrderTotal {
@@ -116,7 +142,10 @@ export interface TransportSuggestion {
 }
 
 /** Returns the active destination and haulier that the organisation last used for `articleCode`. */
-export async function findTransportSuggestion(sql: SqlSession, articleCode: string): Promise<TransportSuggestion> {
+export async function findTransportSuggestion(
+  sql: SqlSession,
+  articleCode: string,
+): Promise<TransportSuggestion> {
   async function findLastUsedId(kind: 'location' | 'haulier', column: string): Promise<string | null> {
     const [id] = await sql.selectValues<string>(
       `SELECT ${column} FROM order_rows r

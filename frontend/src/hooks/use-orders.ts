@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import type { OrderFilter, OrderSort } from '../db/order-filter';
-import type { OrderListRow, OrderTotal, TransportSuggestion } from '../db/order-list';
+import type { OrderFacet, OrderListRow, OrderTotal, TransportSuggestion } from '../db/order-list';
 import type { PileFilter, PileTotal, ReadyPile } from '../db/pile-rows';
 import type { ChangeTopic } from '../db/sql-session';
 import type { OrderDetail } from '../services/order-detail';
@@ -64,6 +64,17 @@ export function useOrderTotals(filter: OrderFilter): UseQueryResult<OrderTotal[]
 
 export function useOrderCountsByLocation(filter: OrderFilter): UseQueryResult<Record<string, number>> {
   return useFilteredQuery('orderCountsByLocation', filter, useServices().queries.countOrdersByLocation);
+}
+
+/** By status, type or article code. A value without orders has no entry. */
+export function useOrderFacetCounts(
+  facet: OrderFacet,
+  filter: OrderFilter,
+): UseQueryResult<Record<string, number>> {
+  const { queries } = useServices();
+  return useFilteredQuery('orderFacetCounts', { facet, filter }, () =>
+    queries.countOrdersByFacet(facet, filter),
+  );
 }
 
 export function useReadyTimber(filter: PileFilter = {}): UseQueryResult<ReadyPile[]> {

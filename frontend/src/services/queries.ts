@@ -9,6 +9,7 @@ import type { OrderFilter } from '../db/order-filter';
 import {
   countOrders,
   countOrdersByColumn,
+  countOrdersByFacet,
   findTransportSuggestion,
   listOrderRows,
   listOrderTotals,
@@ -32,6 +33,7 @@ const QUERY_FUNCTIONS = {
   listOrderRows,
   listVisibleOrders,
   countOrders,
+  countOrdersByFacet,
   listOrderTotals,
   loadOrderDetail,
   findTransportSuggestion,

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { createThemedStyles, SIZE, SPACE } from '../../../constants';
@@ -39,6 +39,8 @@ interface DataTableProps<Row, Key extends string> {
   sort: TableSort<Key> | null;
   onSortChange: (sort: TableSort<Key>) => void;
   onEndReached?: () => void;
+  /** Changing it scrolls to the first row. */
+  scrollKey?: string;
   emptyView?: ReactElement;
 }
 
@@ -113,11 +115,14 @@ export function DataTable<Row, Key extends string>({
   sort,
   onSortChange,
   onEndReached,
+  scrollKey,
   emptyView,
 }: DataTableProps<Row, Key>): ReactElement {
   const styles = useStyles();
   const { width, onLayout } = useContainerWidth();
   const visibleColumns = columns.filter(({ minTableWidth = 0 }) => width >= minTableWidth);
+  const list = useRef<FlashListRef<Row>>(null);
+  useEffect(() => list.current?.scrollToTop(), [scrollKey]);
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
     const isSelected = getRowKey(row) === selectedRowKey;
@@ -146,6 +151,7 @@ export function DataTable<Row, Key extends string>({
         emptyView
       ) : (
         <FlashList
+          ref={list}
           data={rows}
           keyExtractor={getRowKey}
           renderItem={renderRow}

@@ -10,8 +10,8 @@ interface ListDetailLayoutProps {
   list: ReactNode;
   /** Null while nothing is selected. */
   detail: ReactNode;
-  /** Fills the detail pane of a tablet while `detail` is null. */
-  placeholder: ReactNode;
+  /** Fills the detail pane of a tablet while `detail` is null. Without it, `list` takes the full width. */
+  placeholder?: ReactNode;
   onCloseDetail: () => void;
 }
 
@@ -27,6 +27,7 @@ export function ListDetailLayout({
 }: ListDetailLayoutProps): ReactElement {
   const styles = useStyles();
   const isTablet = useLayoutSize() !== 'phone';
+  const hasTwoPanes = isTablet && Boolean(detail || placeholder);
   const isListCovered = !isTablet && Boolean(detail);
   useAndroidBack(useIsFocused() && isListCovered, onCloseDetail);
 
@@ -35,11 +36,11 @@ export function ListDetailLayout({
       <View
         aria-hidden={isListCovered}
         testID={isListCovered ? 'covered-screen' : 'list-pane'}
-        style={isTablet ? styles.listPane : styles.fill}
+        style={hasTwoPanes ? styles.listPane : styles.fill}
       >
-        <InsetBoundary consumedEdge={isTablet ? 'right' : null}>{list}</InsetBoundary>
+        <InsetBoundary consumedEdge={hasTwoPanes ? 'right' : null}>{list}</InsetBoundary>
       </View>
-      {(isTablet || isListCovered) && (
+      {(hasTwoPanes || isListCovered) && (
         <View
           testID="detail-pane"
           style={[styles.detailPane, isTablet ? styles.fill : StyleSheet.absoluteFill]}

@@ -1,3 +1,83 @@
 import type { felling as english } from '../en/felling';
 
-export const felling: typeof english = {};
+export const felling: typeof english = {
+  form: {
+    newTitle: 'Neuer Einschlagsauftrag',
+    editTitle: 'Auftrag bearbeiten',
+    siteSection: 'Ort und Förster',
+    workSection: 'Termin und Leistung',
+    quantity: 'Geschätzte Menge',
+    addLine: 'Weiteres Sortiment',
+    removeLine: 'Position {{number}} entfernen',
+    descriptionHint: 'Verfahren, Aushaltung, Zufahrt und Gefahren.',
+    eudrHint: 'Aus der Sorgfaltserklärung. Sie steht in den Dokumenten des Auftrags.',
+    summary: 'Übersicht',
+    total: 'Gesamt',
+    locked: 'Das können Sie jetzt nicht ändern: {{fields}}.',
+    outdatedTitle: 'Jemand hat soeben geändert: {{fields}}',
+    outdated:
+      'Wenn Sie dieselben Angaben ändern, gilt die andere Fassung, und Ihr Text bleibt als Notiz erhalten.',
+    saved: 'Auftrag gespeichert',
+  },
+  pin: {
+    title: 'Neuer Kartenpunkt',
+    name: 'Name',
+    kind: 'Art des Ortes',
+    marker: 'Ihr Kartenpunkt',
+    hint: 'Tippen Sie auf die Karte, um den Punkt zu setzen.',
+    satellite: 'Satellit',
+    useMyPosition: 'Meinen Standort verwenden',
+    positionRequired: 'Setzen Sie zuerst den Punkt auf der Karte.',
+    confirm: 'Punkt übernehmen',
+    unavailable:
+      'Ihr Standort wurde nicht gefunden. Versuchen Sie es im Freien erneut oder tippen Sie auf die Karte.',
+    deniedTitle: 'Standortzugriff ist aus',
+    deniedMessage:
+      'Stammweg braucht Ihren Standort, um den Punkt dort zu setzen, wo Sie stehen. Erlauben Sie ihn in den Geräteeinstellungen oder tippen Sie auf die Karte.',
+    openSettings: 'Einstellungen öffnen',
+  },
+  action: {
+    complete: 'Ergänzen und senden',
+    schedule: 'Arbeit einplanen',
+    reschedule: 'Termin ändern',
+    addFeedback: 'Tagesmeldung erfassen',
+    reportHarvest: 'Bereitstellung melden',
+    correctReport: 'Bereitstellungsmeldung korrigieren',
+    releaseTimber: 'Zur Abfuhr freigeben',
+    requestTransport: 'Transport anfragen',
+    decline: 'Auftrag ablehnen',
+  },
+  schedule: {
+    subtitle: 'Bestätigen oder ändern Sie den Termin. Der Auftraggeber sieht ihn.',
+    confirm: 'Termin bestätigen',
+    done: 'Arbeit eingeplant',
+  },
+  decline: {
+    title: 'Diesen Auftrag ablehnen?',
+    message: 'Er geht mit Ihrer Begründung an den Auftraggeber zurück und verschwindet aus Ihrer Liste.',
+    done: 'Auftrag abgelehnt',
+  },
+  release: {
+    title: 'Holz zur Abfuhr freigeben?',
+    message: 'Für alle Polter dieses Auftrags kann dann ein Transport angefragt werden.',
+    confirm: 'Freigeben',
+  },
+  lines: {
+    title: 'Holz',
+    progressTitle: 'Fortschritt',
+    progress: '{{done}} von {{planned}}',
+    abovePlan: '{{amount}} über der geplanten Menge',
+  },
+  feedback: {
+    title: 'Tagesmeldung',
+    listTitle: 'Tagesmeldungen',
+    earlier: 'Bisher gemeldet',
+    quantityDone: 'Geleistete Menge',
+    hours: 'Stunden',
+    hoursUnit: 'Std.',
+    hoursValue: '{{hours}} Std.',
+    replaces: 'Speichern ersetzt Ihre Meldung vom {{date}}: {{entry}}',
+    removedLine: 'Entfernte Position',
+    done: 'Tagesmeldung gespeichert',
+  },
+};

@@ -1,0 +1,103 @@
+import type { Location, LocationKind } from '@stammweg/domain';
+import { useState, type ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SelectInput } from '../../src/components';
+import { useLocations, useStoredLocation } from '../../src/hooks/use-master-data';
+import { joinMetaParts } from '../../src/lib';
+import { PinPickerSheet, type NewLocation } from './PinPickerSheet';
+
+/** What a stored location and a new pin have in common. */
+export type SelectableLocation = NewLocation['fields'] & Pick<Location, 'id'>;
+
+function toSelectableLocation({ locationId, fields }: NewLocation): SelectableLocation {
+  return { id: locationId, ...fields };
+}
+
+/** Returns the stored location or the new pin with `locationId`. */
+export function useSelectedLocation(
+  locationId: string | null,
+  newLocations: readonly NewLocation[],
+): SelectableLocation | null {
+  const { data: storedLocation = null } = useStoredLocation(locationId);
+  return newLocations.map(toSelectableLocation).find(({ id }) => id === locationId) ?? storedLocation;
+}
+
+interface LocationFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  label: string;
+  kinds: readonly LocationKind[];
+  /** The pins placed in this form. The form submits the one that it uses ahead of the order. */
+  newLocations: readonly NewLocation[];
+  onAddLocation: (location: NewLocation) => void;
+  onSelect?: (location: SelectableLocation) => void;
+  isDisabled?: boolean;
+}
+
+/** Picks a stored location or places a new map pin. The field's value is the location's id. */
+export function LocationField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  kinds,
+  newLocations,
+  onAddLocation,
+  onSelect,
+  isDisabled,
+}: LocationFieldProps<Values, Output>): ReactElement {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const [isPinPickerOpen, setIsPinPickerOpen] = useState(false);
+  const { data: storedLocations = [] } = useLocations();
+  const selectedLocation = useSelectedLocation(value, newLocations);
+
+  const locations = [...newLocations.map(toSelectableLocation), ...storedLocations].filter(({ kind }) =>
+    kinds.includes(kind),
+  );
+  // An order keeps its location when that is deactivated.
+  if (selectedLocation && !locations.some(({ id }) => id === value)) locations.unshift(selectedLocation);
+
+  function selectLocation(location: SelectableLocation | undefined): void {
+    if (!location) return;
+    onChange(location.id);
+    onSelect?.(location);
+  }
+
+  function addLocation(location: NewLocation): void {
+    onAddLocation(location);
+    selectLocation(toSelectableLocation(location));
+  }
+
+  return (
+    <>
+      <SelectInput
+        ref={ref}
+        label={label}
+        error={fieldState.error?.message}
+        isDisabled={isDisabled}
+        options={locations.map((location) => ({
+          value: location.id,
+          label: location.name,
+          description: joinMetaParts([t(`common.locationKind.${location.kind}`), location.forestDistrict]),
+        }))}
+        value={value}
+        onChange={(locationId) => selectLocation(locations.find(({ id }) => id === locationId))}
+        pickerAction={{
+          label: t('felling.pin.title'),
+          icon: 'location-outline',
+          onPress: () => setIsPinPickerOpen(true),
+        }}
+      />
+      <PinPickerSheet
+        isOpen={isPinPickerOpen}
+        kinds={kinds}
+        onConfirm={addLocation}
+        onClose={() => setIsPinPickerOpen(false)}
+      />
+    </>
+  );
+}

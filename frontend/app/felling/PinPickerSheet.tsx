@@ -1,0 +1,100 @@
+import { latLngSchema, locationSchema, type ChangeOfKind, type LocationKind } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '../../constants';
+import { AdaptiveSheet, Button, InputError, SegmentedControl, TextField } from '../../src/components';
+import { useCommands } from '../../src/hooks/use-commands';
+import { useLocations } from '../../src/hooks/use-master-data';
+import type { TextKey } from '../../src/i18n';
+import { useSchemaForm } from '../../src/lib';
+import { PositionPicker } from './PositionPicker';
+
+const MAX_REFERENCE_MARKER_COUNT = 40;
+
+/** A map pin that is stored together with the order that uses it. */
+export type NewLocation = ChangeOfKind<'createLocation'>;
+
+const pinSchema = locationSchema.pick({ name: true, kind: true }).extend({
+  position: latLngSchema
+    .nullable()
+    .refine((position) => position !== null, 'felling.pin.positionRequired' satisfies TextKey)
+    .pipe(latLngSchema),
+});
+
+interface PinFormProps {
+  /** The first is preselected. */
+  kinds: readonly LocationKind[];
+  onConfirm: (location: NewLocation) => void;
+  onClose: () => void;
+}
+
+function PinForm({ kinds, onConfirm, onClose }: PinFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { createId } = useCommands();
+  const { data: locations = [] } = useLocations();
+  const { control, formState, handleSubmit } = useSchemaForm(pinSchema, {
+    name: '',
+    kind: kinds[0],
+    position: null,
+  });
+  const { field: kindField } = useController({ control, name: 'kind' });
+  const { field: positionField, fieldState: positionState } = useController({ control, name: 'position' });
+  const referenceMarkers = locations
+    .filter(({ kind }) => kinds.includes(kind))
+    .slice(0, MAX_REFERENCE_MARKER_COUNT)
+    .map(({ id, name, kind, lat, lng }) => ({ id, kind, title: name, position: { lat, lng } }));
+
+  const submitForm = handleSubmit(({ name, kind, position }) => {
+    const fields = { name, kind, ...position, forestDistrict: '', defaultForesterId: null };
+    onConfirm({ kind: 'createLocation', locationId: createId(), fields });
+    onClose();
+  });
+
+  return (
+    <AdaptiveSheet
+      isOpen
+      title={t('felling.pin.title')}
+      contentLayout="fill"
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          <InputError message={positionState.error?.message} />
+          <Button label={t('felling.pin.confirm')} onPress={submitForm} />
+        </>
+      }
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <TextField control={control} name="name" label={t('felling.pin.name')} autoCapitalize="words" />
+        {kinds.length > 1 && (
+          <SegmentedControl
+            label={t('felling.pin.kind')}
+            options={kinds.map((kind) => ({ value: kind, label: t(`common.locationKind.${kind}`) }))}
+            value={kindField.value}
+            onChange={kindField.onChange}
+          />
+        )}
+        <PositionPicker
+          position={positionField.value}
+          onChange={positionField.onChange}
+          markerKind={kindField.value}
+          referenceMarkers={referenceMarkers}
+        />
+      </ScrollView>
+    </AdaptiveSheet>
+  );
+}
+
+/** Asks for the name, kind and position of a new location. It starts empty each time it opens. */
+export function PinPickerSheet({
+  isOpen,
+  ...formProps
+}: PinFormProps & { isOpen: boolean }): ReactElement | null {
+  return isOpen ? <PinForm {...formProps} /> : null;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+});

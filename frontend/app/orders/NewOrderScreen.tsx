@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ORDER_TYPE_APPEARANCE } from '../../constants';
+import {
+  AppText,
+  ColumnGrid,
+  ContentCard,
+  Icon,
+  IconSquare,
+  ScreenFrame,
+  Section,
+  VStack,
+} from '../../src/components';
+import { useOrderList } from '../../src/hooks/use-orders';
+import { useLayoutSize } from '../../src/lib';
+import type { StackScreenProps } from '../navigation/types';
+import { MasterDataGuard } from './MasterDataGuard';
+import { OrderListItem } from './OrderListItem';
+import { useOrderCommands } from './use-order-commands';
+
+const CHOICES = [
+  { id: 'felling', routeName: 'FellingOrderForm', ...ORDER_TYPE_APPEARANCE.felling },
+  { id: 'transport', routeName: 'TransportRequest', ...ORDER_TYPE_APPEARANCE.transport },
+  { id: 'import', routeName: 'ImportDocument', tone: 'grey', icon: 'document-attach-outline' },
+] as const;
+
+const RECENT_ORDER_COUNT = { phone: 3, portrait: 10, landscape: 9 };
+
+function RecentOrdersSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const { copyOrder } = useOrderCommands();
+  const pageSize = RECENT_ORDER_COUNT[useLayoutSize()];
+  const { rows } = useOrderList({ scope: 'ownOrganisation', excludeContainers: true }, { pageSize });
+  if (rows.length === 0) return null;
+  return (
+    <Section title={t('orders.new.recentTitle')} subtitle={t('orders.new.recentSubtitle')}>
+      <ColumnGrid minColumnWidth={320} maxColumns={3}>
+        {rows.map((order) => (
+          <ContentCard key={order.id} isFlush style={styles.fill}>
+            <OrderListItem order={order} onPress={() => copyOrder(order)} />
+          </ContentCard>
+        ))}
+      </ColumnGrid>
+    </Section>
+  );
+}
+
+export function NewOrderScreen({ navigation }: StackScreenProps<'NewOrder'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MasterDataGuard title={t('orders.new.title')}>
+      <ScreenFrame title={t('orders.new.title')}>
+        <VStack gap="xl">
+          <ColumnGrid minColumnWidth={240} maxColumns={3}>
+            {CHOICES.map(({ id, routeName, icon, tone }) => (
+              <ContentCard
+                key={id}
+                onPress={() => navigation.replace(routeName)}
+                style={[styles.fill, styles.choice]}
+                testID={`new-order-${id}`}
+              >
+                <IconSquare icon={icon} tone={tone} size={52} />
+                <VStack gap="none" isFlexible>
+                  <AppText variant="subheading">{t(`orders.new.${id}.title`)}</AppText>
+                  <AppText variant="caption">{t(`orders.new.${id}.description`)}</AppText>
+                </VStack>
+                <Icon name="chevron-forward" />
+              </ContentCard>
+            ))}
+          </ColumnGrid>
+          <RecentOrdersSection />
+        </VStack>
+      </ScreenFrame>
+    </MasterDataGuard>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  choice: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,111 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BackActionContext,
+  IconButton,
+  NextStepButton,
+  ScreenFrame,
+  showErrorToast,
+  type TitleBarProps,
+} from '../../src/components';
+import { useCommands } from '../../src/hooks/use-commands';
+import { joinMetaParts, useFormatters, useLayoutSize } from '../../src/lib';
+import type { OrderDetail } from '../../src/services/order-detail';
+import { ScheduleSheet } from '../felling/ScheduleSheet';
+import { useFellingActions } from '../felling/use-felling-actions';
+import type { StackScreenProps } from '../navigation/types';
+import { FailedItemList } from './detail/FailedItemList';
+import { OrderBanners } from './detail/OrderBanners';
+import { OrderMenuButton } from './detail/OrderMenuButton';
+import { OrderSections } from './detail/OrderSections';
+import { StatusUpdateSheet } from './detail/StatusUpdateSheet';
+import { useCommonActions } from './detail/use-common-actions';
+import { OrderLoader } from './OrderLoader';
+
+interface LoadedOrderPaneProps extends Pick<TitleBarProps, 'actions' | 'onBack'> {
+  detail: OrderDetail;
+  onRemoved: () => void;
+}
+
+function useMarkAsRead({ aggregate: { order }, isUnread }: OrderDetail): void {
+  const { markOrderRead } = useCommands();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && isUnread) markOrderRead(order.id).catch(showErrorToast);
+  }, [isFocused, isUnread, markOrderRead, order.id, order.version]);
+}
+
+function LoadedOrderPane({ detail, actions, onBack, onRemoved }: LoadedOrderPaneProps): ReactElement {
+  const { order } = detail.aggregate;
+  const { formatOrderType } = useFormatters();
+  const [openSheet, setOpenSheet] = useState<'schedule' | 'statusUpdate' | null>(null);
+  const openSchedule = (): void => setOpenSheet('schedule');
+  const closeSheet = (): void => setOpenSheet(null);
+  const felling = useFellingActions(detail, { onSchedule: openSchedule, onDeclined: onRemoved });
+  const commonActions = useCommonActions(detail, {
+    onStatusUpdate: () => setOpenSheet('statusUpdate'),
+    onDeleted: onRemoved,
+  });
+  useMarkAsRead(detail);
+
+  return (
+    <ScreenFrame
+      title={detail.location?.name ?? formatOrderType(order)}
+      subtitle={joinMetaParts([formatOrderType(order), order.number])}
+      onBack={onBack}
+      actions={
+        <>
+          <OrderMenuButton actions={[...felling.menuActions, ...commonActions]} />
+          {actions}
+        </>
+      }
+      footer={felling.nextStep && <NextStepButton {...felling.nextStep} />}
+    >
+      <FailedItemList detail={detail} onSchedule={openSchedule} />
+      <OrderBanners detail={detail} />
+      <OrderSections detail={detail} />
+      {openSheet === 'schedule' && <ScheduleSheet order={order} onClose={closeSheet} />}
+      {openSheet === 'statusUpdate' && <StatusUpdateSheet orderId={order.id} onClose={closeSheet} />}
+    </ScreenFrame>
+  );
+}
+
+interface OrderDetailPaneProps {
+  orderId: string;
+  /** Adds a close button on a tablet, and a back button on a phone. */
+  onClose?: () => void;
+  /** Runs after the user deleted or declined the order. Defaults to `onClose`, or else to going back. */
+  onRemoved?: () => void;
+}
+
+export function OrderDetailPane({
+  orderId,
+  onClose,
+  onRemoved = onClose,
+}: OrderDetailPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useContext(BackActionContext);
+  const isPhone = useLayoutSize() === 'phone';
+  const closeButton = onClose && (
+    <IconButton icon="close" label={t('orders.detail.closePane')} onPress={onClose} />
+  );
+  const titleBarProps = isPhone ? { onBack: onClose } : { actions: closeButton };
+  const leavePane = onRemoved ?? goBack;
+  return (
+    <OrderLoader orderId={orderId} keepPrevious title={t('orders.detail.title')} {...titleBarProps}>
+      {(detail) => (
+        <LoadedOrderPane
+          key={detail.aggregate.order.id}
+          detail={detail}
+          onRemoved={() => leavePane?.()}
+          {...titleBarProps}
+        />
+      )}
+    </OrderLoader>
+  );
+}
+
+export function OrderDetailScreen({ route }: StackScreenProps<'OrderDetail'>): ReactElement {
+  return <OrderDetailPane orderId={route.params.orderId} />;
+}

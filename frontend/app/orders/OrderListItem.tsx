@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CORNER, createThemedStyles, ORDER_TYPE_APPEARANCE, SPACE } from '../../constants';
+import {
+  AppText,
+  HStack,
+  IconSquare,
+  StatusChip,
+  SyncStateMark,
+  ToneChip,
+  TouchTarget,
+  useAsyncPress,
+  VStack,
+} from '../../src/components';
+import type { OrderListRow } from '../../src/db/order-list';
+import { joinMetaParts, useFormatters } from '../../src/lib';
+import { formatRowArticle } from './article-text';
+
+/** The type icon, with a dot while the order is unread. */
+export function OrderTypeIcon({ order, size }: { order: OrderListRow; size?: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatOrderType } = useFormatters();
+  const label = joinMetaParts([formatOrderType(order), order.isUnread && t('orders.list.unread')]);
+  return (
+    <View role="img" aria-label={label}>
+      <IconSquare {...ORDER_TYPE_APPEARANCE[order.type]} size={size} />
+      {order.isUnread && <View style={styles.unreadDot} />}
+    </View>
+  );
+}
+
+interface OrderListItemProps {
+  order: OrderListRow;
+  onPress: (orderId: string) => unknown;
+  onLongPress?: () => void;
+  isSelected?: boolean;
+}
+
+/** A row without a border, for a `RowGroup` or a flush card. */
+export function OrderListItem({ order, onPress, onLongPress, isSelected }: OrderListItemProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatAmount, formatWindow } = useFormatters();
+  const { handlePress } = useAsyncPress(() => onPress(order.id));
+  const recipients = joinMetaParts([
+    order.destinationName && `→ ${order.destinationName}`,
+    order.haulierName,
+  ]);
+  return (
+    <TouchTarget
+      accessibilityState={{ selected: isSelected }}
+      onPress={handlePress}
+      onLongPress={onLongPress}
+      style={[styles.row, isSelected && styles.selected]}
+      testID="order-row"
+    >
+      <HStack gap="md" align="flex-start">
+        <OrderTypeIcon order={order} />
+        <VStack gap="none" isFlexible>
+          <HStack align="flex-start">
+            <AppText variant="strong" style={styles.fill}>
+              {order.locationName}
+            </AppText>
+            <AppText variant="strong" color="primary" isTabular>
+              {formatAmount(order)}
+            </AppText>
+          </HStack>
+          <AppText variant="caption">{joinMetaParts([order.number, formatRowArticle(order)])}</AppText>
+          {recipients ? <AppText variant="caption">{recipients}</AppText> : null}
+        </VStack>
+      </HStack>
+      <HStack isWrapping>
+        <StatusChip status={order.status} isContainer={order.isContainer} />
+        {order.needsReview && <ToneChip tone="amber" icon="flag" label={t('orders.list.needsReview')} />}
+        <HStack style={styles.trailing}>
+          <AppText variant="caption">{formatWindow(order.plannedStart, order.plannedEnd)}</AppText>
+          <SyncStateMark
+            syncState={order.syncState}
+            isIconOnly={order.syncState === 'synced' || order.syncState === 'local'}
+          />
+        </HStack>
+      </HStack>
+    </TouchTarget>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  row: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  selected: { backgroundColor: palette.selection },
+  fill: { flex: 1 },
+  trailing: { marginLeft: 'auto' },
+  unreadDot: {
+    position: 'absolute',
+    top: -SPACE.xs,
+    left: -SPACE.xs,
+    width: 14,
+    height: 14,
+    borderRadius: CORNER.full,
+    borderWidth: 2,
+    borderColor: palette.surface,
+    backgroundColor: palette.accent,
+  },
+}));

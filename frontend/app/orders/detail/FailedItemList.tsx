@@ -1,0 +1,42 @@
+import type { Change } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import type { OrderDetail } from '../../../src/services/order-detail';
+import { FailedItemCard } from '../../account/FailedItemCard';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useOrderCommands } from '../use-order-commands';
+
+/** The order's rejected changes, each with a button to the form that corrects it if there is one. */
+export function FailedItemList({
+  detail,
+  onSchedule,
+}: {
+  detail: OrderDetail;
+  onSchedule: () => void;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const { editOrder } = useOrderCommands();
+  const { order } = detail.aggregate;
+
+  function findCorrection({ kind }: Change): (() => void) | undefined {
+    switch (kind) {
+      case 'createOrder':
+      case 'amendOrder':
+      case 'dispatchTransport':
+        return detail.availableActions.includes('amend') ? () => editOrder(order) : undefined;
+      case 'scheduleWork':
+        return onSchedule;
+      case 'saveHarvestReport':
+        return () => navigation.navigate('HarvestReport', { orderId: order.id });
+      default:
+        return undefined;
+    }
+  }
+
+  return (
+    <>
+      {detail.failedItems.map((item) => (
+        <FailedItemCard key={item.id} item={item} onCorrect={findCorrection(item.change)} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { listParties, type OrderAction, type OrderStatus } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SPLIT_APPEARANCE, STATUS_APPEARANCE, SYNC_STATE_APPEARANCE } from '../../../constants';
+import { Banner, Button } from '../../../src/components';
+import { useCurrentUser } from '../../../src/hooks/use-session';
+import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
+import { useIsOnline } from '../../../src/hooks/use-sync';
+import { joinMetaParts, useFormatters } from '../../../src/lib';
+import type { OrderDetail } from '../../../src/services/order-detail';
+
+interface DetailProps {
+  detail: OrderDetail;
+}
+
+const INTERRUPTING_ACTIONS: readonly OrderAction[] = ['decline', 'withdraw', 'expire', 'cancel'];
+const UNANSWERED_STATUSES: readonly OrderStatus[] = ['sent', 'received', 'posted', 'assigned'];
+
+/** Says who cancelled the order or returned it to draft, and why. */
+function InterruptionBanner({ detail }: DetailProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormatters();
+  const { order, events } = detail.aggregate;
+  const event = events.filter(({ action }) => INTERRUPTING_ACTIONS.includes(action)).at(-1);
+  if (event?.status !== order.status) return null;
+  const isCancelled = order.status === 'cancelled';
+  const consequence = t(isCancelled ? 'orders.banner.cancelled' : `orders.banner.returned.${order.type}`);
+  return (
+    <Banner
+      tone={isCancelled ? 'red' : 'amber'}
+      icon={isCancelled ? STATUS_APPEARANCE.cancelled.icon : 'arrow-undo-outline'}
+      title={joinMetaParts([t(`common.event.${event.action}`), event.userName, formatInstant(event.at)])}
+      message={
+        event.note ? `${t('orders.banner.reason', { reason: event.note })}\n${consequence}` : consequence
+      }
+    />
+  );
+}
+
+/** Says where the user's input is: on the device, in the queue, or with its recipient until they answer. */
+function DeliveryBanner({ detail }: DetailProps): ReactElement | null {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const isOnline = useIsOnline();
+  const { syncState, forester, haulier } = detail;
+  const { order } = detail.aggregate;
+  if (syncState === 'local')
+    return <Banner {...SYNC_STATE_APPEARANCE.local} message={t('orders.banner.local')} />;
+
+  const isSender = order.orgId === user.orgId && order.foresterId !== user.id;
+  const isAwaitingAnswer = isSender && UNANSWERED_STATUSES.includes(order.status) && !order.isContainer;
+  // Online, other changes leave the queue so quickly that a banner would only make the content jump.
+  if (syncState === 'queued' && (isAwaitingAnswer || !isOnline)) {
+    return (
+      <Banner
+        {...SYNC_STATE_APPEARANCE.queued}
+        title={t('orders.banner.queuedTitle')}
+        message={t('orders.banner.queued')}
+      />
+    );
+  }
+  if (syncState !== 'synced' || !isAwaitingAnswer) return null;
+  const recipient = forester ?? haulier;
+  return (
+    <Banner
+      tone="green"
+      title={t('common.status.sent')}
+      message={recipient ? t('orders.banner.sentTo', { name: recipient.name }) : t('orders.banner.posted')}
+    />
+  );
+}
+
+function ReviewBanner({ orderId }: { orderId: string }): ReactElement {
+  const { t } = useTranslation();
+  const submitChanges = useSubmitChanges();
+  return (
+    <Banner
+      tone="amber"
+      icon="flag"
+      title={t('orders.banner.reviewTitle')}
+      message={t('orders.banner.review')}
+    >
+      <Button
+        variant="outline"
+        label={t('orders.action.review')}
+        onPress={() => submitChanges([{ kind: 'reviewLateWork', orderId }])}
+      />
+    </Banner>
+  );
+}
+
+export function OrderBanners({ detail }: DetailProps): ReactElement {
+  const { t } = useTranslation();
+  const { order } = detail.aggregate;
+  const isSharedReader = listParties(order, useCurrentUser()).length === 0;
+  return (
+    <>
+      {detail.availableActions.includes('reviewLateWork') && <ReviewBanner orderId={order.id} />}
+      <InterruptionBanner detail={detail} />
+      <DeliveryBanner detail={detail} />
+      {order.isContainer && <Banner {...SPLIT_APPEARANCE} message={t('orders.banner.split')} />}
+      {isSharedReader && order.sharedWithOrgIds.length > 0 && (
+        <Banner icon="eye-outline" message={t('orders.banner.shared', { name: detail.organisation?.name })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { listParties } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { ColumnGrid, VStack } from '../../../src/components';
+import { useCurrentUser } from '../../../src/hooks/use-session';
+import type { OrderDetail } from '../../../src/services/order-detail';
+import { DocumentsSection } from '../../documents/DocumentsSection';
+import { FeedbackSection } from '../../felling/FeedbackSection';
+import { LinesSection } from '../../felling/LinesSection';
+import { SharingSection } from '../sharing/SharingSection';
+import { ContactsSection } from './ContactsSection';
+import { DescriptionSection } from './DescriptionSection';
+import { NotesSection } from './NotesSection';
+import { OrderOverviewCard } from './OrderOverviewCard';
+import { RelatedOrdersSection } from './RelatedOrdersSection';
+import { TimelineSection } from './TimelineSection';
+
+/** The work itself, then its records. A wide pane shows the two side by side. */
+export function OrderSections({ detail }: { detail: OrderDetail }): ReactElement {
+  const { order } = detail.aggregate;
+  const isHaulier = listParties(order, useCurrentUser()).includes('haulier');
+  return (
+    <ColumnGrid minColumnWidth={340} maxColumns={2} gap="xl">
+      <VStack gap="xl">
+        <OrderOverviewCard detail={detail} />
+        <RelatedOrdersSection detail={detail} relation="children" />
+        <LinesSection detail={detail} />
+        <DescriptionSection detail={detail} />
+        <ContactsSection detail={detail} />
+        <RelatedOrdersSection detail={detail} relation="linkedTransports" />
+        <FeedbackSection detail={detail} />
+      </VStack>
+      <VStack gap="xl">
+        {!isHaulier && <TimelineSection aggregate={detail.aggregate} />}
+        <NotesSection detail={detail} />
+        <DocumentsSection orderId={order.id} />
+        <RelatedOrdersSection detail={detail} relation="parent" />
+        <RelatedOrdersSection detail={detail} relation="source" />
+        <SharingSection detail={detail} />
+        {isHaulier && <TimelineSection aggregate={detail.aggregate} />}
+      </VStack>
+    </ColumnGrid>
+  );
+}

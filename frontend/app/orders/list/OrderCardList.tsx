@@ -1,0 +1,50 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useAsyncPress } from '../../../src/components';
+import type { OrderListRow } from '../../../src/db/order-list';
+import { useSyncNow } from '../../../src/hooks/use-sync';
+import { SwipeableOrderRow } from './SwipeableOrderRow';
+
+export interface OrderCollectionProps {
+  rows: OrderListRow[];
+  selectedOrderId: string | null;
+  /** Changing it scrolls to the first row. */
+  scrollKey: string;
+  onSelect: (orderId: string) => void;
+  onEndReached: () => void;
+}
+
+export function OrderCardList({
+  rows,
+  selectedOrderId,
+  scrollKey,
+  onSelect,
+  onEndReached,
+  onDeleted,
+}: OrderCollectionProps & { onDeleted: (orderId: string) => void }): ReactElement {
+  const list = useRef<FlashListRef<OrderListRow>>(null);
+  const { isPending: isRefreshing, handlePress: refresh } = useAsyncPress(useSyncNow());
+  useEffect(() => list.current?.scrollToTop(), [scrollKey]);
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      keyExtractor={(order) => order.id}
+      renderItem={({ item: order }) => (
+        <SwipeableOrderRow
+          order={order}
+          isSelected={order.id === selectedOrderId}
+          onSelect={onSelect}
+          onDeleted={onDeleted}
+        />
+      )}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}

@@ -1,0 +1,133 @@
+import { canCreateOrders } from '@stammweg/domain';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyView,
+  ErrorView,
+  IconButton,
+  ListDetailLayout,
+  LoadingView,
+  NoMatchView,
+  ScreenFrame,
+} from '../../../src/components';
+import type { OrderSort } from '../../../src/db/order-filter';
+import { useOrderCount, useOrderList } from '../../../src/hooks/use-orders';
+import { useCurrentUser } from '../../../src/hooks/use-session';
+import { useLayoutSize } from '../../../src/lib';
+import type { TabScreenProps } from '../../navigation/types';
+import { OrderDetailPane } from '../OrderDetailPane';
+import { applySelection, countActiveFilters, type FilterSelection } from './filter-selection';
+import { OrderCardList } from './OrderCardList';
+import { OrderListToolbar } from './OrderListToolbar';
+import { OrderTable } from './OrderTable';
+import { useOrderSelection } from './use-order-selection';
+
+function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactElement {
+  const { t } = useTranslation();
+  const layoutSize = useLayoutSize();
+  const canCreate = canCreateOrders(useCurrentUser());
+  const { filter: presetFilter, title: presetTitle = t('orders.filter.preset') } = route.params ?? {};
+  const [search, setSearch] = useState('');
+  const [selection, setSelection] = useState<FilterSelection>({});
+  const [sort, setSort] = useState<OrderSort>();
+
+  const baseFilter = { ...presetFilter, search: useDeferredValue(search) };
+  const filter = applySelection(baseFilter, selection);
+  const { rows, isLoading, isError, loadMore, refetch } = useOrderList(filter, { sort });
+  const { data: orderCount } = useOrderCount(filter);
+  const { selectedOrderId, selectOrder, handleOrderRemoved } = useOrderSelection(rows);
+  const isFiltered = presetFilter !== undefined || search !== '' || countActiveFilters(selection) > 0;
+  const createButton = {
+    label: t('orders.new.title'),
+    icon: 'add',
+    onPress: () => navigation.navigate('NewOrder'),
+  } as const;
+  const CreateButton = layoutSize === 'landscape' && !selectedOrderId ? Button : IconButton;
+
+  function removePreset(): void {
+    navigation.setParams({ filter: undefined, title: undefined });
+  }
+
+  function showAllOrders(): void {
+    setSearch('');
+    setSelection({});
+    removePreset();
+  }
+
+  function renderContent(): ReactElement {
+    if (isLoading) return <LoadingView />;
+    if (isError) return <ErrorView error={null} onRetry={refetch} />;
+    if (rows.length === 0 && isFiltered) {
+      return (
+        <NoMatchView
+          action={{ label: t('orders.list.showAll'), variant: 'outline', onPress: showAllOrders }}
+        />
+      );
+    }
+    if (rows.length === 0) {
+      return (
+        <EmptyView
+          icon="document-text-outline"
+          title={t('orders.list.emptyTitle')}
+          message={t(canCreate ? 'orders.list.emptyForCreator' : 'orders.list.emptyForRecipient')}
+          action={canCreate ? { ...createButton, label: t('orders.list.create') } : undefined}
+        />
+      );
+    }
+    const scrollKey = JSON.stringify([filter, sort]);
+    const collectionProps = {
+      rows,
+      selectedOrderId,
+      scrollKey,
+      onSelect: selectOrder,
+      onEndReached: loadMore,
+    };
+    return layoutSize === 'landscape' ? (
+      <OrderTable {...collectionProps} sort={sort} onSortChange={setSort} />
+    ) : (
+      <OrderCardList {...collectionProps} onDeleted={handleOrderRemoved} />
+    );
+  }
+
+  return (
+    <ListDetailLayout
+      onCloseDetail={() => selectOrder(null)}
+      list={
+        <ScreenFrame
+          title={t('common.tab.orders')}
+          subtitle={orderCount === undefined ? undefined : t('orders.list.count', { count: orderCount })}
+          isScrollable={false}
+          actions={canCreate && <CreateButton variant="filled" {...createButton} />}
+          toolbar={
+            <OrderListToolbar
+              search={search}
+              onSearchChange={setSearch}
+              presetLabel={presetFilter && presetTitle}
+              onRemovePreset={removePreset}
+              baseFilter={baseFilter}
+              selection={selection}
+              onChange={setSelection}
+            />
+          }
+        >
+          {renderContent()}
+        </ScreenFrame>
+      }
+      detail={
+        selectedOrderId && (
+          <OrderDetailPane
+            orderId={selectedOrderId}
+            onClose={layoutSize === 'portrait' ? undefined : () => selectOrder(null)}
+            onRemoved={() => handleOrderRemoved(selectedOrderId)}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function OrderListScreen(props: TabScreenProps<'Orders'>): ReactElement {
+  // Another preset starts afresh, so that the list shows exactly what the tile that opened it counts.
+  return <OrderBrowser key={JSON.stringify(props.route.params?.filter)} {...props} />;
+}

@@ -1,0 +1,189 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../../constants';
+import {
+  AppText,
+  DataTable,
+  HStack,
+  StatusChip,
+  SyncStateMark,
+  ToneChip,
+  VStack,
+  type TableColumn,
+} from '../../../src/components';
+import type { OrderSort } from '../../../src/db/order-filter';
+import type { OrderListRow } from '../../../src/db/order-list';
+import { joinMetaParts, useContainerWidth, useFormatters } from '../../../src/lib';
+import { formatRowArticle } from '../article-text';
+import { OrderTypeIcon } from '../OrderListItem';
+import type { OrderCollectionProps } from './OrderCardList';
+
+/** A narrower table folds number, article, quantity and date into its other two columns. */
+const FULL_TABLE_MIN_WIDTH = 840;
+
+type OrderColumn = TableColumn<OrderListRow, OrderSort['column']>;
+
+function TwoLineCell({
+  title,
+  meta,
+  isStrong,
+}: {
+  title: string;
+  meta: string | null;
+  isStrong?: boolean;
+}): ReactElement {
+  return (
+    <VStack gap="none" isFlexible>
+      <AppText variant={isStrong ? 'strong' : 'body'}>{title}</AppText>
+      {meta ? <AppText variant="caption">{meta}</AppText> : null}
+    </VStack>
+  );
+}
+
+function StatusCell({ order, meta }: { order: OrderListRow; meta?: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <VStack gap="xs" align="flex-start" isFlexible>
+      <StatusChip status={order.status} isContainer={order.isContainer} />
+      {order.needsReview && <ToneChip tone="amber" icon="flag" label={t('orders.list.needsReview')} />}
+      {meta ? <AppText variant="caption">{meta}</AppText> : null}
+      {order.syncState !== 'synced' && <SyncStateMark syncState={order.syncState} />}
+    </VStack>
+  );
+}
+
+function useFullColumns(): OrderColumn[] {
+  const { t } = useTranslation();
+  const { formatAmount, formatWindow } = useFormatters();
+  return [
+    {
+      key: 'number',
+      title: t('orders.list.number'),
+      width: 120,
+      renderCell: (order) => (
+        <HStack>
+          <OrderTypeIcon order={order} size={32} />
+          <AppText variant="caption">{order.number ?? '–'}</AppText>
+        </HStack>
+      ),
+    },
+    {
+      key: 'location',
+      title: t('common.orderField.locationId'),
+      renderCell: (order) => (
+        <TwoLineCell isStrong title={order.locationName} meta={order.haulierName ?? order.foresterName} />
+      ),
+      flex: 1.1,
+    },
+    {
+      key: 'article',
+      title: t('common.term.article'),
+      renderCell: (order) => (
+        <TwoLineCell
+          title={formatRowArticle(order)}
+          meta={order.destinationName && `→ ${order.destinationName}`}
+        />
+      ),
+    },
+    {
+      key: 'quantity',
+      title: t('common.term.quantity'),
+      width: 92,
+      isNumeric: true,
+      renderCell: formatAmount,
+    },
+    {
+      key: 'plannedStart',
+      title: t('common.term.date'),
+      width: 128,
+      renderCell: (order) => (
+        <AppText variant="caption">{formatWindow(order.plannedStart, order.plannedEnd)}</AppText>
+      ),
+    },
+    {
+      key: 'status',
+      title: t('common.term.status'),
+      width: 152,
+      renderCell: (order) => <StatusCell order={order} />,
+    },
+  ];
+}
+
+function useCompactColumns(): OrderColumn[] {
+  const { t } = useTranslation();
+  const { formatAmount, formatWindow } = useFormatters();
+  return [
+    {
+      key: 'location',
+      title: t('common.orderField.locationId'),
+      renderCell: (order) => (
+        <HStack gap="md" isFlexible>
+          <OrderTypeIcon order={order} size={32} />
+          <TwoLineCell
+            isStrong
+            title={order.locationName}
+            meta={`${joinMetaParts([order.number, formatAmount(order)])}\n${formatRowArticle(order)}`}
+          />
+        </HStack>
+      ),
+    },
+    {
+      key: 'status',
+      title: t('common.term.status'),
+      width: 152,
+      minTableWidth: 340,
+      renderCell: (order) => (
+        <StatusCell order={order} meta={formatWindow(order.plannedStart, order.plannedEnd)} />
+      ),
+    },
+  ];
+}
+
+interface OrderTableProps extends OrderCollectionProps {
+  /** Undefined for the default, newest first. */
+  sort: OrderSort | undefined;
+  onSortChange: (sort: OrderSort) => void;
+}
+
+export function OrderTable({
+  rows,
+  selectedOrderId,
+  scrollKey,
+  sort,
+  onSelect,
+  onSortChange,
+  onEndReached,
+}: OrderTableProps): ReactElement {
+  const { width, onLayout } = useContainerWidth();
+  const fullColumns = useFullColumns();
+  const compactColumns = useCompactColumns();
+  const columns = width >= FULL_TABLE_MIN_WIDTH ? fullColumns : compactColumns;
+  return (
+    <View onLayout={onLayout} style={styles.container}>
+      {width > 0 && (
+        <DataTable
+          columns={columns.map((column) => ({ ...column, isSortable: true }))}
+          rows={rows}
+          getRowKey={(order) => order.id}
+          selectedRowKey={selectedOrderId}
+          scrollKey={scrollKey}
+          sort={
+            sort
+              ? { key: sort.column, direction: sort.direction === 'asc' ? 'ascending' : 'descending' }
+              : null
+          }
+          onSortChange={({ key, direction }) =>
+            onSortChange({ column: key, direction: direction === 'ascending' ? 'asc' : 'desc' })
+          }
+          onRowPress={(order) => onSelect(order.id)}
+          onEndReached={onEndReached}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, marginHorizontal: SPACE.lg, marginBottom: SPACE.lg },
+});

@@ -1,0 +1,37 @@
+import { ORDER_STATUSES, type OrderStatus } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceChip } from '../../../src/components';
+import { useOrderFacetCounts } from '../../../src/hooks/use-orders';
+import { applySelection, type FilterControlProps } from './filter-selection';
+
+/** One counted chip for each status that is selected or has matching orders. */
+export function StatusChips({ baseFilter, selection, onChange }: FilterControlProps): ReactElement {
+  const { t } = useTranslation();
+  const { statuses: selectedStatuses = [], ...otherFilters } = selection;
+  const { data: counts = {} } = useOrderFacetCounts('status', applySelection(baseFilter, otherFilters));
+
+  function toggleStatus(status: OrderStatus): void {
+    const statuses = selectedStatuses.includes(status)
+      ? selectedStatuses.filter((selectedStatus) => selectedStatus !== status)
+      : [...selectedStatuses, status];
+    onChange({ ...selection, statuses: statuses.length > 0 ? statuses : undefined });
+  }
+
+  return (
+    <>
+      {ORDER_STATUSES.filter((status) => status in counts || selectedStatuses.includes(status)).map(
+        (status) => (
+          <ChoiceChip
+            key={status}
+            role="checkbox"
+            label={t(`common.status.${status}`)}
+            count={counts[status] ?? 0}
+            isSelected={selectedStatuses.includes(status)}
+            onPress={() => toggleStatus(status)}
+          />
+        ),
+      )}
+    </>
+  );
+}

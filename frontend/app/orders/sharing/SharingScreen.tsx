@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  ColumnGrid,
+  NextStepButton,
+  RowGroup,
+  ScreenFrame,
+  Section,
+  showToast,
+  SwitchRow,
+  useLeaveGuard,
+} from '../../../src/components';
+import { useOrganisations, usePartners } from '../../../src/hooks/use-master-data';
+import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
+import { joinMetaParts } from '../../../src/lib';
+import type { OrderDetail } from '../../../src/services/order-detail';
+import type { StackScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { OrderLoader } from '../OrderLoader';
+import { ViewerList } from './ViewerList';
+
+function SharingForm({ detail }: { detail: OrderDetail }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const submitChanges = useSubmitChanges();
+  const { data: organisations = [] } = useOrganisations();
+  const { data: partners } = usePartners();
+  const { id: orderId, number, sharedWithOrgIds } = detail.aggregate.order;
+  // Holds only the switches that the user moved, so that a colleague's concurrent change survives the save.
+  const [accessByOrgId, setAccessByOrgId] = useState<Record<string, boolean>>({});
+
+  // A former partner stays listed while it has access, so that the access can be withdrawn.
+  const candidates = organisations.filter(
+    ({ id }) => sharedWithOrgIds.includes(id) || partners?.some((partner) => partner.id === id),
+  );
+  const hasAccess = (orgId: string): boolean => accessByOrgId[orgId] ?? sharedWithOrgIds.includes(orgId);
+  const selectedOrgIds = candidates.map(({ id }) => id).filter(hasAccess);
+  const addedOrgIds = selectedOrgIds.filter((orgId) => !sharedWithOrgIds.includes(orgId));
+  const removedOrgIds = sharedWithOrgIds.filter((orgId) => !hasAccess(orgId));
+  const hasChanges = addedOrgIds.length > 0 || removedOrgIds.length > 0;
+  const { allowLeaving } = useLeaveGuard(hasChanges);
+
+  async function saveSharing(): Promise<void> {
+    await submitChanges([{ kind: 'shareOrder', orderId, addedOrgIds, removedOrgIds }]);
+    showToast(t('common.event.share'));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <ScreenFrame
+      title={t('orders.action.share')}
+      subtitle={joinMetaParts([detail.location?.name, number])}
+      footer={
+        <NextStepButton label={t('common.button.save')} isDisabled={!hasChanges} onPress={saveSharing} />
+      }
+    >
+      <Banner icon="lock-closed-outline" tone="teal" message={t('orders.sharing.explanation')} />
+      <ColumnGrid minColumnWidth={320} maxColumns={2} gap="xl">
+        <Section title={t('orders.sharing.partners')}>
+          {partners?.length === 0 && <Banner tone="grey" message={t('orders.sharing.noPartners')} />}
+          {candidates.length > 0 && (
+            <RowGroup>
+              {candidates.map(({ id, name, city }) => (
+                <SwitchRow
+                  key={id}
+                  label={name}
+                  description={city}
+                  isChecked={hasAccess(id)}
+                  onChange={(isChecked) => setAccessByOrgId({ ...accessByOrgId, [id]: isChecked })}
+                />
+              ))}
+            </RowGroup>
+          )}
+        </Section>
+        <Section title={t('orders.sharing.viewers')}>
+          <ViewerList detail={detail} sharedOrgIds={selectedOrgIds} />
+        </Section>
+      </ColumnGrid>
+    </ScreenFrame>
+  );
+}
+
+export function SharingScreen({ route }: StackScreenProps<'Sharing'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <OrderLoader orderId={route.params.orderId} title={t('orders.action.share')}>
+      {(detail) => <SharingForm detail={detail} />}
+    </OrderLoader>
+  );
+}

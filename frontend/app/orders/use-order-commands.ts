@@ -1,0 +1,75 @@
+import { findActionRule, type Order } from '@stammweg/domain';
+import { useTranslation } from 'react-i18next';
+import { confirmAction, confirmWithReason, showToast } from '../../src/components';
+import { useCommands } from '../../src/hooks/use-commands';
+import { useCurrentUser } from '../../src/hooks/use-session';
+import { throwIfRejected, useSubmitChanges } from '../../src/hooks/use-submit-changes';
+import { useAppNavigation } from '../navigation/use-app-navigation';
+
+type OrderCommandName = 'editOrder' | 'copyOrder' | 'cancelOrder' | 'closeOrder' | 'deleteDraft';
+
+/** The commands that both order types share, each with its confirmation and its toast. */
+export function useOrderCommands(
+  onDeleted?: (orderId: string) => void,
+): Record<OrderCommandName, (order: Order) => void | Promise<void>> {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const user = useCurrentUser();
+  const commands = useCommands();
+  const submitChanges = useSubmitChanges();
+
+  function editOrder({ id: orderId, type }: Order): void {
+    navigation.navigate(type === 'felling' ? 'FellingOrderForm' : 'TransportRequest', { orderId });
+  }
+
+  async function copyOrder(order: Order): Promise<void> {
+    const { orderId, rejection } = await commands.copyOrder(order.id);
+    throwIfRejected(rejection);
+    showToast(t('orders.copy.done'));
+    navigation.push('OrderDetail', { orderId });
+  }
+
+  async function cancelOrder(order: Order): Promise<void> {
+    const note = await confirmWithReason({
+      icon: 'close-circle-outline',
+      title: order.number
+        ? t('orders.cancel.numberedTitle', { number: order.number })
+        : t('orders.cancel.title'),
+      message: t('orders.cancel.message'),
+      confirmLabel: t('orders.action.cancel'),
+      isDestructive: true,
+      isReasonOptional: !findActionRule(order, 'cancel', user)?.requiresNote,
+    });
+    if (note === null) return;
+    await submitChanges([{ kind: 'cancelOrder', orderId: order.id, note }]);
+    showToast(t('orders.cancel.done'));
+  }
+
+  async function closeOrder(order: Order): Promise<void> {
+    const isConfirmed = await confirmAction({
+      icon: 'checkmark-done-outline',
+      title: t('orders.close.title'),
+      message: t('orders.close.message'),
+      confirmLabel: t('orders.action.close'),
+    });
+    if (!isConfirmed) return;
+    await submitChanges([{ kind: 'closeOrder', orderId: order.id }]);
+    showToast(t('orders.close.done'));
+  }
+
+  async function deleteDraft(order: Order): Promise<void> {
+    const isConfirmed = await confirmAction({
+      icon: 'trash-outline',
+      title: t('orders.delete.title'),
+      message: t('orders.delete.message'),
+      confirmLabel: t('orders.action.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    throwIfRejected(await commands.deleteDraft(order.id));
+    showToast(t('orders.delete.done'));
+    onDeleted?.(order.id);
+  }
+
+  return { editOrder, copyOrder, cancelOrder, closeOrder, deleteDraft };
+}
