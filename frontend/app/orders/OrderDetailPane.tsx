@@ -15,6 +15,8 @@ import type { OrderDetail } from '../../src/services/order-detail';
 import { ScheduleSheet } from '../felling/ScheduleSheet';
 import { useFellingActions } from '../felling/use-felling-actions';
 import type { StackScreenProps } from '../navigation/types';
+import { hasTransportNextStep, TransportNextStep } from '../transport/TransportNextStep';
+import { useTransportMenuActions } from '../transport/use-transport-menu-actions';
 import { FailedItemList } from './detail/FailedItemList';
 import { OrderBanners } from './detail/OrderBanners';
 import { OrderMenuButton } from './detail/OrderMenuButton';
@@ -43,6 +45,7 @@ function LoadedOrderPane({ detail, actions, onBack, onRemoved }: LoadedOrderPane
   const openSchedule = (): void => setOpenSheet('schedule');
   const closeSheet = (): void => setOpenSheet(null);
   const felling = useFellingActions(detail, { onSchedule: openSchedule, onDeclined: onRemoved });
+  const transportActions = useTransportMenuActions(detail);
   const commonActions = useCommonActions(detail, {
     onStatusUpdate: () => setOpenSheet('statusUpdate'),
     onDeleted: onRemoved,
@@ -56,11 +59,17 @@ function LoadedOrderPane({ detail, actions, onBack, onRemoved }: LoadedOrderPane
       onBack={onBack}
       actions={
         <>
-          <OrderMenuButton actions={[...felling.menuActions, ...commonActions]} />
+          <OrderMenuButton actions={[...felling.menuActions, ...transportActions, ...commonActions]} />
           {actions}
         </>
       }
-      footer={felling.nextStep && <NextStepButton {...felling.nextStep} />}
+      footer={
+        hasTransportNextStep(detail) ? (
+          <TransportNextStep detail={detail} />
+        ) : (
+          felling.nextStep && <NextStepButton {...felling.nextStep} />
+        )
+      }
     >
       <FailedItemList detail={detail} onSchedule={openSchedule} />
       <OrderBanners detail={detail} />

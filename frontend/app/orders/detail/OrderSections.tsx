@@ -6,6 +6,7 @@ import type { OrderDetail } from '../../../src/services/order-detail';
 import { DocumentsSection } from '../../documents/DocumentsSection';
 import { FeedbackSection } from '../../felling/FeedbackSection';
 import { LinesSection } from '../../felling/LinesSection';
+import { TransportSection } from '../../transport/TransportSection';
 import { SharingSection } from '../sharing/SharingSection';
 import { ContactsSection } from './ContactsSection';
 import { DescriptionSection } from './DescriptionSection';
@@ -23,6 +24,7 @@ export function OrderSections({ detail }: { detail: OrderDetail }): ReactElement
       <VStack gap="xl">
         <OrderOverviewCard detail={detail} />
         <RelatedOrdersSection detail={detail} relation="children" />
+        <TransportSection detail={detail} />
         <LinesSection detail={detail} />
         <DescriptionSection detail={detail} />
         <ContactsSection detail={detail} />

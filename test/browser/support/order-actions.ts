@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+import { openTab } from './app-actions';
+
+/** As `getByTestId`, but leaves out covered screens and panes, which stay mounted. */
+export function getShownByTestId(page: Page, testId: string | RegExp) {
+  return page.getByTestId(testId).and(page.locator(':not([aria-hidden="true"] *)'));
+}
+
+/** The rows of the order list, or of the order table in landscape. */
+export function getOrderRows(page: Page) {
+  return getShownByTestId(page, 'list-pane').getByTestId(/^(order|table)-row$/);
+}
+
+/** The card at the top of the order detail, with quantity, status and sync state. */
+export function getOrderOverview(page: Page) {
+  return getShownByTestId(page, 'order-overview');
+}
+
+/** Searches the order list for `search`, and opens the first row that contains it and `rowText`. */
+export async function openOrder(page: Page, search: string, rowText: string | RegExp = search) {
+  await openTab(page, 'Orders');
+  await page.getByRole('searchbox').fill(search);
+  await getOrderRows(page).filter({ hasText: search }).filter({ hasText: rowText }).first().click();
+  await getOrderOverview(page).waitFor();
+}
+
+/** Presses an entry of the open order's actions sheet. */
+export async function chooseOrderAction(page: Page, name: string) {
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+/** Opens the select field `label` and picks `option`. Of several such fields it takes the last. */
+export async function pickOption(page: Page, label: string, option: string) {
+  await page
+    .getByRole('button', { name: `${label}:` })
+    .last()
+    .click();
+  await page.getByRole('dialog', { name: label }).getByRole('radio', { name: option }).click();
+}
