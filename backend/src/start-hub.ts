@@ -1,8 +1,9 @@
 import { once, setMaxListeners } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
-import { mkdir } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { connectDatabase } from './common/database';
+import { OperatorError } from './common/errors';
 import type { HubContext } from './common/hub-context';
 import { startJobRunner, type JobRunner } from './common/job-runner';
 import { createLogger } from './common/logger';
@@ -24,6 +25,23 @@ export interface RunningHub {
   context: HubContext;
   /** Finishes running requests and jobs, then closes all connections. */
   stop(): Promise<void>;
+}
+
+async function prepareMediaDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    await access(directory, constants.W_OK);
+  } catch (cause) {
+    throw new OperatorError(`MEDIA_DIRECTORY is not a writable directory. ${cause}`, { cause });
+  }
+}
+
+async function startListening(server: Server, { host, port }: HubSettings): Promise<void> {
+  try {
+    await once(server.listen(port, host), 'listening');
+  } catch (cause) {
+    throw new OperatorError(`Cannot listen on HOST ${host} and PORT ${port}. ${cause}`, { cause });
+  }
 }
 
 async function closeServer(server: Server): Promise<void> {
@@ -56,11 +74,11 @@ export async function startHub(settings: HubSettings): Promise<RunningHub> {
   }
 
   try {
-    await mkdir(settings.mediaDirectory, { recursive: true, mode: 0o700 });
+    await prepareMediaDirectory(settings.mediaDirectory);
     await migrateDatabase(database, settings.databaseUrl);
     await changeListener.connect();
     jobRunner = startJobRunner(context, HUB_JOBS);
-    await once(server.listen(settings.port, settings.host), 'listening');
+    await startListening(server, settings);
   } catch (error) {
     await releaseResources();
     throw error;

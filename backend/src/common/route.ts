@@ -2,7 +2,7 @@ import type { Request, Response } from 'express';
 import type { Caller } from '../auth/caller';
 import type { HubContext } from './hub-context';
 
-export interface RouteCall {
+interface RouteCall {
   context: HubContext;
   request: Request;
   response: Response;
