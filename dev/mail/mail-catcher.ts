@@ -30,6 +30,9 @@ export async function startMailCatcher(requestedPort = 0): Promise<MailCatcher> 
     disableReverseLookup: true,
     // A pooled sender keeps its connection open, which would delay `stop` by the default of 30 s.
     closeTimeout: 1,
+    // Like a real server, it refuses an address that cannot exist, so a failed delivery can be tried.
+    onRcptTo: ({ address }, _session, callback) =>
+      callback(address.endsWith('.invalid') ? new Error('Unknown recipient') : null),
     onData(stream, session, callback): void {
       simpleParser(stream).then((parsed) => {
         messages.push({

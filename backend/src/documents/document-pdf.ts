@@ -15,6 +15,9 @@ type Pdf = PDFKit.PDFDocument;
 const REGULAR_FONT = require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
 const BOLD_FONT = require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
 
+/** Tabular figures, because kerning would tuck a decimal point under the digit beside it. */
+const FONT_FEATURES: PDFKit.Mixins.OpenTypeFeatures[] = ['tnum'];
+
 const COLORS = {
   text: '#1E293B',
   secondary: '#475569',
@@ -64,7 +67,11 @@ function applyStyle(pdf: Pdf, style: TextStyle): Pdf {
 
 function measureColumns(pdf: Pdf, columns: Column[]): number {
   const heights = columns.map(({ width, blocks }) =>
-    blocks.reduce((sum, { text, style }) => sum + applyStyle(pdf, style).heightOfString(text, { width }), 0),
+    blocks.reduce(
+      (sum, { text, style }) =>
+        sum + applyStyle(pdf, style).heightOfString(text, { width, features: FONT_FEATURES }),
+      0,
+    ),
   );
   return Math.max(...heights);
 }
@@ -74,7 +81,8 @@ function drawColumns(pdf: Pdf, top: number, columns: Column[]): void {
   const firstPage = pdf.page;
   for (const { x, width, align, blocks } of columns) {
     pdf.y = top;
-    for (const { text, style } of blocks) applyStyle(pdf, style).text(text, x, pdf.y, { width, align });
+    for (const { text, style } of blocks)
+      applyStyle(pdf, style).text(text, x, pdf.y, { width, align, features: FONT_FEATURES });
   }
   if (pdf.page === firstPage) pdf.y = top + measureColumns(pdf, columns);
 }
@@ -96,7 +104,11 @@ function reserveHeight(pdf: Pdf, height: number): void {
 function layOutRow({ key, label, value, amount, details }: ReadableRow): Column[] {
   const amountWidth = amount ? AMOUNT_WIDTH : 0;
   const valueBlocks: TextBlock[] = [
-    { text: value, style: key === 'remark' ? 'remark' : 'value' },
+    // Inter has no emoji, and would print a box for each.
+    {
+      text: value.replace(/\p{Emoji_Presentation}|\uFE0F/gu, ''),
+      style: key === 'remark' ? 'remark' : 'value',
+    },
     ...details.map((text) => ({ text, style: 'detail' as const })),
   ];
   return [

@@ -1,7 +1,7 @@
 import type { DocumentContent, DocumentItem, DocumentParty } from './content';
 import { listArticleProblems, listOrganisationProblems } from './master-data-checks';
-import { MAX_REMARK_LENGTH } from './remarks';
-import { composeDocumentRemark } from './write/write-parts';
+import { composeRemark, MAX_REMARK_LENGTH } from './remarks';
+import { listDocumentTags } from './write/write-parts';
 
 /** Who can supply what is missing. A document with a blocking problem would not be valid. */
 const PROBLEM_RULES = {
@@ -65,6 +65,7 @@ function listItemProblems(item: DocumentItem, isReport: boolean): DocumentProble
 export function listDocumentProblems(content: DocumentContent): DocumentProblem[] {
   const isReport = content.kind === 'harvestReport';
   const isTransportOrder = content.kind === 'transportRequest' || content.kind === 'freightOrder';
+  const fullRemark = composeRemark(listDocumentTags(content), content.remark);
   return [
     ...collectProblems({
       siteMissing: isTransportOrder && content.site === null,
@@ -76,6 +77,6 @@ export function listDocumentProblems(content: DocumentContent): DocumentProblem[
     ...content.items.flatMap((item) => listItemProblems(item, isReport)),
     ...listPartyProblems(content.client),
     ...listPartyProblems(content.haulier),
-    ...collectProblems({ remarkShortened: composeDocumentRemark(content).length > MAX_REMARK_LENGTH }),
+    ...collectProblems({ remarkShortened: fullRemark.length > MAX_REMARK_LENGTH }),
   ];
 }

@@ -25,6 +25,12 @@ export function composeRemark(tags: RemarkTags, text: string): string {
   return [...tagLines, text].filter(Boolean).join('\n');
 }
 
+/** Shortens only `text`. The labelled lines always fit, because their values are names and references. */
+export function composeShortRemark(tags: RemarkTags, text: string): string {
+  const tagsLength = composeRemark(tags, text).length - text.length;
+  return composeRemark(tags, shortenText(text, MAX_REMARK_LENGTH - tagsLength));
+}
+
 /** Takes the lines of `expectedTags`, in that sequence, from the start of `remark`. */
 export function parseRemark(
   remark: string,

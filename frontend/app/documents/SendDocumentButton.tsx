@@ -1,4 +1,4 @@
-import { emailSchema, LANGUAGES, languageSchema, RejectionError } from '@stammweg/domain';
+import { emailSchema, LANGUAGES, languageSchema } from '@stammweg/domain';
 import { DOCUMENT_KIND_NAMES, getDocumentNumber } from '@stammweg/domain/eldat';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,6 +17,7 @@ import {
 } from '../../src/components';
 import { useCommands } from '../../src/hooks/use-commands';
 import { useDocumentRecipients } from '../../src/hooks/use-documents';
+import { useSubmitChanges } from '../../src/hooks/use-submit-changes';
 import { useIsOnline } from '../../src/hooks/use-sync';
 import { useLanguage } from '../../src/i18n';
 import { joinMetaParts, useSchemaForm } from '../../src/lib';
@@ -44,7 +45,8 @@ function SendDocumentSheet({
   const { t } = useTranslation();
   const appLanguage = useLanguage();
   const isOnline = useIsOnline();
-  const { submitChanges, createId } = useCommands();
+  const { createId } = useCommands();
+  const submitChanges = useSubmitChanges();
   const { data: recipients = [] } = useDocumentRecipients(document.orderId, revision.haulierId);
   const { control, handleSubmit, setValue } = useSchemaForm(sendFormSchema, {
     recipient: '',
@@ -56,7 +58,7 @@ function SendDocumentSheet({
 
   const submitForm = handleSubmit(async (values) => {
     const recipientName = recipients.find(({ orgId }) => orgId === values.recipient)?.name ?? null;
-    const rejection = await submitChanges([
+    await submitChanges([
       {
         kind: 'sendDocument',
         orderId: document.orderId,
@@ -68,7 +70,6 @@ function SendDocumentSheet({
         language: values.language,
       },
     ]);
-    if (rejection) throw new RejectionError(rejection.code);
     showToast(
       t(isOnline ? 'documents.send.queued' : 'documents.send.queuedOffline', {
         recipient: recipientName ?? values.email,

@@ -88,7 +88,11 @@ export function listOutboxItems(sql: SqlSession, itemIds: readonly string[]): Pr
   return sql.selectJson(`SELECT item FROM outbox WHERE id ${IN_LIST} ORDER BY sequence`, [itemIds]);
 }
 
-export async function findFailedEntry(sql: SqlSession, userId: string, itemId: string): Promise<OutboxEntry | undefined> {
+export async function findFailedEntry(
+  sql: SqlSession,
+  userId: string,
+  itemId: string,
+): Promise<OutboxEntry | undefined> {
   const [entry] = await sql.selectJson<OutboxEntry>(
     `${SELECT_ENTRIES} WHERE id = ? AND user_id = ? AND state = 'failed'`,
     [itemId, userId],
@@ -98,7 +102,10 @@ export async function findFailedEntry(sql: SqlSession, userId: string, itemId: s
 
 export async function countOutboxEntries(sql: SqlSession, filter: OutboxFilter): Promise<number> {
   const { text, parameters } = buildOutboxCondition(filter);
-  const [entryCount = 0] = await sql.selectValues<number>(`SELECT count(*) FROM outbox WHERE ${text}`, parameters);
+  const [entryCount = 0] = await sql.selectValues<number>(
+    `SELECT count(*) FROM outbox WHERE ${text}`,
+    parameters,
+  );
   return entryCount;
 }
 
@@ -108,7 +115,11 @@ export async function readLastSequence(sql: SqlSession): Promise<number> {
 }
 
 /** Stores held or queued entries. Each replaces the stored entry that has its item id or its sequence. */
-export async function saveOutboxEntries(sql: SqlSession, userId: string, entries: readonly OutboxEntry[]): Promise<void> {
+export async function saveOutboxEntries(
+  sql: SqlSession,
+  userId: string,
+  entries: readonly OutboxEntry[],
+): Promise<void> {
   const rows = entries.map(({ sequence, state, item, createdRecord }) => ({
     sequence,
     id: item.id,
@@ -116,7 +127,9 @@ export async function saveOutboxEntries(sql: SqlSession, userId: string, entries
     state,
     kind: item.payload.kind,
     subject_id: getSubjectId(item.payload),
-    target_ids: JSON.stringify(isOrderChange(item.payload) ? listTargetOrderIds(item.payload) : [item.payload.locationId]),
+    target_ids: JSON.stringify(
+      isOrderChange(item.payload) ? listTargetOrderIds(item.payload) : [item.payload.locationId],
+    ),
     item: JSON.stringify(item),
     created_record: createdRecord && JSON.stringify(createdRecord),
   }));
@@ -129,11 +142,22 @@ export async function deleteOutboxEntries(sql: SqlSession, itemIds: readonly str
   sql.markChanged('outbox');
 }
 
-export async function recordFailedAttempt(sql: SqlSession, itemIds: readonly string[], message: string): Promise<void> {
-  await sql.runStatement(`UPDATE outbox SET attempts = attempts + 1, last_error = ? WHERE id ${IN_LIST}`, [message, itemIds]);
+export async function recordFailedAttempt(
+  sql: SqlSession,
+  itemIds: readonly string[],
+  message: string,
+): Promise<void> {
+  await sql.runStatement(`UPDATE outbox SET attempts = attempts + 1, last_error = ? WHERE id ${IN_LIST}`, [
+    message,
+    itemIds,
+  ]);
 }
 
-export async function saveItemResults(sql: SqlSession, results: readonly SyncItemResult[], now: string): Promise<void> {
+export async function saveItemResults(
+  sql: SqlSession,
+  results: readonly SyncItemResult[],
+  now: string,
+): Promise<void> {
   if (results.length === 0) return;
   await sql.runStatement(
     `UPDATE outbox SET
@@ -152,7 +176,9 @@ export async function saveItemResults(sql: SqlSession, results: readonly SyncIte
 /** Returns the changes of the entries that became confirmed. */
 export async function confirmAcknowledgedEntries(sql: SqlSession, userId: string): Promise<Change[]> {
   const condition = "state = 'acknowledged' AND user_id = ?";
-  const changes = await sql.selectJson<Change>(`SELECT item -> 'payload' FROM outbox WHERE ${condition}`, [userId]);
+  const changes = await sql.selectJson<Change>(`SELECT item -> 'payload' FROM outbox WHERE ${condition}`, [
+    userId,
+  ]);
   if (changes.length === 0) return [];
   await sql.runStatement(`UPDATE outbox SET state = 'confirmed' WHERE ${condition}`, [userId]);
   sql.markChanged('outbox');
@@ -169,6 +195,18 @@ export async function requeueSentEntries(sql: SqlSession): Promise<void> {
   sql.markChanged('outbox');
 }
 
+/** An imported draft stops being local once a colleague's import of the same file has put it on the hub. */
+export async function queueHeldEntries(sql: SqlSession, confirmedOrderIds: readonly string[]): Promise<void> {
+  if (confirmedOrderIds.length === 0) return;
+  const queuedIds = await sql.selectValues<string>(
+    `UPDATE outbox SET state = 'queued' WHERE state = 'held' AND subject_id ${IN_LIST} RETURNING id`,
+    [confirmedOrderIds],
+  );
+  if (queuedIds.length > 0) sql.markChanged('outbox');
+}
+
 export async function deleteConfirmedEntries(sql: SqlSession, acknowledgedBefore: string): Promise<void> {
-  await sql.runStatement("DELETE FROM outbox WHERE state = 'confirmed' AND acknowledged_at < ?", [acknowledgedBefore]);
+  await sql.runStatement("DELETE FROM outbox WHERE state = 'confirmed' AND acknowledged_at < ?", [
+    acknowledgedBefore,
+  ]);
 }

@@ -8,6 +8,7 @@ import { buildAmendChange } from '../../rules/order-fields';
 import type { DocumentItem, DocumentRoute } from '../content';
 import { deriveUuid } from '../derived-id';
 import { groupBy } from '../group-by';
+import { describeCertificate } from '../readable/describe-document';
 import { shortenText } from '../remarks';
 import { getArticleMatchKey, type ImportPlan, type PlaceMatch, type PlannedUnit } from './plan-import';
 
@@ -41,8 +42,7 @@ function buildDescription({ file: { content } }: ImportPlan, { items }: PlannedU
   const numbers = new Set([content.orderNumber, items[0].lotNumber, content.deliveryNumber]);
   const origin = [content.client.name, ...numbers].filter(Boolean).join(' · ');
   const contact = content.contact && `${content.contact.name} ${content.contact.phone}`.trim();
-  const certificate =
-    content.certificate && `${content.certificate.type.toUpperCase()}: ${content.certificate.number}`;
+  const certificate = content.certificate && describeCertificate(content.certificate);
   const pileRemarks = items.map(
     ({ pileNumber, remark }) => remark && [pileNumber, remark].filter(Boolean).join(': '),
   );

@@ -62,7 +62,7 @@ const measuredWood = z.object({
 const measurement = z.object({
   estimate: listOf(measuredWood),
   log: listOf(measuredWood),
-  sample: listOf(z.union([measuredWood, z.number()])),
+  sample: listOf(measuredWood).catch([]),
 });
 
 const pile = z.object({

@@ -14,7 +14,7 @@ export function listMeasuredShares(pile: RawPile, lot: RawLot | undefined): Spec
     .flatMap((measurement) =>
       measurement ? [...measurement.estimate, ...measurement.log, ...measurement.sample] : [],
     )
-    .flatMap((entry) => (typeof entry !== 'number' && entry.species ? entry : []));
+    .filter((entry) => entry.species);
   if (measuredWood.length > 0) {
     return groupBy(measuredWood, (entry) => entry.species).map((entries) => ({
       species: entries[0].species,

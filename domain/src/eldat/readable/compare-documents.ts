@@ -12,7 +12,7 @@ export interface DocumentDifference {
 
 function indexRows(content: DocumentContent, locale: DocumentLocale): Map<string, ReadableRow> {
   const rows = describeDocument(content, locale).sections.flatMap((section) => section.rows);
-  return new Map(rows.map((row) => [row.key, row]));
+  return new Map(rows.filter(({ key }) => key !== 'total').map((row) => [row.key, row]));
 }
 
 function listTexts({ value, amount, details }: ReadableRow): (string | undefined)[] {

@@ -4,6 +4,7 @@ import { getWoodCodeName, WOOD_CODE_FIELDS, type WoodCodes } from '../code-lists
 import {
   UNSPECIFIED_WOOD_CODES,
   type DocumentAmount,
+  type DocumentCertificate,
   type DocumentContent,
   type DocumentItem,
   type DocumentParty,
@@ -158,6 +159,12 @@ function describeParties(content: DocumentContent, locale: DocumentLocale): Read
   return buildRows(texts, locale);
 }
 
+/** Most certificate numbers begin with their scheme already. */
+export function describeCertificate({ type, number }: DocumentCertificate): string {
+  const scheme = type.toUpperCase();
+  return number.toUpperCase().includes(scheme) ? number : `${scheme} ${number}`;
+}
+
 function describeReferences(content: DocumentContent, locale: DocumentLocale): ReadableRow[] {
   const { certificate } = content;
   const isDeliveryNote = content.kind === 'deliveryNote';
@@ -166,7 +173,7 @@ function describeReferences(content: DocumentContent, locale: DocumentLocale): R
     deliveryNumber: !isDeliveryNote && [content.deliveryNumber],
     sourceNumber: [content.sourceNumber],
     eudrReference: [content.eudrReference],
-    certificate: certificate && [certificate.number, certificate.type.toUpperCase()],
+    certificate: certificate && [describeCertificate(certificate)],
     remark: [content.remark],
   };
   return buildRows(texts, locale);

@@ -9,13 +9,7 @@ import type {
   DocumentRoute,
 } from '../content';
 import { toEldatPhone } from '../master-data-checks';
-import {
-  composeRemark,
-  MAX_REMARK_LENGTH,
-  NOT_READY_TAG_VALUE,
-  REQUEST_TAG_VALUE,
-  shortenText,
-} from '../remarks';
+import { composeShortRemark, NOT_READY_TAG_VALUE, REQUEST_TAG_VALUE, type RemarkTags } from '../remarks';
 
 // A value of undefined leaves an optional field out of the JSON.
 
@@ -92,15 +86,14 @@ export function writeParty(party: DocumentParty, furtherBusinessData: object = {
 }
 
 export function writeItemRemark({ articleName, remark }: DocumentItem): string | undefined {
-  return shortenText(composeRemark({ articleName }, remark), MAX_REMARK_LENGTH) || undefined;
+  return composeShortRemark({ articleName }, remark) || undefined;
 }
 
-/** Returns the document's remark with its labelled lines, before it is shortened. */
-export function composeDocumentRemark(content: DocumentContent): string {
-  const { kind, readyForPickup, eudrReference, site, items, remark } = content;
+export function listDocumentTags(content: DocumentContent): RemarkTags {
+  const { kind, readyForPickup, eudrReference, site, items } = content;
   // A delivery note has no field for its goods.
   const goods = kind === 'deliveryNote' ? items[0] : undefined;
-  const tags = {
+  return {
     request: kind === 'transportRequest' ? REQUEST_TAG_VALUE : null,
     readyForPickup: readyForPickup ? null : NOT_READY_TAG_VALUE,
     eudrReference,
@@ -108,9 +101,8 @@ export function composeDocumentRemark(content: DocumentContent): string {
     pileNumber: goods?.pileNumber,
     articleName: goods?.articleName,
   };
-  return composeRemark(tags, remark);
 }
 
 export function writeDocumentRemark(content: DocumentContent): string | undefined {
-  return shortenText(composeDocumentRemark(content), MAX_REMARK_LENGTH) || undefined;
+  return composeShortRemark(listDocumentTags(content), content.remark) || undefined;
 }

@@ -1,4 +1,3 @@
-import { RejectionError } from '@stammweg/domain';
 import {
   getDefaultChoices,
   resolveImport,
@@ -17,9 +16,9 @@ import {
   ScreenFrame,
   Section,
 } from '../../../src/components';
-import { useCommands } from '../../../src/hooks/use-commands';
 import { useImportPlan } from '../../../src/hooks/use-documents';
 import { useCurrentUser } from '../../../src/hooks/use-session';
+import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import { DocumentCard } from '../DocumentCard';
 import { ImportEntryList } from './ImportEntryList';
 import { ArticleMatches, PartnerMatches, PlaceMatches } from './ImportMatches';
@@ -40,7 +39,7 @@ export function ImportPreview({
 }: ImportPreviewProps): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { submitChanges } = useCommands();
+  const submitChanges = useSubmitChanges();
   const { data: plan, error, refetch } = useImportPlan(file);
   const [userChoices, setUserChoices] = useState<ImportChoices>({});
   const frameProps = { title: t('documents.import.title'), subtitle: fileName };
@@ -62,8 +61,7 @@ export function ImportPreview({
   };
 
   async function confirmImport(): Promise<void> {
-    const rejection = await submitChanges(changes);
-    if (rejection) throw new RejectionError(rejection.code);
+    await submitChanges(changes);
     onImported(entries.filter(({ change }) => change !== null));
   }
 

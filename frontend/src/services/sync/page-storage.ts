@@ -14,6 +14,7 @@ import {
   confirmAcknowledgedEntries,
   listOutboxEntries,
   listOutboxItems,
+  queueHeldEntries,
   requeueSentEntries,
   saveItemResults,
   UNCONFIRMED_STATES,
@@ -41,6 +42,10 @@ async function storeMasterData(sql: SqlSession, master: MasterResponse): Promise
 async function updateOutbox(sql: SqlSession, user: User, { response, now }: PulledPage): Promise<Change[]> {
   const results = response.results.filter(isFinalResult);
   await saveItemResults(sql, results, now);
+  await queueHeldEntries(
+    sql,
+    response.orders.map(({ order }) => order.id),
+  );
   const answeredItems = await listOutboxItems(
     sql,
     results.map(({ id }) => id),

@@ -1,0 +1,247 @@
+import {
+  getDefaultChoices,
+  resolveImport,
+  type ImportChoices,
+  type ImportPlan,
+} from '@stammweg/domain/eldat';
+import { describe, expect, test } from 'vitest';
+import {
+  buildDispatch,
+  listHubOrderIds,
+  scenario,
+  setUpHub,
+  startDevice,
+  startOfflineDevice,
+} from '../device/device-fixture';
+import type { TestDevice } from '../support/test-device';
+import { editSample, loadSample, readText } from './sample-files';
+
+setUpHub();
+
+const REPORT = loadSample('harvest-report');
+const FREIGHT_ORDER = loadSample('freight-order');
+const AMENDED_FREIGHT_ORDER = loadSample('freight-order-amended');
+
+function reviseSample(name: string, edit: Parameters<typeof editSample>[1]) {
+  return editSample(name, (message, meta) => {
+    meta.status_tech = { code: 200, reference_module_id: meta.module_id };
+    meta.module_id = 'revision';
+    edit(message, meta);
+  });
+}
+
+const REVISED_REPORT = reviseSample('harvest-report', ({ wood_data }) => {
+  wood_data.allocated_pile.pop();
+  wood_data.allocated_pile[0].product_data[0].amount.amount_value = 70;
+});
+
+async function planImport(device: TestDevice, fileText: string) {
+  return device.services.queries.loadImportPlan(await readText(fileText));
+}
+
+/** Imports as the screen does, and returns the outcome for each order. */
+async function importFile(
+  device: TestDevice,
+  fileText: string,
+  choose?: (plan: ImportPlan) => ImportChoices,
+) {
+  const plan = await planImport(device, fileText);
+  const { entries, changes } = resolveImport(
+    plan,
+    { ...getDefaultChoices(plan), ...choose?.(plan) },
+    device.getSession().user!,
+  );
+  await device.submitChanges(...changes);
+  return entries.map(({ outcome }) => outcome);
+}
+
+async function startDeviceWithImports(...fileTexts: string[]) {
+  const device = await startOfflineDevice(scenario.users.dispatcher);
+  for (const fileText of fileTexts) await importFile(device, fileText);
+  return device;
+}
+
+function listOrders(device: TestDevice) {
+  return device.services.queries.listOrderRows({});
+}
+
+async function listReadyPiles(device: TestDevice) {
+  const piles = await device.services.queries.listReadyPiles({});
+  return piles.map(({ pile }) => `${pile.number}: ${pile.quantity} ${pile.unit} ${pile.articleCode}`).sort();
+}
+
+describe('a harvest report', () => {
+  test('becomes ready piles offline', async () => {
+    expect(await listReadyPiles(await startDeviceWithImports(REPORT))).toEqual([
+      '001: 62.4 fm FI-SG',
+      '002: 38 rm BU-IS',
+    ]);
+  });
+
+  test('reaches the hub as a harvested order at the matched site', async () => {
+    await (await startDeviceWithImports(REPORT)).goOnline();
+    const [orderId] = await listHubOrderIds();
+    expect((await scenario.pullOrder(orderId)).order).toMatchObject({
+      status: 'harvested',
+      foresterId: null,
+      locationId: scenario.locations.site.id,
+    });
+  });
+
+  test('adds nothing the second time', async () => {
+    expect(await importFile(await startDeviceWithImports(REPORT), REPORT)).toEqual(['duplicate']);
+  });
+
+  test('makes one order and one new site when two offline devices import it', async () => {
+    const fileText = REPORT.replaceAll('49.04', '48.04');
+    const devices = [await startDeviceWithImports(fileText), await startDeviceWithImports(fileText)];
+    for (const device of devices) await device.goOnline();
+    expect(await listHubOrderIds()).toHaveLength(1);
+    expect(devices[1].getSyncStatus()).toMatchObject({ pendingCount: 0, failedCount: 0 });
+  });
+
+  test('has its piles replaced by a revision', async () => {
+    expect(await listReadyPiles(await startDeviceWithImports(REPORT, REVISED_REPORT))).toEqual([
+      '001: 70 fm FI-SG',
+    ]);
+  });
+
+  test('is not overwritten by an older revision from another device', async () => {
+    const devices = [await startDeviceWithImports(REVISED_REPORT), await startDeviceWithImports(REPORT)];
+    for (const device of devices) await device.goOnline();
+    expect(await listReadyPiles(devices[1])).toEqual(['001: 70 fm FI-SG']);
+  });
+
+  test('keeps the piles that a later release does not list', async () => {
+    const release = editSample('harvest-report', (message, meta) => {
+      Object.assign(meta, { module_id: 'release' });
+      Object.assign(message, { doc_type: 'abf' }).wood_data.allocated_pile.pop();
+    });
+    expect(await listReadyPiles(await startDeviceWithImports(REPORT, release))).toHaveLength(2);
+  });
+
+  test('becomes one order per lot, so that equal pile numbers stay apart', async () => {
+    const fileText = editSample('harvest-report-1.0.2', ({ wood_data }) => {
+      wood_data.push({ ...wood_data[0], wood_id: [{ wood_id_type: 'los', wood_id_no: '78' }] });
+    });
+    const device = await startDeviceWithImports();
+    await importFile(device, fileText, ({ articles }) => ({ [articles[0].key]: 'FI-SG' }));
+    expect(await listReadyPiles(device)).toEqual(['0007: 29.75 fm FI-SG', '0007: 29.75 fm FI-SG']);
+  });
+
+  test('does not claim the importer’s certificate for the partner’s timber', async () => {
+    const device = await startDeviceWithImports(REPORT);
+    const [document] = await device.services.queries.loadOrderDocuments((await listOrders(device))[0].id);
+    expect(document.latest.content.certificate).toBeNull();
+  });
+});
+
+describe('a freight order', () => {
+  test('becomes a transport draft with its pile, window and the destination on that spot', async () => {
+    expect(await listOrders(await startDeviceWithImports(FREIGHT_ORDER))).toMatchObject([
+      {
+        status: 'draft',
+        quantity: 62.4,
+        pileNumber: '001',
+        plannedStart: '2026-11-24',
+        plannedEnd: '2026-12-04',
+        destinationId: scenario.locations.mill.id,
+        serviceDescription: expect.stringContaining('0047110'),
+      },
+    ]);
+  });
+
+  test('gives its routes to a site that has none', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER);
+    const site = await device.services.queries.findLocation(scenario.locations.site.id);
+    expect([site?.approachPath.length, site?.exitPath.length]).toEqual([3, 3]);
+  });
+
+  test('is amended by its revision', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER);
+    expect(await importFile(device, AMENDED_FREIGHT_ORDER)).toEqual(['amend']);
+    expect(await listOrders(device)).toMatchObject([{ quantity: 48 }]);
+  });
+
+  test('is not overwritten by an older revision', async () => {
+    expect(await importFile(await startDeviceWithImports(AMENDED_FREIGHT_ORDER), FREIGHT_ORDER)).toEqual([
+      'outdated',
+    ]);
+  });
+
+  test('goes back to its haulier for confirmation when a revision changes the quantity', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER);
+    const [{ id: orderId }] = await listOrders(device);
+    await device.submitChanges(buildDispatch(orderId));
+    await device.goOnline();
+    await scenario.applyChanges(scenario.users.driverA, { kind: 'acceptAssignment', orderId });
+    await device.syncNow();
+    await importFile(device, AMENDED_FREIGHT_ORDER);
+    await device.syncNow();
+    expect((await scenario.pullOrder(orderId)).order).toMatchObject({ status: 'assigned', quantity: 48 });
+  });
+
+  test('stops being a local draft when a colleague sends their import of it', async () => {
+    const [device, colleague] = [
+      await startDeviceWithImports(FREIGHT_ORDER),
+      await startDevice(scenario.users.client),
+    ];
+    await importFile(colleague, FREIGHT_ORDER);
+    await colleague.submitChanges(buildDispatch((await listOrders(colleague))[0].id));
+    await colleague.syncNow();
+    await device.goOnline();
+    await device.syncNow();
+    expect(await listOrders(device)).toMatchObject([{ status: 'assigned', syncState: 'synced' }]);
+  });
+
+  test('is cancelled by a cancellation', async () => {
+    const cancellation = reviseSample('freight-order', ({ status_arr }) =>
+      status_arr.push({ statusid: '30' }),
+    );
+    expect(await listOrders(await startDeviceWithImports(FREIGHT_ORDER, cancellation))).toMatchObject([
+      { status: 'cancelled' },
+    ]);
+  });
+
+  test('loses the transport whose pile a revision no longer lists', async () => {
+    const revision = reviseSample(
+      'freight-order',
+      ({ pile_data }) => (pile_data[0].wood_id[0].wood_id_no = '002'),
+    );
+    expect(await importFile(await startDeviceWithImports(FREIGHT_ORDER), revision)).toEqual([
+      'create',
+      'cancel',
+    ]);
+  });
+
+  test('stays apart from another freight order for the same pile', async () => {
+    const secondOrder = editSample('freight-order', ({ transfer_inf }, meta) => {
+      meta.module_id = 'second-order';
+      transfer_inf.delivery_no_range = [{ delivery_no: '0047111' }];
+    });
+    expect(await listOrders(await startDeviceWithImports(FREIGHT_ORDER, secondOrder))).toHaveLength(2);
+  });
+});
+
+describe('matching', () => {
+  test('queues nothing until the user has settled an unknown article', async () => {
+    const plan = await planImport(await startDeviceWithImports(), loadSample('harvest-report-1.0.2'));
+    expect(resolveImport(plan, getDefaultChoices(plan), scenario.users.dispatcher)).toMatchObject({
+      openKeys: [plan.articles[0].key],
+      changes: [],
+    });
+  });
+
+  test('never offers an oven-dry article for tonnes as weighed', async () => {
+    const plan = await planImport(await startDeviceWithImports(), REPORT.replace('"rmm"', '"lut"'));
+    expect(plan.articles[1]).toMatchObject({ matchedCode: null, candidates: [] });
+  });
+
+  test('finds a partner whose name is spelt differently', async () => {
+    const plan = await planImport(
+      await startDeviceWithImports(),
+      REPORT.replace('Forstgemeinschaft Öderwald', 'FORSTBUERO Eder'),
+    );
+    expect(plan.partners).toMatchObject([{ organisation: { id: scenario.organisations.forestService.id } }]);
+  });
+});

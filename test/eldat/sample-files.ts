@@ -1,0 +1,22 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { readEldatFile } from '@stammweg/domain/eldat';
+
+export const SAMPLE_DIRECTORY = path.join(__dirname, 'samples');
+
+type JsonValue = ReturnType<typeof JSON.parse>;
+
+export function loadSample(name: string) {
+  return readFileSync(path.join(SAMPLE_DIRECTORY, `${name}.eldat`), 'utf8');
+}
+
+/** Returns the text of a sample after `edit` has changed its message or its `meta`. */
+export function editSample(name: string, edit: (message: JsonValue, meta: JsonValue) => unknown) {
+  const file = JSON.parse(loadSample(name));
+  edit(Object.values(file.document.eldat)[0], file.document.meta);
+  return JSON.stringify(file);
+}
+
+export function readText(fileText: string) {
+  return readEldatFile(Buffer.from(fileText));
+}
