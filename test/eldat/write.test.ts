@@ -15,6 +15,7 @@ function listDistinctValues(getValue: (document: (typeof documents)[number]) => 
 function selectExactValues({ client, haulier, contact, site, remark, items, ...content }: DocumentContent) {
   return {
     ...content,
+    driverName: content.driverName?.split(/ +/),
     parties: [client.name, client.street, client.city, haulier?.name],
     site: content.kind === 'harvestReport' ? site?.district : site,
     items: content.kind === 'deliveryNote' ? [] : items.map(({ articleName, ...item }) => item),
