@@ -6,8 +6,8 @@ import type { Transaction } from '../common/database';
 import { enqueueJobs } from '../common/jobs';
 import type { OrderWrite } from '../orders/order-write';
 
-export const REPLY_DEADLINE_JOB_NAME = 'apply-reply-deadline';
-export const POSTING_EXPIRY_JOB_NAME = 'expire-posting';
+export const REPLY_DEADLINE_JOB_NAME = 'applyReplyDeadline';
+export const POSTING_EXPIRY_JOB_NAME = 'expirePosting';
 
 export interface ExchangeJobPayload {
   orderId: string;

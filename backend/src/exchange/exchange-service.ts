@@ -9,12 +9,12 @@ import type { Database } from '../common/database';
 import { HubError } from '../common/errors';
 import type { HubContext } from '../common/hub-context';
 import { createWriteMetadata, writeOrders } from '../orders/order-write-service';
-import { listReferencedRecords } from '../orders/reference-repository';
+import { loadReferencedRecords } from '../orders/reference-repository';
 import { listPostedOrders, readExchangeStamp } from './exchange-repository';
 
 async function assertActiveHaulier(database: Database, actor: Actor): Promise<void> {
-  const [haulier] = await listReferencedRecords(database, 'hauliers', [actor.haulierId]);
-  if (!canUseExchange(actor) || !haulier?.active) throw new HubError('notPermitted');
+  const { hauliers } = await loadReferencedRecords(database, { hauliers: [actor.haulierId] });
+  if (!canUseExchange(actor) || !hauliers[0]?.active) throw new HubError('notPermitted');
 }
 
 export async function listPostings(database: Database, actor: Actor): Promise<ExchangeResponse> {

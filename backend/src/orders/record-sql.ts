@@ -1,5 +1,5 @@
 import { toSnakeCase } from '../common/database';
-import type { ColumnTypes } from './order-tables';
+import type { ChildTable, ColumnTypes } from './order-tables';
 
 // Rows travel to and from PostgreSQL as JSON, so one statement with one binding moves any number of them.
 
@@ -14,14 +14,19 @@ export function buildSelectList(columns: ColumnTypes): string {
     .join(', ');
 }
 
-/** Builds a subquery for the JSON array of the rows in `table` that belong to the outer `orders` row. */
-export function buildChildrenSubquery(table: { name: string; columns: ColumnTypes }): string {
+type RecordTable = Pick<ChildTable, 'name' | 'columns'>;
+
+/** Builds a subquery for the JSON array of the rows in `table` that `clauses` select. */
+export function buildRecordsSubquery(table: RecordTable, clauses: string): string {
   return `(
-    select coalesce(json_agg(child), '[]') from (
-      select ${buildSelectList(table.columns)} from ${table.name}
-      where order_id = orders.id order by sort_index
-    ) as child
+    select coalesce(json_agg(record), '[]')
+    from (select ${buildSelectList(table.columns)} from ${table.name} ${clauses}) as record
   )`;
+}
+
+/** Builds a subquery for the rows in `table` that belong to the outer `orders` row. */
+export function buildChildrenSubquery(table: RecordTable): string {
+  return buildRecordsSubquery(table, 'where order_id = orders.id order by sort_index');
 }
 
 /** Builds the relation `input` from the binding `rows`, a JSON array of records. */

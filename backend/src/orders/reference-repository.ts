@@ -1,21 +1,68 @@
-import type { Haulier, Location, Organisation, Person } from '@stammweg/domain';
-import { queryRows, type Database } from '../common/database';
+import type { Article, Forester, Haulier, Location, Organisation } from '@stammweg/domain';
+import { queryRows, type Database, type Transaction } from '../common/database';
+import { MASTER_TABLES, type MasterKind } from '../master/master-records';
+import { buildRecordsSubquery } from './record-sql';
 
-interface ReferenceTypes {
-  locations: Location;
-  organisations: Organisation;
-  hauliers: Haulier;
-  users: Person;
+interface ReferencedRecords {
+  articles: Article[];
+  locations: Location[];
+  hauliers: Haulier[];
+  /** Includes those of `hauliers`. */
+  organisations: Organisation[];
+  /** Users of any role, with the fields of a forester. */
+  users: Forester[];
+  foresters: Forester[];
 }
 
-/** Returns the master records with `ids`, which may hold nulls and duplicates. */
-export async function listReferencedRecords<Table extends keyof ReferenceTypes>(
+type ReferenceKind = keyof ReferencedRecords;
+
+const USER_FIELD_NAMES = ['id', 'orgId', 'name', 'phone', 'active'];
+
+function buildSubquery(name: MasterKind, condition: string): string {
+  const { keys, values } = MASTER_TABLES[name];
+  const fieldNames = name === 'users' ? USER_FIELD_NAMES : [...keys, ...values];
+  // Reading needs the type of an instant only.
+  const columns = {
+    ...Object.fromEntries(fieldNames.map((field) => [field, 'unknown'])),
+    updatedAt: 'timestamptz',
+  };
+  return buildRecordsSubquery({ name, columns }, `where ${condition}`);
+}
+
+const SUBQUERIES: Record<ReferenceKind, string> = {
+  articles: buildSubquery('articles', 'code = any(:articles)'),
+  locations: buildSubquery('locations', 'id = any(:locations)'),
+  hauliers: buildSubquery('hauliers', 'id = any(:hauliers)'),
+  organisations: buildSubquery(
+    'organisations',
+    'id = any(:organisations || array(select org_id from hauliers where id = any(:hauliers)))',
+  ),
+  users: buildSubquery('users', 'id = any(:users)'),
+  foresters: buildSubquery('users', `id = any(:foresters) and 'forester' = any(roles)`),
+};
+
+const NO_RECORDS = { articles: [], locations: [], hauliers: [], organisations: [], users: [], foresters: [] };
+
+/** Loads master records by key in one query. The key lists may hold nulls and duplicates. */
+export async function loadReferencedRecords(
   database: Database,
-  table: Table,
-  ids: readonly (string | null)[],
-): Promise<ReferenceTypes[Table][]> {
-  const distinctIds = [...new Set(ids)].filter((id) => id !== null);
-  if (distinctIds.length === 0) return [];
-  const columns = table === 'users' ? 'id, org_id, name, phone' : '*';
-  return queryRows(database, `select ${columns} from ${table} where id = any(:distinctIds)`, { distinctIds });
+  keysByKind: Partial<Record<ReferenceKind, (string | null)[]>>,
+): Promise<ReferencedRecords> {
+  const requests = Object.entries(keysByKind)
+    .map(([kind, keys]) => [kind as ReferenceKind, [...new Set(keys)].filter((key) => key !== null)] as const)
+    .filter(([, keys]) => keys.length > 0);
+  if (requests.length === 0) return NO_RECORDS;
+
+  const selectList = requests.map(([kind]) => `${SUBQUERIES[kind]} as ${kind}`).join(', ');
+  const bindings = { hauliers: [], ...Object.fromEntries(requests) };
+  const [records] = await queryRows<Partial<ReferencedRecords>>(database, `select ${selectList}`, bindings);
+  return { ...NO_RECORDS, ...records };
+}
+
+/** Loads locations with the lock that a new order's foreign key check would otherwise take out of lock order. */
+export async function lockLocationKeys(transaction: Transaction, ids: string[]): Promise<Location[]> {
+  if (ids.length === 0) return [];
+  return queryRows(transaction, 'select * from locations where id = any(:ids) order by id for key share', {
+    ids,
+  });
 }

@@ -15,9 +15,8 @@ import { lockMasterClock } from '../master/master-clock-repository';
 import { saveMasterData } from '../master/master-save-service';
 import { lockLocationsAndListOpenOrderIds } from '../orders/order-repository';
 import { writeOrders, type WriteScope } from '../orders/order-write-service';
-import { listReferencedRecords } from '../orders/reference-repository';
+import { loadReferencedRecords, lockLocationKeys } from '../orders/reference-repository';
 import { listChangeReferences } from './change-references';
-import { listArticles, listForesters, lockLocationKeys } from './master-lookup-repository';
 
 interface BatchScope extends WriteScope {
   /** As `DecisionContext.restoredAt`. Omitted for a write that devices never resend. */
@@ -39,10 +38,11 @@ async function loadMasterLookup(
   const inheritedHaulierIds = changes
     .filter((change) => change.kind === 'splitOrder')
     .map((change) => orders.getOrder(change.orderId)?.order.haulierId ?? null);
-  const haulierIds = [...listChangeReferences(changes, 'haulierIds'), ...inheritedHaulierIds];
-  const hauliers = await listReferencedRecords(transaction, 'hauliers', haulierIds);
-  const articles = await listArticles(transaction, listChangeReferences(changes, 'articleCodes'));
-  const foresters = await listForesters(transaction, listChangeReferences(changes, 'foresterIds'));
+  const { articles, foresters, hauliers } = await loadReferencedRecords(transaction, {
+    articles: listChangeReferences(changes, 'articleCodes'),
+    foresters: listChangeReferences(changes, 'foresterIds'),
+    hauliers: [...listChangeReferences(changes, 'haulierIds'), ...inheritedHaulierIds],
+  });
   const numbers = await listUsableNumbers(
     transaction,
     caller,
@@ -62,6 +62,18 @@ async function loadMasterLookup(
   };
 }
 
+/** Takes the locks that the location changes among `changes` need, and returns the open orders they affect. */
+async function lockEditedLocations(transaction: Transaction, changes: readonly Change[]): Promise<string[]> {
+  if (changes.every(isOrderChange)) return [];
+  await lockMasterClock(transaction);
+  const { locations } = await loadReferencedRecords(transaction, {
+    locations: changes.filter((change) => change.kind === 'saveRoutes').map((change) => change.locationId),
+  });
+  // The rules refuse an edit of a public location, and locking a mill's orders would stall the whole hub.
+  const editableIds = locations.filter(({ orgId }) => orgId !== null).map(({ id }) => id);
+  return lockLocationsAndListOpenOrderIds(transaction, editableIds);
+}
+
 function republishAffectedOrders(orders: OrderWorkingSet, orderIds: string[], locations: Location[]): void {
   const locationIds = new Set<string | null>(locations.map((location) => location.id));
   for (const aggregate of orderIds.flatMap((orderId) => orders.getOrder(orderId) ?? [])) {
@@ -78,11 +90,7 @@ export async function writeBatch<Result>(
   decide: (batch: HubBatch, orders: OrderWorkingSet) => Result | Promise<Result>,
 ): Promise<Result> {
   const { transaction, restoredAt } = scope;
-  if (!changes.every(isOrderChange)) await lockMasterClock(transaction);
-  const editedLocationIds = changes
-    .filter((change) => change.kind === 'saveRoutes')
-    .map((change) => change.locationId);
-  const openOrderIds = await lockLocationsAndListOpenOrderIds(transaction, editedLocationIds);
+  const openOrderIds = await lockEditedLocations(transaction, changes);
   const locations = await lockLocationKeys(transaction, listChangeReferences(changes, 'locationIds'));
 
   return writeOrders(scope, [...changes.flatMap(listReferencedOrderIds), ...openOrderIds], async (orders) => {

@@ -28,7 +28,7 @@ export class ChangeListener {
       await client.connect();
       await client.query(`listen ${CHANGES_CHANNEL}`);
       // Notifications sent while there was no connection are lost, so every subscriber checks again.
-      for (const channel of this.emitter.eventNames()) this.emitter.emit(channel);
+      this.notifyAllSubscribers();
     } catch (error) {
       handleFailure(error);
     }
@@ -42,10 +42,16 @@ export class ChangeListener {
     };
   }
 
+  /** Notifies every subscriber a last time, so that long polls notice the shutdown. */
   async stop(): Promise<void> {
     this.isStopped = true;
     clearTimeout(this.reconnectTimer);
+    this.notifyAllSubscribers();
     await this.client?.end();
+  }
+
+  private notifyAllSubscribers(): void {
+    for (const channel of this.emitter.eventNames()) this.emitter.emit(channel);
   }
 
   private scheduleReconnect(failedClient: pg.Client, error: unknown): void {

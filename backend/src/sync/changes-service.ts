@@ -39,7 +39,7 @@ export async function waitForChanges(
   query: ChangesQuery,
   disconnectSignal: AbortSignal,
 ): Promise<ChangesResponse> {
-  let hasEnded = shutdownSignal.aborted;
+  let hasEnded = false;
   let resume = (): void => undefined;
   const end = (): void => {
     hasEnded = true;
@@ -49,11 +49,10 @@ export async function waitForChanges(
   if (watchesExchange(caller, query)) channels.push(EXCHANGE_CHANNEL);
   const unsubscribe = changeListener.subscribe(channels, () => resume());
   const timeout = setTimeout(end, LIMITS.longPollTimeoutMs);
-  shutdownSignal.addEventListener('abort', end);
   disconnectSignal.addEventListener('abort', end);
 
   try {
-    while (!hasEnded) {
+    while (!hasEnded && !shutdownSignal.aborted) {
       // Created before the query, so that a commit between the query and the wait is not missed.
       const resumed = new Promise<void>((resolve) => (resume = resolve));
       const changes = await detectChanges(database, caller, query);
@@ -64,6 +63,5 @@ export async function waitForChanges(
   } finally {
     unsubscribe();
     clearTimeout(timeout);
-    shutdownSignal.removeEventListener('abort', end);
   }
 }

@@ -76,6 +76,22 @@ function pushInOneTransaction(
   });
 }
 
+/** Returns null if the items cannot be stored. A transient error fails the request, so that they stay queued. */
+async function attemptPush(
+  context: HubContext,
+  caller: Caller,
+  items: ReceivedItem[],
+  blockedOrderIds: string[],
+): Promise<SyncItemResult[] | null> {
+  try {
+    return await pushInOneTransaction(context, caller, items, blockedOrderIds);
+  } catch (error) {
+    if (isTransientDatabaseError(error)) throw error;
+    context.logger.error({ err: error, itemCount: items.length }, 'Sync items could not be stored');
+    return null;
+  }
+}
+
 /** Halves a batch that cannot be stored until the item at fault is alone, so that it blocks no other order. */
 async function pushOrBisect(
   context: HubContext,
@@ -83,15 +99,16 @@ async function pushOrBisect(
   items: ReceivedItem[],
   blockedOrderIds: string[],
 ): Promise<SyncItemResult[]> {
-  try {
-    return await pushInOneTransaction(context, caller, items, blockedOrderIds);
-  } catch (error) {
-    if (isTransientDatabaseError(error)) throw error;
-    if (items.length === 1) {
-      context.logger.error({ err: error, itemId: items[0]?.id }, 'Sync item could not be stored');
-      return items.map(({ id }) => buildRejectedResult(id, createRejection('processingFailed')));
-    }
+  const results = await attemptPush(context, caller, items, blockedOrderIds);
+  if (results) return results;
+  if (items.length === 1) {
+    // Two users who import one file create the same order id. The second attempt finds the winner's order.
+    const retryResults = await attemptPush(context, caller, items, blockedOrderIds);
+    return (
+      retryResults ?? items.map(({ id }) => buildRejectedResult(id, createRejection('processingFailed')))
+    );
   }
+
   const firstHalf = items.slice(0, Math.ceil(items.length / 2));
   const firstResults = await pushOrBisect(context, caller, firstHalf, blockedOrderIds);
   const rejectedOrderIds = firstHalf

@@ -3,7 +3,7 @@ import { deleteExpiredReceipts } from './receipt-repository';
 import { deleteAbandonedStreams } from './stream-repository';
 
 export const cleanUpSyncJob: JobDefinition = {
-  name: 'clean-up-sync',
+  name: 'cleanUpSync',
   schedule: '20 2 * * *',
   async run({ database }) {
     await deleteExpiredReceipts(database);
