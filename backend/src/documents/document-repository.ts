@@ -4,7 +4,7 @@ import type { Knex } from 'knex';
 import type { Database, Transaction } from '../common/database';
 import { executeForRows } from '../orders/order-write-repository';
 import { buildInsert } from '../orders/record-sql';
-import { listReferencedRecords } from '../orders/reference-repository';
+import { loadReferencedRecords } from '../orders/reference-repository';
 import { REVISIONS_TABLE } from './document-tables';
 
 export interface RevisionKey {
@@ -48,10 +48,11 @@ const INSERT_FILES = buildInsert('document_files', {
 export function createMasterSource(database: Database): DocumentMasterSource {
   return {
     listArticles: (codes) => database<Article>('articles').whereIn('code', codes),
-    listLocations: (ids) => listReferencedRecords(database, 'locations', ids),
-    listHauliers: (ids) => listReferencedRecords(database, 'hauliers', ids),
-    listOrganisations: (ids) => listReferencedRecords(database, 'organisations', ids),
-    listPeople: (ids) => listReferencedRecords(database, 'users', ids),
+    listLocations: async (ids) => (await loadReferencedRecords(database, { locations: ids })).locations,
+    listHauliers: async (ids) => (await loadReferencedRecords(database, { hauliers: ids })).hauliers,
+    listOrganisations: async (ids) =>
+      (await loadReferencedRecords(database, { organisations: ids })).organisations,
+    listPeople: async (ids) => (await loadReferencedRecords(database, { users: ids })).users,
   };
 }
 

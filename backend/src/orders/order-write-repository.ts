@@ -9,9 +9,11 @@ const INSERT_ORDERS = buildInsert('orders', { ...ORDER_COLUMNS, familyId: 'uuid'
 const ORDER_ASSIGNMENTS = Object.keys(ORDER_COLUMNS).map(
   (fieldName) => `${toSnakeCase(fieldName)} = input."${fieldName}"`,
 );
+/** The planner cannot count the rows in JSON, so without the id array it may scan the table for one order. */
 const UPDATE_ORDERS = `
   update orders set ${ORDER_ASSIGNMENTS.join(', ')}
-  from ${buildInputRelation(ORDER_COLUMNS)} where orders.id = input.id`;
+  from ${buildInputRelation(ORDER_COLUMNS)}
+  where orders.id = input.id and orders.id = any(array(select id from ${buildInputRelation({ id: 'uuid' })}))`;
 
 function buildChildUpsert({ name, columns }: ChildTable): string {
   const storedColumns = { ...columns, sortIndex: 'integer' };

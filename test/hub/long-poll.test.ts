@@ -1,0 +1,88 @@
+import { readHubSettings } from '@stammweg/backend/src/common/settings';
+import { startHub } from '@stammweg/backend/src/start-hub';
+import type { HubSession } from '@stammweg/dev/sample-data/hub-session';
+import type { ExchangeResponse } from '@stammweg/domain';
+import { describe, expect, onTestFinished } from 'vitest';
+import { EXCHANGE_TARGET } from '../support/change-builders';
+import { sendRawRequest } from '../support/raw-http';
+import type { TestHub } from '../support/test-hub';
+import { createHubTest, POLL_OPTIONS } from './hub-fixture';
+
+const test = createHubTest();
+
+/** Opens long polls, and returns once the hub has found no change for any of them. */
+async function openPolls(
+  { url, context }: Pick<TestHub, 'url' | 'context'>,
+  session: HubSession,
+  { pollCount = 1, ...stamps }: { pollCount?: number; exchangeStamp?: string } = {},
+) {
+  const { cursor, masterStamp } = await session.sync();
+  const path = `/changes?${new URLSearchParams({ cursor, masterStamp, ...stamps })}`;
+  let checkCount = 0;
+  function countCheck(_result: unknown, { sql }: { sql: string }) {
+    if (sql.includes('from feed_counters')) checkCount += 1;
+  }
+  context.database.on('query-response', countCheck);
+  const client = { hubUrl: url, accessToken: session.accessToken };
+  const responses = Array.from({ length: pollCount }, async () => (await sendRawRequest(client, path)).body);
+  await expect.poll(() => checkCount, POLL_OPTIONS).toBeGreaterThanOrEqual(pollCount);
+  context.database.off('query-response', countCheck);
+  return { answers: Promise.all(responses) };
+}
+
+async function startSecondHub({ environment }: TestHub) {
+  const secondHub = await startHub(readHubSettings(environment));
+  onTestFinished(secondHub.stop);
+  return secondHub;
+}
+
+describe('a long poll returns', () => {
+  test('when an order is written through another hub', async ({ hub, scenario, forester }) => {
+    const { answers } = await openPolls(await startSecondHub(hub), forester);
+    await scenario.createFellingOrder();
+    expect(await answers).toEqual([{ needsSync: true, hasExchangeChanged: false }]);
+  });
+
+  test('when master data changes', async ({ hub, scenario, client }) => {
+    const { answers } = await openPolls(hub, client);
+    await hub.saveMasterData({ locations: [{ ...scenario.locations.site, name: 'Neuer Schlag' }] });
+    expect(await answers).toMatchObject([{ needsSync: true }]);
+  });
+
+  test("when a request is posted, but not for another haulier's order", async ({
+    hub,
+    scenario,
+    driverB,
+  }) => {
+    const { stamp } = await driverB.fetchBody<ExchangeResponse>('/exchange');
+    const { answers } = await openPolls(hub, driverB, { exchangeStamp: stamp });
+    await scenario.createTransport();
+    await scenario.createTransport({ target: EXCHANGE_TARGET });
+    expect(await answers).toEqual([{ needsSync: false, hasExchangeChanged: true }]);
+  });
+
+  test('for a write made while the listener was disconnected', async ({ hub, scenario, forester }) => {
+    const { answers } = await openPolls(hub, forester);
+    const { rowCount } = await hub.database.raw(
+      `select pg_terminate_backend(pid, 5000) from pg_stat_activity
+       where datname = current_database() and query = 'listen hub_changes'`,
+    );
+    await scenario.createFellingOrder();
+    expect(rowCount).toBe(1);
+    expect(await answers).toMatchObject([{ needsSync: true }]);
+  });
+
+  test('at shutdown', async ({ hub, forester }) => {
+    const secondHub = await startSecondHub(hub);
+    const { answers } = await openPolls(secondHub, forester);
+    await secondHub.stop();
+    expect(await answers).toEqual([{ needsSync: false, hasExchangeChanged: false }]);
+  });
+});
+
+test('waiting polls hold no database connection', async ({ hub, scenario, forester }) => {
+  const pollCount = hub.context.settings.databasePoolSize * 4;
+  const { answers } = await openPolls(hub, forester, { pollCount });
+  await scenario.createFellingOrder();
+  expect((await answers).filter(({ needsSync }) => needsSync)).toHaveLength(pollCount);
+});
