@@ -31,6 +31,7 @@ export function createHubTest(environment: Environment = {}) {
   afterAll(() => sharedHub.stop());
 
   return test.extend<HubFixtures>({
+    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
     hub: ({}, use) => use(sharedHub),
     scenario: async ({ hub }, use) => use(await createScenario(hub)),
     blocker: async ({ hub }, use) => {

@@ -2,7 +2,7 @@
 export const INVALID_VALUES: unknown[] = [
   { unknownKey: 1 },
   [[]],
-  -1,
+  -999,
   1e308,
   'a\0b',
   '\uD83C',
