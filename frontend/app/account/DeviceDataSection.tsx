@@ -25,21 +25,13 @@ function ClearCacheRow(): ReactElement {
     else showToast(t('account.cache.blocked'), 'error');
   }
 
-  if (pendingCount + failedCount > 0) {
-    return (
-      <ListRow
-        icon="lock-closed-outline"
-        tone="grey"
-        title={t('account.cache.clear')}
-        meta={t('account.cache.blocked')}
-      />
-    );
-  }
+  const isBlocked = pendingCount + failedCount > 0;
   return (
     <ListRow
-      icon="trash-outline"
+      icon={isBlocked ? 'lock-closed-outline' : 'trash-outline'}
       title={t('account.cache.clear')}
-      meta={t('account.cache.hint')}
+      meta={t(isBlocked ? 'account.cache.blocked' : 'account.cache.hint')}
+      isDisabled={isBlocked}
       onPress={confirmClearCache}
     />
   );

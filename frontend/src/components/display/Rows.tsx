@@ -40,9 +40,11 @@ export function ListRow({
   const { handlePress } = useAsyncPress(() => onPress?.());
   const content = (
     <>
-      {icon && <IconSquare icon={icon} tone={tone} />}
+      {icon && <IconSquare icon={icon} tone={isDisabled ? 'grey' : tone} />}
       <View style={styles.texts}>
-        <AppText variant="strong">{title}</AppText>
+        <AppText variant="strong" color={isDisabled ? 'textSecondary' : 'text'}>
+          {title}
+        </AppText>
         {meta ? <AppText variant="caption">{meta}</AppText> : null}
         {children}
       </View>
@@ -61,12 +63,14 @@ export function ListRow({
       aria-label={accessibilityLabel}
       accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
+      // `meta` says why the row is disabled, so it keeps its contrast.
+      isDimmed={false}
       onPress={handlePress}
       style={[styles.row, isSelected && styles.selected]}
       testID={testID}
     >
       {content}
-      {trailing === undefined && <Icon name="chevron-forward" size={18} />}
+      {trailing === undefined && !isDisabled && <Icon name="chevron-forward" size={18} />}
     </TouchTarget>
   );
 }
