@@ -4,12 +4,15 @@ const CACHE_NAME = 'stammweg-app';
 async function fetchWithCacheFallback(request) {
   const cache = await caches.open(CACHE_NAME);
   const cacheKey = request.mode === 'navigate' ? '/' : request.url;
+  const cachedResponse = await cache.match(cacheKey, { ignoreVary: true });
   try {
     const response = await fetch(request);
-    if (response.ok) await cache.put(cacheKey, response.clone());
+    const etag = response.headers.get('etag');
+    const isUnchanged = etag !== null && etag === cachedResponse?.headers.get('etag');
+    if (response.ok && !isUnchanged) await cache.put(cacheKey, response.clone());
     return response;
   } catch {
-    return (await cache.match(cacheKey, { ignoreVary: true })) ?? Response.error();
+    return cachedResponse ?? Response.error();
   }
 }
 

@@ -6,6 +6,29 @@ import { readEnvironment } from '@stammweg/dev/launcher/environment';
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'chromium.exe'];
 const MACOS_APP_PATH = '/Applications/Chromium.app/Contents/MacOS/Chromium';
 
+const DISABLED_FEATURES = [
+  // Each browser context would start further renderers for these, which take as much CPU time as the app's start.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // Chromium reads only the last --disable-features, so Playwright's own list is repeated here.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'TcpPortRandomizationWin',
+  'ThirdPartyStoragePartitioning',
+];
+
 function findChromium() {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = directories.flatMap((directory) =>
@@ -19,7 +42,13 @@ export function getChromiumLaunchOptions(): LaunchOptions {
   const executablePath = readEnvironment().CHROMIUM_PATH || findChromium();
   return {
     ...(executablePath ? { executablePath } : { channel: 'chrome' }),
-    // Software compositing takes much less CPU time than an emulated GPU.
-    args: ['--disable-gpu', '--disable-software-rasterizer'],
+    args: [
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+      '--disable-gpu',
+      '--disable-software-rasterizer',
+      // No request of the app or of Chromium itself leaves this machine.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      '--no-proxy-server',
+    ],
   };
 }

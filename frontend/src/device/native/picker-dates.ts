@@ -1,4 +1,6 @@
-import { endOfDay, lightFormat, parseISO } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import type { DatePickerProps } from '../screen-adapters';
 
 interface PickerDates {
