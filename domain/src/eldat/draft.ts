@@ -1,8 +1,9 @@
+import type { ChangeOfKind } from '../changes/change';
 import type { DocumentKind, DocumentLine } from '../model/document';
 import type { Order } from '../model/order';
 import type { DocumentContent } from './content';
 import { EMPTY_FACTS, type DocumentState } from './facts';
-import { loadDocumentMaster, type DocumentMasterSource } from './master-lookup';
+import { loadDocumentMaster, type DocumentMasterLookup, type DocumentMasterSource } from './master-lookup';
 import { measureSiteRoutes, resolveDocumentContent, type DocumentOwner } from './resolve-content';
 
 type Unfinished<Values> = { [Key in keyof Values]?: Values[Key] | null };
@@ -25,6 +26,8 @@ export interface DocumentDraft extends Unfinished<{
   readyForPickup: boolean;
 }> {
   kind: Exclude<DocumentKind, 'deliveryNote'>;
+  /** Map pins placed in the form, which are not stored yet. */
+  newLocations?: ChangeOfKind<'createLocation'>[];
 }
 
 function completeLine(line: Unfinished<DocumentLine>): DocumentLine {
@@ -64,7 +67,14 @@ export async function buildDraftContent(
   source: DocumentMasterSource,
 ): Promise<DocumentContent> {
   const state = completeDraft(draft, draft.kind === 'harvestReport' ? order.foresterId : order.creatorId);
-  const master = await loadDocumentMaster([{ ...state, orgId: order.orgId }], source);
+  const storedMaster = await loadDocumentMaster([{ ...state, orgId: order.orgId }], source);
+  const master: DocumentMasterLookup = {
+    ...storedMaster,
+    getLocation: (locationId) => {
+      const pin = draft.newLocations?.find((location) => location.locationId === locationId);
+      return pin ? { ...pin.fields, approachPath: [], exitPath: [] } : storedMaster.getLocation(locationId);
+    },
+  };
   const facts = { ...state.facts, ...measureSiteRoutes(state, master) };
   return resolveDocumentContent({ ...state, facts }, order, master);
 }

@@ -45,7 +45,7 @@ function LoadedOrderPane({ detail, actions, onBack, onRemoved }: LoadedOrderPane
   const openSchedule = (): void => setOpenSheet('schedule');
   const closeSheet = (): void => setOpenSheet(null);
   const felling = useFellingActions(detail, { onSchedule: openSchedule, onDeclined: onRemoved });
-  const transportActions = useTransportMenuActions(detail);
+  const transportActions = useTransportMenuActions(detail, onRemoved);
   const commonActions = useCommonActions(detail, {
     onStatusUpdate: () => setOpenSheet('statusUpdate'),
     onDeleted: onRemoved,
@@ -65,7 +65,7 @@ function LoadedOrderPane({ detail, actions, onBack, onRemoved }: LoadedOrderPane
       }
       footer={
         hasTransportNextStep(detail) ? (
-          <TransportNextStep detail={detail} />
+          <TransportNextStep detail={detail} onDeclined={onRemoved} />
         ) : (
           felling.nextStep && <NextStepButton {...felling.nextStep} />
         )

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CORNER, SIZE } from '../../constants';
-import { HStack, IconButton, QuantityField, type TextFieldProps } from '../../src/components';
+import { SIZE, SPACE } from '../../constants';
+import { IconButton, QuantityField, type TextFieldProps } from '../../src/components';
 import { useScreenAdapters } from '../../src/device/screen-adapters-context';
 import { useFormatters } from '../../src/lib';
 import { readQuantityText } from './quantity-text';
@@ -31,30 +31,31 @@ export function StepperField<Values extends FieldValues, Output>({
   }
 
   return (
-    <>
-      <QuantityField {...fieldProps} />
-      <HStack gap="md">
+    <QuantityField
+      {...fieldProps}
+      isKeyFigure
+      leading={
         <IconButton
           variant="outline"
-          icon="remove"
+          icon="material:minus-thick"
           label={t('transport.stepper.decrease')}
           isDisabled={quantity <= 1}
           onPress={() => addToQuantity(-1)}
           style={styles.button}
         />
+      }
+      trailing={
         <IconButton
           variant="outline"
-          icon="add"
+          icon="material:plus-thick"
           label={t('transport.stepper.increase')}
           isDisabled={quantity + 1 > maximum}
           onPress={() => addToQuantity(1)}
           style={styles.button}
         />
-      </HStack>
-    </>
+      }
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  button: { flex: 1, height: SIZE.nextStepButton, borderRadius: CORNER.lg },
-});
+const styles = StyleSheet.create({ button: { width: 72, height: SIZE.nextStepButton, margin: SPACE.xs } });

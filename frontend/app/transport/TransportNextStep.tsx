@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmWithReason, NextStepButton, showToast } from '../../src/components';
-import { useSubmitChanges } from '../../src/hooks/use-submit-changes';
+import { NextStepButton } from '../../src/components';
 import type { OrderDetail } from '../../src/services/order-detail';
-import { useAppNavigation } from '../navigation/use-app-navigation';
+import { useOrderCommands } from '../orders/use-order-commands';
 import { isOpenJob } from './job/job-step';
-import { JobNextStep } from './job/JobNextStep';
+import { JobNextStep, type NextStepProps } from './job/JobNextStep';
 
 function needsHaulier({ aggregate, availableActions }: OrderDetail): boolean {
   return aggregate.order.status === 'draft' && availableActions.includes('assign');
@@ -17,37 +16,26 @@ export function hasTransportNextStep(detail: OrderDetail): boolean {
 }
 
 /** The footer of a transport's detail. Render it only if `hasTransportNextStep`. */
-export function TransportNextStep({ detail }: { detail: OrderDetail }): ReactElement {
+export function TransportNextStep({ detail, onDeclined }: NextStepProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const submitChanges = useSubmitChanges();
-  const orderId = detail.aggregate.order.id;
+  const { editOrder, closeOrder } = useOrderCommands();
+  const { order } = detail.aggregate;
 
-  async function closeOrder(): Promise<void> {
-    const note = await confirmWithReason({
-      icon: 'checkmark-done-outline',
-      title: t('transport.action.closeTitle'),
-      message: t('transport.action.closeMessage'),
-      reasonLabel: t('common.term.note'),
-      isReasonOptional: true,
-      confirmLabel: t('transport.action.close'),
-    });
-    if (note === null) return;
-    await submitChanges([{ kind: 'closeOrder', orderId, note }]);
-    showToast(t('transport.action.closed'));
-  }
-
-  if (isOpenJob(detail)) return <JobNextStep key={orderId} detail={detail} />;
+  if (isOpenJob(detail)) return <JobNextStep detail={detail} onDeclined={onDeclined} />;
   if (needsHaulier(detail)) {
     return (
       <NextStepButton
         icon="material:truck-outline"
         label={t('transport.action.findHaulier')}
-        onPress={() => navigation.navigate('TransportRequest', { orderId })}
+        onPress={() => editOrder(order)}
       />
     );
   }
   return (
-    <NextStepButton icon="checkmark-done-outline" label={t('transport.action.close')} onPress={closeOrder} />
+    <NextStepButton
+      icon="checkmark-done-outline"
+      label={t('orders.action.close')}
+      onPress={() => closeOrder(order)}
+    />
   );
 }

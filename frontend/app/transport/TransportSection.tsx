@@ -65,7 +65,7 @@ export function TransportSection({ detail }: { detail: OrderDetail }): ReactElem
     <>
       <FallbackBanner order={order} isHaulier={isHaulier} />
       {isHaulier && <NextWaypoint detail={detail} />}
-      {loads.length > 0 && <LoadsSection key={order.id} detail={detail} />}
+      {loads.length > 0 && <LoadsSection detail={detail} />}
     </>
   );
 }

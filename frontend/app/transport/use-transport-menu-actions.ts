@@ -5,30 +5,21 @@ import { useSubmitChanges } from '../../src/hooks/use-submit-changes';
 import { toPlainDate } from '../../src/lib';
 import type { OrderDetail } from '../../src/services/order-detail';
 import { useAppNavigation } from '../navigation/use-app-navigation';
-import type { IconName } from '../../constants';
+import type { OrderMenuAction } from '../orders/order-menu-action';
 import { useDeclineJob } from './job/use-decline-job';
 import { useSentToast } from './target/use-sent-toast';
 
-interface OrderMenuAction {
-  id: string;
-  label: string;
-  icon: IconName;
-  isDestructive?: boolean;
-  onPress: () => void | Promise<void>;
-}
-
 /** The menu entries that change who has a sent transport. */
-export function useTransportMenuActions({
-  aggregate: { order },
-  availableActions,
-  haulier,
-}: OrderDetail): OrderMenuAction[] {
+export function useTransportMenuActions(
+  { aggregate: { order }, availableActions, haulier }: OrderDetail,
+  onDeclined: () => void,
+): OrderMenuAction[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const submitChanges = useSubmitChanges();
   const showSentToast = useSentToast();
   const orderId = order.id;
-  const declineJob = useDeclineJob(orderId);
+  const declineJob = useDeclineJob(orderId, onDeclined);
   const consequence = haulier
     ? t('transport.action.haulierLosesOrder', { name: haulier.name })
     : t('transport.action.leavesExchange');

@@ -14,7 +14,6 @@ import { useReadEventPosition } from '../../../src/hooks/use-device-position';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import type { OrderDetail } from '../../../src/services/order-detail';
-import { useDoubleTapGuard } from '../use-double-tap-guard';
 import { getJobStep, type JobStep } from './job-step';
 import { LoadSheet } from './LoadSheet';
 import { useDeclineJob } from './use-decline-job';
@@ -26,15 +25,19 @@ const STEP_ICONS: Record<JobStep['name'], IconName> = {
   arrive: STATUS_APPEARANCE.delivered.icon,
 };
 
+export interface NextStepProps {
+  detail: OrderDetail;
+  onDeclined: () => void;
+}
+
 /** The driver's one large button. */
-export function JobNextStep({ detail }: { detail: OrderDetail }): ReactElement {
+export function JobNextStep({ detail, onDeclined }: NextStepProps): ReactElement {
   const { t } = useTranslation();
   const submitChanges = useSubmitChanges();
   const readEventPosition = useReadEventPosition();
   const orderId = detail.aggregate.order.id;
-  const declineJob = useDeclineJob(orderId);
+  const declineJob = useDeclineJob(orderId, onDeclined);
   const step = getJobStep(detail, useCurrentUser().id);
-  const isStepNew = useDoubleTapGuard(step.name);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t(`transport.job.step.${step.name}`);
 
@@ -70,9 +73,11 @@ export function JobNextStep({ detail }: { detail: OrderDetail }): ReactElement {
       )}
       <VStack isFlexible>
         <NextStepButton
+          // A new button starts with a cooldown, so a late second tap cannot take the following step.
+          key={step.name}
           icon={STEP_ICONS[step.name]}
           label={label}
-          isDisabled={isStepNew}
+
           onPress={performStep}
         />
       </VStack>

@@ -105,7 +105,7 @@ export function LoadSheet({ aggregate, load, onClose }: LoadSheetProps): ReactEl
       <StepperField
         control={control}
         name="quantity"
-        label={t('common.term.quantity')}
+        label={t('transport.load.quantity', { unit: t(`common.unit.${unit}`) })}
         unit={unit}
         maximum={LIMITS.maxQuantity}
       />

@@ -80,7 +80,7 @@ export function MapPane({
 const useStyles = createThemedStyles((palette) => ({
   map: {
     flexGrow: 1,
-    minHeight: 200,
+    minHeight: '36%',
     marginHorizontal: SPACE.lg,
     marginBottom: SPACE.lg,
     borderRadius: CORNER.lg,

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
+  Banner,
   ColumnGrid,
   ContentCard,
   ErrorView,
@@ -41,7 +42,6 @@ function PoolSummary({ pool }: { pool: DeliveryNumber[] }): ReactElement {
           </AppText>
         </VStack>
       </HStack>
-      <AppText color="textSecondary">{t('transport.numbers.explanation')}</AppText>
     </ContentCard>
   );
 }
@@ -78,19 +78,22 @@ function BlockCard({ expiresAt, numbers }: { expiresAt: string; numbers: Deliver
 function PoolView({ pool }: { pool: DeliveryNumber[] }): ReactElement {
   const expiryInstants = [...new Set(pool.map(({ expiresAt }) => expiresAt))];
   return (
-    <>
-      <ColumnGrid minColumnWidth={300} maxColumns={2} gap="lg">
+    <ColumnGrid minColumnWidth={300} maxColumns={2} gap="lg">
+      <VStack gap="lg">
         <PoolSummary pool={pool} />
         <ReservationCard />
-      </ColumnGrid>
-      {expiryInstants.map((expiresAt) => (
-        <BlockCard
-          key={expiresAt}
-          expiresAt={expiresAt}
-          numbers={pool.filter((entry) => entry.expiresAt === expiresAt)}
-        />
-      ))}
-    </>
+      </VStack>
+      <VStack gap="lg">
+        {expiryInstants.map((expiresAt) => (
+          <BlockCard
+            key={expiresAt}
+            expiresAt={expiresAt}
+            numbers={pool.filter((entry) => entry.expiresAt === expiresAt)}
+          />
+        ))}
+        <Banner icon="phone-portrait-outline" message={t('transport.numbers.explanation')} />
+      </VStack>
+    </ColumnGrid>
   );
 }
 

@@ -1,26 +1,29 @@
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
-import { SelectField } from '../../../src/components';
-import { useLocations } from '../../../src/hooks/use-master-data';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { LocationField } from '../../felling/LocationField';
 import type { RequestFormValues } from './request-schema';
 
-export function RequestLocationField({
-  name,
-  label,
-}: {
-  name: 'locationId' | 'destinationId';
+const LOCATION_KINDS_BY_FIELD = {
+  locationId: ['pickup', 'harvestSite'],
+  destinationId: ['destination'],
+} as const;
+
+interface RequestLocationFieldProps {
+  name: keyof typeof LOCATION_KINDS_BY_FIELD;
   label: string;
-}): ReactElement {
-  const { control } = useFormContext<RequestFormValues>();
-  const { data = [] } = useLocations();
+}
+
+export function RequestLocationField({ name, label }: RequestLocationFieldProps): ReactElement {
+  const { control, setValue } = useFormContext<RequestFormValues>();
+  const newLocations = useWatch({ control, name: 'newLocations' });
   return (
-    <SelectField
+    <LocationField
       control={control}
       name={name}
       label={label}
-      options={data
-        .filter(({ kind }) => (kind === 'destination') === (name === 'destinationId'))
-        .map(({ id, name }) => ({ value: id, label: name }))}
+      kinds={LOCATION_KINDS_BY_FIELD[name]}
+      newLocations={newLocations}
+      onAddLocation={(location) => setValue('newLocations', [...newLocations, location])}
     />
   );
 }

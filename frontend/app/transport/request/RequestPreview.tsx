@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ContentCard, Section } from '../../../src/components';
 import { useCommands } from '../../../src/hooks/use-commands';
 import { useDeliveryNumbers } from '../../../src/hooks/use-delivery-numbers';
-import { useArticles, useStoredLocation } from '../../../src/hooks/use-master-data';
+import { useArticles } from '../../../src/hooks/use-master-data';
 import { DocumentPreview } from '../../documents/DocumentPreview';
 import { PostingAmount, PostingSummary } from '../../exchange/PostingCard';
+import { useSelectedLocation } from '../../felling/LocationField';
 import { readQuantityText } from '../quantity-text';
 import { EXCHANGE_RECIPIENT } from '../target/target-choice';
 import { draftRequestSchema, type RequestFormValues } from './request-schema';
@@ -16,10 +17,9 @@ import { useRequestSource } from './use-request-source';
 function PostingPreviews({ values }: { values: RequestFormValues }): ReactElement | null {
   const { t } = useTranslation();
   const [previewId] = useState(useCommands().createId);
-  const { data: storedLocation } = useStoredLocation(values.locationId);
+
   const { data: articles } = useArticles();
-  const location =
-    storedLocation ?? values.newLocations.find(({ locationId }) => locationId === values.locationId)?.fields;
+  const location = useSelectedLocation(values.locationId, values.newLocations);
   const { data: request } = draftRequestSchema.safeParse(values);
   if (!location || !request?.plannedStart || !request.plannedEnd) return null;
 
@@ -71,6 +71,7 @@ function HaulierDocument({
           locationId,
           destinationId,
           lines: [{ articleCode, quantity: readQuantityText(values.quantity), unit, number, lat, lng }],
+          newLocations: values.newLocations,
           remark: values.serviceDescription,
           plannedStart,
           plannedEnd,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -12,10 +12,11 @@ import {
   StepperHeader,
   VStack,
 } from '../../../src/components';
-import { useAndroidBack } from '../../../src/lib';
+import { joinMetaParts, useAndroidBack, useFormatters } from '../../../src/lib';
+import { useSelectedLocation } from '../../felling/LocationField';
+import { readQuantityText } from '../quantity-text';
 import { EXCHANGE_RECIPIENT } from '../target/target-choice';
 import { useSentToast } from '../target/use-sent-toast';
-import { useDoubleTapGuard } from '../use-double-tap-guard';
 import { RecipientStep } from './RecipientStep';
 import {
   draftRequestSchema,
@@ -27,7 +28,21 @@ import {
 import { RequestPreview } from './RequestPreview';
 import { ScheduleStep } from './ScheduleStep';
 import { TimberStep } from './TimberStep';
+import { useArticleSuggestion } from './use-article-suggestion';
 import { useRequestSubmission, type RequestEditorProps } from './use-request-submission';
+
+/** Keeps the timber in view on the later steps. */
+function useTimberSummary(): string {
+  const { formatAmount } = useFormatters();
+  const { control } = useFormContext<RequestFormValues>();
+  const [locationId, newLocations, quantityText, unit] = useWatch({
+    control,
+    name: ['locationId', 'newLocations', 'quantity', 'unit'],
+  });
+  const location = useSelectedLocation(locationId, newLocations);
+  const quantity = readQuantityText(quantityText);
+  return joinMetaParts([location?.name, quantity > 0 && formatAmount({ quantity, unit })]);
+}
 
 interface RequestWizardProps extends RequestEditorProps {
   sourceOrderId?: string;
@@ -46,8 +61,9 @@ export function RequestWizard({
   const { t } = useTranslation();
   const { getValues, handleSubmit, trigger } = useFormContext<RequestFormValues, unknown, ParsedRequest>();
   const { confirmQuantity, storeRequest } = useRequestSubmission({ base, onStored });
-  const isStepNew = useDoubleTapGuard(step);
+  const timberSummary = useTimberSummary();
   const showSentToast = useSentToast();
+  useArticleSuggestion(base === null);
   const stepIndex = REQUEST_STEPS.indexOf(step);
   const previousStep = REQUEST_STEPS[stepIndex - 1];
   const nextStep = REQUEST_STEPS[stepIndex + 1];
@@ -78,6 +94,7 @@ export function RequestWizard({
   return (
     <ScreenFrame
       title={t('common.orderType.transport')}
+      subtitle={timberSummary}
       onBack={previousStep && showPreviousStep}
       scrollKey={step}
       toolbar={
@@ -99,7 +116,7 @@ export function RequestWizard({
             <NextStepButton
               label={t(nextStep ? 'common.button.next' : 'common.button.send')}
               icon={nextStep ? undefined : 'paper-plane-outline'}
-              isDisabled={isStepNew}
+
               onPress={submitStep}
             />
           </VStack>

@@ -22,8 +22,11 @@ export function SourcePileField({ sourceOrderId }: { sourceOrderId?: string }): 
     if (!readyPile) return;
     const timber = getPileTimber(readyPile);
     const quantity = timber.quantity > 0 ? formatDecimalInput(timber.quantity) : '';
+    const values = getValues();
+    // Another article goes to another mill, which `useArticleSuggestion` fills in.
+    const destinationId = timber.articleCode === values.articleCode ? values.destinationId : null;
     reset(
-      { ...getValues(), ...timber, quantity, parts: [] },
+      { ...values, ...timber, quantity, destinationId, parts: [] },
       { keepDefaultValues: true, keepIsSubmitted: true },
     );
   }

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, ErrorView, LoadingView, ScreenFrame } from '../../../src/components';
+import { ErrorView, LoadingView, ScreenFrame } from '../../../src/components';
 import type { TransportSuggestion } from '../../../src/db/order-list';
 import { useTransportSuggestion } from '../../../src/hooks/use-orders';
-import { useHasMasterData } from '../../../src/hooks/use-sync';
 import { toPlainDate, useCurrentTime, useFormatters, useSchemaForm } from '../../../src/lib';
 import type { StackScreenProps } from '../../navigation/types';
-import { OrderGate } from '../OrderGate';
+import { MasterDataGuard } from '../../orders/MasterDataGuard';
+import { OrderLoader } from '../../orders/OrderLoader';
 import { AmendmentForm } from './AmendmentForm';
 import { createStepSchema, type RequestStep } from './request-schema';
 import {
@@ -57,14 +57,20 @@ function RequestForm({
 
 function PrefilledRequestForm(props: RequestFormProps): ReactElement {
   const { t } = useTranslation();
-  const hasMasterData = useHasMasterData();
-  const { data: suggestion, error, refetch } = useTransportSuggestion(props.timber.articleCode);
-  if (hasMasterData && suggestion) return <RequestForm {...props} suggestion={suggestion} />;
-  const pendingView = error ? <ErrorView error={error} onRetry={refetch} /> : <LoadingView />;
+  // A later sync must not change what the form compares the user's edits with.
+  const [{ base, timber }] = useState(props);
+  const { data: suggestion, error, refetch } = useTransportSuggestion(timber.articleCode);
+  const title = t('common.orderType.transport');
+  if (!suggestion)
+    return (
+      <ScreenFrame title={title}>
+        {error ? <ErrorView error={error} onRetry={refetch} /> : <LoadingView />}
+      </ScreenFrame>
+    );
   return (
-    <ScreenFrame title={t('common.orderType.transport')}>
-      {hasMasterData ? pendingView : <Banner tone="amber" message={t('common.state.masterDataMissing')} />}
-    </ScreenFrame>
+    <MasterDataGuard title={title}>
+      <RequestForm {...props} base={base} timber={timber} suggestion={suggestion} />
+    </MasterDataGuard>
   );
 }
 
@@ -82,7 +88,7 @@ export function TransportRequestScreen({
 
   if (orderId) {
     return (
-      <OrderGate orderId={orderId} title={title}>
+      <OrderLoader orderId={orderId} title={title}>
         {({ aggregate }) => (
           <PrefilledRequestForm
             base={aggregate}
@@ -90,12 +96,12 @@ export function TransportRequestScreen({
             onStored={closeScreen}
           />
         )}
-      </OrderGate>
+      </OrderLoader>
     );
   }
   if (sourceOrderId) {
     return (
-      <OrderGate orderId={sourceOrderId} title={title}>
+      <OrderLoader orderId={sourceOrderId} title={title}>
         {(source) => (
           <PrefilledRequestForm
             base={null}
@@ -104,7 +110,7 @@ export function TransportRequestScreen({
             onStored={closeScreen}
           />
         )}
-      </OrderGate>
+      </OrderLoader>
     );
   }
   return (

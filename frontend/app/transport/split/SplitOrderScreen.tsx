@@ -22,7 +22,7 @@ import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { OrderFactsCard } from '../OrderFactsCard';
-import { OrderGate } from '../OrderGate';
+import { OrderLoader } from '../../orders/OrderLoader';
 import { buildTransportTarget, createTargetChoice, EXCHANGE_RECIPIENT } from '../target/target-choice';
 import { PartRecipientField } from './PartRecipientField';
 import { divideInHalf, partsFormSchema, validateParts } from './split-parts';
@@ -101,8 +101,8 @@ function SplitForm({ detail }: { detail: OrderDetail }): ReactElement {
 export function SplitOrderScreen({ route }: StackScreenProps<'SplitOrder'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <OrderGate orderId={route.params.orderId} title={t('transport.split.title')}>
+    <OrderLoader orderId={route.params.orderId} title={t('transport.split.title')}>
       {(detail) => <SplitForm detail={detail} />}
-    </OrderGate>
+    </OrderLoader>
   );
 }

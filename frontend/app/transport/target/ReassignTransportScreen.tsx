@@ -18,7 +18,7 @@ import { toPlainDate, useSchemaForm } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { OrderGate } from '../OrderGate';
+import { OrderLoader } from '../../orders/OrderLoader';
 import { OrderFactsCard } from '../OrderFactsCard';
 import {
   buildTransportTarget,
@@ -102,8 +102,8 @@ function ReassignmentForm({ detail }: { detail: OrderDetail }): ReactElement {
 export function ReassignTransportScreen({ route }: StackScreenProps<'ReassignTransport'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <OrderGate orderId={route.params.orderId} title={t('transport.action.reassign')}>
+    <OrderLoader orderId={route.params.orderId} title={t('transport.action.reassign')}>
       {(detail) => <ReassignmentForm detail={detail} />}
-    </OrderGate>
+    </OrderLoader>
   );
 }

@@ -18,7 +18,6 @@ import { useOrderDetail } from '../../../src/hooks/use-orders';
 import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-
 import { PileProgress, PileRemainder } from './PileCard';
 
 function WriteOffButton({ readyPile: { orderId, pile, balance } }: { readyPile: ReadyPile }): ReactElement {
@@ -74,8 +73,8 @@ export function PileDetail({ readyPile }: { readyPile: ReadyPile }): ReactElemen
             {transports.map((order) => (
               <ListRow
                 key={order.id}
-                title={joinMetaParts([formatAmount(order), order.haulierName])}
-                meta={joinMetaParts([order.number, formatWindow(order.plannedStart, order.plannedEnd)])}
+                title={joinMetaParts([formatAmount(order), order.number])}
+                meta={joinMetaParts([order.haulierName, formatWindow(order.plannedStart, order.plannedEnd)])}
                 trailing={<StatusChip status={order.status} />}
                 onPress={() => openOrder(order.id)}
               >

@@ -1,7 +1,7 @@
 import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type TextInput, type TextInputProps, type ViewStyle } from 'react-native';
-import { createThemedStyles, SPACE, usePalette } from '../../../constants';
+import { createThemedStyles, SPACE, TEXT_STYLES, usePalette } from '../../../constants';
 import { IconButton } from '../base/Button';
 import { Icon } from '../base/Icon';
 import { InputFrame, useInputStyles, type InputFrameProps } from './InputFrame';
@@ -13,6 +13,8 @@ interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   leading?: ReactNode;
   trailing?: ReactNode;
   isInvalid?: boolean;
+  /** Shows the text large and centred. */
+  isKeyFigure?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -36,6 +38,7 @@ function TextBox({
   leading,
   trailing,
   isInvalid,
+  isKeyFigure,
   style,
   ...inputProps
 }: TextBoxProps): ReactElement {
@@ -72,7 +75,11 @@ function TextBox({
         }}
         placeholderTextColor={palette.textSecondary}
         cursorColor={palette.primary}
-        style={[inputStyles.text, inputProps.multiline && styles.multilineText]}
+        style={[
+          inputStyles.text,
+          inputProps.multiline && styles.multilineText,
+          isKeyFigure && styles.keyFigureText,
+        ]}
       />
       {trailing}
     </View>
@@ -140,5 +147,10 @@ export function SearchInput({ value, onChangeText, placeholder, label }: SearchI
 
 const useStyles = createThemedStyles((palette) => ({
   multilineText: { minHeight: 104, maxHeight: 200, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  keyFigureText: {
+    fontFamily: TEXT_STYLES.title.fontFamily,
+    fontSize: TEXT_STYLES.title.fontSize,
+    textAlign: 'center',
+  },
   searchBox: { paddingLeft: SPACE.md, backgroundColor: palette.surface },
 }));

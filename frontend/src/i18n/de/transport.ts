@@ -67,7 +67,7 @@ export const transport: typeof english = {
     windowStart: 'Von',
     windowEnd: 'Bis',
     windowPreset: {
-      sevenDays: 'Binnen 7 Tagen',
+      sevenDays: '7 Tage',
       today: 'Heute',
       tomorrow: 'Morgen',
       nextWeek: 'Nächste Woche',
@@ -131,10 +131,6 @@ export const transport: typeof english = {
     withdrawTitle: 'Anfrage zurückziehen?',
     withdrawMessage: 'Sie behalten einen Entwurf und können ihn erneut senden.',
     withdrawn: 'Anfrage zurückgezogen',
-    close: 'Auftrag abschließen',
-    closeTitle: 'Auftrag abschließen?',
-    closeMessage: 'Die Fuhren lassen sich danach nicht mehr korrigieren.',
-    closed: 'Auftrag abgeschlossen',
   },
   job: {
     step: {
@@ -162,6 +158,7 @@ export const transport: typeof english = {
     name: 'Fuhre {{number}}',
     progress: '{{hauled}} von {{total}} geladen',
     outstanding: 'Noch {{amount}} abzufahren',
+    quantity: 'Menge in {{unit}}',
     plate: 'Kennzeichen',
     last: 'Letzte Fuhre',
     lastDescription: 'Mit Ankunft dieser Fuhre ist der Auftrag erledigt.',

@@ -65,7 +65,7 @@ export const transport = {
     windowStart: 'From',
     windowEnd: 'Until',
     windowPreset: {
-      sevenDays: 'Within 7 days',
+      sevenDays: '7 days',
       today: 'Today',
       tomorrow: 'Tomorrow',
       nextWeek: 'Next week',
@@ -128,10 +128,6 @@ export const transport = {
     withdrawTitle: 'Withdraw this request?',
     withdrawMessage: 'You keep it as a draft and can send it again.',
     withdrawn: 'Request withdrawn',
-    close: 'Close order',
-    closeTitle: 'Close this order?',
-    closeMessage: 'Its loads can no longer be corrected afterwards.',
-    closed: 'Order closed',
   },
   job: {
     step: {
@@ -159,6 +155,7 @@ export const transport = {
     name: 'Load {{number}}',
     progress: '{{hauled}} of {{total}} hauled',
     outstanding: '{{amount}} still to haul',
+    quantity: 'Quantity in {{unit}}',
     plate: 'Number plate',
     last: 'Last load',
     lastDescription: 'The job is done when this load arrives.',
