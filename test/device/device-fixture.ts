@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { OutboxItem, User } from '@stammweg/domain';
 import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
@@ -48,6 +49,18 @@ export async function sendFellingOrder(device: TestDevice, overrides?: OrderOver
   const draft = buildFellingDraft(scenario, overrides);
   await device.submitChanges(draft, { kind: 'sendFellingOrder', orderId: draft.orderId });
   return draft.orderId;
+}
+
+export function buildMapPin() {
+  const fields = {
+    kind: 'harvestSite' as const,
+    name: 'Windwurf',
+    lat: 49,
+    lng: 13,
+    forestDistrict: '',
+    defaultForesterId: null,
+  };
+  return { kind: 'createLocation' as const, locationId: randomUUID(), fields };
 }
 
 export function buildDispatch(orderId: string, haulier = scenario.hauliers.a) {

@@ -11,6 +11,7 @@ import {
 import type { TestDevice } from '../support/test-device';
 import { createJpeg } from '../support/test-jpeg';
 import {
+  buildMapPin,
   hub,
   listHubOrderIds,
   recordRequests,
@@ -85,16 +86,9 @@ test('the earlier wording of an edited draft never leaves the device', async () 
 test('a draft can be moved to a map pin that was created after it', async () => {
   const { device, orderId } = await saveDraft();
   device.goOffline();
-  const locationId = randomUUID();
-  const fields = {
-    kind: 'harvestSite' as const,
-    name: 'Windwurf',
-    lat: 49,
-    lng: 13,
-    forestDistrict: '',
-    defaultForesterId: null,
-  };
-  await device.submitChanges({ kind: 'createLocation', locationId, fields });
+  const pin = buildMapPin();
+  const { locationId } = pin;
+  await device.submitChanges(pin);
   await amendOrder(device, orderId, { locationId });
   await sendDraft(device, orderId);
   await device.goOnline();

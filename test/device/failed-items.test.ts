@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { buildNote } from '../support/change-builders';
 import {
   buildDispatch,
+  buildMapPin,
   buildResponse,
   hub,
   listHubOrderIds,
@@ -84,11 +85,13 @@ test('a retry succeeds once the cause is gone, and releases the items behind it'
   });
 });
 
-test('editing an order whose creation failed corrects and resends it', async () => {
+test('moving an order whose creation failed to a new map pin corrects and resends it', async () => {
   const { device, orderId } = await sendRejectedOrder();
-  const locationId = scenario.locations.pickup.id;
+  const pin = buildMapPin();
+  const { locationId } = pin;
 
   await device.submitChanges(
+    pin,
     buildAmendChange((await device.requireOrder(orderId)).aggregate, { locationId })!,
   );
   await device.waitUntilIdle();

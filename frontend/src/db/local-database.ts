@@ -5,6 +5,9 @@ import { SqlSession, type ChangeTopic } from './sql-session';
 type DatabaseTask<Result> = (sql: SqlSession) => Promise<Result>;
 type ChangeListener = (topics: ReadonlySet<ChangeTopic>) => void;
 
+/** A negative `cache_size` is in KiB. */
+const CONNECTION_SETTINGS = 'PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000;';
+
 async function runInTransaction<Result>(
   connection: SqlConnection,
   task: () => Promise<Result>,
@@ -74,7 +77,7 @@ export class LocalDatabase {
   private async getConnection(): Promise<SqlConnection> {
     if (this.connection) return this.connection;
     const connection = await this.openConnection();
-    await connection.executeScript('PRAGMA journal_mode = WAL');
+    await connection.executeScript(CONNECTION_SETTINGS);
     await migrateSchema(connection);
     this.connection = connection;
     return connection;

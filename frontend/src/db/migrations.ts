@@ -15,7 +15,7 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (kind, id)
   );
 
-  CREATE TABLE confirmed_orders (id TEXT PRIMARY KEY, version INTEGER NOT NULL, data TEXT NOT NULL);
+  CREATE TABLE confirmed_orders (id TEXT PRIMARY KEY, data TEXT NOT NULL);
 
   -- The orders that have pending changes, with those changes applied.
   CREATE TABLE projected_orders (id TEXT PRIMARY KEY, data TEXT NOT NULL);

@@ -6,13 +6,21 @@ export const VISIBLE_AGGREGATE = `coalesce(
   (SELECT data FROM projected_orders WHERE id = r.id),
   (SELECT data FROM confirmed_orders WHERE id = r.id))`;
 
-export async function saveConfirmedOrders(sql: SqlSession, aggregates: readonly OrderAggregate[]): Promise<void> {
+/** Binds an object keyed by order id, so that SQLite parses each aggregate only once. */
+async function upsertAggregates(
+  sql: SqlSession,
+  table: string,
+  aggregates: readonly OrderAggregate[],
+): Promise<void> {
   if (aggregates.length === 0) return;
-  await sql.runStatement(
-    `REPLACE INTO confirmed_orders (id, version, data)
-     SELECT value ->> '$.order.id', value ->> '$.order.version', value FROM json_each(?)`,
-    [aggregates],
-  );
+  const aggregatesById = Object.fromEntries(aggregates.map((aggregate) => [aggregate.order.id, aggregate]));
+  await sql.runStatement(`REPLACE INTO ${table} (id, data) SELECT key, value FROM json_each(?)`, [
+    JSON.stringify(aggregatesById),
+  ]);
+}
+
+export function saveConfirmedOrders(sql: SqlSession, aggregates: readonly OrderAggregate[]): Promise<void> {
+  return upsertAggregates(sql, 'confirmed_orders', aggregates);
 }
 
 export async function deleteConfirmedOrders(sql: SqlSession, orderIds: readonly string[]): Promise<void> {
@@ -20,14 +28,20 @@ export async function deleteConfirmedOrders(sql: SqlSession, orderIds: readonly 
   await sql.runStatement(`DELETE FROM confirmed_orders WHERE id ${IN_LIST}`, [orderIds]);
 }
 
-export async function listConfirmedOrders(sql: SqlSession, orderIds: readonly string[]): Promise<OrderAggregate[]> {
+export async function listConfirmedOrders(
+  sql: SqlSession,
+  orderIds: readonly string[],
+): Promise<OrderAggregate[]> {
   if (orderIds.length === 0) return [];
   return sql.selectJson(`SELECT data FROM confirmed_orders WHERE id ${IN_LIST}`, [orderIds]);
 }
 
-export async function readConfirmedVersions(sql: SqlSession, orderIds: readonly string[]): Promise<Map<string, number>> {
+export async function readConfirmedVersions(
+  sql: SqlSession,
+  orderIds: readonly string[],
+): Promise<Map<string, number>> {
   const rows = await sql.selectRows<{ id: string; version: number }>(
-    `SELECT id, version FROM confirmed_orders WHERE id ${IN_LIST}`,
+    `SELECT id, data ->> '$.order.version' AS version FROM confirmed_orders WHERE id ${IN_LIST}`,
     [orderIds],
   );
   return new Map(rows.map(({ id, version }) => [id, version]));
@@ -40,16 +54,17 @@ export async function saveProjectedOrders(
   aggregates: readonly OrderAggregate[],
 ): Promise<void> {
   await sql.runStatement(`DELETE FROM projected_orders WHERE id ${IN_LIST}`, [orderIds]);
-  if (aggregates.length === 0) return;
-  await sql.runStatement(
-    `INSERT INTO projected_orders (id, data) SELECT value ->> '$.order.id', value FROM json_each(?)`,
-    [aggregates],
-  );
+  await upsertAggregates(sql, 'projected_orders', aggregates);
 }
 
-export async function listVisibleOrders(sql: SqlSession, orderIds: readonly string[]): Promise<OrderAggregate[]> {
+export async function listVisibleOrders(
+  sql: SqlSession,
+  orderIds: readonly string[],
+): Promise<OrderAggregate[]> {
   if (orderIds.length === 0) return [];
-  return sql.selectJson(`SELECT ${VISIBLE_AGGREGATE} AS data FROM order_rows r WHERE r.id ${IN_LIST}`, [orderIds]);
+  return sql.selectJson(`SELECT ${VISIBLE_AGGREGATE} AS data FROM order_rows r WHERE r.id ${IN_LIST}`, [
+    orderIds,
+  ]);
 }
 
 export async function listLinkedTransports(

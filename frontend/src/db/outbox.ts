@@ -84,8 +84,12 @@ export function listOutboxHeaders(sql: SqlSession, filter: OutboxFilter): Promis
   );
 }
 
+/** Returns the items in the sequence of `itemIds`. */
 export function listOutboxItems(sql: SqlSession, itemIds: readonly string[]): Promise<OutboxItem[]> {
-  return sql.selectJson(`SELECT item FROM outbox WHERE id ${IN_LIST} ORDER BY sequence`, [itemIds]);
+  return sql.selectJson(
+    'SELECT item FROM json_each(?) requested CROSS JOIN outbox ON outbox.id = requested.value ORDER BY requested.key',
+    [itemIds],
+  );
 }
 
 export async function findFailedEntry(

@@ -43,6 +43,7 @@ export function createServices(adapters: ServiceAdapters): Services {
   const context = { adapters, database, hub: createHubClient(transport, tokens) };
 
   const sync = new SyncEngine(context, () => runInBackground(session.endSession('deactivated')));
+  const commands = createOrderCommands(context, sync.requestSync);
   const settings = createSettingsStore(adapters.settingsStore);
   const passwordVerifier = new PasswordVerifier(adapters);
   const sessionDependencies = { ...context, tokens, passwordVerifier, sync, settings };
@@ -65,9 +66,9 @@ export function createServices(adapters: ServiceAdapters): Services {
     sync,
     settings,
     queries: createQueries(database),
-    commands: createOrderCommands(context, sync.requestSync),
+    commands,
     failedItems: createFailedItemCommands(context, sync.requestSync),
-    photos: createPhotoService(context, sync.requestSync),
+    photos: createPhotoService(context, commands),
     exchange: createExchangeService(context, sync.requestSync),
     reserveDeliveryNumbers: (count) => reserveDeliveryNumbers(context, count),
     subscribeToChanges: (listener) => database.subscribeToChanges(listener),

@@ -4,21 +4,28 @@ import { listVisibleOrders } from '../db/order-aggregates';
 import { listOutboxEntries, UNSENT_STATES } from '../db/outbox';
 import { registerPhotoFile } from '../db/photo-files';
 import type { SqlSession } from '../db/sql-session';
-import { writeChangeGroups } from './outbox/change-writer';
-import { buildPhotoFilePath } from './photo-storage';
-import type { RequestSync, ServiceContext } from './service-context';
+import type { OrderCommands } from './order-commands';
+import { buildPhotoFilePath, deletePhotoFiles } from './photo-storage';
+import type { ServiceContext } from './service-context';
 
 export interface OrderPhoto extends Photo {
   uploadState: PhotoUploadState;
 }
 
 export interface PhotoService {
-  addPhoto: (capture: { orderId: string; temporaryUri: string; position?: LatLng }) => Promise<Rejection | null>;
+  addPhoto: (capture: {
+    orderId: string;
+    temporaryUri: string;
+    position?: LatLng;
+  }) => Promise<Rejection | null>;
   /** Downloads the photo unless the device has it. */
   loadPhotoUri: (photo: Pick<Photo, 'id' | 'orderId'>) => Promise<string>;
 }
 
-function buildUnsentPhoto({ photoId, orderId, takenAt, position }: ChangeOfKind<'addPhoto'>, user: User): Photo {
+function buildUnsentPhoto(
+  { photoId, orderId, takenAt, position }: ChangeOfKind<'addPhoto'>,
+  user: User,
+): Photo {
   return {
     id: photoId,
     orderId,
@@ -40,7 +47,11 @@ export async function listOrderPhotos(sql: SqlSession, orderId: string): Promise
   const photos = new Map<string, OrderPhoto>();
   for (const photo of aggregate?.photos ?? []) photos.set(photo.id, { ...photo, uploadState: 'uploaded' });
 
-  const entries = await listOutboxEntries(sql, { userId: user.id, states: UNSENT_STATES, subjectIds: [orderId] });
+  const entries = await listOutboxEntries(sql, {
+    userId: user.id,
+    states: UNSENT_STATES,
+    subjectIds: [orderId],
+  });
   for (const { item, state } of entries) {
     if (item.payload.kind !== 'addPhoto') continue;
     const photo = photos.get(item.payload.photoId) ?? buildUnsentPhoto(item.payload, user);
@@ -49,26 +60,20 @@ export async function listOrderPhotos(sql: SqlSession, orderId: string): Promise
   return [...photos.values()].sort((a, b) => a.takenAt.localeCompare(b.takenAt));
 }
 
-export function createPhotoService({ adapters, database, hub }: ServiceContext, requestSync: RequestSync): PhotoService {
+export function createPhotoService(context: ServiceContext, { submitChanges }: OrderCommands): PhotoService {
+  const { adapters, database, hub } = context;
   const { files } = adapters;
-
-  function queuePhoto(change: ChangeOfKind<'addPhoto'>): Promise<Rejection | null> {
-    return database.write(async (sql) => {
-      const [rejection = null] = await writeChangeGroups(sql, adapters, [[change]]);
-      if (!rejection) await registerPhotoFile(sql, change);
-      return rejection;
-    });
-  }
 
   return {
     addPhoto: async ({ orderId, temporaryUri, position }) => {
       const key = { orderId, photoId: adapters.createId() };
       const takenAt = adapters.getCurrentTime().toISOString();
-      // The system may purge the capture, so it is in the documents directory before anything refers to it.
+      // Registered first, so that a file left by an interrupted save is still deleted with its order.
+      await database.write((sql) => registerPhotoFile(sql, key));
+      // The system may purge the capture, so it is in the documents directory before it is queued.
       await files.importFile(temporaryUri, buildPhotoFilePath(key));
-      const rejection = await queuePhoto({ kind: 'addPhoto', ...key, takenAt, position });
-      if (rejection) await files.deleteFile(buildPhotoFilePath(key));
-      else void requestSync();
+      const rejection = await submitChanges([{ kind: 'addPhoto', ...key, takenAt, position }]);
+      if (rejection) await deletePhotoFiles(context, [key]);
       return rejection;
     },
     loadPhotoUri: async ({ id: photoId, orderId }) => {

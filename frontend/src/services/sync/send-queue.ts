@@ -19,7 +19,8 @@ export async function readSendQueue(
   const user = await requireUser(sql);
   const blockedIds = new Set<string>();
   const idsWithPhotos = new Set<string>();
-  const itemIds: string[] = [];
+  const newLocationItemIds: string[] = [];
+  const otherItemIds: string[] = [];
   const photos: OutboxHeader[] = [];
 
   for (const header of await listOutboxHeaders(sql, { userId: user.id, states: ['queued', 'failed'] })) {
@@ -33,12 +34,13 @@ export async function readSendQueue(
       photos.push(header);
       targetIds.forEach((id) => idsWithPhotos.add(id));
     } else if (isSendable) {
-      itemIds.push(header.id);
+      // A corrected item keeps its sequence, and may name a location that was created after it.
+      (kind === 'createLocation' ? newLocationItemIds : otherItemIds).push(header.id);
     } else {
       targetIds.forEach((id) => blockedIds.add(id));
     }
   }
   // A photo whose upload keeps failing must not starve the others.
   photos.sort((a, b) => a.attempts - b.attempts);
-  return { itemIds, photoItemIds: photos.map(({ id }) => id) };
+  return { itemIds: [...newLocationItemIds, ...otherItemIds], photoItemIds: photos.map(({ id }) => id) };
 }
