@@ -19,16 +19,16 @@ export function findFeedbackEntry(
   );
 }
 
-interface LinesWithFeedback {
-  lines: readonly OrderLine[];
-  feedback: readonly Pick<DailyFeedback, 'lineId' | 'quantityDone' | 'hours'>[];
+export function sumLineFeedback(
+  line: OrderLine,
+  feedback: readonly Pick<DailyFeedback, 'lineId' | 'quantityDone' | 'hours'>[],
+): LineProgress {
+  const entries = feedback.filter((entry) => entry.lineId === line.id);
+  const quantityDone = sumQuantities(entries.map((entry) => entry.quantityDone));
+  const hours = sumQuantities(entries.map((entry) => entry.hours));
+  return { line, quantityDone, hours, exceedsPlan: quantityDone > line.quantity };
 }
 
-export function calculateLineProgress({ lines, feedback }: LinesWithFeedback): LineProgress[] {
-  return lines.map((line) => {
-    const entries = feedback.filter((entry) => entry.lineId === line.id);
-    const quantityDone = sumQuantities(entries.map((entry) => entry.quantityDone));
-    const hours = sumQuantities(entries.map((entry) => entry.hours));
-    return { line, quantityDone, hours, exceedsPlan: quantityDone > line.quantity };
-  });
+export function calculateLineProgress({ lines, feedback }: OrderAggregate): LineProgress[] {
+  return lines.map((line) => sumLineFeedback(line, feedback));
 }

@@ -1,17 +1,18 @@
 import { subtractQuantity, type LineProgress } from '@stammweg/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Banner, HStack, ProgressBar, VStack } from '../../src/components';
 import { joinMetaParts, useFormatters } from '../../src/lib';
 
-/** A line's done and planned quantity, with a warning if the first exceeds the second. */
-export function LineProgressView({
-  articleName,
-  progress,
-}: {
+interface LineProgressViewProps {
   articleName: string;
   progress: LineProgress;
-}): ReactElement {
+  /** Fields between the bar and the warning, which therefore does not move them when it appears. */
+  children?: ReactNode;
+}
+
+/** A line's done and planned quantity, with a warning if the first exceeds the second. */
+export function LineProgressView({ articleName, progress, children }: LineProgressViewProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatNumber } = useFormatters();
   const { line, quantityDone, hours, exceedsPlan } = progress;
@@ -32,6 +33,7 @@ export function LineProgressView({
         fraction={quantityDone / line.quantity}
         color={exceedsPlan ? 'warning' : 'primary'}
       />
+      {children}
       {exceedsPlan && (
         <Banner tone="amber" message={t('felling.lines.abovePlan', { amount: formatAmount(excess) })} />
       )}

@@ -48,24 +48,25 @@ function RecentOrdersSection(): ReactElement | null {
 
 export function NewOrderScreen({ navigation }: StackScreenProps<'NewOrder'>): ReactElement {
   const { t } = useTranslation();
+  const isPhone = useLayoutSize() === 'phone';
   return (
     <MasterDataGuard title={t('orders.new.title')}>
       <ScreenFrame title={t('orders.new.title')}>
         <VStack gap="xl">
-          <ColumnGrid minColumnWidth={240} maxColumns={3}>
+          <ColumnGrid minColumnWidth={210} maxColumns={isPhone ? 1 : 3}>
             {CHOICES.map(({ id, routeName, icon, tone }) => (
               <ContentCard
                 key={id}
                 onPress={() => navigation.replace(routeName)}
-                style={[styles.fill, styles.choice]}
+                style={[styles.fill, isPhone && styles.row]}
                 testID={`new-order-${id}`}
               >
                 <IconSquare icon={icon} tone={tone} size={52} />
-                <VStack gap="none" isFlexible>
+                <VStack gap="none" isFlexible={isPhone}>
                   <AppText variant="subheading">{t(`orders.new.${id}.title`)}</AppText>
                   <AppText variant="caption">{t(`orders.new.${id}.description`)}</AppText>
                 </VStack>
-                <Icon name="chevron-forward" />
+                {isPhone && <Icon name="chevron-forward" />}
               </ContentCard>
             ))}
           </ColumnGrid>
@@ -78,5 +79,5 @@ export function NewOrderScreen({ navigation }: StackScreenProps<'NewOrder'>): Re
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  choice: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
 });

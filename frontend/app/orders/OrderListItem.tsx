@@ -31,6 +31,20 @@ export function OrderTypeIcon({ order, size }: { order: OrderListRow; size?: num
   );
 }
 
+/** The status, followed by a chip for each reason why the order needs its owner's attention. */
+export function OrderStatusChips({ order }: { order: OrderListRow }): ReactElement {
+  const { t } = useTranslation();
+  const { status, lastAction } = order;
+  const isReturned = status === 'draft' && (lastAction === 'decline' || lastAction === 'expire');
+  return (
+    <>
+      <StatusChip status={status} isContainer={order.isContainer} />
+      {isReturned && <ToneChip tone="amber" label={t(`common.event.${lastAction}`)} />}
+      {order.needsReview && <ToneChip tone="amber" icon="flag" label={t('orders.list.needsReview')} />}
+    </>
+  );
+}
+
 interface OrderListItemProps {
   order: OrderListRow;
   onPress: (orderId: string) => unknown;
@@ -40,14 +54,10 @@ interface OrderListItemProps {
 
 /** A row without a border, for a `RowGroup` or a flush card. */
 export function OrderListItem({ order, onPress, onLongPress, isSelected }: OrderListItemProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { formatAmount, formatWindow } = useFormatters();
   const { handlePress } = useAsyncPress(() => onPress(order.id));
-  const recipients = joinMetaParts([
-    order.destinationName && `→ ${order.destinationName}`,
-    order.haulierName,
-  ]);
+
   return (
     <TouchTarget
       accessibilityState={{ selected: isSelected }}
@@ -68,12 +78,12 @@ export function OrderListItem({ order, onPress, onLongPress, isSelected }: Order
             </AppText>
           </HStack>
           <AppText variant="caption">{joinMetaParts([order.number, formatRowArticle(order)])}</AppText>
-          {recipients ? <AppText variant="caption">{recipients}</AppText> : null}
+          {order.destinationName ? <AppText variant="caption">{`→ ${order.destinationName}`}</AppText> : null}
+          {order.haulierName ? <AppText variant="caption">{order.haulierName}</AppText> : null}
         </VStack>
       </HStack>
       <HStack isWrapping>
-        <StatusChip status={order.status} isContainer={order.isContainer} />
-        {order.needsReview && <ToneChip tone="amber" icon="flag" label={t('orders.list.needsReview')} />}
+        <OrderStatusChips order={order} />
         <HStack style={styles.trailing}>
           <AppText variant="caption">{formatWindow(order.plannedStart, order.plannedEnd)}</AppText>
           <SyncStateMark

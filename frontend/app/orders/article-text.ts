@@ -6,7 +6,8 @@ export function getArticleName({ articles }: OrderDetail, articleCode: string): 
   return articles[articleCode]?.name ?? articleCode;
 }
 
-/** Returns the article's name, preceded by its wood type unless the name contains it. */
-export function formatRowArticle({ articleName, woodType }: OrderListRow): string {
-  return joinMetaParts([!articleName.includes(woodType) && woodType, articleName]);
+/** Returns the first article, with its wood type unless the name contains it, and `+n` for the others. */
+export function formatRowArticle({ articleName, woodType, otherArticleCount }: OrderListRow): string {
+  const firstArticle = joinMetaParts([!articleName.includes(woodType) && woodType, articleName]);
+  return otherArticleCount > 0 ? `${firstArticle} +${otherArticleCount}` : firstArticle;
 }

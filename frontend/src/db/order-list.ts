@@ -12,6 +12,8 @@ interface OrderDisplayColumns {
   organisationName: string;
   articleName: string;
   woodType: string;
+  /** The articles of further lines and piles. */
+  otherArticleCount: number;
   hauledQuantity: number;
   /** The newest timeline entry, which tells why a request is a draft again. */
   lastAction: OrderAction | null;
@@ -52,6 +54,7 @@ export async function listOrderRows(
        coalesce(${buildMasterSubquery('organisation', `${VISIBLE_AGGREGATE} ->> '$.order.orgId'`)}, '') AS organisationName,
        coalesce(${buildMasterSubquery('article', 'r.article_code')}, r.article_code) AS articleName,
        coalesce(${buildMasterSubquery('article', 'r.article_code', "confirmed_data ->> 'woodType'")}, '') AS woodType,
+       coalesce(json_array_length(r.other_article_codes), 0) AS otherArticleCount,
        r.hauled_quantity AS hauledQuantity, r.sync_state AS syncState, r.is_unread AS isUnread
      FROM order_rows r
      WHERE r.rowid IN (SELECT r.rowid FROM order_rows r WHERE ${condition.text} ORDER BY ${orderBy} LIMIT ? OFFSET ?)

@@ -1,14 +1,14 @@
 import { openTab } from '../../browser/support/app-actions';
-import { getOrderRows, openOrder } from '../../browser/support/order-actions';
+import { getOrderOverview, getOrderRows, openOrder } from '../../browser/support/order-actions';
 import type { CatalogueScreen } from '../catalogue-screen';
 
 export const ORDER_SCREENS: CatalogueScreen[] = [
   {
     name: 'order-list',
     user: 'dispatcher',
-    async open(page) {
+    async open(page, { size }) {
       await openTab(page, 'Orders');
-      await getOrderRows(page).first().waitFor();
+      await (size === 'portrait' ? getOrderOverview(page) : getOrderRows(page).first()).waitFor();
     },
   },
   {

@@ -1,4 +1,4 @@
-import { calculateLineProgress, type DailyFeedback, type OrderLine } from '@stammweg/domain';
+import { sumLineFeedback, type DailyFeedback, type OrderLine } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,26 +36,25 @@ export function FeedbackLineCard({
     hours: hoursSchema.safeParse(input.hours).data ?? 0,
   };
   const otherEntries = detail.aggregate.feedback.filter(({ id }) => id !== savedEntry?.id);
-  const [progress] = calculateLineProgress({ lines: [line], feedback: [...otherEntries, typedEntry] });
+  const progress = sumLineFeedback(line, [...otherEntries, typedEntry]);
   return (
     <ContentCard testID="feedback-line">
-      {progress && (
-        <LineProgressView articleName={getArticleName(detail, line.articleCode)} progress={progress} />
-      )}
-      <ColumnGrid minColumnWidth={120} maxColumns={2}>
-        <QuantityField
-          control={control}
-          name={`entries.${index}.quantityDone`}
-          label={t('felling.feedback.quantityDone')}
-          unit={line.unit}
-        />
-        <QuantityField
-          control={control}
-          name={`entries.${index}.hours`}
-          label={t('felling.feedback.hours')}
-          suffix={t('felling.feedback.hoursUnit')}
-        />
-      </ColumnGrid>
+      <LineProgressView articleName={getArticleName(detail, line.articleCode)} progress={progress}>
+        <ColumnGrid minColumnWidth={120} maxColumns={2}>
+          <QuantityField
+            control={control}
+            name={`entries.${index}.quantityDone`}
+            label={t('felling.feedback.quantityDone')}
+            unit={line.unit}
+          />
+          <QuantityField
+            control={control}
+            name={`entries.${index}.hours`}
+            label={t('felling.feedback.hours')}
+            suffix={t('felling.feedback.hoursUnit')}
+          />
+        </ColumnGrid>
+      </LineProgressView>
       <TextField control={control} name={`entries.${index}.note`} label={t('common.term.note')} isOptional />
       {savedEntry && (
         <Banner

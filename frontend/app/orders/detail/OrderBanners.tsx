@@ -24,14 +24,14 @@ function InterruptionBanner({ detail }: DetailProps): ReactElement | null {
   const event = events.filter(({ action }) => INTERRUPTING_ACTIONS.includes(action)).at(-1);
   if (event?.status !== order.status) return null;
   const isCancelled = order.status === 'cancelled';
-  const consequence = t(isCancelled ? 'orders.banner.cancelled' : `orders.banner.returned.${order.type}`);
+  const attribution = joinMetaParts([event.userName, formatInstant(event.at)]);
   return (
     <Banner
       tone={isCancelled ? 'red' : 'amber'}
       icon={isCancelled ? STATUS_APPEARANCE.cancelled.icon : 'arrow-undo-outline'}
-      title={joinMetaParts([t(`common.event.${event.action}`), event.userName, formatInstant(event.at)])}
+      title={t(`common.event.${event.action}`)}
       message={
-        event.note ? `${t('orders.banner.reason', { reason: event.note })}\n${consequence}` : consequence
+        event.note ? `${t('orders.banner.reason', { reason: event.note })}\n${attribution}` : attribution
       }
     />
   );

@@ -2,21 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants';
-import {
-  AppText,
-  DataTable,
-  HStack,
-  StatusChip,
-  SyncStateMark,
-  ToneChip,
-  VStack,
-  type TableColumn,
-} from '../../../src/components';
+import { AppText, DataTable, HStack, SyncStateMark, VStack, type TableColumn } from '../../../src/components';
 import type { OrderSort } from '../../../src/db/order-filter';
 import type { OrderListRow } from '../../../src/db/order-list';
 import { joinMetaParts, useContainerWidth, useFormatters } from '../../../src/lib';
 import { formatRowArticle } from '../article-text';
-import { OrderTypeIcon } from '../OrderListItem';
+import { OrderStatusChips, OrderTypeIcon } from '../OrderListItem';
 import type { OrderCollectionProps } from './OrderCardList';
 
 /** A narrower table folds number, article, quantity and date into its other two columns. */
@@ -42,11 +33,9 @@ function TwoLineCell({
 }
 
 function StatusCell({ order, meta }: { order: OrderListRow; meta?: string }): ReactElement {
-  const { t } = useTranslation();
   return (
     <VStack gap="xs" align="flex-start" isFlexible>
-      <StatusChip status={order.status} isContainer={order.isContainer} />
-      {order.needsReview && <ToneChip tone="amber" icon="flag" label={t('orders.list.needsReview')} />}
+      <OrderStatusChips order={order} />
       {meta ? <AppText variant="caption">{meta}</AppText> : null}
       {order.syncState !== 'synced' && <SyncStateMark syncState={order.syncState} />}
     </VStack>

@@ -2,7 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
-  ColumnGrid,
+  ContentCard,
+  FormLayout,
+  KeyValueRow,
   NextStepButton,
   RowGroup,
   ScreenFrame,
@@ -17,8 +19,31 @@ import { joinMetaParts } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { OrderOverviewCard } from '../detail/OrderOverviewCard';
 import { OrderLoader } from '../OrderLoader';
 import { ViewerList } from './ViewerList';
+
+function SharedContentSummary({ detail }: { detail: OrderDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { order, events, notes, photos } = detail.aggregate;
+  return (
+    <Section title={t('orders.sharing.content')}>
+      <OrderOverviewCard detail={detail} />
+      <ContentCard>
+        {order.serviceDescription ? (
+          <KeyValueRow
+            isStacked
+            label={t('common.orderField.serviceDescription')}
+            value={order.serviceDescription}
+          />
+        ) : null}
+        <KeyValueRow label={t('orders.sharing.events')} value={events.length} />
+        <KeyValueRow label={t('orders.notes.title')} value={notes.length} />
+        <KeyValueRow label={t('orders.sharing.photos')} value={photos.length} />
+      </ContentCard>
+    </Section>
+  );
+}
 
 function SharingForm({ detail }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();
@@ -56,8 +81,8 @@ function SharingForm({ detail }: { detail: OrderDetail }): ReactElement {
         <NextStepButton label={t('common.button.save')} isDisabled={!hasChanges} onPress={saveSharing} />
       }
     >
-      <Banner icon="lock-closed-outline" tone="teal" message={t('orders.sharing.explanation')} />
-      <ColumnGrid minColumnWidth={320} maxColumns={2} gap="xl">
+      <FormLayout summary={<SharedContentSummary detail={detail} />}>
+        <Banner icon="lock-closed-outline" tone="teal" message={t('orders.sharing.explanation')} />
         <Section title={t('orders.sharing.partners')}>
           {partners?.length === 0 && <Banner tone="grey" message={t('orders.sharing.noPartners')} />}
           {candidates.length > 0 && (
@@ -77,7 +102,7 @@ function SharingForm({ detail }: { detail: OrderDetail }): ReactElement {
         <Section title={t('orders.sharing.viewers')}>
           <ViewerList detail={detail} sharedOrgIds={selectedOrgIds} />
         </Section>
-      </ColumnGrid>
+      </FormLayout>
     </ScreenFrame>
   );
 }

@@ -121,6 +121,7 @@ interface SectionProps {
 }
 
 export function Section({ title, subtitle, action, children }: SectionProps): ReactElement {
+  const styles = useStyles();
   return (
     <VStack gap="sm">
       <HStack>
@@ -130,7 +131,7 @@ export function Section({ title, subtitle, action, children }: SectionProps): Re
           </AppText>
           {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
         </VStack>
-        {action}
+        {action ? <View style={styles.sectionAction}>{action}</View> : null}
       </HStack>
       {children}
     </VStack>
@@ -155,5 +156,7 @@ const useStyles = createThemedStyles((palette) => ({
     justifyContent: 'space-between',
     columnGap: SPACE.lg,
   },
+  // A button is higher than the title, and would otherwise push the content away from it.
+  sectionAction: { marginVertical: -SPACE.sm },
   shrinking: { flexShrink: 1 },
 }));

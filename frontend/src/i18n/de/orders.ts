@@ -69,11 +69,6 @@ export const orders: typeof english = {
     sentTo: 'Der Auftrag liegt bei {{name}}. Die Antwort steht noch aus.',
     posted: 'Die Anfrage steht in der Frachtenbörse, bis ein Fuhrunternehmer sie annimmt.',
     reason: '„{{reason}}“',
-    cancelled: 'Dieser Auftrag lässt sich nicht mehr ändern.',
-    returned: {
-      felling: 'Wählen Sie einen Förster und senden Sie erneut, oder stornieren Sie.',
-      transport: 'Es fehlt ein Fuhrunternehmer. Senden Sie erneut, oder stornieren Sie.',
-    },
     reviewTitle: 'Nachträge eingegangen',
     review:
       'Jemand hat ohne Verbindung an diesem Auftrag gearbeitet, während er storniert, aufgeteilt oder neu vergeben wurde. Prüfen Sie die markierten Einträge.',
@@ -86,7 +81,7 @@ export const orders: typeof english = {
     children: 'Teilaufträge',
     linkedTransports: 'Transporte',
   },
-  contacts: { title: 'Ansprechpartner', creator: 'Hat beauftragt', call: '{{name}} anrufen' },
+  contacts: { title: 'Ansprechpartner', creator: 'Absender', call: '{{name}} anrufen' },
   description: { edit: 'Beschreibung bearbeiten', empty: 'Die Leistung ist noch nicht beschrieben.' },
   notes: {
     title: 'Notizen',
@@ -132,6 +127,9 @@ export const orders: typeof english = {
   sharing: {
     viewers: 'Wer den Auftrag sieht',
     share: 'Freigeben',
+    content: 'Das lesen Partner',
+    events: 'Schritte im Verlauf',
+    photos: 'Fotos',
     partners: 'Für Partner freigeben',
     explanation:
       'Ein Partner kann diesen Auftrag mit Notizen, Fotos und Dokumenten lesen, aber nicht ändern. Sie können die Freigabe jederzeit zurücknehmen.',

@@ -62,11 +62,6 @@ export const orders = {
     sentTo: '{{name}} has this order and has yet to answer.',
     posted: 'It is on the freight exchange until a haulier accepts.',
     reason: '“{{reason}}”',
-    cancelled: 'This order can no longer be changed.',
-    returned: {
-      felling: 'Choose a forester and send it again, or cancel it.',
-      transport: 'It needs a haulier. Send it again, or cancel it.',
-    },
     reviewTitle: 'Work arrived late',
     review:
       'Somebody worked on this order without a connection while it was cancelled, split or reassigned. Check the entries marked as late.',
@@ -79,7 +74,7 @@ export const orders = {
     children: 'Parts',
     linkedTransports: 'Transports',
   },
-  contacts: { title: 'Contacts', creator: 'Ordered it', call: 'Call {{name}}' },
+  contacts: { title: 'Contacts', creator: 'Sender', call: 'Call {{name}}' },
   description: { edit: 'Edit description', empty: 'The work has not been described yet.' },
   notes: {
     title: 'Notes',
@@ -125,6 +120,9 @@ export const orders = {
   sharing: {
     viewers: 'Who sees this order',
     share: 'Share',
+    content: 'What partners read',
+    events: 'Timeline steps',
+    photos: 'Photos',
     partners: 'Share with partners',
     explanation:
       'A partner can read this order with its notes, photos and documents, but cannot change it. You can withdraw access at any time.',
