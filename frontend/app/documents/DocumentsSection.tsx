@@ -1,16 +1,15 @@
 import { DOCUMENT_KIND_NAMES } from '@stammweg/domain/eldat';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorView, RowGroup, Section, VStack } from '../../src/components';
+import { ErrorView, Section, VStack } from '../../src/components';
 import { useOrderDocuments } from '../../src/hooks/use-documents';
 import { useLanguage } from '../../src/i18n';
 import { joinMetaParts } from '../../src/lib';
 import { useAppNavigation } from '../navigation/use-app-navigation';
+import { CollapsibleRowGroup } from '../orders/CollapsibleRowGroup';
 import { DOCUMENT_ICONS } from './DocumentCard';
 import { RevisionRow } from './RevisionRow';
 import { TransmissionList } from './TransmissionList';
-
-const COLLAPSED_ROW_COUNT = 5;
 
 /** An order's documents, and to whom they went. Renders nothing while the order has none. */
 export function DocumentsSection({ orderId }: { orderId: string }): ReactElement | null {
@@ -18,16 +17,14 @@ export function DocumentsSection({ orderId }: { orderId: string }): ReactElement
   const language = useLanguage();
   const navigation = useAppNavigation();
   const { data: documents = [], error, refetch } = useOrderDocuments(orderId);
-  const [isExpanded, setIsExpanded] = useState(false);
   if (error) return <ErrorView error={error} onRetry={() => refetch()} />;
   if (documents.length === 0) return null;
 
-  const visibleDocuments = isExpanded ? documents : documents.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <VStack gap="lg" testID="documents-section">
       <Section title={t('documents.title')}>
-        <RowGroup>
-          {visibleDocuments.map(({ latest }) => (
+        <CollapsibleRowGroup>
+          {documents.map(({ latest }) => (
             <RevisionRow
               key={latest.documentId}
               revision={latest}
@@ -40,14 +37,7 @@ export function DocumentsSection({ orderId }: { orderId: string }): ReactElement
               onPress={() => navigation.navigate('Document', { orderId, documentId: latest.documentId })}
             />
           ))}
-        </RowGroup>
-        {visibleDocuments.length < documents.length && (
-          <Button
-            variant="ghost"
-            label={t('documents.showAll', { count: documents.length })}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
+        </CollapsibleRowGroup>
       </Section>
       <TransmissionList documents={documents} />
     </VStack>

@@ -9,7 +9,6 @@ export const documents: typeof english = {
   revision: 'Fassung {{sequence}}',
   revisions: 'Fassungen',
   waitingForHub: 'Wartet auf den Hub',
-  showAll: 'Alle {{count}} Dokumente zeigen',
   showFullScreen: 'Groß anzeigen',
   showLatest: 'Neueste zeigen',
   outdated: 'Eine spätere Fassung hat diese ersetzt.',

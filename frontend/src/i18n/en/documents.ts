@@ -14,7 +14,6 @@ export const documents = {
   revision: 'Revision {{sequence}}',
   revisions: 'Revisions',
   waitingForHub: 'Waiting for the hub',
-  showAll: 'Show all {{count}} documents',
   showFullScreen: 'Show full screen',
   showLatest: 'Show the latest',
   outdated: 'A later revision has replaced this one.',

@@ -1,0 +1,23 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import { openTab, pickFile } from './app-actions';
+import { getShownByTestId } from './order-actions';
+
+/** Opens the first document of the open order whose row contains `title`. */
+export async function openDocument(page: Page, title: string) {
+  await getShownByTestId(page, 'documents-section').getByRole('button', { name: title }).first().click();
+  await getShownByTestId(page, 'document').waitFor();
+}
+
+export async function openImport(page: Page, newOrderLabel = 'New order') {
+  await openTab(page, 'Orders');
+  await page.getByRole('button', { name: newOrderLabel }).click();
+  await page.getByTestId('new-order-import').click();
+}
+
+export async function pickSampleFile(page: Page, sampleName: string, buttonLabel = 'Choose file') {
+  const fileName = `${sampleName}.eldat`;
+  const content = readFileSync(path.join(__dirname, '../../eldat/samples', fileName));
+  await pickFile(page.getByRole('button', { name: buttonLabel }), fileName, content);
+}
