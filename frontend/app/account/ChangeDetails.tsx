@@ -2,7 +2,7 @@ import type { Change, LineInput, OrderFields } from '@stammweg/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyValueRow } from '../../src/components';
-import { useArticles, useHauliers } from '../../src/hooks/use-master-data';
+import { useArticles, useHauliers, useStoredLocation } from '../../src/hooks/use-master-data';
 import { joinMetaParts, useFormatters } from '../../src/lib';
 
 function LineDetail({ label, line }: { label: string; line: LineInput }): ReactElement {
@@ -17,12 +17,19 @@ function HaulierDetail({ haulierId }: { haulierId: string }): ReactNode {
   return haulier && <KeyValueRow label={t('common.role.haulier')} value={haulier.name} />;
 }
 
+function LocationDetail({ label, locationId }: { label: string; locationId?: string | null }): ReactNode {
+  const { data: location } = useStoredLocation(locationId);
+  return location && <KeyValueRow label={label} value={location.name} />;
+}
+
 function OrderFieldDetails({ fields }: { fields: Partial<OrderFields> }): ReactElement {
   const { t } = useTranslation();
   const { formatWindow } = useFormatters();
   const { lines = [], plannedStart = null, plannedEnd = null, serviceDescription } = fields;
   return (
     <>
+      <LocationDetail label={t('common.orderField.locationId')} locationId={fields.locationId} />
+      <LocationDetail label={t('common.orderField.destinationId')} locationId={fields.destinationId} />
       {lines.map((line) => (
         <LineDetail key={line.id} label={t('common.term.quantity')} line={line} />
       ))}

@@ -128,7 +128,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenFrame title={t('common.tab.settings')}>
-      <ColumnGrid minColumnWidth={320} maxColumns={2} gap="xl">
+      <ColumnGrid minColumnWidth={360} maxColumns={2} gap="xl">
         <VStack gap="xl">
           <DeviceDataSection />
           <LanguageSection />

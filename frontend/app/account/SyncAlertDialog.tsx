@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button, ListRow, MessageDialog, RowGroup, showErrorToast } from '../../src/components';
 import { useAlerts, useDismissAlert } from '../../src/hooks/use-sync';
 import type { SyncAlert } from '../../src/db/alerts';
@@ -30,8 +31,9 @@ export function SyncAlertDialog(): ReactElement | null {
       tone="amber"
       title={t(`account.alert.${kind}.title`, { count: alerts.length })}
       message={t(`account.alert.${kind}.message`)}
-      footer={<Button label={t('common.button.ok')} onPress={dismissAlerts} />}
-      onClose={dismissAlerts}
+      footer={<Button label={t('common.button.ok')} hasInitialCooldown onPress={dismissAlerts} />}
+      // The dialog appears unasked, so a tap that was meant for the screen must not dismiss it.
+      onClose={Keyboard.dismiss}
     >
       <RowGroup>
         {alerts.map((alert) => (

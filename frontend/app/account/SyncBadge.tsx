@@ -77,7 +77,7 @@ export function SyncBadge(): ReactElement {
   const state = summariseSyncStatus(status);
   return (
     <ContentCard testID={`sync-badge-${state}`}>
-      <HStack isWrapping>
+      <HStack isWrapping gap="md">
         <SyncSummary status={status} />
         <Button
           variant="outline"

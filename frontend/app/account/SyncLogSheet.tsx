@@ -43,13 +43,7 @@ export function SyncLogSheet({ onClose }: { onClose: () => void }): ReactElement
   const { t } = useTranslation();
   const entries = useSyncLog();
   return (
-    <AdaptiveSheet
-      isOpen
-      title={t('account.syncLog.title')}
-      subtitle={t('account.syncLog.hint')}
-      contentLayout="flush"
-      onClose={onClose}
-    >
+    <AdaptiveSheet isOpen title={t('account.syncLog.title')} contentLayout="flush" onClose={onClose}>
       {entries.length === 0 && (
         <EmptyView
           icon="time-outline"

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../constants';
@@ -22,12 +23,14 @@ export interface NavigationBarProps {
 export function BottomBar({ tabs, selectedName, onSelect }: NavigationBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const { barTabs, overflowTabs } = partitionBottomTabs(tabs);
   const displayedTabs = overflowTabs.length > 0 ? [...barTabs, MORE_TAB] : barTabs;
   const selectedTab = barTabs.find((tab) => tab.name === selectedName) ?? MORE_TAB;
   return (
     <View
       role="tablist"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.bar,
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },

@@ -1,10 +1,30 @@
 import type { User } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContentCard, HStack, Icon, ListRow, RowGroup, ScreenFrame } from '../../src/components';
+import { ContentCard, CountBadge, HStack, Icon, ListRow, RowGroup, ScreenFrame } from '../../src/components';
 import { UserSummary } from '../account/UserSummary';
 import type { TabEntry } from './route-registry';
-import { TabCount } from './TabCount';
+import { useTabCount } from './use-tab-count';
+
+function MoreRow({ tab, onPress }: { tab: TabEntry; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const count = useTabCount(tab);
+  return (
+    <ListRow
+      icon={tab.icon}
+      title={t(tab.labelKey)}
+      accessibilityLabel={t(tab.labelKey)}
+      trailing={
+        <HStack>
+          <CountBadge count={count} />
+          <Icon name="chevron-forward" size={18} />
+        </HStack>
+      }
+      onPress={onPress}
+      testID={`more-${tab.name}`}
+    />
+  );
+}
 
 interface MoreScreenProps {
   user: User;
@@ -22,20 +42,7 @@ export function MoreScreen({ user, tabs, onSelect }: MoreScreenProps): ReactElem
       </ContentCard>
       <RowGroup>
         {tabs.map((tab) => (
-          <ListRow
-            key={tab.name}
-            icon={tab.icon}
-            title={t(tab.labelKey)}
-            accessibilityLabel={t(tab.labelKey)}
-            trailing={
-              <HStack>
-                <TabCount tab={tab} />
-                <Icon name="chevron-forward" size={18} />
-              </HStack>
-            }
-            onPress={() => onSelect(tab.name)}
-            testID={`more-${tab.name}`}
-          />
+          <MoreRow key={tab.name} tab={tab} onPress={() => onSelect(tab.name)} />
         ))}
       </RowGroup>
     </ScreenFrame>

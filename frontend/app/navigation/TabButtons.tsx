@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { CORNER, createThemedStyles, SPACE } from '../../constants';
-import { AppText, Icon, IconSquare, TouchTarget } from '../../src/components';
+import { AppText, CountBadge, Icon, IconSquare, TouchTarget } from '../../src/components';
 import type { TabEntry } from './route-registry';
-import { TabCount } from './TabCount';
+import { useTabCount } from './use-tab-count';
 
 interface TabButtonProps {
   tab: TabEntry;
@@ -13,51 +13,73 @@ interface TabButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** An icon above its label, for the bottom bar and the rail. */
-export function CompactTabButton({ tab, isSelected, onPress, style }: TabButtonProps): ReactElement {
+function TabTarget({
+  tab,
+  count,
+  isSelected,
+  ...targetProps
+}: TabButtonProps & { count: number; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const color = isSelected ? 'primary' : 'textSecondary';
   return (
     <TouchTarget
       role="tab"
       aria-label={t(tab.labelKey)}
       aria-selected={isSelected}
+      accessibilityValue={count > 0 ? { text: String(count) } : undefined}
+      testID={`tab-${tab.name}`}
+      {...targetProps}
+    />
+  );
+}
+
+/** An icon above its label, for the bottom bar and the rail. */
+export function CompactTabButton({ tab, isSelected, onPress, style }: TabButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const count = useTabCount(tab);
+  const label = t(tab.labelKey);
+  // A label wraps between its words, and a single word shrinks instead of breaking.
+  const maxLineCount = label.split(' ').length;
+  const color = isSelected ? 'primary' : 'textSecondary';
+  return (
+    <TabTarget
+      tab={tab}
+      count={count}
+      isSelected={isSelected}
       onPress={onPress}
       style={[styles.compactButton, style]}
-      testID={`tab-${tab.name}`}
     >
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon name={tab.icon} size={22} color={color} />
         <View style={styles.count}>
-          <TabCount tab={tab} />
+          <CountBadge count={count} />
         </View>
       </View>
-      <AppText variant="micro" color={color} numberOfLines={1} adjustsFontSizeToFit>
-        {t(tab.labelKey)}
+      <AppText variant="micro" color={color} align="center" numberOfLines={maxLineCount} adjustsFontSizeToFit>
+        {label}
       </AppText>
-    </TouchTarget>
+    </TabTarget>
   );
 }
 
 export function SidebarTabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const count = useTabCount(tab);
   return (
-    <TouchTarget
-      role="tab"
-      aria-label={t(tab.labelKey)}
-      aria-selected={isSelected}
+    <TabTarget
+      tab={tab}
+      count={count}
+      isSelected={isSelected}
       onPress={onPress}
       style={[styles.sidebarButton, isSelected && styles.selectedSidebarButton]}
-      testID={`tab-${tab.name}`}
     >
       <IconSquare icon={tab.icon} tone={isSelected ? 'teal' : 'grey'} size={34} />
       <AppText variant="strong" color={isSelected ? 'primary' : 'textSecondary'} style={styles.sidebarLabel}>
         {t(tab.labelKey)}
       </AppText>
-      <TabCount tab={tab} />
-    </TouchTarget>
+      <CountBadge count={count} />
+    </TabTarget>
   );
 }
 

@@ -9,6 +9,7 @@ import {
   type ColorName,
   type IconName,
 } from '../../../constants';
+import { useDialogQueue } from '../overlays/dialog-store';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TouchTarget } from './TouchTarget';
@@ -58,6 +59,8 @@ export function Button({
   const palette = usePalette();
   const { isPending, handlePress } = useAsyncPress(onPress);
   const isBusy = isPending || isLoading;
+  // While `onPress` awaits a confirmation, the app is waiting for the user and not the reverse.
+  const showsSpinner = useDialogQueue(({ requests }) => isBusy && requests.length === 0);
   const { isCoolingDown, startCooldown } = usePressCooldown(hasInitialCooldown);
   const color = CONTENT_COLORS[variant];
   return (
@@ -73,7 +76,7 @@ export function Button({
       style={[styles.button, styles.labelled, styles[variant], isLarge && styles.large, style]}
       testID={testID}
     >
-      <View style={[styles.content, isBusy && styles.hidden]}>
+      <View style={[styles.content, showsSpinner && styles.hidden]}>
         {icon && <Icon name={icon} size={isLarge ? 24 : 20} color={color} />}
         <AppText
           variant={isLarge ? 'subheading' : 'strong'}
@@ -84,7 +87,9 @@ export function Button({
           {label}
         </AppText>
       </View>
-      {isBusy && <ActivityIndicator aria-hidden color={palette[color]} style={StyleSheet.absoluteFill} />}
+      {showsSpinner && (
+        <ActivityIndicator aria-hidden color={palette[color]} style={StyleSheet.absoluteFill} />
+      )}
     </TouchTarget>
   );
 }

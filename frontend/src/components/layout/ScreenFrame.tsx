@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,6 +37,7 @@ export function ScreenFrame({
 }: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const [footerSize, setFooterSize] = useState({ width: 0, height: 0 });
   // A button across a whole landscape tablet would no longer look like one.
   const isFooterTrailing = width === 'wide' && footerSize.width >= BREAKPOINT.landscape;
@@ -66,7 +68,7 @@ export function ScreenFrame({
         <View style={[styles.fill, centeredStyle, { paddingBottom: contentBottomInset }]}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView offset={{ opened: insets.bottom + tabBarHeight }}>
           <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
             <View onLayout={(event) => setFooterSize(event.nativeEvent.layout)} style={centeredStyle}>
               <View style={[styles.footerContent, isFooterTrailing && styles.trailingFooterContent]}>

@@ -7,6 +7,7 @@ import { CORNER, createThemedStyles, SIZE, SPACE, type IconName } from '../../..
 import { useScreenAdapters } from '../../device/screen-adapters-context';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
+import { useOverlayStack } from './Overlay';
 import { hideToast, useToastStore, type Toast } from './toast-store';
 
 const DURATIONS_MS: Record<Toast['kind'], number> = { success: 4_000, info: 4_000, error: 7_000 };
@@ -23,6 +24,7 @@ export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const { playHapticFeedback } = useScreenAdapters();
   const toast = useToastStore((state) => state.toast);
+  const hasOpenOverlay = useOverlayStack(({ ids }) => ids.length > 0);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -35,9 +37,13 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const isError = toast.kind === 'error';
   const color = isError ? 'onDanger' : 'onInverseSurface';
+  // At the bottom, the toast would cover the buttons of a sheet or dialog.
+  const position = hasOpenOverlay
+    ? { top: insets.top + SPACE.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
-    <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <KeyboardStickyView>
+    <View style={[styles.layer, position]}>
+      <KeyboardStickyView enabled={!hasOpenOverlay}>
         <Animated.View key={toast.message} entering={FadeIn.duration(150)}>
           <View role="status" testID="toast" style={[styles.toast, isError && styles.errorToast]}>
             <Icon name={ICONS[toast.kind]} color={color} />
@@ -61,13 +67,16 @@ const useStyles = createThemedStyles((palette) => ({
     pointerEvents: 'none',
   },
   toast: {
+    alignSelf: 'center',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    padding: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
     borderRadius: CORNER.lg,
     backgroundColor: palette.inverseSurface,
   },
   errorToast: { backgroundColor: palette.danger },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 }));
