@@ -26,7 +26,7 @@ interface OfferCardProps {
 /** A card whose body selects it, with its own button in the footer. */
 export function OfferCard({ children, footer, isSelected, onPress, testID }: OfferCardProps): ReactElement {
   return (
-    <ContentCard isFlush isSelected={isSelected} testID={testID}>
+    <ContentCard isFlush isSelected={isSelected} testID={isSelected ? `${testID}-selected` : testID}>
       <TouchTarget accessibilityState={{ selected: isSelected }} onPress={onPress} style={styles.body}>
         {children}
       </TouchTarget>

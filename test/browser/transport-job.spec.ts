@@ -1,0 +1,102 @@
+import type { Page } from '@playwright/test';
+import { buildDeliveredLoad, buildHaulierTarget, buildLoad } from '../support/change-builders';
+import { openTab, setOffline } from './support/app-actions';
+import { expect, test } from './support/fixtures';
+import { getOrderOverview, getShownByTestId, openOrder } from './support/order-actions';
+import { confirmDialog, getPostingCards, pressButton } from './support/transport-actions';
+
+async function saveAndDeliverLoad(page: Page) {
+  await pressButton(page, 'Save load');
+  await pressButton(page, 'Depart');
+  await pressButton(page, 'Confirm delivery');
+}
+
+test('a driver accepts and hauls a job of two loads offline', async ({ scenario, openApp }) => {
+  const { source } = await scenario.createHarvestedOrder();
+  const orderId = await scenario.createTransport({ source, quantity: 48.5 });
+  const position = { lat: 49.0169, lng: 13.2353 };
+  const page = await openApp(scenario.users.driverA, { geolocation: position });
+  await setOffline(page, true);
+  await openOrder(page, 'Müllerschlag');
+  await expect(getShownByTestId(page, 'waypoint')).toContainText('4.7 km north-east49.04150° N, 13.28750° E');
+  await pressButton(page, 'Accept');
+
+  await pressButton(page, 'Record load');
+  await pressButton(page, 'One more');
+  await page.getByRole('textbox', { name: 'Number plate' }).fill('reg-aa 12');
+  await saveAndDeliverLoad(page);
+  await pressButton(page, 'Record load');
+  await saveAndDeliverLoad(page);
+  await expect(getOrderOverview(page)).toContainText('Delivered');
+  await setOffline(page, false);
+
+  await expect
+    .poll(() => scenario.pullOrder(orderId))
+    .toMatchObject({
+      order: { status: 'delivered' },
+      loads: [
+        { quantity: 26, plate: 'REG-AA 12', isLast: false },
+        { quantity: 22.5, plate: 'REG-AA 12', isLast: true },
+      ],
+      events: expect.arrayContaining([expect.objectContaining({ action: 'deliver', ...position })]),
+    });
+});
+
+test("the next step follows the driver's own load when two trucks work one order", async ({
+  scenario,
+  openApp,
+}) => {
+  const { order } = await scenario.pullOrder(await scenario.createAcceptedTransport());
+  await scenario.applyChanges(scenario.users.otherDriverA, buildLoad(order));
+  await scenario.applyChanges(scenario.users.driverA, buildLoad(order));
+  const page = await openApp(scenario.users.driverA, { permissions: [] });
+  await openOrder(page, 'Müllerschlag');
+
+  await pressButton(page, 'Report with a note');
+  await confirmDialog(page, 'Send', 'Bridge is icy');
+
+  await expect
+    .poll(() => scenario.pullOrder(order.id))
+    .toMatchObject({
+      loads: [
+        { userName: 'Agnes Roth', status: 'loading' },
+        { userName: 'Anton Adler', status: 'inTransit' },
+      ],
+      events: expect.arrayContaining([expect.objectContaining({ note: 'Bridge is icy', lat: null })]),
+    });
+});
+
+test('a driver corrects an arrived load and marks it as the last', async ({ scenario, openApp }) => {
+  const { order } = await scenario.pullOrder(await scenario.createAcceptedTransport());
+  await scenario.applyChanges(scenario.users.driverA, ...buildDeliveredLoad(order));
+  const page = await openApp(scenario.users.driverA);
+  await openOrder(page, 'Müllerschlag');
+
+  await page.getByRole('button', { name: 'Correct' }).click();
+  await pressButton(page, 'One less');
+  await pressButton(page, 'Save load');
+  await expect(getShownByTestId(page, 'load-row')).toContainText('24 fm');
+  await pressButton(page, 'That was the last load');
+  await confirmDialog(page, 'Finish job');
+
+  await expect
+    .poll(() => scenario.pullOrder(order.id))
+    .toMatchObject({ order: { status: 'delivered' }, loads: [{ quantity: 24, isLast: true }] });
+});
+
+test('a declined job with a fallback appears on the exchange', async ({ scenario, openApp }) => {
+  await scenario.createTransport({
+    target: buildHaulierTarget(scenario.hauliers.a, { fallbackToExchange: true }),
+  });
+  const [decliningPage, otherPage] = await Promise.all([
+    openApp(scenario.users.driverA),
+    openApp(scenario.users.driverB),
+  ]);
+  await openTab(otherPage, 'Exchange');
+
+  await openOrder(decliningPage, 'Müllerschlag');
+  await pressButton(decliningPage, 'Decline');
+  await confirmDialog(decliningPage, 'Decline', 'No truck this week');
+
+  await expect(getPostingCards(otherPage)).toContainText('100 fm');
+});

@@ -1,0 +1,110 @@
+import { getShownText, openTab } from './support/app-actions';
+import { expect, test } from './support/fixtures';
+import {
+  chooseOrderAction,
+  getOrderOverview,
+  getOrderRows,
+  getShownByTestId,
+  openOrder,
+} from './support/order-actions';
+import { CHECK_SIZES, confirmDialog, pressButton, waitForToast } from './support/transport-actions';
+
+for (const { size, device } of CHECK_SIZES) {
+  test(`check 4: a split is refused until its parts add up (${device})`, async ({ scenario, openApp }) => {
+    const orderId = await scenario.createTransport();
+    const session = await scenario.getSession(scenario.users.dispatcher);
+    const page = await openApp(scenario.users.dispatcher, { size });
+    await openOrder(page, 'Müllerschlag');
+    await chooseOrderAction(page, 'Split order');
+    await page.getByRole('textbox', { name: 'Part 1' }).fill('60');
+    await page.getByRole('textbox', { name: 'Part 2' }).fill('30');
+    await expect(getShownText(page, '10 fm left to distribute')).toBeVisible();
+    await pressButton(page, 'Save');
+    await expect(getShownText(page, 'The parts must add up')).toBeVisible();
+
+    await page.getByRole('textbox', { name: 'Part 2' }).fill('40');
+    await pressButton(page, 'Save');
+
+    async function pullChildQuantities() {
+      await session.sync();
+      const children = [...session.orders.values()].filter(({ order }) => order.parentOrderId === orderId);
+      return children.map(({ order }) => order.quantity).sort();
+    }
+    await expect.poll(pullChildQuantities).toEqual([40, 60]);
+  });
+
+  test(`check 5: the copy of a delivered order is a draft without a delivery number (${device})`, async ({
+    scenario,
+    openApp,
+  }) => {
+    const { order } = await scenario.pullOrder(await scenario.createDeliveredTransport());
+    const page = await openApp(scenario.users.dispatcher, { size });
+    await openTab(page, 'DeliveryNumbers');
+    await pressButton(page, 'Reserve');
+    await waitForToast(page, '10 numbers reserved');
+    await openOrder(page, 'Müllerschlag');
+    await expect(getOrderOverview(page)).toContainText(order.deliveryNumber!);
+
+    await chooseOrderAction(page, 'Copy order');
+
+    await expect(getOrderOverview(page)).toContainText('Draft');
+    await expect(page.getByRole('heading', { name: 'Müllerschlag' })).toBeVisible();
+    await expect(getOrderOverview(page)).toContainText('Spruce sawlogs');
+    await expect(getOrderOverview(page)).not.toContainText(/\d{7}/);
+  });
+
+  test(`check 6: a cancelled order shows as cancelled in the haulier's list (${device})`, async ({
+    scenario,
+    openApp,
+  }) => {
+    await scenario.createTransport();
+    const [dispatcherPage, driverPage] = await Promise.all([
+      openApp(scenario.users.dispatcher, { size }),
+      openApp(scenario.users.driverA, { size }),
+    ]);
+    await openTab(driverPage, 'Orders');
+    await expect(getOrderRows(driverPage)).toContainText('Assigned');
+
+    await openOrder(dispatcherPage, 'Müllerschlag');
+    await chooseOrderAction(dispatcherPage, 'Cancel order');
+    await confirmDialog(dispatcherPage, 'Cancel order', 'The mill is full');
+
+    await expect(getOrderOverview(dispatcherPage)).toContainText('Cancelled');
+    await expect(getOrderRows(driverPage)).toContainText('Cancelled');
+  });
+}
+
+test('amending, reassigning, posting and withdrawing each reach the timeline with who and why', async ({
+  scenario,
+  openApp,
+}) => {
+  await scenario.createAcceptedTransport();
+  const page = await openApp(scenario.users.dispatcher);
+  const timeline = getShownByTestId(page, 'timeline');
+  await openOrder(page, 'Müllerschlag');
+
+  await chooseOrderAction(page, 'Edit order');
+  await expect(getShownText(page, 'the haulier must confirm again')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('80');
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Measured again');
+  await pressButton(page, 'Save changes');
+  await expect(getOrderOverview(page)).toContainText('Assigned');
+  await expect(timeline).toContainText(/Changed.*Doris Lang.*Measured again/);
+
+  await chooseOrderAction(page, 'Reassign');
+  await page.getByRole('radio', { name: 'Bauer' }).click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Crane broken');
+  await pressButton(page, 'Reassign');
+  await expect(getOrderOverview(page)).toContainText('Bauer');
+  await expect(timeline).toContainText(/Withdrawn.*Doris Lang.*Crane broken/);
+
+  await chooseOrderAction(page, 'Post to the exchange');
+  await confirmDialog(page, 'Post', 'No answer');
+  await expect(getOrderOverview(page)).toContainText('Posted');
+  await expect(timeline).toContainText('No answer');
+
+  await chooseOrderAction(page, 'Withdraw');
+  await confirmDialog(page, 'Withdraw', 'Road closed');
+  await expect(getOrderOverview(page)).toContainText('Draft');
+  await expect(timeline).toContainText('Road closed');
+});

@@ -1,0 +1,222 @@
+import type { Page } from '@playwright/test';
+import { getDateInDays } from '../support/change-builders';
+import type { Scenario } from '../support/scenario';
+import { getShownText, openTab, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
+import { expect, test } from './support/fixtures';
+import { getOrderOverview, openOrder, pickOption } from './support/order-actions';
+import {
+  CHECK_SIZES,
+  confirmDialog,
+  continueToRecipient,
+  getPileCards,
+  pressButton,
+  startPileRequest,
+  waitForToast,
+} from './support/transport-actions';
+
+/** Creates a pile of 100 fm, and an earlier transport that makes the app suggest its destination. */
+async function createReadyPile(scenario: Scenario) {
+  await scenario.createTransport();
+  return scenario.createHarvestedOrder();
+}
+
+async function pullPileTransports(scenario: Scenario) {
+  const session = await scenario.getSession(scenario.users.dispatcher);
+  await session.sync();
+  const orders = [...session.orders.values()].map(({ order }) => order);
+  return orders
+    .filter((order) => order.sourcePileId && !order.isContainer)
+    .sort((a, b) => b.quantity - a.quantity);
+}
+
+function getQuantityField(page: Page) {
+  return page.getByRole('textbox', { name: 'Quantity' });
+}
+
+for (const { size, device } of CHECK_SIZES) {
+  test(`check 10: two requests leave 3 of 5 reserved numbers (${device})`, async ({ scenario, openApp }) => {
+    await createReadyPile(scenario);
+    const page = await openApp(scenario.users.dispatcher, { size });
+    await openTab(page, 'DeliveryNumbers');
+    await page.getByRole('textbox', { name: 'Numbers to reserve' }).fill('5');
+    await pressButton(page, 'Reserve');
+    await expect(getShownText(page, '5 left')).toBeVisible();
+
+    for (const remainder of ['70 fm', '40 fm']) {
+      await startPileRequest(page);
+      await getQuantityField(page).fill('30');
+      await continueToRecipient(page, 'Adler');
+      await pressButton(page, 'Send');
+      await expect(getPileCards(page)).toContainText(remainder);
+    }
+
+    await openTab(page, 'DeliveryNumbers');
+    await expect(getShownText(page, '3 left')).toBeVisible();
+  });
+}
+
+test('a ready pile becomes a sent request in at most 5 taps, without typing', async ({
+  scenario,
+  openApp,
+}) => {
+  await createReadyPile(scenario);
+  const page = await openApp(scenario.users.dispatcher);
+  await openTab(page, 'Timber');
+  const inputCounts = await page.evaluateHandle(() => {
+    const counts = { taps: 0, edits: 0 };
+    document.addEventListener('pointerdown', () => counts.taps++, true);
+    document.addEventListener('input', () => counts.edits++, true);
+    return counts;
+  });
+
+  await getPileCards(page).getByRole('button', { name: 'Request transport' }).click();
+  await continueToRecipient(page, 'Bauer');
+  await pressButton(page, 'Send');
+
+  await expect
+    .poll(() => pullPileTransports(scenario))
+    .toMatchObject([
+      {
+        status: 'assigned',
+        quantity: 100,
+        haulierId: scenario.hauliers.b.id,
+        destinationId: scenario.locations.mill.id,
+      },
+    ]);
+  expect(await inputCounts.jsonValue()).toEqual({ taps: 5, edits: 0 });
+});
+
+test('a request made offline gets its number from the hub and keeps its reply deadline', async ({
+  scenario,
+  openApp,
+}) => {
+  await createReadyPile(scenario);
+  const page = await openApp(scenario.users.dispatcher);
+  await setOffline(page, true);
+  await startPileRequest(page);
+  await continueToRecipient(page, 'Adler');
+  await page.getByRole('switch', { name: 'Exchange as fallback' }).click();
+  await page.getByRole('radio', { name: '2 hours' }).click();
+  await pressButton(page, 'Send');
+  await waitForToast(page, 'It goes out with the next connection');
+  expect(await pullPileTransports(scenario)).toEqual([]);
+
+  await setOffline(page, false);
+
+  await expect
+    .poll(() => pullPileTransports(scenario))
+    .toMatchObject([
+      {
+        status: 'assigned',
+        fallbackToExchange: true,
+        replyDeadline: expect.any(String),
+        deliveryNumber: expect.any(String),
+      },
+    ]);
+});
+
+test('asking for more than remains on a pile needs a confirmation', async ({ scenario, openApp }) => {
+  await createReadyPile(scenario);
+  const page = await openApp(scenario.users.dispatcher);
+  await startPileRequest(page);
+  await getQuantityField(page).fill('112,5');
+  await pressButton(page, 'Next');
+
+  await expect(page.getByRole('dialog')).toContainText('112.5 fm, but by the harvest report 100 fm remain');
+  await confirmDialog(page, 'Request anyway');
+  await expect(page.getByRole('button', { name: 'Destination:' })).toBeVisible();
+});
+
+test('split lines go to their own recipients, and the preview shows only the posted part', async ({
+  scenario,
+  openApp,
+}) => {
+  await createReadyPile(scenario);
+  const page = await openApp(scenario.users.dispatcher);
+  await startPileRequest(page);
+  await getQuantityField(page).fill('40');
+  await page.getByRole('switch', { name: 'Split the quantity' }).click();
+  await pressButton(page, 'Into truck loads');
+  await continueToRecipient(page, 'Bauer');
+  await pickOption(page, 'Recipient of part 2', 'Freight exchange');
+  await expect(page.getByTestId('posting-preview')).toContainText('15 fm');
+  await expect(page.getByTestId('posting-preview')).not.toContainText('Talmühle');
+  await pressButton(page, 'Send');
+
+  await expect
+    .poll(() => pullPileTransports(scenario))
+    .toMatchObject([
+      { quantity: 25, status: 'assigned', haulierId: scenario.hauliers.b.id },
+      { quantity: 15, status: 'posted' },
+    ]);
+});
+
+test('a request from nothing is saved as a draft and sent later', async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.client);
+  await openTab(page, 'Timber');
+  await pressButton(page, 'Request without a pile');
+  await pickOption(page, 'Pickup location', 'Eichberg');
+  await pickOption(page, 'Article', 'Beech pulpwood');
+  await getQuantityField(page).fill('38');
+  await pressButton(page, 'Save as a draft');
+  await expect(getOrderOverview(page)).toContainText('Draft');
+
+  await pressButton(page, 'Review and send');
+  await pressButton(page, 'Next');
+  await pickOption(page, 'Destination', 'Talmühle');
+  await pressButton(page, 'Next');
+  await page.getByRole('radio', { name: 'Freight exchange' }).click();
+  await pressButton(page, 'Send');
+
+  await expect(getOrderOverview(page)).toContainText('Posted');
+  await expect(getOrderOverview(page)).toContainText('38 rm');
+  await waitUntilSynced(page);
+});
+
+test('a returned draft whose window is over cannot be sent', async ({ scenario, openApp }) => {
+  const orderId = await scenario.createTransport({
+    plannedStart: getDateInDays(-9),
+    plannedEnd: getDateInDays(-3),
+  });
+  await scenario.applyChanges(scenario.users.driverA, { kind: 'declineOrder', orderId, note: 'No truck.' });
+  const page = await openApp(scenario.users.dispatcher);
+  await openOrder(page, 'Müllerschlag');
+  await pressButton(page, 'Review and send');
+  await pressButton(page, 'Next');
+  await page.getByRole('button', { name: 'Destination:' }).waitFor();
+  await pressButton(page, 'Next');
+
+  await expect(getShownText(page, 'This window is over')).toBeVisible();
+});
+
+test('tablet: rotating in the middle of a request loses nothing', async ({ scenario, openApp }) => {
+  await createReadyPile(scenario);
+  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+  const description = page.getByRole('textbox', { name: 'Service description' });
+  await startPileRequest(page);
+  await getQuantityField(page).fill('42.5');
+  await pressButton(page, 'Next');
+  await description.fill('Snow chains needed');
+
+  await resizeWindow(page, 'phone');
+  await resizeWindow(page, 'portrait');
+
+  await expect(description).toHaveValue('Snow chains needed');
+  await expect(page.getByTestId('document-preview')).toContainText('42.5 fm');
+  await expect(page.getByTestId('document-preview')).toContainText('Snow chains needed');
+});
+
+test('a dispatcher writes off the rest of a pile', async ({ scenario, openApp }) => {
+  const { orderId, source } = await scenario.createHarvestedOrder();
+  await scenario.createDeliveredTransport({ source, quantity: 96.5 });
+  const page = await openApp(scenario.users.dispatcher);
+  await openTab(page, 'Timber');
+  await getPileCards(page).getByText('Müllerschlag').click();
+  await pressButton(page, 'Write off');
+  await confirmDialog(page, 'Write off', 'Rotten');
+
+  await expect(page.getByTestId('detail-pane').getByTestId('pile-writtenOff')).toContainText('3.5');
+  await expect
+    .poll(async () => (await scenario.pullOrder(orderId)).writeOffs)
+    .toMatchObject([{ quantity: 3.5 }]);
+});
