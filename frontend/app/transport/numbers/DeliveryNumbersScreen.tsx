@@ -76,6 +76,7 @@ function BlockCard({ expiresAt, numbers }: { expiresAt: string; numbers: Deliver
 }
 
 function PoolView({ pool }: { pool: DeliveryNumber[] }): ReactElement {
+  const { t } = useTranslation();
   const expiryInstants = [...new Set(pool.map(({ expiresAt }) => expiresAt))];
   return (
     <ColumnGrid minColumnWidth={300} maxColumns={2} gap="lg">
