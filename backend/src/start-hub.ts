@@ -1,4 +1,4 @@
-import { once, setMaxListeners } from 'node:events';
+import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { access, constants, mkdir } from 'node:fs/promises';
@@ -58,7 +58,6 @@ export async function startHub(settings: HubSettings): Promise<RunningHub> {
   const logger = createLogger(settings.logLevel);
   const database = connectDatabase(settings, logger);
   const shutdown = new AbortController();
-  setMaxListeners(0, shutdown.signal);
   const changeListener = new ChangeListener(settings.databaseUrl, logger);
   const context: HubContext = { settings, database, logger, changeListener, shutdownSignal: shutdown.signal };
   const server = createServer(

@@ -53,6 +53,25 @@ describe('a stored order', () => {
 });
 
 describe('a split', () => {
+  test("does not deadlock with an edit of the site's routes", async ({
+    hub,
+    scenario,
+    client,
+    dispatcher,
+    blocker,
+  }) => {
+    const split = buildSplit(await scenario.createTransport());
+    await blocker.raw('lock table receipts in share mode');
+    const splitResults = dispatcher.submitChanges([split]);
+    await waitForBlockedQueries(hub, 1);
+    const routeResults = client.submitChanges([
+      { kind: 'saveRoutes', locationId: scenario.locations.site.id, exitPath: [] },
+    ]);
+    await waitForBlockedQueries(hub, 2);
+    await blocker.commit();
+    expect(listOutcomes((await Promise.all([splitResults, routeResults])).flat())).toEqual(['ok', 'ok']);
+  });
+
   test("moves the parent's delivery number to the first child", async ({ scenario, dispatcher }) => {
     const { order } = await scenario.pullOrder(await scenario.createTransport());
     const split = buildSplit(order.id);

@@ -59,10 +59,23 @@ export async function loadReferencedRecords(
   return { ...NO_RECORDS, ...records };
 }
 
-/** Loads locations with the lock that a new order's foreign key check would otherwise take out of lock order. */
-export async function lockLocationKeys(transaction: Transaction, ids: string[]): Promise<Location[]> {
-  if (ids.length === 0) return [];
-  return queryRows(transaction, 'select * from locations where id = any(:ids) order by id for key share', {
-    ids,
-  });
+/**
+ * Loads the locations with `locationIds` and those of the orders with `orderIds`. Takes the lock that a new
+ * order's foreign key check would otherwise take out of lock order.
+ */
+export async function lockLocationKeys(
+  transaction: Transaction,
+  locationIds: string[],
+  orderIds: string[],
+): Promise<Location[]> {
+  if (locationIds.length === 0 && orderIds.length === 0) return [];
+  return queryRows(
+    transaction,
+    `select * from locations
+     where id = any(:locationIds || array(
+       select unnest(array[location_id, destination_id]) from orders where id = any(:orderIds)
+     ))
+     order by id for key share`,
+    { locationIds, orderIds },
+  );
 }

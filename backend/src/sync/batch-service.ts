@@ -28,16 +28,20 @@ function createGetter<Row>(rows: Row[], key: keyof Row): (value: string) => Row 
   return (value) => rowsByKey.get(value);
 }
 
+/** The children of a split inherit the parent's locations and haulier, which the change does not name. */
+function listSplitOrderIds(changes: readonly Change[]): string[] {
+  return changes.filter((change) => change.kind === 'splitOrder').map((change) => change.orderId);
+}
+
 async function loadMasterLookup(
   transaction: Transaction,
   caller: Caller,
   changes: readonly Change[],
   { locations, orders }: { locations: Location[]; orders: OrderWorkingSet },
 ): Promise<MasterLookup> {
-  // The children of a split inherit the parent's haulier, which the change does not name.
-  const inheritedHaulierIds = changes
-    .filter((change) => change.kind === 'splitOrder')
-    .map((change) => orders.getOrder(change.orderId)?.order.haulierId ?? null);
+  const inheritedHaulierIds = listSplitOrderIds(changes).map(
+    (orderId) => orders.getOrder(orderId)?.order.haulierId ?? null,
+  );
   const { articles, foresters, hauliers } = await loadReferencedRecords(transaction, {
     articles: listChangeReferences(changes, 'articleCodes'),
     foresters: listChangeReferences(changes, 'foresterIds'),
@@ -91,7 +95,11 @@ export async function writeBatch<Result>(
 ): Promise<Result> {
   const { transaction, restoredAt } = scope;
   const openOrderIds = await lockEditedLocations(transaction, changes);
-  const locations = await lockLocationKeys(transaction, listChangeReferences(changes, 'locationIds'));
+  const locations = await lockLocationKeys(
+    transaction,
+    listChangeReferences(changes, 'locationIds'),
+    listSplitOrderIds(changes),
+  );
 
   return writeOrders(scope, [...changes.flatMap(listReferencedOrderIds), ...openOrderIds], async (orders) => {
     const master = await loadMasterLookup(transaction, caller, changes, { locations, orders });
