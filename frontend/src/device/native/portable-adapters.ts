@@ -7,6 +7,8 @@ import type { ServiceAdapters, Unsubscribe } from '../service-adapters';
 import { openSqliteConnection } from './sqlite-connection';
 
 function subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe {
+  // `AppState` emits only changes, and the long poll must start in an app that opens in the foreground.
+  listener(AppState.currentState !== 'background');
   // iOS reports `inactive` during a permission prompt or in the app switcher, where the app still runs.
   const subscription = AppState.addEventListener('change', (state) => {
     if (state !== 'inactive') listener(state === 'active');
