@@ -1,6 +1,13 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
-import { Logger as WorkerLogger, parseCronItems, run, runMigrations, type Runner } from 'graphile-worker';
+import {
+  Logger as WorkerLogger,
+  parseCronItems,
+  run,
+  runMigrations,
+  type RunnerOptions,
+  type WorkerEvents,
+} from 'graphile-worker';
 import pg from 'pg';
 import { buildConnectionConfig } from './database';
 import type { HubContext } from './hub-context';
@@ -34,9 +41,12 @@ export async function migrateJobQueue(databaseUrl: string): Promise<void> {
   }
 }
 
-async function startWorkers(context: HubContext, jobs: JobDefinition[], pgPool: pg.Pool): Promise<Runner> {
-  const runner = await run({
-    pgPool,
+function waitBeforeRestart(): Promise<void> {
+  return delay(RESTART_DELAY_MS, undefined, { ref: false });
+}
+
+function buildRunnerOptions(context: HubContext, jobs: JobDefinition[]): RunnerOptions {
+  return {
     logger: SILENT_LOGGER,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
@@ -48,33 +58,43 @@ async function startWorkers(context: HubContext, jobs: JobDefinition[], pgPool: 
     parsedCronItems: parseCronItems(
       jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
     ),
-  });
-  runner.events.on('job:error', ({ job, error }) => {
-    context.logger.warn({ err: error, job: job.task_identifier, attempt: job.attempts }, 'Job failed');
-  });
-  return runner;
+  };
 }
 
-/** Runs `jobs` until `stop` is called, and restarts the workers when a database failure stops them. */
+/**
+ * Runs `jobs` until `stop` is called. After a database failure it replaces the workers and unlocks their
+ * jobs: graphile-worker may have stopped, or cached the error of its first query and so never fetch again.
+ */
 export function startJobRunner(context: HubContext, jobs: JobDefinition[]): JobRunner {
-  const pgPool = createQueuePool(context.settings.databaseUrl);
+  const { database, logger, settings } = context;
+  const pgPool = createQueuePool(settings.databaseUrl);
   const stopRequest = new AbortController();
   const stopRequested = once(stopRequest.signal, 'abort');
-  const failedPoolIds = new Set<string>();
+  let workerPoolId: string | undefined;
 
   async function runWorkers(): Promise<void> {
-    await unlockWorkerPools(context.database, [...failedPoolIds]);
-    failedPoolIds.clear();
-    const runner = await startWorkers(context, jobs, pgPool);
-    runner.events.on('pool:fatalError', ({ workerPool }) => failedPoolIds.add(workerPool.id));
-    await Promise.race([runner.promise, stopRequested]);
-    if (stopRequest.signal.aborted) await runner.stop();
+    if (workerPoolId) await unlockWorkerPools(database, [workerPoolId]);
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({ workerPool }) => (workerPoolId = workerPool.id));
+    events.on('job:error', ({ job, error }) => {
+      logger.warn({ err: error, job: job.task_identifier, attempt: job.attempts }, 'Job failed');
+    });
+    // Stopping a runner whose LISTEN is still failing makes it release its connection twice.
+    const fetchFailed = once(events, 'worker:getJob:error').then(waitBeforeRestart);
+    const runner = await run({ ...buildRunnerOptions(context, jobs), pgPool, events });
+    // After a failure to store a result, `runner.promise` can stay pending although the workers have ended.
+    const workersEnded = once(events, 'pool:gracefulShutdown:complete').then(waitBeforeRestart);
+    const runnerEnded = Promise.race([runner.promise, workersEnded]);
+    await Promise.race([runnerEnded, fetchFailed, stopRequested]);
+    // `stop` rejects if the runner has stopped by itself.
+    runner.stop().catch(() => undefined);
+    await runnerEnded;
   }
 
   async function superviseWorkers(): Promise<void> {
     while (!stopRequest.signal.aborted) {
-      await runWorkers().catch((error: unknown) => context.logger.warn({ err: error }, 'Job runner failed'));
-      await Promise.race([delay(RESTART_DELAY_MS, undefined, { ref: false }), stopRequested]);
+      await runWorkers().catch((error: unknown) => logger.warn({ err: error }, 'Job runner failed'));
+      await Promise.race([waitBeforeRestart(), stopRequested]);
     }
     await pgPool.end();
   }

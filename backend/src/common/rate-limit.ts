@@ -42,7 +42,7 @@ export async function consumeRateLimits(database: Database, limits: RateLimit[])
 
 /**
  * Counts `attempt` only if it fails by returning undefined. It is counted first and refunded on success,
- * so that parallel attempts cannot exceed a limit.
+ * so that parallel attempts cannot exceed a limit. A success also resets the first of `limits`.
  */
 export async function limitFailedAttempts<Result>(
   database: Database,
@@ -52,7 +52,9 @@ export async function limitFailedAttempts<Result>(
   await consumeRateLimits(database, limits);
   const result = await attempt();
   if (result === undefined) return undefined;
-  for (const limit of limits) await createLimiter(database, limit).reward(hashKey(limit));
+  const [firstLimit, ...widerLimits] = limits;
+  if (firstLimit) await createLimiter(database, firstLimit).delete(hashKey(firstLimit));
+  for (const limit of widerLimits) await createLimiter(database, limit).reward(hashKey(limit));
   return result;
 }
 
