@@ -197,6 +197,12 @@ describe('confidentiality', () => {
     expect(JSON.stringify(aggregate.documents)).not.toMatch(new RegExp(`Adler|${scenario.hauliers.a.id}`));
   });
 
+  test('a haulier does not get the request that preceded their freight order', async () => {
+    const orderId = await scenario.createTransport({ target: EXCHANGE_TARGET });
+    await (await scenario.getSession(scenario.users.driverB)).fetchBody(`/exchange/${orderId}/accept`, {});
+    expect(await listStatusChains(orderId, scenario.users.driverB)).toEqual(['freightOrder: accepted']);
+  });
+
   test('a haulier’s file does not refer to a predecessor’s', async () => {
     const file = await readRevision(
       await createReassignedTransport(),

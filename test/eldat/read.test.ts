@@ -239,6 +239,8 @@ test.each([
   ['2026-02-09T22:59:59Z', '2026-02-09'],
   ['2026-02-09T23:59:59Z', '2026-02-09'],
   ['2026-02-10T00:00:00+02:00', '2026-02-10'],
+  ['2026-02-09T19:00:00-04:00', '2026-02-10'],
+  ['2026-02-10 08:00:00+0100', '2026-02-10'],
   ['2026-02-10', '2026-02-10'],
 ])('reads the day of %s as %s', async (dateTime, expectedDay) => {
   const fileText = editSample('harvest-report', ({ wood_data }) => (wood_data.felling_date = dateTime));

@@ -56,7 +56,11 @@ export function filterOrderForReader(aggregate: OrderAggregate, reader: Reader):
     notes: aggregate.notes.filter(isReadable),
     photos: aggregate.photos.filter(isReadable),
     loads: aggregate.loads.filter(isReadable),
-    documents: aggregate.documents.filter(isReadable),
+    // A request's revisions may date from before another haulier had the order, and quote texts meant for them.
+    documents: aggregate.documents.filter(
+      (revision) =>
+        isReadable(revision) && (reader.haulierId === null || revision.kind !== 'transportRequest'),
+    ),
     transmissions: aggregate.transmissions.filter(({ senderOrgId }) => senderOrgId === reader.orgId),
   };
 }

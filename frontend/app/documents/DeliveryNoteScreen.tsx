@@ -2,6 +2,7 @@ import { getDeliveryNoteId } from '@stammweg/domain';
 import { describeDocument, DOCUMENT_LABELS, type ReadableRow } from '@stammweg/domain/eldat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CORNER, createThemedStyles, SPACE } from '../../constants';
 import { AppText, ColumnGrid, ContentCard, Divider, HStack, ScreenFrame, VStack } from '../../src/components';
 import type { OrderDocument } from '../../src/services/document-queries';
@@ -49,36 +50,40 @@ function DeliveryNote({ document }: { document: OrderDocument }): ReactElement {
 
   return (
     <ScreenFrame title={t('documents.deliveryNote')}>
-      <ColumnGrid minColumnWidth={340} maxColumns={2} gap="lg">
-        <ContentCard style={styles.card} testID="delivery-note">
-          <VStack gap="none">
-            <LargeLabel text={t('documents.noteNumber')} />
-            <AppText variant="display" isTabular selectable>
-              {number}
-            </AppText>
-          </VStack>
-          <VStack gap="xs">
-            <LargeLabel text={DOCUMENT_LABELS.plate[locale.language]} />
-            <HStack>
-              <AppText variant="display" style={styles.plate}>
-                {latest.facts.plate}
+      <View testID="delivery-note">
+        <ColumnGrid minColumnWidth={340} maxColumns={2} gap="lg">
+          <ContentCard style={styles.card}>
+            <VStack gap="none">
+              <LargeLabel text={t('documents.noteNumber')} />
+              <AppText variant="display" isTabular selectable>
+                {number}
               </AppText>
-            </HStack>
-          </VStack>
-          <Divider />
-          <VStack gap="none">
-            <LargeLabel text={DOCUMENT_LABELS.goods[locale.language]} />
-            <AppText variant="display" color="primary" isTabular>
-              {goods?.amount}
-            </AppText>
-            <AppText variant="heading">{goods?.value}</AppText>
-            <AppText variant="bodyLarge">{[goods?.details[0], pileLabel].filter(Boolean).join('\n')}</AppText>
-          </VStack>
-        </ContentCard>
-        {[ROUTE_ROW_KEYS, PARTY_ROW_KEYS, REFERENCE_ROW_KEYS]
-          .map((keys) => rows.filter(({ key }) => keys.includes(key)))
-          .map((cardRows) => cardRows[0] && <LargeRowCard key={cardRows[0].key} rows={cardRows} />)}
-      </ColumnGrid>
+            </VStack>
+            <VStack gap="xs">
+              <LargeLabel text={DOCUMENT_LABELS.plate[locale.language]} />
+              <HStack>
+                <AppText variant="display" style={styles.plate}>
+                  {latest.facts.plate}
+                </AppText>
+              </HStack>
+            </VStack>
+            <Divider />
+            <VStack gap="none">
+              <LargeLabel text={DOCUMENT_LABELS.goods[locale.language]} />
+              <AppText variant="display" color="primary" isTabular>
+                {goods?.amount}
+              </AppText>
+              <AppText variant="heading">{goods?.value}</AppText>
+              <AppText variant="bodyLarge">
+                {[goods?.details[0], pileLabel].filter(Boolean).join('\n')}
+              </AppText>
+            </VStack>
+          </ContentCard>
+          {[ROUTE_ROW_KEYS, PARTY_ROW_KEYS, REFERENCE_ROW_KEYS]
+            .map((keys) => rows.filter(({ key }) => keys.includes(key)))
+            .map((cardRows) => cardRows[0] && <LargeRowCard key={cardRows[0].key} rows={cardRows} />)}
+        </ColumnGrid>
+      </View>
       {canSend && <SendDocumentButton document={document} revision={latest} variant="outline" />}
       <TransmissionList documents={[document]} />
     </ScreenFrame>

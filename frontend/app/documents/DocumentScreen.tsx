@@ -2,9 +2,19 @@ import { findDeliveryNoteLoadId } from '@stammweg/domain';
 import { DOCUMENT_KIND_NAMES, getDocumentNumber } from '@stammweg/domain/eldat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, FormLayout, IconButton, RowGroup, ScreenFrame, Section } from '../../src/components';
+import {
+  Banner,
+  Button,
+  ChipBar,
+  ChoiceChip,
+  FormLayout,
+  IconButton,
+  RowGroup,
+  ScreenFrame,
+  Section,
+} from '../../src/components';
 import { useLanguage } from '../../src/i18n';
-import { joinMetaParts } from '../../src/lib';
+import { joinMetaParts, useLayoutSize } from '../../src/lib';
 import type { OrderDocument, ReadableRevision } from '../../src/services/document-queries';
 import type { StackScreenProps } from '../navigation/types';
 import { useAppNavigation } from '../navigation/use-app-navigation';
@@ -16,6 +26,7 @@ import { SendDocumentButton } from './SendDocumentButton';
 import { TransmissionList } from './TransmissionList';
 
 interface RevisionListProps {
+  /** Newest first. */
   revisions: ReadableRevision[];
   selected: ReadableRevision;
   onSelect: (sequence: number) => void;
@@ -26,7 +37,7 @@ function RevisionList({ revisions, selected, onSelect }: RevisionListProps): Rea
   return (
     <Section title={t('documents.revisions')}>
       <RowGroup>
-        {[...revisions].reverse().map((revision) => (
+        {revisions.map((revision) => (
           <RevisionRow
             key={revision.sequence}
             revision={revision}
@@ -40,15 +51,38 @@ function RevisionList({ revisions, selected, onSelect }: RevisionListProps): Rea
   );
 }
 
+/** On a phone the list of revisions is far below the document. */
+function RevisionBar({ revisions, selected, onSelect }: RevisionListProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ChipBar label={t('documents.revisions')}>
+      {revisions.map(({ sequence }) => (
+        <ChoiceChip
+          key={sequence}
+          label={t('documents.revision', { sequence })}
+          isSelected={sequence === selected.sequence}
+          onPress={() => onSelect(sequence)}
+        />
+      ))}
+    </ChipBar>
+  );
+}
+
 function DocumentRevisions({ document }: { document: OrderDocument }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useAppNavigation();
+  const isPhone = useLayoutSize() === 'phone';
   const [selectedSequence, setSelectedSequence] = useState<number | null>(null);
   const { orderId, revisions, latest, canSend } = document;
   const revision = revisions.find(({ sequence }) => sequence === selectedSequence) ?? latest;
   const previous = revisions[revisions.indexOf(revision) - 1];
   const loadId = findDeliveryNoteLoadId(revision);
+  const listProps = {
+    revisions: [...revisions].reverse(),
+    selected: revision,
+    onSelect: setSelectedSequence,
+  };
 
   return (
     <ScreenFrame
@@ -67,13 +101,14 @@ function DocumentRevisions({ document }: { document: OrderDocument }): ReactElem
           />
         )
       }
+      toolbar={isPhone && revisions.length > 1 && <RevisionBar {...listProps} />}
       footer={canSend && <SendDocumentButton document={document} revision={revision} isLarge />}
     >
       <FormLayout
         showsSummaryOnPhone
         summary={
           <>
-            <RevisionList revisions={revisions} selected={revision} onSelect={setSelectedSequence} />
+            <RevisionList {...listProps} />
             <TransmissionList documents={[document]} />
           </>
         }

@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import type { Page } from '@playwright/test';
+import { loadSample } from '../../eldat/sample-files';
 import { openTab, pickFile } from './app-actions';
 import { getShownByTestId } from './order-actions';
 
@@ -17,7 +16,9 @@ export async function openImport(page: Page, newOrderLabel = 'New order') {
 }
 
 export async function pickSampleFile(page: Page, sampleName: string, buttonLabel = 'Choose file') {
-  const fileName = `${sampleName}.eldat`;
-  const content = readFileSync(path.join(__dirname, '../../eldat/samples', fileName));
-  await pickFile(page.getByRole('button', { name: buttonLabel }), fileName, content);
+  await pickFile(
+    page.getByRole('button', { name: buttonLabel }),
+    `${sampleName}.eldat`,
+    loadSample(sampleName),
+  );
 }

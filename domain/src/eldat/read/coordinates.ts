@@ -1,3 +1,4 @@
+import type { Converter } from 'proj4';
 import type { LatLng } from '../../model/primitives';
 import type { DocumentRoute } from '../content';
 import { measureRoute } from '../resolve-content';
@@ -56,12 +57,22 @@ function readDegrees(coordinate: RawCoordinate): LatLng | null {
   return isInDegreeRange(coordinate) && !hasSwappedAxes ? { lat, lng } : null;
 }
 
+const convertersByDefinition = new Map<string, Promise<Converter>>();
+
+/** Few files need proj4, so the app does not evaluate it at start. */
+function loadConverter({ definition }: ProjectedSystem): Promise<Converter> {
+  const converter =
+    convertersByDefinition.get(definition) ??
+    import('proj4').then(({ default: proj4 }) => proj4(definition, 'WGS84'));
+  convertersByDefinition.set(definition, converter);
+  return converter;
+}
+
 async function convertToDegrees(coordinate: RawCoordinate, system: ProjectedSystem): Promise<LatLng | null> {
-  // Few files need proj4, so the app does not evaluate it at start.
-  const { default: proj4 } = await import('proj4');
+  const converter = await loadConverter(system);
   const { longitude, latitude: northing } = coordinate;
   const easting = longitude > system.eastingPrefix ? longitude - system.eastingPrefix : longitude;
-  const { x: lng, y: lat } = proj4(system.definition, 'WGS84', { x: easting, y: northing });
+  const { x: lng, y: lat } = converter.forward({ x: easting, y: northing });
   const isInZone =
     Math.abs(lng - system.centralMeridian) <= MAX_MERIDIAN_OFFSET_DEGREES && isBetween(lat, 35, 72);
   return isInZone

@@ -12,14 +12,36 @@ const requiredText = z
   .transform((value) => removeUnstorableCharacters(String(value)).normalize('NFC').trim());
 const text = requiredText.nullish().transform((value) => value ?? '');
 const code = text.transform((value) => value.toLowerCase());
+/** Also takes a space in place of the T, and an offset without a colon, as schema validators do. */
 const dateTime = z
-  .union([z.iso.datetime({ offset: true, local: true }), z.iso.date()])
-  .refine((value) => value >= '1970' && value < '2199')
+  .string()
+  .toUpperCase()
+  .transform((value) => value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.union([z.iso.datetime({ offset: true, local: true }), z.iso.date()]))
+  .refine((value) => value >= '1971' && value < '2199')
   .nullish();
 
-/** Accepts a list, a single entry or nothing, because the versions differ in which fields are lists. */
-function listOf<Entry extends z.ZodType>(entry: Entry): z.ZodType<z.output<Entry>[]> {
-  return z.preprocess((value) => [value ?? []].flat(), z.array(entry)).default([]);
+/**
+ * Accepts a list, a single entry or nothing, because the versions differ in which fields are lists.
+ * Unlike `z.array`, it stops at the first invalid entry, so a large broken file is refused quickly.
+ */
+function listOf<Entry extends z.ZodType>(entrySchema: Entry): z.ZodType<z.output<Entry>[]> {
+  return z
+    .unknown()
+    .optional()
+    .transform((value, context) => {
+      const entries: z.output<Entry>[] = [];
+      for (const entry of [value ?? []].flat()) {
+        const result = entrySchema.safeParse(entry);
+        if (!result.success) {
+          const entryPath = Array.isArray(value) ? [entries.length] : [];
+          context.addIssue({ code: 'custom', path: [...entryPath, ...(result.error.issues[0]?.path ?? [])] });
+          break;
+        }
+        entries.push(result.data);
+      }
+      return entries;
+    });
 }
 
 const point = z.object({ longitude: z.number(), latitude: z.number() });
@@ -62,7 +84,7 @@ const measuredWood = z.object({
 const measurement = z.object({
   estimate: listOf(measuredWood),
   log: listOf(measuredWood),
-  sample: listOf(measuredWood).catch([]),
+  sample: listOf(measuredWood.nullable().catch(null)),
 });
 
 const pile = z.object({

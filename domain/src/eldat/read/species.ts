@@ -14,7 +14,7 @@ export function listMeasuredShares(pile: RawPile, lot: RawLot | undefined): Spec
     .flatMap((measurement) =>
       measurement ? [...measurement.estimate, ...measurement.log, ...measurement.sample] : [],
     )
-    .filter((entry) => entry.species);
+    .flatMap((entry) => (entry?.species ? entry : []));
   if (measuredWood.length > 0) {
     return groupBy(measuredWood, (entry) => entry.species).map((entries) => ({
       species: entries[0].species,

@@ -1,6 +1,4 @@
-import { tz } from '@date-fns/tz';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
+import { tzOffset } from '@date-fns/tz';
 import type { DocumentContent, DocumentPlace } from '../content';
 import { deriveUuid } from '../derived-id';
 import { ELDAT_MESSAGE_BY_KIND, ELDAT_STATUS_IDS, ELDAT_TIME_ZONE, type DocumentEnvelope } from '../envelope';
@@ -23,7 +21,10 @@ const BUSINESS_CERTIFICATE_TYPES = { pefc: 'pefc', fsc: 'fscf' } as const;
 
 function writeDay(plainDate: string | null, localTime: string): string | undefined {
   if (plainDate === null) return undefined;
-  return formatISO(parseISO(`${plainDate}T${localTime}`, { in: tz(ELDAT_TIME_ZONE) }));
+  const localDateTime = `${plainDate}T${localTime}`;
+  // Standard time is close enough to find the offset, because no time that we write is near a clock change.
+  const offsetHours = tzOffset(ELDAT_TIME_ZONE, new Date(`${localDateTime}+01:00`)) / 60;
+  return `${localDateTime}+0${offsetHours}:00`;
 }
 
 function writeForestry(place: DocumentPlace | null): object | undefined {
