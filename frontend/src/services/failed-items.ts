@@ -39,24 +39,40 @@ export interface FailedItemCommands {
   discardFailedItem: (itemId: string) => Promise<void>;
 }
 
-export async function listFailedItems(sql: SqlSession, subjectIds?: readonly string[]): Promise<FailedItem[]> {
+export async function listFailedItems(
+  sql: SqlSession,
+  subjectIds?: readonly string[],
+): Promise<FailedItem[]> {
   const user = await requireUser(sql);
   const failedItems: FailedItem[] = [];
-  for (const { item, rejection } of await listOutboxEntries(sql, { userId: user.id, states: ['failed'], subjectIds })) {
+  for (const { item, rejection } of await listOutboxEntries(sql, {
+    userId: user.id,
+    states: ['failed'],
+    subjectIds,
+  })) {
     if (!rejection) continue;
     const { id, payload: change, createdAt } = item;
     const orderId = isOrderChange(change) ? change.orderId : null;
     const row = await findOrderRow(sql, orderId);
     const location = await findRecord(sql, 'location', row?.locationId ?? getSubjectId(change));
-    failedItems.push({ id, change, createdAt, rejection, orderId, orderNumber: row?.number ?? null, locationName: location?.name ?? null });
+    failedItems.push({
+      id,
+      change,
+      createdAt,
+      rejection,
+      orderId,
+      orderNumber: row?.number ?? null,
+      locationName: location?.name ?? null,
+    });
   }
   return failedItems;
 }
 
 /** The new id gets past the hub's receipt. The item keeps its sequence, its time and its base version. */
-export function buildRetryEntry(entry: OutboxEntry, itemId: string): OutboxEntry {
+function buildRetryEntry(entry: OutboxEntry, itemId: string): OutboxEntry {
   const { item, rejection } = entry;
-  const payload = rejection?.code === 'deliveryNumberUnavailable' ? removeDeliveryNumbers(item.payload) : item.payload;
+  const payload =
+    rejection?.code === 'deliveryNumberUnavailable' ? removeDeliveryNumbers(item.payload) : item.payload;
   return { ...entry, state: 'queued', item: { ...item, id: itemId, payload } };
 }
 
@@ -77,12 +93,18 @@ async function discardEntry(sql: SqlSession, itemId: string): Promise<Change[]> 
     if (isDependent && entry.item.id !== itemId) discardedEntries.push(entry);
   }
   const changes = listChanges(discardedEntries);
-  await deleteOutboxEntries(sql, discardedEntries.map(({ item }) => item.id));
+  await deleteOutboxEntries(
+    sql,
+    discardedEntries.map(({ item }) => item.id),
+  );
   await projectChanges(sql, user, changes);
   return changes;
 }
 
-export function createFailedItemCommands(context: ServiceContext, requestSync: RequestSync): FailedItemCommands {
+export function createFailedItemCommands(
+  context: ServiceContext,
+  requestSync: RequestSync,
+): FailedItemCommands {
   const { adapters, database } = context;
   return {
     retryFailedItem: async (itemId) => {
@@ -105,7 +127,10 @@ export function createFailedItemCommands(context: ServiceContext, requestSync: R
     },
     discardFailedItem: async (itemId) => {
       const changes = await database.write((sql) => discardEntry(sql, itemId));
-      await deletePhotoFiles(context, changes.filter((change) => change.kind === 'addPhoto'));
+      await deletePhotoFiles(
+        context,
+        changes.filter((change) => change.kind === 'addPhoto'),
+      );
       void requestSync();
     },
   };
