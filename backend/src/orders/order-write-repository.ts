@@ -53,6 +53,7 @@ export async function saveChildren(
       if (row !== previousRows[sortIndex]) changedRows.push({ ...row, sortIndex });
     });
   }
+  if (removedRows.length === 0 && changedRows.length === 0) return;
   await executeForRows(transaction, buildChildDelete(table), removedRows);
   await executeForRows(transaction, buildChildUpsert(table), changedRows);
 }
