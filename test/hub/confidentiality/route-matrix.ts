@@ -18,9 +18,9 @@ const HAULIERS: Relation[] = ['haulier', 'formerHaulier', 'sharedHaulier', 'exch
 const password = SCENARIO_PASSWORD;
 
 function listRecordReaders({ order }: OrderAggregate, { haulierId }: HaulierScoped): Relation[] {
-  if (order.onExchange) return ['owner', 'shared', 'sharedHaulier'];
-  if (haulierId === null) return READERS_BY_TYPE[order.type];
-  return haulierId === order.haulierId ? ['owner', 'haulier', 'shared'] : ['owner', 'shared'];
+  if (order.type === 'felling') return READERS_BY_TYPE.felling;
+  const belongsToCurrentHaulier = haulierId !== null && haulierId === order.haulierId;
+  return belongsToCurrentHaulier ? ['owner', 'haulier', 'shared'] : ['owner', 'shared'];
 }
 
 function buildDocumentProbes({ felling, transport, posting }: OrderHistory, extension: string): Probe[] {
