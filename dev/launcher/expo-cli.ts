@@ -14,9 +14,6 @@ const EXPO_OFFLINE_ENVIRONMENT = {
   BROWSER: 'none',
 };
 
-/** An installed app has all its code in one bundle, so a dynamic import must not need the network here either. */
-const SINGLE_BUNDLE_ENVIRONMENT = { EXPO_NO_METRO_LAZY: '1', EXPO_NO_BUNDLE_SPLITTING: '1' };
-
 /** Runs an Expo CLI command to its end. If it fails, the error's message holds its error output. */
 export async function runExpoCommand(
   projectDirectory: string,
@@ -25,13 +22,7 @@ export async function runExpoCommand(
 ): Promise<void> {
   await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, ...commandArguments], {
     cwd: projectDirectory,
-    env: {
-      ...process.env,
-      ...EXPO_OFFLINE_ENVIRONMENT,
-      ...SINGLE_BUNDLE_ENVIRONMENT,
-      NODE_ENV: 'production',
-      ...environment,
-    },
+    env: { ...process.env, ...EXPO_OFFLINE_ENVIRONMENT, NODE_ENV: 'production', ...environment },
   });
 }
 
@@ -42,13 +33,7 @@ export function spawnExpoServer(
 ): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, 'start', ...startArguments], {
     ...options,
-    env: {
-      ...process.env,
-      ...EXPO_OFFLINE_ENVIRONMENT,
-      ...SINGLE_BUNDLE_ENVIRONMENT,
-      NODE_ENV: 'development',
-      ...environment,
-    },
+    env: { ...process.env, ...EXPO_OFFLINE_ENVIRONMENT, NODE_ENV: 'development', ...environment },
   });
 }
 
