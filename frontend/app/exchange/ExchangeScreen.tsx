@@ -42,6 +42,16 @@ export function ExchangeScreen(): ReactElement {
 
   function renderEmptyView(): ReactElement {
     if (isLoading) return <LoadingView />;
+    if (checkedAt === null) {
+      return (
+        <EmptyView
+          icon="cloud-download-outline"
+          tone="grey"
+          title={t('exchange.notLoadedTitle')}
+          message={t('exchange.neverLoaded')}
+        />
+      );
+    }
     if (openItems.length === 0)
       return (
         <EmptyView

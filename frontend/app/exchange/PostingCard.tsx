@@ -2,9 +2,9 @@ import type { Course, Posting } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { IconName } from '../../constants';
+import { SPACE, type IconName } from '../../constants';
 import { AppText, Button, HStack, Icon, ToneChip, VStack } from '../../src/components';
-import { joinMetaParts, useFormatters } from '../../src/lib';
+import { useFormatters } from '../../src/lib';
 import { KeyFigure, OfferCard } from '../transport/map-list/OfferCard';
 import type { PostingItem } from './use-posting-list';
 
@@ -12,7 +12,7 @@ function FactLine({ icon, text }: { icon: IconName; text: string }): ReactElemen
   return (
     <HStack>
       <Icon name={icon} size={16} />
-      <AppText color="textSecondary" style={styles.factText}>
+      <AppText color="textSecondary" style={styles.text}>
         {text}
       </AppText>
     </HStack>
@@ -30,10 +30,14 @@ export function PostingSummary({
   const { name, forestDistrict } = posting.location;
   return (
     <VStack gap="xs">
-      <AppText variant="subheading">
-        {name}
-        {forestDistrict ? <AppText variant="caption">{joinMetaParts([' ', forestDistrict])}</AppText> : null}
-      </AppText>
+      <HStack isWrapping align="baseline" gap="none" style={styles.heading}>
+        <AppText variant="subheading" style={styles.text}>
+          {name}
+        </AppText>
+        <AppText variant="caption" style={styles.text}>
+          {forestDistrict}
+        </AppText>
+      </HStack>
       <FactLine icon="layers-outline" text={articleName} />
       <FactLine icon="calendar-outline" text={formatWindow(posting.plannedStart, posting.plannedEnd)} />
     </VStack>
@@ -104,4 +108,8 @@ export function PostingCard({
   );
 }
 
-const styles = StyleSheet.create({ factText: { flex: 1 }, acceptButton: { minWidth: 112 } });
+const styles = StyleSheet.create({
+  heading: { columnGap: SPACE.sm },
+  text: { flexShrink: 1 },
+  acceptButton: { minWidth: 112 },
+});

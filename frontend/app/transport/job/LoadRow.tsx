@@ -31,6 +31,7 @@ export function LoadRow({ load, loadNumber, children }: LoadRowProps): ReactElem
         <AppText variant="caption">
           {joinMetaParts([
             load.isLast && t('transport.load.last'),
+            load.noteNumber,
             load.plate,
             load.userName,
             formatInstant(load.arrivedAt ?? load.departedAt ?? load.loadedAt),

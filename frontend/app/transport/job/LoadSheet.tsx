@@ -58,11 +58,12 @@ export function LoadSheet({ aggregate, load, onClose }: LoadSheetProps): ReactEl
   const readEventPosition = useReadEventPosition();
   const [newLoadId] = useState(useCommands().createId);
   const { order } = aggregate;
+  const previousLoad = aggregate.loads.filter(({ userId }) => userId === user.id).at(-1);
   const { unit } = load ?? order;
   const { control, formState, handleSubmit, setValue } = useSchemaForm(loadFormSchema, {
     quantity: formatDecimalInput(load?.quantity ?? suggestLoadQuantity(aggregate, user.id)),
     unit,
-    plate: load?.plate ?? rememberedPlate,
+    plate: load?.plate ?? (rememberedPlate || (previousLoad?.plate ?? '')),
     isLast: load?.isLast ?? null,
     note: '',
   });

@@ -6,7 +6,7 @@ import {
 } from '@stammweg/domain';
 
 /** A driver takes a rest up to this share of a truck load along, instead of returning for it. */
-const TOLERATED_EXCESS = 0.1;
+const TOLERATED_EXCESS = 0.15;
 
 /** Returns null for a unit without a typical load, and for no quantity. */
 export function estimateLoadCount({ quantity, unit }: Amount): number | null {

@@ -8,6 +8,7 @@ import {
   Banner,
   ColumnGrid,
   ContentCard,
+  EmptyView,
   ErrorView,
   HStack,
   IconSquare,
@@ -25,21 +26,24 @@ const EXPIRY_WARNING_DAYS = 5;
 function PoolSummary({ pool }: { pool: DeliveryNumber[] }): ReactElement {
   const { t } = useTranslation();
   const [nextNumber] = pool;
+  if (!nextNumber) {
+    return (
+      <ContentCard>
+        <EmptyView
+          icon="pricetags-outline"
+          title={t('transport.numbers.emptyTitle')}
+          message={t('transport.numbers.emptyMessage')}
+        />
+      </ContentCard>
+    );
+  }
   return (
     <ContentCard>
       <HStack gap="md">
-        <IconSquare icon="pricetags-outline" tone={nextNumber ? 'teal' : 'grey'} size={56} />
+        <IconSquare icon="pricetags-outline" size={56} />
         <VStack gap="none" isFlexible>
-          <AppText variant={nextNumber ? 'title' : 'subheading'}>
-            {nextNumber
-              ? t('transport.numbers.left', { count: pool.length })
-              : t('transport.numbers.emptyTitle')}
-          </AppText>
-          <AppText variant="caption">
-            {nextNumber
-              ? t('transport.numbers.next', { number: nextNumber.value })
-              : t('transport.numbers.emptyMessage')}
-          </AppText>
+          <AppText variant="title">{t('transport.numbers.left', { count: pool.length })}</AppText>
+          <AppText variant="caption">{t('transport.numbers.next', { number: nextNumber.value })}</AppText>
         </VStack>
       </HStack>
     </ContentCard>
@@ -82,9 +86,6 @@ function PoolView({ pool }: { pool: DeliveryNumber[] }): ReactElement {
     <ColumnGrid minColumnWidth={300} maxColumns={2} gap="lg">
       <VStack gap="lg">
         <PoolSummary pool={pool} />
-        <ReservationCard />
-      </VStack>
-      <VStack gap="lg">
         {expiryInstants.map((expiresAt) => (
           <BlockCard
             key={expiresAt}
@@ -92,6 +93,9 @@ function PoolView({ pool }: { pool: DeliveryNumber[] }): ReactElement {
             numbers={pool.filter((entry) => entry.expiresAt === expiresAt)}
           />
         ))}
+      </VStack>
+      <VStack gap="lg">
+        <ReservationCard />
         <Banner icon="phone-portrait-outline" message={t('transport.numbers.explanation')} />
       </VStack>
     </ColumnGrid>

@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { nextMonday } from 'date-fns/nextMonday';
 import { toPlainDate } from '../../../src/lib';
 
-export const WINDOW_PRESETS = ['sevenDays', 'today', 'tomorrow', 'nextWeek'] as const;
+export const WINDOW_PRESETS = ['twoDays', 'sevenDays', 'nextWeek'] as const;
 type WindowPreset = (typeof WINDOW_PRESETS)[number];
 
 export interface PickupWindow {
@@ -18,10 +18,8 @@ export function getPresetWindow(preset: WindowPreset, now: Date): PickupWindow {
   switch (preset) {
     case 'sevenDays':
       return buildWindow(now, 7);
-    case 'today':
-      return buildWindow(now, 1);
-    case 'tomorrow':
-      return buildWindow(addDays(now, 1), 1);
+    case 'twoDays':
+      return buildWindow(now, 2);
     case 'nextWeek':
       return buildWindow(nextMonday(now), 5);
   }

@@ -21,7 +21,8 @@ import { joinMetaParts, toPlainDate, useCurrentTime, useFormatters, useSchemaFor
 import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { OrderFactsCard } from '../OrderFactsCard';
+import { OrderOverviewCard } from '../../orders/detail/OrderOverviewCard';
+import { TimelineSection } from '../../orders/detail/TimelineSection';
 import { OrderLoader } from '../../orders/OrderLoader';
 import { buildTransportTarget, createTargetChoice, EXCHANGE_RECIPIENT } from '../target/target-choice';
 import { PartRecipientField } from './PartRecipientField';
@@ -82,7 +83,14 @@ function SplitForm({ detail }: { detail: OrderDetail }): ReactElement {
         <NextStepButton icon="git-branch-outline" label={t('common.button.save')} onPress={submitForm} />
       }
     >
-      <FormLayout summary={<OrderFactsCard detail={detail} />}>
+      <FormLayout
+        summary={
+          <>
+            <OrderOverviewCard detail={detail} />
+            <TimelineSection aggregate={detail.aggregate} />
+          </>
+        }
+      >
         {order.status === 'accepted' && <Banner tone="amber" message={t('transport.split.reconfirmation')} />}
         <ContentCard>
           <FormProvider {...form}>

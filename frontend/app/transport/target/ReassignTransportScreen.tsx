@@ -14,12 +14,13 @@ import {
   useLeaveGuard,
 } from '../../../src/components';
 import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
-import { toPlainDate, useSchemaForm } from '../../../src/lib';
+import { joinMetaParts, toPlainDate, useSchemaForm } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { OrderLoader } from '../../orders/OrderLoader';
-import { OrderFactsCard } from '../OrderFactsCard';
+import { OrderOverviewCard } from '../../orders/detail/OrderOverviewCard';
+import { TimelineSection } from '../../orders/detail/TimelineSection';
 import {
   buildTransportTarget,
   createTargetChoice,
@@ -65,7 +66,7 @@ function ReassignmentForm({ detail }: { detail: OrderDetail }): ReactElement {
   return (
     <ScreenFrame
       title={t('transport.action.reassign')}
-      subtitle={order.number ?? undefined}
+      subtitle={joinMetaParts([order.number, detail.location?.name])}
       footer={
         <NextStepButton
           icon="swap-horizontal-outline"
@@ -74,7 +75,14 @@ function ReassignmentForm({ detail }: { detail: OrderDetail }): ReactElement {
         />
       }
     >
-      <FormLayout summary={<OrderFactsCard detail={detail} />}>
+      <FormLayout
+        summary={
+          <>
+            <OrderOverviewCard detail={detail} />
+            <TimelineSection aggregate={detail.aggregate} />
+          </>
+        }
+      >
         {detail.haulier && (
           <Banner message={t('transport.action.haulierLosesOrder', { name: detail.haulier.name })} />
         )}

@@ -68,8 +68,7 @@ export const transport: typeof english = {
     windowEnd: 'Bis',
     windowPreset: {
       sevenDays: '7 Tage',
-      today: 'Heute',
-      tomorrow: 'Morgen',
+      twoDays: 'Bis morgen',
       nextWeek: 'Nächste Woche',
     },
     windowEnded: 'Dieser Zeitraum ist vorbei. Wählen Sie ein späteres Datum.',

@@ -66,8 +66,7 @@ export const transport = {
     windowEnd: 'Until',
     windowPreset: {
       sevenDays: '7 days',
-      today: 'Today',
-      tomorrow: 'Tomorrow',
+      twoDays: 'By tomorrow',
       nextWeek: 'Next week',
     },
     windowEnded: 'This window is over. Choose a later date.',
