@@ -31,6 +31,7 @@ export * from './rules/hub-steps';
 export * from './rules/order-fields';
 export * from './rules/permissions';
 export * from './rules/pile-balance';
+export * from './rules/planning';
 export * from './rules/progress';
 export * from './rules/rejection';
 export { listMissingFields } from './rules/validation';

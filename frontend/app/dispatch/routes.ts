@@ -1,10 +1,12 @@
 import { PendingScreen } from '../navigation/PendingScreen';
 import type { AreaRoutes } from '../navigation/types';
+import type { QueueName } from './board/queues';
 
 export type DispatchStackParams = Record<never, never>;
 
 export type DispatchTabParams = {
-  Dispatch: undefined;
+  /** `queue` is the one that a phone or a tablet in portrait lists. */
+  Dispatch: { queue?: QueueName } | undefined;
   Planner: undefined;
 };
 

@@ -1,5 +1,5 @@
-import { PendingScreen } from '../navigation/PendingScreen';
 import type { AreaRoutes } from '../navigation/types';
+import { HomeScreen } from './HomeScreen';
 
 export type HomeStackParams = Record<never, never>;
 
@@ -10,6 +10,6 @@ export type HomeTabParams = {
 export const homeRoutes: AreaRoutes<keyof HomeStackParams, keyof HomeTabParams> = {
   screens: {},
   tabs: {
-    Home: { component: PendingScreen, labelKey: 'common.tab.home', icon: 'home-outline', sortOrder: 10 },
+    Home: { component: HomeScreen, labelKey: 'common.tab.home', icon: 'home-outline', sortOrder: 10 },
   },
 };

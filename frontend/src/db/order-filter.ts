@@ -1,6 +1,13 @@
-import { ORDER_STATUSES, type OrderStatus, type OrderType } from '@stammweg/domain';
+import { ORDER_STATUSES, type OrderAction, type OrderStatus, type OrderType } from '@stammweg/domain';
 import { buildMasterSubquery } from './master-records';
-import { buildCondition, buildFlagCondition, buildSearchCondition, joinConditions, type SqlCondition } from './sql-condition';
+import { VISIBLE_AGGREGATE } from './order-aggregates';
+import {
+  buildCondition,
+  buildFlagCondition,
+  buildSearchCondition,
+  joinConditions,
+  type SqlCondition,
+} from './sql-condition';
 import { IN_LIST } from './sql-session';
 
 /** An order must match every property that is set. A flag that is false does not filter. */
@@ -14,6 +21,10 @@ export interface OrderFilter {
   /** Plain dates. The planned window must overlap them. */
   dateFrom?: string;
   dateTo?: string;
+  /** A plain date. The planned window must end on an earlier day. */
+  endsBefore?: string;
+  /** A plain date. The planned window must start on a later day. */
+  startsAfter?: string;
   locationId?: string;
   haulierId?: string;
   foresterId?: string;
@@ -25,6 +36,12 @@ export interface OrderFilter {
   needsReview?: boolean;
   isUnread?: boolean;
   excludeContainers?: boolean;
+  /** The action of the newest timeline entry. Parses aggregates, so combine it with `statuses`. */
+  lastActions?: readonly OrderAction[];
+  /** A plain date without daily feedback. Parses aggregates, so combine it with `statuses`. */
+  lacksFeedbackOn?: string;
+  /** Parses aggregates, so combine it with `statuses`. */
+  hasUnreleasedTimber?: boolean;
 }
 
 /** Builds the condition on the `order_rows` row `r`. */
@@ -40,6 +57,8 @@ export function buildOrderCondition(filter: OrderFilter): SqlCondition {
     ),
     buildCondition('r.planned_end >= ?', filter.dateFrom),
     buildCondition('r.planned_start <= ?', filter.dateTo),
+    buildCondition('r.planned_end < ?', filter.endsBefore),
+    buildCondition('r.planned_start > ?', filter.startsAfter),
     buildCondition('r.location_id = ?', filter.locationId),
     buildCondition('r.haulier_id = ?', filter.haulierId),
     buildCondition('r.forester_id = ?', filter.foresterId),
@@ -52,6 +71,12 @@ export function buildOrderCondition(filter: OrderFilter): SqlCondition {
     buildFlagCondition('r.needs_review = 1', filter.needsReview),
     buildFlagCondition('r.is_unread = 1', filter.isUnread),
     buildFlagCondition('r.is_container = 0', filter.excludeContainers),
+    buildCondition(`${VISIBLE_AGGREGATE} ->> '$.events[#-1].action' ${IN_LIST}`, filter.lastActions),
+    buildCondition(
+      `? NOT IN (SELECT value ->> 'date' FROM json_each(${VISIBLE_AGGREGATE}, '$.feedback'))`,
+      filter.lacksFeedbackOn,
+    ),
+    buildFlagCondition(`${VISIBLE_AGGREGATE} ->> '$.report.readyForPickup' = 0`, filter.hasUnreleasedTimber),
     buildSearchCondition(filter.search, { 'r.location_id': 'location', 'r.haulier_id': 'haulier' }),
   ]);
 }

@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import type { OrderFilter, OrderSort } from '../db/order-filter';
-import type { OrderFacet, OrderListRow, OrderTotal, TransportSuggestion } from '../db/order-list';
+import type { OrderFacet, OrderListRow, OrderPage, OrderTotal, TransportSuggestion } from '../db/order-list';
 import type { PileFilter, PileTotal, ReadyPile } from '../db/pile-rows';
 import type { ChangeTopic } from '../db/sql-session';
 import type { OrderDetail } from '../services/order-detail';
@@ -52,6 +52,40 @@ function useFilteredQuery<Filter, Data>(
   loadData: (filter: Filter) => Promise<Data>,
 ): UseQueryResult<Data> {
   return useDatabaseQuery(ORDER_TOPICS, [name, filter], () => loadData(filter), { keepPrevious: true });
+}
+
+/** Loads every match at once, so `filter` must bound the result, for example by `ids` or dates. */
+export function useOrderRows(filter: OrderFilter): UseQueryResult<OrderListRow[]> {
+  return useFilteredQuery('orderRows', filter, useServices().queries.listOrderRows);
+}
+
+/** As `useOrderRows`, for an event handler. */
+export function useLoadOrderRows(): (filter: OrderFilter, page?: OrderPage) => Promise<OrderListRow[]> {
+  return useServices().queries.listOrderRows;
+}
+
+export interface OrderPreview {
+  orderCount: number;
+  rows: OrderListRow[];
+}
+
+/** Adds the number of matches and the first `limit` rows to each of `requests`. */
+export function useOrderPreviews<Request extends OrderPage & { filter: OrderFilter }>(
+  requests: readonly Request[],
+): UseQueryResult<(Request & OrderPreview)[]> {
+  const { queries } = useServices();
+
+  async function loadPreview(request: Request): Promise<Request & OrderPreview> {
+    const orderCount = await queries.countOrders(request.filter);
+    const needsRows = orderCount > 0 && request.limit !== 0;
+    return {
+      ...request,
+      orderCount,
+      rows: needsRows ? await queries.listOrderRows(request.filter, request) : [],
+    };
+  }
+
+  return useFilteredQuery('orderPreviews', requests, () => Promise.all(requests.map(loadPreview)));
 }
 
 export function useOrderCount(filter: OrderFilter): UseQueryResult<number> {

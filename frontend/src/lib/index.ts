@@ -5,3 +5,4 @@ export * from './use-android-back';
 export * from './use-current-time';
 export * from './use-layout-size';
 export * from './use-schema-form';
+export * from './use-today';

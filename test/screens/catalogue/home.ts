@@ -1,3 +1,19 @@
 import type { CatalogueScreen } from '../catalogue-screen';
 
-export const HOME_SCREENS: CatalogueScreen[] = [];
+const USERS_BY_SCREEN_NAME = {
+  'home-client': 'client',
+  'home-forester': 'forester',
+  'home-dispatcher': 'dispatcher',
+  'home-haulier': 'haulier1',
+  'home-several-roles': '6',
+} as const;
+
+export const HOME_SCREENS: CatalogueScreen[] = Object.entries(USERS_BY_SCREEN_NAME).map(([name, user]) => ({
+  name,
+  user,
+  open: (page) =>
+    page
+      .getByTestId(/^home-section/)
+      .first()
+      .waitFor(),
+}));

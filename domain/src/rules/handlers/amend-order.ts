@@ -37,7 +37,7 @@ function assertStillMatchesPile(order: Order, context: ChangeContext): void {
 }
 
 /** New terms need the haulier's confirmation, and a new forester has not scheduled anything yet. */
-function getStatusAfterAmendment(status: OrderStatus, changedFields: OrderFieldName[]): OrderStatus {
+export function getStatusAfterAmendment(status: OrderStatus, changedFields: OrderFieldName[]): OrderStatus {
   if (status === 'accepted' && changedFields.some((name) => TERM_FIELD_NAMES.includes(name)))
     return 'assigned';
   if (status === 'scheduled' && changedFields.includes('foresterId')) return 'received';

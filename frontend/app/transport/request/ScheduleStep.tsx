@@ -1,19 +1,12 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  ChipBar,
-  ChoiceChip,
-  ColumnGrid,
-  ContentCard,
-  DateField,
-  InputFrame,
-  TextField,
-} from '../../../src/components';
+import { ColumnGrid, ContentCard, DateField, TextField } from '../../../src/components';
 import { toPlainDate, useCurrentTime } from '../../../src/lib';
-import { getPresetWindow, WINDOW_PRESETS, type PickupWindow } from './pickup-windows';
+import type { PickupWindow } from './pickup-windows';
 import type { RequestFormValues } from './request-schema';
 import { RequestLocationField } from './RequestLocationField';
+import { WindowPresetChips } from './WindowPresetChips';
 
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
@@ -34,23 +27,7 @@ function WindowFields(): ReactElement {
 
   return (
     <>
-      <InputFrame label={t('transport.request.window')}>
-        <ChipBar isWrapping label={t('transport.request.window')}>
-          {WINDOW_PRESETS.map((preset) => {
-            const presetWindow = getPresetWindow(preset, now);
-            return (
-              <ChoiceChip
-                key={preset}
-                label={t(`transport.request.windowPreset.${preset}`)}
-                isSelected={
-                  presetWindow.plannedStart === plannedStart && presetWindow.plannedEnd === plannedEnd
-                }
-                onPress={() => selectWindow(presetWindow)}
-              />
-            );
-          })}
-        </ChipBar>
-      </InputFrame>
+      <WindowPresetChips plannedStart={plannedStart} plannedEnd={plannedEnd} onSelect={selectWindow} />
       <ColumnGrid minColumnWidth={155} maxColumns={2}>
         <DateField
           control={control}

@@ -1,27 +1,21 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, HStack, ProgressBar, ToneChip, VStack } from '../../../src/components';
 import type { ReadyPile } from '../../../src/db/pile-rows';
-import { joinMetaParts, useCurrentTime, useFormatters } from '../../../src/lib';
+import { joinMetaParts, toPlainDate, useCurrentTime, useFormatters } from '../../../src/lib';
 import { KeyFigure, OfferCard } from '../map-list/OfferCard';
-
-/** From this age on, timber at the roadside risks bark beetle and blue stain. */
-const LONG_STORAGE_DAYS = 14;
+import { getRoadsideAge } from './roadside-age';
 
 interface PileProps {
   readyPile: ReadyPile;
 }
 
-function RoadsideAgeChip({ readyPile }: PileProps): ReactElement {
+export function RoadsideAgeChip({ readyPile }: PileProps): ReactElement {
   const { t } = useTranslation();
-  const dayCount = Math.max(0, differenceInCalendarDays(useCurrentTime(), parseISO(readyPile.readySince)));
+  const { dayCount, isLongStorage } = getRoadsideAge(readyPile, toPlainDate(useCurrentTime()));
   const label =
     dayCount === 0 ? t('transport.pile.readyToday') : t('transport.pile.roadsideDays', { count: dayCount });
-  return (
-    <ToneChip icon="time-outline" tone={dayCount >= LONG_STORAGE_DAYS ? 'amber' : 'grey'} label={label} />
-  );
+  return <ToneChip icon="time-outline" tone={isLongStorage ? 'amber' : 'grey'} label={label} />;
 }
 
 function PileHeading({ readyPile }: PileProps): ReactElement {

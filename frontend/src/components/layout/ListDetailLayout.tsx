@@ -1,10 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInRight } from 'react-native-reanimated';
 import { createThemedStyles } from '../../../constants';
 import { useAndroidBack, useLayoutSize } from '../../lib';
 import { BackActionContext } from './back-action-context';
 import { InsetBoundary } from './InsetBoundary';
+
+const SLIDE_IN_ANIMATION = FadeInRight.duration(120);
 
 interface ListDetailLayoutProps {
   list: ReactNode;
@@ -12,6 +15,8 @@ interface ListDetailLayoutProps {
   detail: ReactNode;
   /** Fills the detail pane of a tablet while `detail` is null. Without it, `list` takes the full width. */
   placeholder?: ReactNode;
+  /** On a tablet, slides `detail` over the right part of `list`, which keeps the full width. */
+  isDetailFloating?: boolean;
   onCloseDetail: () => void;
 }
 
@@ -23,13 +28,15 @@ export function ListDetailLayout({
   list,
   detail,
   placeholder,
+  isDetailFloating = false,
   onCloseDetail,
 }: ListDetailLayoutProps): ReactElement {
   const styles = useStyles();
   const isTablet = useLayoutSize() !== 'phone';
-  const hasTwoPanes = isTablet && Boolean(detail || placeholder);
+  const isFloating = isTablet && isDetailFloating;
+  const hasTwoPanes = isTablet && !isFloating && Boolean(detail || placeholder);
   const isListCovered = !isTablet && Boolean(detail);
-  useAndroidBack(useIsFocused() && isListCovered, onCloseDetail);
+  useAndroidBack(useIsFocused() && !hasTwoPanes && Boolean(detail), onCloseDetail);
 
   return (
     <View style={styles.panes}>
@@ -40,17 +47,22 @@ export function ListDetailLayout({
       >
         <InsetBoundary consumedEdge={hasTwoPanes ? 'right' : null}>{list}</InsetBoundary>
       </View>
-      {(hasTwoPanes || isListCovered) && (
-        <View
+      {(hasTwoPanes || Boolean(detail)) && (
+        <Animated.View
+          entering={isFloating ? SLIDE_IN_ANIMATION : undefined}
           testID="detail-pane"
-          style={[styles.detailPane, isTablet ? styles.fill : StyleSheet.absoluteFill]}
+          style={[
+            styles.detailPane,
+            isTablet ? styles.fill : StyleSheet.absoluteFill,
+            isFloating && styles.floatingPane,
+          ]}
         >
           <InsetBoundary consumedEdge={isTablet ? 'left' : null}>
             <BackActionContext value={isTablet ? null : onCloseDetail}>
               {detail || placeholder}
             </BackActionContext>
           </InsetBoundary>
-        </View>
+        </Animated.View>
       )}
     </View>
   );
@@ -61,4 +73,14 @@ const useStyles = createThemedStyles((palette) => ({
   fill: { flex: 1 },
   listPane: { width: '45%', maxWidth: 400, borderRightWidth: 1, borderRightColor: palette.line },
   detailPane: { backgroundColor: palette.page },
+  floatingPane: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: 460,
+    borderLeftWidth: 1,
+    borderLeftColor: palette.line,
+    boxShadow: `-12px 0 32px -16px ${palette.scrim}`,
+  },
 }));

@@ -1,3 +1,35 @@
 import type { home as english } from '../en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = {
+  list: {
+    jobsUnderWay: 'In Abfuhr',
+    toAnswer: 'Offene Anfragen',
+    pickupsDue: 'Fällige Abholungen',
+    laterPickups: 'Nächste Abholungen',
+    postings: 'In der Börse',
+    toSchedule: 'Einzuplanen',
+    todaysSites: 'Heutige Einsätze',
+    feedbackMissing: 'Tagesmeldung fehlt',
+    toRelease: 'Holz freizugeben',
+    laterSites: 'Nächste Einsätze',
+    readyTimber: 'Abfuhrbereit',
+    unassigned: 'Zu vergeben',
+    delivered: 'Abzuschließen',
+    overdue: 'Überfällig',
+    returned: 'Abgelehnt oder abgelaufen',
+    flagged: 'Zu prüfen',
+    drafts: 'Entwürfe und Rückläufer',
+    openFellings: 'Offene Einschläge',
+    openTransports: 'Offene Transporte',
+    unread: 'Ungelesen',
+    latestChanges: 'Zuletzt geändert',
+  },
+  openList: '{{title}}, alle anzeigen',
+  showAll: 'Alle {{count, number}}',
+  reportToday: 'Heutige Arbeit melden',
+  reportedToday: 'Heutige Arbeit ist gemeldet',
+  emptyTitle: 'Es wartet nichts auf Sie',
+  emptyForCreator:
+    'Was Ihre Aufmerksamkeit braucht, erscheint hier. Einen neuen Auftrag können Sie jederzeit anlegen.',
+  emptyForRecipient: 'Neue Arbeit erscheint hier, sobald Ihnen jemand einen Auftrag sendet.',
+};

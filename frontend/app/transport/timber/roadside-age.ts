@@ -1,0 +1,14 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReadyPile } from '../../../src/db/pile-rows';
+
+/** From this age on, timber at the roadside risks bark beetle and blue stain. */
+const LONG_STORAGE_DAYS = 14;
+
+export function getRoadsideAge(
+  { readySince }: ReadyPile,
+  today: string,
+): { dayCount: number; isLongStorage: boolean } {
+  const dayCount = Math.max(0, differenceInCalendarDays(parseISO(today), parseISO(readySince)));
+  return { dayCount, isLongStorage: dayCount >= LONG_STORAGE_DAYS };
+}
