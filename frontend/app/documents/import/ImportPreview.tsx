@@ -15,6 +15,7 @@ import {
   NextStepButton,
   ScreenFrame,
   Section,
+  useLeaveGuard,
 } from '../../../src/components';
 import { useImportPlan } from '../../../src/hooks/use-documents';
 import { useCurrentUser } from '../../../src/hooks/use-session';
@@ -42,6 +43,7 @@ export function ImportPreview({
   const submitChanges = useSubmitChanges();
   const { data: plan, error, refetch } = useImportPlan(file);
   const [userChoices, setUserChoices] = useState<ImportChoices>({});
+  const { allowLeaving } = useLeaveGuard(Object.keys(userChoices).length > 0);
   const frameProps = { title: t('documents.import.title'), subtitle: fileName };
   if (!plan) {
     return (
@@ -62,6 +64,7 @@ export function ImportPreview({
 
   async function confirmImport(): Promise<void> {
     await submitChanges(changes);
+    allowLeaving();
     onImported(entries.filter(({ change }) => change !== null));
   }
 

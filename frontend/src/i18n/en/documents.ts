@@ -97,7 +97,7 @@ export const documents = {
     placeMatched: 'Matched to your stored site',
     placeNew: 'Not among your sites yet',
     articleMatched: 'Matched to your article',
-    articleUnmatched: 'Choose the article that this is for you.',
+    articleUnmatched: 'Choose which of your articles this is.',
     articleUnavailable:
       'None of your articles allows the unit of {{amount}}. Ask the hub’s operator to add one.',
     unmatchedCount_one: '{{count}} entry did not match. Choose it below.',

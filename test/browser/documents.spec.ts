@@ -1,0 +1,155 @@
+import type { Page } from '@playwright/test';
+import { readEldatFile } from '@stammweg/domain/eldat';
+import { editSample } from '../eldat/sample-files';
+import { buildHarvestReport, buildLoad, getDateInDays } from '../support/change-builders';
+import { getShownText, openTab, pickFile, setOffline, waitUntilSynced } from './support/app-actions';
+import { openDocument, openImport, pickSampleFile } from './support/document-actions';
+import { expect, test } from './support/fixtures';
+import { getOrderOverview, getShownByTestId, openOrder, pickOption } from './support/order-actions';
+
+const MILL_ADDRESS = 'purchasing@mill.example';
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+test('a harvest report that is sent on offline reaches the mill as an ELDAT file with a PDF', async ({
+  scenario,
+  servers,
+  openApp,
+}) => {
+  await scenario.createHarvestedOrder();
+  const page = await openApp(scenario.users.forester);
+  await setOffline(page, true);
+  await openOrder(page, 'Müllerschlag');
+  await openDocument(page, 'Harvest report');
+
+  await getButton(page, 'Send to a partner').click();
+  await pickOption(page, 'Recipient', 'Another e-mail address');
+  await page.getByRole('textbox', { name: 'E-mail address' }).fill(MILL_ADDRESS);
+  await getButton(page, 'Send').click();
+  await expect(getShownByTestId(page, 'transmission')).toContainText('Waiting');
+  await setOffline(page, false);
+
+  await expect(getShownByTestId(page, 'transmission')).toContainText('E-mailed');
+  const [eldatFile, pdf] = servers.mailCatcher.findMessagesTo(MILL_ADDRESS)[0].parsed.attachments;
+  expect((await readEldatFile(eldatFile.content)).content.items).toMatchObject([
+    { species: 'fi', quantity: 100, unit: 'fm' },
+  ]);
+  expect(pdf.contentType).toBe('application/pdf');
+});
+
+test('a corrected report shows what changed, and its earlier revision stays readable', async ({
+  scenario,
+  openApp,
+}) => {
+  const { orderId, pile } = await scenario.createHarvestedOrder();
+  await scenario.applyChanges(
+    scenario.users.forester,
+    buildHarvestReport(orderId, { lines: [{ ...pile, quantity: 92.5 }] }),
+  );
+  const page = await openApp(scenario.users.client);
+  await openOrder(page, 'Müllerschlag');
+  await openDocument(page, 'Harvest report');
+  await expect(page.getByTestId('document-changes')).toContainText(/Pile 001.*100 fm.*92\.5 fm/);
+
+  await page.getByRole('radio', { name: 'Revision 1' }).click();
+  await expect(page.getByTestId('document')).toContainText('100 fm');
+});
+
+test('an imported freight order becomes a request that a haulier accepts', async ({ scenario, openApp }) => {
+  const fileText = editSample('freight-order', ({ transfer_inf }) => {
+    transfer_inf.validity_period = {
+      from: `${getDateInDays(1)}T06:00:00Z`,
+      until: `${getDateInDays(8)}T16:00:00Z`,
+    };
+  });
+  const dispatcher = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+  await openImport(dispatcher);
+  await pickFile(getButton(dispatcher, 'Choose file'), 'order.eldat', fileText);
+  await getButton(dispatcher, 'Import').click();
+
+  await getButton(dispatcher, 'Review and send').click();
+  await getButton(dispatcher, 'Next').click();
+  await dispatcher.getByRole('button', { name: /^Destination:/ }).waitFor();
+  await getButton(dispatcher, 'Next').click();
+  await dispatcher.getByRole('radio', { name: scenario.hauliers.a.name }).click();
+  await expect(dispatcher.getByTestId('document-preview')).toContainText(
+    /meets the ELDAT standard.*Freight order/,
+  );
+  await getButton(dispatcher, 'Send').click();
+  await expect(getOrderOverview(dispatcher)).toContainText('Assigned');
+  await waitUntilSynced(dispatcher);
+
+  const driver = await openApp(scenario.users.driverA);
+  await openOrder(driver, 'Müllerschlag', '62.4 fm');
+  await getButton(driver, 'Accept').click();
+  await expect(getOrderOverview(dispatcher)).toContainText('Accepted');
+});
+
+test('a report in UTM with an unknown article becomes a ready pile offline', async ({
+  scenario,
+  openApp,
+}) => {
+  const page = await openApp(scenario.users.dispatcher);
+  await setOffline(page, true);
+  await openImport(page);
+  await pickSampleFile(page, 'harvest-report-utm-measured');
+  await expect(getButton(page, 'Import')).toBeDisabled();
+  await pickOption(page, 'Industrial wood · Normal', 'Beech pulpwood');
+  await getButton(page, 'Import').click();
+  await expect(getOrderOverview(page)).toContainText('Harvested');
+
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Timber');
+  await expect(getShownByTestId(page, 'pile-card')).toContainText('44.1 rm');
+});
+
+test('a revised freight order is previewed as an amendment', async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.dispatcher);
+  await openImport(page);
+  await pickSampleFile(page, 'freight-order');
+  await getButton(page, 'Import').click();
+  await getOrderOverview(page).waitFor();
+  await getButton(page, 'Back').click();
+
+  await openImport(page);
+  await pickSampleFile(page, 'freight-order-amended');
+  await expect(page.getByTestId('import-entry')).toContainText(/Amendment.*62\.4 fm.*48 fm/);
+});
+
+test('an invoice is refused with a message that says what it is', async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.dispatcher);
+  await openImport(page);
+  await pickFile(
+    getButton(page, 'Choose file'),
+    'invoice.eldat',
+    JSON.stringify({ document: { meta: {}, eldat: { clearing: {} } } }),
+  );
+  await expect(getShownText(page, /This is an invoice\..*Nothing was changed/)).toBeVisible();
+});
+
+test('a driver shows the delivery note after a restart without a connection', async ({
+  scenario,
+  openApp,
+}) => {
+  const { order } = await scenario.pullOrder(await scenario.createAcceptedTransport());
+  const load = buildLoad(order);
+  await scenario.applyChanges(scenario.users.driverA, load);
+  const page = await openApp(scenario.users.driverA);
+  await setOffline(page, true);
+  await page.reload();
+  await openOrder(page, 'Müllerschlag');
+  await getButton(page, `Delivery note ${load.noteNumber}`).click();
+
+  const expectedTexts = [
+    load.noteNumber,
+    load.plate,
+    '25 fm',
+    'Spruce sawlogs',
+    'Müllerschlag',
+    'Sägewerk Talmühle',
+    'Forstverein Tannberg',
+  ];
+  await expect(page.getByTestId('delivery-note')).toContainText(new RegExp(expectedTexts.join('.*'), 's'));
+});
