@@ -6,7 +6,7 @@ import type { AppServers } from '../browser/support/app-servers';
 
 export const STANDARD_SIZES = ['phone', 'portrait', 'landscape'] as const;
 
-interface ScreenContext {
+export interface ScreenContext {
   /** Returns the app's text for a key, in the language that the page uses. */
   t: ReturnType<typeof i18n.getFixedT>;
   size: WindowSizeName;

@@ -1,8 +1,13 @@
 import type { AreaRoutes } from '../navigation/types';
+import { PhotoGalleryScreen } from './PhotoGalleryScreen';
+import { PhotoViewerScreen } from './PhotoViewerScreen';
 
-export type MediaStackParams = Record<never, never>;
+export type MediaStackParams = {
+  PhotoGallery: { orderId: string };
+  PhotoViewer: { orderId: string; photoId: string };
+};
 
 export const mediaRoutes: AreaRoutes<keyof MediaStackParams> = {
-  screens: {},
+  screens: { PhotoGallery: PhotoGalleryScreen, PhotoViewer: PhotoViewerScreen },
   tabs: {},
 };

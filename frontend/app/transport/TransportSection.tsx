@@ -1,4 +1,4 @@
-import { listReleasedPiles, type Order } from '@stammweg/domain';
+import type { Order } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../src/components';
@@ -8,7 +8,6 @@ import type { OrderDetail } from '../../src/services/order-detail';
 import { getJobStep, isOpenJob } from './job/job-step';
 import { LoadsSection } from './job/LoadsSection';
 import { WaypointCard } from './job/WaypointCard';
-import { PileBalancesSection } from './timber/PileBalancesSection';
 
 function FallbackBanner({ order, isHaulier }: { order: Order; isHaulier: boolean }): ReactElement | null {
   const { t } = useTranslation();
@@ -51,15 +50,10 @@ function NextWaypoint({ detail }: { detail: OrderDetail }): ReactElement | null 
   return target && <WaypointCard title={t('transport.job.toPickup', { name })} target={target} />;
 }
 
-/** Order detail's part on hauling: a felling order's pile balances, or a transport's way and loads. */
+/** Order detail's part on hauling: a transport's way and loads. */
 export function TransportSection({ detail }: { detail: OrderDetail }): ReactElement | null {
-  const { aggregate, availableActions } = detail;
-  const { order, loads } = aggregate;
-  if (order.type === 'felling') {
-    const hasReadyPiles =
-      availableActions.includes('requestTransport') && listReleasedPiles(aggregate).length > 0;
-    return hasReadyPiles ? <PileBalancesSection orderId={order.id} /> : null;
-  }
+  const { order, loads } = detail.aggregate;
+  if (order.type === 'felling') return null;
   const isHaulier = isOpenJob(detail);
   return (
     <>

@@ -3,6 +3,7 @@ import { DISPATCH_SCREENS } from './dispatch';
 import { DOCUMENT_SCREENS } from './documents';
 import { EXCHANGE_SCREENS } from './exchange';
 import { FELLING_SCREENS } from './felling';
+import { HARVEST_SCREENS } from './harvest';
 import { HOME_SCREENS } from './home';
 import { MAP_SCREENS } from './map';
 import { MEDIA_SCREENS } from './media';
@@ -14,6 +15,7 @@ export const SCREEN_CATALOGUE = [
   ...HOME_SCREENS,
   ...ORDER_SCREENS,
   ...FELLING_SCREENS,
+  ...HARVEST_SCREENS,
   ...TRANSPORT_SCREENS,
   ...EXCHANGE_SCREENS,
   ...DISPATCH_SCREENS,

@@ -10,13 +10,18 @@ import { calculatePileBalance } from '../pile-balance';
 import { RejectionError } from '../rejection';
 import { assertValidLines, assertWholePieces } from '../validation';
 
+/** Returns the index of the first pile that repeats the number and article of an earlier one, or -1. */
+export function findDuplicatePileIndex(piles: readonly Pick<PileInput, 'number' | 'articleCode'>[]): number {
+  return piles.findIndex((pile, index) =>
+    piles
+      .slice(0, index)
+      .some(({ number, articleCode }) => number === pile.number && articleCode === pile.articleCode),
+  );
+}
+
 function assertDistinctPiles(piles: readonly PileInput[]): void {
-  piles.forEach((pile, index) => {
-    const firstIndex = piles.findIndex(
-      ({ number, articleCode }) => number === pile.number && articleCode === pile.articleCode,
-    );
-    if (firstIndex !== index) throw new RejectionError('duplicatePile', `lines.${index}.number`);
-  });
+  const duplicateIndex = findDuplicatePileIndex(piles);
+  if (duplicateIndex !== -1) throw new RejectionError('duplicatePile', `lines.${duplicateIndex}.number`);
 }
 
 function assertLinkedPilesKept(orderId: string, piles: readonly PileInput[], context: ChangeContext): void {

@@ -6,6 +6,8 @@ import type { OrderDetail } from '../../../src/services/order-detail';
 import { DocumentsSection } from '../../documents/DocumentsSection';
 import { FeedbackSection } from '../../felling/FeedbackSection';
 import { LinesSection } from '../../felling/LinesSection';
+import { HarvestReportSection } from '../../harvest/HarvestReportSection';
+import { PhotosSection } from '../../media/PhotosSection';
 import { TransportSection } from '../../transport/TransportSection';
 import { SharingSection } from '../sharing/SharingSection';
 import { ContactsSection } from './ContactsSection';
@@ -25,6 +27,7 @@ export function OrderSections({ detail }: { detail: OrderDetail }): ReactElement
         <OrderOverviewCard detail={detail} />
         <RelatedOrdersSection detail={detail} relation="children" />
         <TransportSection detail={detail} />
+        <HarvestReportSection detail={detail} />
         <LinesSection detail={detail} />
         <DescriptionSection detail={detail} />
         <ContactsSection detail={detail} />
@@ -33,6 +36,7 @@ export function OrderSections({ detail }: { detail: OrderDetail }): ReactElement
       </VStack>
       <VStack gap="xl">
         {!isHaulier && <TimelineSection aggregate={detail.aggregate} />}
+        <PhotosSection detail={detail} />
         <NotesSection detail={detail} />
         <DocumentsSection orderId={order.id} />
         <RelatedOrdersSection detail={detail} relation="parent" />

@@ -4,6 +4,7 @@ import { dispatch } from './dispatch';
 import { documents } from './documents';
 import { exchange } from './exchange';
 import { felling } from './felling';
+import { harvest } from './harvest';
 import { home } from './home';
 import { map } from './map';
 import { media } from './media';
@@ -17,6 +18,7 @@ export const de = {
   documents,
   exchange,
   felling,
+  harvest,
   home,
   map,
   media,

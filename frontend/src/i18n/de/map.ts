@@ -1,3 +1,47 @@
 import type { map as english } from '../en/map';
 
-export const map: typeof english = {};
+export const map: typeof english = {
+  layerLabel: 'Kartenansicht',
+  layer: { road: 'Straße', terrain: 'Gelände', satellite: 'Satellit' },
+  route: { approach: 'Anfahrtsweg', exit: 'Abfuhrweg' },
+  showMyPosition: 'Meinen Standort zeigen',
+  drawRoutes: 'Wege einzeichnen',
+  editRoutes: 'Wege bearbeiten',
+  sites: {
+    count_one: '{{count}} Ort',
+    count_other: '{{count}} Orte',
+    search: 'Ort suchen',
+    markerLimit: '{{shownCount}} von {{totalCount}} Orten sichtbar. Die übrigen finden Sie über die Suche.',
+    emptyTitle: 'Noch keine Orte',
+    emptyMessage: 'Hier erscheinen die Orte Ihres Betriebs und Ihrer Aufträge.',
+    deselect: 'Alle Orte zeigen',
+  },
+  orders: {
+    count_one: '{{count}} offener Auftrag',
+    count_other: '{{count}} offene Aufträge',
+    none: 'An diesem Ort ist kein Auftrag offen.',
+  },
+  snippet: {
+    title: 'Karte und Wege',
+    open: 'Karte öffnen',
+    noRoutes: 'Noch keine Wege eingezeichnet',
+  },
+  editor: {
+    routeLabel: 'Einzuzeichnender Weg',
+    kind: { approach: 'Anfahrt', exit: 'Abfuhr' },
+    hint: {
+      approach: 'Tippen Sie den Weg von der öffentlichen Straße zum Ladeplatz Punkt für Punkt an.',
+      exit: 'Tippen Sie den Weg an, auf dem der beladene Lkw den Wald verlässt.',
+    },
+    undo: 'Rückgängig',
+    clear: 'Weg löschen',
+    addMyPosition: 'Meinen Standort anfügen',
+    pointCount_one: '{{count}} Punkt',
+    pointCount_other: '{{count}} Punkte',
+    save: 'Wege speichern',
+    saved: 'Wege gespeichert',
+    tooFewPoints:
+      'Ein Weg braucht mindestens zwei Punkte. Setzen Sie einen weiteren oder löschen Sie den Weg.',
+    tooManyPoints: 'Ein Weg kann höchstens {{limit}} Punkte haben.',
+  },
+};

@@ -1,3 +1,48 @@
 import type { media as english } from '../en/media';
 
-export const media: typeof english = {};
+export const media: typeof english = {
+  title: 'Fotos',
+  takePhoto: 'Foto aufnehmen',
+  openGallery: 'Alle Fotos',
+  photoBy: 'Foto von {{name}}',
+  emptyTitle: 'Noch keine Fotos',
+  emptyMessage: 'Hier erscheinen Fotos von Poltern, Fuhren und Wegen.',
+  limitReached: 'Dieser Auftrag hat {{limit}} Fotos. Mehr sind nicht möglich.',
+  uploadState: { pending: 'Ausstehend', uploaded: 'Hochgeladen', failed: 'Fehlgeschlagen' },
+  uploadCount: {
+    pending: '{{photoCount}} ausstehend',
+    uploaded: '{{photoCount}} hochgeladen',
+    failed: '{{photoCount}} fehlgeschlagen',
+  },
+  viewer: {
+    title: 'Foto {{current}} von {{total}}',
+    previous: 'Vorheriges Foto',
+    next: 'Nächstes Foto',
+    noPosition: 'Ohne Standort',
+    pendingHint: 'Auf diesem Gerät gespeichert. Es wird hochgeladen, sobald eine Verbindung besteht.',
+    failedHint:
+      'Der Hub hat dieses Foto nicht angenommen. Im Auftrag sehen Sie den Grund und können es erneut senden.',
+    notDownloaded:
+      'Dieses Foto ist noch nicht auf dem Gerät. Es wird geladen, sobald eine Verbindung besteht.',
+    missingTitle: 'Dieses Foto ist nicht mehr da',
+    missingMessage: 'Es wurde verworfen, oder Sie haben keinen Zugriff mehr auf den Auftrag.',
+  },
+  permission: {
+    cameraTitle: 'Kamerazugriff ist aus',
+    locationTitle: 'Standortzugriff ist aus',
+    openSettings: 'Einstellungen öffnen',
+    notNow: 'Nicht jetzt',
+    positionUnavailable: 'Ihr Standort wurde nicht gefunden. Versuchen Sie es unter freiem Himmel erneut.',
+    purpose: {
+      photo:
+        'Stammweg braucht die Kamera, um Polter, Fuhren und Wege zu dokumentieren. Erlauben Sie den Zugriff in den Geräteeinstellungen.',
+      photoPosition:
+        'Ihr Foto ist ohne Standort gespeichert. Um den Aufnahmeort festzuhalten, erlauben Sie den Standortzugriff in den Geräteeinstellungen.',
+      pin: 'Stammweg braucht Ihren Standort, um den Punkt dort zu setzen, wo Sie stehen. Erlauben Sie den Zugriff in den Geräteeinstellungen oder nutzen Sie die Karte.',
+      mapPosition:
+        'Stammweg braucht Ihren Standort, um ihn auf der Karte zu zeigen. Erlauben Sie den Zugriff in den Geräteeinstellungen.',
+      distance:
+        'Stammweg braucht Ihren Standort, um die Entfernung zum Holz zu zeigen. Alles andere funktioniert auch ohne.',
+    },
+  },
+};

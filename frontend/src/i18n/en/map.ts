@@ -1,1 +1,44 @@
-export const map = {};
+export const map = {
+  layerLabel: 'Map layer',
+  layer: { road: 'Road', terrain: 'Terrain', satellite: 'Satellite' },
+  route: { approach: 'Approach route', exit: 'Exit route' },
+  showMyPosition: 'Show my position',
+  drawRoutes: 'Draw routes',
+  editRoutes: 'Edit routes',
+  sites: {
+    count_one: '{{count}} site',
+    count_other: '{{count}} sites',
+    search: 'Search sites',
+    markerLimit: '{{shownCount}} of {{totalCount}} sites shown. Search for the others.',
+    emptyTitle: 'No sites yet',
+    emptyMessage: 'The sites of your organisation and of your orders appear here.',
+    deselect: 'Show all sites',
+  },
+  orders: {
+    count_one: '{{count}} open order',
+    count_other: '{{count}} open orders',
+    none: 'No open orders at this site.',
+  },
+  snippet: {
+    title: 'Map and routes',
+    open: 'Open map',
+    noRoutes: 'No routes drawn yet',
+  },
+  editor: {
+    routeLabel: 'Route to draw',
+    kind: { approach: 'Approach', exit: 'Exit' },
+    hint: {
+      approach: 'Tap along the way from the public road to the loading point.',
+      exit: 'Tap along the way that the loaded truck takes out of the forest.',
+    },
+    undo: 'Undo',
+    clear: 'Clear route',
+    addMyPosition: 'Add my position',
+    pointCount_one: '{{count}} point',
+    pointCount_other: '{{count}} points',
+    save: 'Save routes',
+    saved: 'Routes saved',
+    tooFewPoints: 'A route needs at least two points. Add one, or clear the route.',
+    tooManyPoints: 'A route can have at most {{limit}} points.',
+  },
+};

@@ -1,0 +1,139 @@
+import { useIsFocused } from '@react-navigation/native';
+import { sumAmountsByUnit, type Location } from '@stammweg/domain';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import {
+  Banner,
+  Button,
+  FormLayout,
+  NextStepButton,
+  ScreenFrame,
+  showInvalidFormToast,
+  StepperHeader,
+} from '../../../src/components';
+import { describeErrorCode, joinMetaParts, useAndroidBack, useFormatters } from '../../../src/lib';
+import type { OrderDetail } from '../../../src/services/order-detail';
+import type { StackScreenProps } from '../../navigation/types';
+import { OrderLoader } from '../../orders/OrderLoader';
+import { CompletionStep } from './CompletionStep';
+import { PilesStep } from './PilesStep';
+import { readPileInputs, type ReportForm } from './report-schema';
+import { ReportDocument, ReviewStep } from './ReviewStep';
+import { useReportForm } from './use-report-form';
+
+const REPORT_STEPS = ['piles', 'completion', 'review'] as const;
+
+function useTotalText({ control }: ReportForm): string {
+  const { formatAmounts } = useFormatters();
+  return useWatch({
+    control,
+    name: 'lines',
+    compute: (piles) =>
+      formatAmounts(sumAmountsByUnit(readPileInputs(piles).filter(({ quantity }) => quantity > 0))),
+  });
+}
+
+function ReportWizard({ detail, site }: { detail: OrderDetail; site: Location }): ReactElement {
+  const { t } = useTranslation();
+  const { form, rejection, restoreCurrentReport, sendReport } = useReportForm(detail, site);
+  const [isCorrection] = useState(detail.availableActions.includes('correctReport'));
+  const [stepIndex, setStepIndex] = useState(0);
+  const [expandedIndex, setExpandedIndex] = useState(
+    form.getValues('lines').length > 1 && isCorrection ? null : 0,
+  );
+  const totalText = useTotalText(form);
+  const step = REPORT_STEPS[stepIndex];
+
+  const showPreviousStep = (): void => setStepIndex(stepIndex - 1);
+  useAndroidBack(useIsFocused() && stepIndex > 0, showPreviousStep);
+
+  function revealErrors(): void {
+    const invalidIndex = form
+      .getValues('lines')
+      .findIndex((_pile, index) => form.getFieldState(`lines.${index}`).invalid);
+    if (invalidIndex !== -1) setExpandedIndex(invalidIndex);
+    showInvalidFormToast();
+  }
+
+  // Each step validates the whole form: the later steps start with valid values.
+  const submitStep = form.handleSubmit(
+    async (values) => {
+      if (step === 'review') return sendReport(values);
+      Keyboard.dismiss();
+      setStepIndex(stepIndex + 1);
+    },
+    (errors) => {
+      setStepIndex(REPORT_STEPS.indexOf(errors.lines ? 'piles' : 'completion'));
+      revealErrors();
+    },
+  );
+
+  return (
+    <ScreenFrame
+      title={t(isCorrection ? 'harvest.form.correctionTitle' : 'harvest.title')}
+      subtitle={joinMetaParts([site.name, totalText])}
+      onBack={stepIndex > 0 ? showPreviousStep : undefined}
+      scrollKey={step}
+      toolbar={
+        <StepperHeader
+          stepLabels={REPORT_STEPS.map((name) => t(`harvest.form.step.${name}`))}
+          currentIndex={stepIndex}
+        />
+      }
+      footer={
+        step === 'review' ? (
+          <NextStepButton
+            icon="paper-plane-outline"
+            label={t(isCorrection ? 'harvest.form.sendCorrection' : 'harvest.form.send')}
+            onPress={submitStep}
+          />
+        ) : (
+          <NextStepButton label={t('common.button.next')} onPress={submitStep} />
+        )
+      }
+    >
+      <FormLayout
+        summary={<ReportDocument form={form} detail={detail} />}
+        showsSummaryOnPhone={step === 'review'}
+      >
+        {rejection && step === 'piles' && (
+          <Banner tone="red" title={t('harvest.form.rejected')} message={describeErrorCode(rejection.code)}>
+            {restoreCurrentReport && (
+              <Button variant="outline" label={t('harvest.form.restore')} onPress={restoreCurrentReport} />
+            )}
+          </Banner>
+        )}
+        {step === 'piles' && (
+          <PilesStep
+            form={form}
+            detail={detail}
+            site={site}
+            expandedIndex={expandedIndex}
+            onExpand={setExpandedIndex}
+          />
+        )}
+        {step === 'completion' && <CompletionStep form={form} detail={detail} />}
+        {step === 'review' && <ReviewStep form={form} detail={detail} site={site} />}
+      </FormLayout>
+    </ScreenFrame>
+  );
+}
+
+export function HarvestReportScreen({ route }: StackScreenProps<'HarvestReport'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <OrderLoader orderId={route.params.orderId} title={t('harvest.title')}>
+      {(detail) =>
+        detail.location ? (
+          <ReportWizard detail={detail} site={detail.location} />
+        ) : (
+          <ScreenFrame title={t('harvest.title')}>
+            <Banner tone="amber" message={t('common.state.masterDataMissing')} />
+          </ScreenFrame>
+        )
+      }
+    </OrderLoader>
+  );
+}

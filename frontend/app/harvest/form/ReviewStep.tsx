@@ -1,0 +1,56 @@
+import type { Location } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ContentCard, ListRow, Section } from '../../../src/components';
+import type { OrderDetail } from '../../../src/services/order-detail';
+import { DocumentPreview } from '../../documents/DocumentPreview';
+import { MapSnippet } from '../../map/MapSnippet';
+import { useSiteFeatures } from '../../map/use-site-features';
+import { PlanComparisonSection } from './PlanComparisonSection';
+import { readPileInputs, type ReportForm, type ReportFormInput } from './report-schema';
+
+interface ReviewProps {
+  form: ReportForm;
+  detail: OrderDetail;
+}
+
+/** The document that the form's current values make. */
+export function ReportDocument({ form: { control }, detail }: ReviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { lines, note, ...values } = useWatch({
+    control,
+    compute: (formValues: ReportFormInput) => formValues,
+  });
+  const { id: orderId, locationId } = detail.aggregate.order;
+  return (
+    <Section title={t('harvest.form.documentTitle')}>
+      <DocumentPreview
+        orderId={orderId}
+        draft={{ ...values, kind: 'harvestReport', locationId, lines: readPileInputs(lines), remark: note }}
+      />
+    </Section>
+  );
+}
+
+/** What the document does not show: where the piles lie, what sending causes, and the deviation from the plan. */
+export function ReviewStep({ form, detail, site }: ReviewProps & { site: Location }): ReactElement {
+  const { t } = useTranslation();
+  const { lines, readyForPickup } = form.getValues();
+  const piles = readPileInputs(lines);
+  const features = useSiteFeatures(site, piles);
+  return (
+    <>
+      <ContentCard isFlush>
+        <MapSnippet features={features} />
+        <ListRow
+          icon={readyForPickup ? 'material:truck-outline' : 'lock-closed-outline'}
+          tone={readyForPickup ? 'green' : 'amber'}
+          title={t(readyForPickup ? 'harvest.pickup.ready' : 'harvest.pickup.later')}
+          meta={t(readyForPickup ? 'harvest.pickup.readyHint' : 'harvest.pickup.laterHint')}
+        />
+      </ContentCard>
+      <PlanComparisonSection detail={detail} piles={piles} />
+    </>
+  );
+}
