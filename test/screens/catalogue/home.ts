@@ -5,7 +5,7 @@ const USERS_BY_SCREEN_NAME = {
   'home-forester': 'forester',
   'home-dispatcher': 'dispatcher',
   'home-haulier': 'haulier1',
-  'home-several-roles': '6',
+  'home-several-roles': 'allrounder',
 } as const;
 
 export const HOME_SCREENS: CatalogueScreen[] = Object.entries(USERS_BY_SCREEN_NAME).map(([name, user]) => ({
