@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import logo from '../../../assets/logo.png';
+import { Image, StyleSheet, View, type ImageSourcePropType } from 'react-native';
 import { usePalette } from '../../../constants';
+
+const LOGO: ImageSourcePropType = require('../../../assets/logo.png');
 
 export function BrandMark({ size }: { size: number }): ReactElement {
   const backgroundColor = usePalette().brand;
@@ -10,7 +11,7 @@ export function BrandMark({ size }: { size: number }): ReactElement {
       aria-hidden
       style={[styles.mark, { width: size, height: size, borderRadius: size * 0.28, backgroundColor }]}
     >
-      <Image source={logo} style={{ width: size * 0.76, height: size * 0.76 }} />
+      <Image source={LOGO} style={{ width: size * 0.76, height: size * 0.76 }} />
     </View>
   );
 }

@@ -1,4 +1,0 @@
-import type { ImageSourcePropType } from 'react-native';
-
-declare const source: ImageSourcePropType;
-export default source;
