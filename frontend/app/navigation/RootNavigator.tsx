@@ -3,7 +3,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../constants';
-import { BrandMark, ErrorView, OverlayProvider, ScreenFrame } from '../../src/components';
+import { BrandMark, EmptyView, OverlayProvider, ScreenFrame } from '../../src/components';
 import { useScreenAdapters } from '../../src/device/screen-adapters-context';
 import { useSession, useSessionCommands } from '../../src/hooks/use-session';
 import { useSettings } from '../../src/hooks/use-settings';
@@ -32,7 +32,7 @@ export function LaunchView(): ReactElement {
 
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
-  const { status, user, startError } = useSession();
+  const { status, user } = useSession();
   const { retryStart } = useSessionCommands();
   const theme = useNavigationTheme();
   useLanguageSetting();
@@ -41,7 +41,13 @@ export function RootNavigator(): ReactElement {
   if (status === 'unavailable') {
     return (
       <ScreenFrame title={t('common.appName')}>
-        <ErrorView error={startError} onRetry={retryStart} />
+        <EmptyView
+          icon="alert-circle-outline"
+          tone="red"
+          title={t('account.startFailure.title')}
+          message={t('account.startFailure.message')}
+          action={{ label: t('common.button.retry'), onPress: retryStart }}
+        />
       </ScreenFrame>
     );
   }

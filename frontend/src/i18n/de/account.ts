@@ -7,6 +7,11 @@ export const account: typeof english = {
     offline: 'Arbeitet ohne Netz und sendet, sobald es zurück ist',
     privacy: 'Sie bestimmen, wer welchen Auftrag sieht',
   },
+  startFailure: {
+    title: 'Die Daten auf diesem Gerät ließen sich nicht öffnen',
+    message:
+      'Geben Sie Speicher frei und versuchen Sie es erneut. Löschen Sie die App nicht: Nicht Gesendetes ginge verloren.',
+  },
   email: 'E-Mail-Adresse',
   newPassword: 'Neues Passwort',
   newPasswordHint: 'Mindestens {{length}} Zeichen.',

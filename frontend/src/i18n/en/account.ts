@@ -7,6 +7,10 @@ export const account = {
     offline: 'Works without signal and sends later',
     privacy: 'You decide who sees which order',
   },
+  startFailure: {
+    title: 'The data on this device could not be opened',
+    message: 'Free up some storage and try again. Do not uninstall the app: unsent work would be lost.',
+  },
   email: 'E-mail address',
   newPassword: 'New password',
   newPasswordHint: 'At least {{length}} characters.',
