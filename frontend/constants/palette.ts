@@ -1,7 +1,7 @@
 /** The meaning of a tinted chip, icon square or banner. */
 export type ColorTone = 'grey' | 'amber' | 'blue' | 'teal' | 'green' | 'red';
 
-export interface ToneColors {
+interface ToneColors {
   background: string;
   foreground: string;
 }

@@ -7,7 +7,7 @@ export function describeErrorCode(code: string): string {
   return i18n.t(isTextKey(key) ? key : 'common.error.unknown');
 }
 
-export function getErrorCode(error: unknown): string {
+function getErrorCode(error: unknown): string {
   if (error instanceof RejectionError) return error.rejection.code;
   const hasCode = typeof error === 'object' && error !== null && 'code' in error;
   return hasCode ? String(error.code) : 'unknown';

@@ -24,7 +24,7 @@ export interface TableColumn<Row, Key extends string = string> {
   renderCell: (row: Row) => ReactNode;
 }
 
-export interface TableSort<Key extends string = string> {
+interface TableSort<Key extends string = string> {
   key: Key;
   direction: 'ascending' | 'descending';
 }

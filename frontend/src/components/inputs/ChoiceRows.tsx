@@ -87,12 +87,6 @@ export function CheckboxIndicator({ isChecked }: { isChecked: boolean }): ReactE
   );
 }
 
-export function CheckboxRow(props: ChoiceRowProps): ReactElement {
-  return (
-    <ChoiceRow {...props} role="checkbox" indicator={<CheckboxIndicator isChecked={props.isChecked} />} />
-  );
-}
-
 export function RadioRow(props: ChoiceRowProps): ReactElement {
   const indicator = (
     <Icon

@@ -4,11 +4,8 @@ import { error, validation } from './errors';
 export const common: typeof english = {
   appName: 'Stammweg',
   button: {
-    add: 'Hinzufügen',
     back: 'Zurück',
-    cancel: 'Abbrechen',
     close: 'Schließen',
-    confirm: 'Bestätigen',
     copy: 'Kopieren',
     delete: 'Löschen',
     discard: 'Verwerfen',
@@ -167,7 +164,6 @@ export const common: typeof english = {
     errorTitle: 'Das ließ sich nicht laden',
     crashTitle: 'Etwas ist schiefgegangen',
     crashMessage: 'Alles Gespeicherte ist weiterhin auf diesem Gerät.',
-    offline: 'Offline',
     masterDataMissing: 'Stammdaten nicht geladen — bitte einmal verbinden',
   },
   error,

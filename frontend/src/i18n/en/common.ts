@@ -13,11 +13,8 @@ import { error, validation } from './errors';
 export const common = {
   appName: 'Stammweg',
   button: {
-    add: 'Add',
     back: 'Back',
-    cancel: 'Cancel',
     close: 'Close',
-    confirm: 'Confirm',
     copy: 'Copy',
     delete: 'Delete',
     discard: 'Discard',
@@ -191,7 +188,6 @@ export const common = {
     errorTitle: 'This could not be loaded',
     crashTitle: 'Something went wrong',
     crashMessage: 'Everything you saved is still on this device.',
-    offline: 'Offline',
     masterDataMissing: 'Master data not loaded — connect once',
   },
   error,
