@@ -1,0 +1,258 @@
+import type { Page } from '@playwright/test';
+import { buildAmendChange } from '@stammweg/domain';
+import { getDateInDays } from '../support/change-builders';
+import type { Scenario } from '../support/scenario';
+import {
+  getShownText,
+  openTab,
+  pickDate,
+  resizeWindow,
+  setOffline,
+  submitSignIn,
+  waitUntilSynced,
+} from './support/app-actions';
+import { expect, test } from './support/fixtures';
+import {
+  chooseOrderAction,
+  getOrderOverview,
+  getOrderRows,
+  getShownByTestId,
+  openOrder,
+  pickOption,
+} from './support/order-actions';
+
+const DEVICES = [
+  ['phone', 'phone'],
+  ['tablet', 'landscape'],
+] as const;
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function openNewFellingOrder(page: Page) {
+  await openTab(page, 'Orders');
+  await getButton(page, 'New order').click();
+  await page.getByTestId('new-order-felling').click();
+}
+
+async function fillLine(page: Page, articleName: string, quantity: string) {
+  await pickOption(page, 'Article', articleName);
+  await page.getByRole('textbox', { name: 'Estimated quantity' }).last().fill(quantity);
+}
+
+async function fillFellingOrder(page: Page) {
+  await openNewFellingOrder(page);
+  await pickOption(page, 'Site', 'Müllerschlag');
+  await fillLine(page, 'Spruce sawlogs', '120,5');
+  await pickDate(page.getByRole('button', { name: /^Planned start/ }), getDateInDays(3));
+}
+
+async function listHubOrders(scenario: Scenario) {
+  const session = await scenario.getSession(scenario.users.dispatcher);
+  await session.sync();
+  return [...session.orders.values()];
+}
+
+for (const [device, size] of DEVICES) {
+  test(`check 1: a felling order sent on a ${device} is received, and the forester sees it`, async ({
+    scenario,
+    openApp,
+  }) => {
+    const clientPage = await openApp(scenario.users.client, { size });
+    await fillFellingOrder(clientPage);
+
+    await getButton(clientPage, 'Send').click();
+
+    await expect(getShownByTestId(clientPage, 'timeline')).toContainText(/Sent.*Clara Kern.*Received.*Hub/);
+    await expect(getOrderOverview(clientPage)).toContainText('Received');
+    await expect(getShownText(clientPage, 'Florian Eder has this order')).toBeVisible();
+    const foresterPage = await openApp(scenario.users.forester, { size });
+    await openTab(foresterPage, 'Orders');
+    await expect(getOrderRows(foresterPage)).toHaveText([/Müllerschlag.*120\.5 fm.*Received/]);
+  });
+
+  test(`check 2: an order sent offline on a ${device} is queued, survives a reload and reaches the hub once`, async ({
+    scenario,
+    openApp,
+  }) => {
+    const page = await openApp(scenario.users.client, { size });
+    await setOffline(page, true);
+    await fillFellingOrder(page);
+    await getButton(page, 'Send').click();
+    await expect(getOrderOverview(page)).toContainText(/Sent.*Queued/);
+    await page.reload();
+    await openOrder(page, 'Müllerschlag', 'Queued');
+
+    await setOffline(page, false);
+
+    await expect(getOrderOverview(page)).toContainText(/Received.*Synced/);
+    expect(await listHubOrders(scenario)).toMatchObject([{ order: { status: 'received', quantity: 120.5 } }]);
+  });
+}
+
+test('sending an empty form marks every missing field', async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.client);
+  await openNewFellingOrder(page);
+
+  await getButton(page, 'Send').click();
+
+  const requiredFields = ['site', 'forester', 'article', 'quantity', 'start', 'end'];
+  await expect(getShownText(page, 'This is required.')).toHaveCount(requiredFields.length);
+});
+
+test('an order with a new map pin and two lines, made offline, reaches the hub', async ({
+  scenario,
+  servers,
+  openApp,
+}) => {
+  const geolocation = { lat: 49.05, lng: 13.3 };
+  const page = await openApp(scenario.users.client, { geolocation });
+  await setOffline(page, true);
+  await openNewFellingOrder(page);
+  await page.getByRole('button', { name: 'Site:' }).click();
+  await getButton(page, 'New map pin').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Dachsbau');
+  await getButton(page, 'Use my position').click();
+  await expect(getShownText(page, '49.05000° N, 13.30000° E')).toBeVisible();
+  await getButton(page, 'Use this pin').click();
+  await pickOption(page, 'Forester', 'Franziska Wolf');
+  await fillLine(page, 'Spruce sawlogs', '80');
+  await getButton(page, 'Add another article').click();
+  await fillLine(page, 'Beech pulpwood', '30');
+  await expect(page.getByRole('radiogroup', { name: 'Unit' }).last().getByRole('radio')).toHaveText([
+    'rm',
+    'srm',
+    't',
+  ]);
+  await pickDate(page.getByRole('button', { name: /^Planned start/ }), getDateInDays(3));
+  await getButton(page, 'Send').click();
+  await expect(getOrderOverview(page)).toContainText('80 fm · 30 rm');
+
+  await setOffline(page, false);
+
+  await expect(getOrderOverview(page)).toContainText('Synced');
+  const [{ order, lines }] = await listHubOrders(scenario);
+  expect(lines).toMatchObject([
+    { quantity: 80, unit: 'fm' },
+    { quantity: 30, unit: 'rm' },
+  ]);
+  const location = await servers.hub.database('locations').where({ id: order.locationId }).first();
+  expect(location).toMatchObject({ name: 'Dachsbau', kind: 'harvestSite', ...geolocation });
+});
+
+test('a saved draft can be edited, and stays off the hub', async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.client);
+  await fillFellingOrder(page);
+  await getButton(page, 'Save').click();
+
+  await chooseOrderAction(page, 'Edit order');
+  await page.getByRole('textbox', { name: 'Estimated quantity' }).fill('90');
+  await getButton(page, 'Save').click();
+
+  await expect(getOrderOverview(page)).toContainText(/90 fm.*Draft.*On this device/);
+  expect(await listHubOrders(scenario)).toEqual([]);
+});
+
+test('rotating a tablet in the middle of the form loses nothing', async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.client, { size: 'landscape' });
+  await fillFellingOrder(page);
+  await page.getByRole('textbox', { name: 'Service description' }).fill('Spare the firs.');
+
+  await resizeWindow(page, 'portrait');
+  await expect(page.getByTestId('order-summary')).toContainText(
+    /Müllerschlag.*Florian Eder.*120\.5 fm.*Spare the firs/,
+  );
+  await resizeWindow(page, 'phone');
+  await getButton(page, 'Send').click();
+
+  await expect(getOrderOverview(page)).toContainText('Synced');
+  expect(await listHubOrders(scenario)).toMatchObject([
+    { order: { quantity: 120.5, serviceDescription: 'Spare the firs.', plannedStart: getDateInDays(3) } },
+  ]);
+});
+
+test('an edit that a pulled change has overtaken becomes a conflict note and an alert', async ({
+  scenario,
+  openApp,
+}) => {
+  const orderId = await scenario.createFellingOrder();
+  const page = await openApp(scenario.users.client);
+  await openOrder(page, 'Müllerschlag');
+  await chooseOrderAction(page, 'Edit order');
+  await page.getByRole('textbox', { name: 'Service description' }).fill('Cut to 4 m.');
+  const rivalEdit = buildAmendChange(await scenario.pullOrder(orderId), {
+    serviceDescription: 'Cut to 5 m.',
+  });
+  await scenario.applyChanges(scenario.users.forester, rivalEdit!);
+  await expect(getShownText(page, 'Somebody has just changed: Service description')).toBeVisible();
+
+  await getButton(page, 'Save').click();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'OK' }).click();
+  await expect(getShownByTestId(page, 'note')).toHaveText([/Conflict copy.*Cut to 4 m\./]);
+  expect((await scenario.pullOrder(orderId)).order.serviceDescription).toBe('Cut to 5 m.');
+});
+
+test('an order that the hub rejects can be corrected', async ({ scenario, servers, openApp }) => {
+  const page = await openApp(scenario.users.client);
+  await setOffline(page, true);
+  await fillFellingOrder(page);
+  await getButton(page, 'Send').click();
+  await servers.hub.saveMasterData({ locations: [{ ...scenario.locations.site, active: false }] });
+  await setOffline(page, false);
+
+  await getButton(page, 'Correct').click();
+  await expect(page.getByRole('button', { name: 'Site:' })).toBeVisible();
+  await expect(getShownText(page, 'This site is no longer available.')).toBeVisible();
+  await pickOption(page, 'Site', 'Polterplatz Eichberg');
+  await getButton(page, 'Save').click();
+
+  await expect(getOrderOverview(page)).toContainText(/Received.*Synced/);
+  expect(await listHubOrders(scenario)).toMatchObject([
+    { order: { locationId: scenario.locations.pickup.id } },
+  ]);
+});
+
+test('correcting a rejected edit keeps its other changes', async ({ scenario, servers, openApp }) => {
+  const orderId = await scenario.createFellingOrder();
+  const page = await openApp(scenario.users.client);
+  await setOffline(page, true);
+  await openOrder(page, 'Müllerschlag');
+  await chooseOrderAction(page, 'Edit order');
+  await pickOption(page, 'Site', 'Polterplatz Eichberg');
+  await page.getByRole('textbox', { name: 'Estimated quantity' }).fill('90');
+  await getButton(page, 'Save').click();
+  await servers.hub.saveMasterData({ locations: [{ ...scenario.locations.pickup, active: false }] });
+  await setOffline(page, false);
+
+  await getButton(page, 'Correct').click();
+  await pickOption(page, 'Site', 'Müllerschlag');
+  await getButton(page, 'Save').click();
+
+  await expect(getOrderOverview(page)).toContainText(/90 fm.*Synced/);
+  expect((await scenario.pullOrder(orderId)).order).toMatchObject({
+    quantity: 90,
+    locationId: scenario.locations.site.id,
+  });
+});
+
+test('creating an order is blocked until master data has loaded', async ({
+  scenario,
+  servers,
+  openDevice,
+}) => {
+  const page = await openDevice();
+  await page.route(`${servers.hub.url}/master*`, (route) => route.abort());
+  await submitSignIn(page, { email: scenario.users.client.email, password: scenario.password });
+  await openTab(page, 'Orders');
+  await getButton(page, 'New order').click();
+  await expect(page.getByRole('heading', { name: 'Master data not loaded — connect once' })).toBeVisible();
+
+  await page.unrouteAll();
+  await setOffline(page, true);
+  await setOffline(page, false);
+
+  await waitUntilSynced(page);
+  await expect(page.getByTestId('new-order-felling')).toBeVisible();
+});
