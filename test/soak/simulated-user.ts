@@ -24,6 +24,7 @@ export class SimulatedUser {
     this.user = user;
     this.random = new SeededRandom(context.seed, 'user', index);
     this.device = new TestDevice(context.cluster.listUrls()[0], {
+      cachesStatements: true,
       isForeground: this.random.drawBoolean(FOREGROUND_SHARE),
     });
     this.device.interceptRequest = createFaultyNetwork(

@@ -10,7 +10,7 @@ import type {
 } from '@stammweg/frontend/src/device/service-adapters';
 import { createServices, type Services } from '@stammweg/frontend/src/services/create-services';
 import axios, { type AxiosAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
-import { Database } from 'node-sqlite3-wasm';
+import { Database, type Statement } from 'node-sqlite3-wasm';
 
 /** Sits between the device and the hub. It may drop, repeat, delay or answer a request. */
 export type RequestInterceptor = (
@@ -26,6 +26,8 @@ export interface TestDeviceOptions {
   isForeground?: boolean;
   /** Defaults to a database in memory, which survives `restartApp` too. */
   databasePath?: string;
+  /** Speeds up a long run. Not for benchmarks, because the app prepares each statement anew. */
+  cachesStatements?: boolean;
 }
 
 const sendOverHttp = axios.getAdapter('http');
@@ -64,11 +66,16 @@ export class TestDevice {
   readonly settingsValues = new Map<string, string>();
   readonly connectivityHint = createStateSource(true);
   readonly foregroundState: ReturnType<typeof createStateSource>;
+  private readonly statementCache: Map<string, Statement> | null;
   private appProcess = { isRunning: false };
 
-  constructor(hubUrl: string, { isForeground = false, databasePath }: TestDeviceOptions = {}) {
+  constructor(
+    hubUrl: string,
+    { isForeground = false, databasePath, cachesStatements }: TestDeviceOptions = {},
+  ) {
     this.hubUrl = hubUrl;
     this.database = new Database(databasePath);
+    this.statementCache = cachesStatements ? new Map() : null;
     this.foregroundState = createStateSource(isForeground);
   }
 
@@ -94,6 +101,7 @@ export class TestDevice {
 
   dispose() {
     this.killApp();
+    this.statementCache?.forEach((statement) => statement.finalize());
     this.database.close();
   }
 
@@ -159,6 +167,12 @@ export class TestDevice {
     return (await this.services.queries.listOrderRows(filter)).map(({ id }) => id);
   }
 
+  private executeStatement(sql: string, parameters: SqlValue[]) {
+    if (!this.statementCache) return this.database.all(sql, parameters);
+    if (!this.statementCache.has(sql)) this.statementCache.set(sql, this.database.prepare(sql));
+    return this.statementCache.get(sql)!.all(parameters);
+  }
+
   private buildAdapters(appProcess: { isRunning: boolean }): ServiceAdapters {
     /** Makes each method asynchronous, as on a device, and subject to `interceptStorage` and `killApp`. */
     const wrapStorage = <Adapter>(
@@ -200,8 +214,8 @@ export class TestDevice {
       openDatabase: async () =>
         wrapStorage<SqlConnection>('sql', {
           executeScript: (sql: string) => this.database.exec(sql),
-          runStatement: (sql: string, parameters: SqlValue[]) => void this.database.run(sql, parameters),
-          selectRows: (sql: string, parameters: SqlValue[]) => this.database.all(sql, parameters),
+          runStatement: (sql: string, parameters: SqlValue[]) => void this.executeStatement(sql, parameters),
+          selectRows: (sql: string, parameters: SqlValue[]) => this.executeStatement(sql, parameters),
         }),
       secureStore: wrapValues('secureStore', this.secureValues),
       settingsStore: wrapValues('settingsStore', this.settingsValues),
