@@ -161,3 +161,23 @@ test("in a conflict the hub's status wins, the user's text becomes a note and th
   });
   expect(await device.services.queries.listAlerts()).toMatchObject([{ kind: 'conflict', orderId }]);
 });
+
+test('a note made offline is kept although its author cancelled the order on another device', async () => {
+  const orderId = await scenario.createFellingOrder();
+  const phone = await startOfflineDevice(scenario.users.client);
+  await phone.submitChanges(buildNote(orderId, 'From the phone'));
+  await scenario.applyChanges(scenario.users.client, { kind: 'cancelOrder', orderId });
+  await phone.goOnline();
+
+  expect((await scenario.pullOrder(orderId)).notes).toMatchObject([{ text: 'From the phone', isLate: true }]);
+});
+
+test('an order is read-only as soon as its cancellation is queued', async () => {
+  const orderId = await scenario.createFellingOrder();
+  const device = await startOfflineDevice(scenario.users.client);
+  await device.submitChanges({ kind: 'cancelOrder', orderId });
+
+  expect(await device.services.commands.submitChanges([buildNote(orderId)])).toMatchObject({
+    code: 'invalidStatus',
+  });
+});

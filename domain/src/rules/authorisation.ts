@@ -7,11 +7,13 @@ import { canUseExchange, findActionRule, hasRoleForAction } from './permissions'
 import { ConflictError, RejectionError } from './rejection';
 import { canSeeOrder } from './visibility';
 
+function listEventsAfterBaseVersion({ events }: OrderAggregate, { metadata }: ChangeContext): StatusEvent[] {
+  return events.filter((event) => event.orderVersion > metadata.version);
+}
+
 /** Returns the events that the actor had not seen when they acted, their own excepted. */
 export function listUnseenEvents(aggregate: OrderAggregate, context: ChangeContext): StatusEvent[] {
-  return aggregate.events.filter(
-    (event) => event.orderVersion > context.metadata.version && event.userId !== context.actor.id,
-  );
+  return listEventsAfterBaseVersion(aggregate, context).filter((event) => event.userId !== context.actor.id);
 }
 
 function hasUnseenStatusChangeByOtherUser(aggregate: OrderAggregate, context: ChangeContext): boolean {
@@ -54,6 +56,7 @@ function assertActionWasOvertaken(
   aggregate: OrderAggregate,
   action: OrderAction,
   context: ChangeContext,
+  unseenEvents: readonly StatusEvent[],
 ): void {
   const { actor } = context;
   const { order } = aggregate;
@@ -62,7 +65,7 @@ function assertActionWasOvertaken(
     if (hasRoleForAction({ ...order, ...assignment, status: 'received' }, action, actor)) return;
   }
   if (!hasRoleForAction(order, action, actor)) throw new RejectionError('notPermitted');
-  if (listUnseenEvents(aggregate, context).length === 0) throw new RejectionError('invalidStatus');
+  if (unseenEvents.length === 0) throw new RejectionError('invalidStatus');
 }
 
 /** Authorises an action that does not compete with other people's status changes. */
@@ -73,7 +76,7 @@ export function authoriseAction(
 ): ActionRule {
   const rule = findActionRule(aggregate.order, action, context.actor);
   if (rule) return rule;
-  assertActionWasOvertaken(aggregate, action, context);
+  assertActionWasOvertaken(aggregate, action, context, listUnseenEvents(aggregate, context));
   throw new ConflictError();
 }
 
@@ -99,7 +102,9 @@ export function authoriseFieldWork(
   context: ChangeContext,
 ): FieldWorkAttribution {
   const isLate = !findActionRule(aggregate.order, action, context.actor);
-  if (isLate) assertActionWasOvertaken(aggregate, action, context);
+  // The actor's own events count too, because they may stem from another of the actor's devices.
+  if (isLate)
+    assertActionWasOvertaken(aggregate, action, context, listEventsAfterBaseVersion(aggregate, context));
   return { ...attributeToActor(aggregate, context), isLate };
 }
 

@@ -74,7 +74,9 @@ export class ChangeBatch {
     const isNewOrder = !this.state.orders.has(subjectId);
     const correctedEntry = this.findCorrectedEntry(change, correctedItemId);
     const item = this.buildItem(change);
-    const { orders, locations } = decideItem(item, this.buildDecisionContext());
+    // The user has seen their own pending changes, so none of those can make this one late.
+    const version = this.state.orders.get(subjectId)?.order.version ?? 0;
+    const { orders, locations } = decideItem({ ...item, version }, this.buildDecisionContext());
     const subject = orders.find(({ order }) => order.id === subjectId);
     const isHeld = isNewOrder
       ? change.kind === 'createOrder' && !correctedEntry
