@@ -3,21 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants';
-import {
-  AppText,
-  Button,
-  ChoiceChip,
-  confirmAction,
-  ContentCard,
-  showToast,
-  VStack,
-} from '../../src/components';
+import { AppText, Button, ChoiceChip, ContentCard, VStack } from '../../src/components';
 import type { MapMarker } from '../../src/device/screen-adapters';
 import { useScreenAdapters } from '../../src/device/screen-adapters-context';
 import { useFormatters } from '../../src/lib';
-
-/** A first fix under a closed canopy takes this long. */
-const POSITION_TIMEOUT_MS = 15_000;
+import { useLocateDevice } from '../permissions/use-locate-device';
 
 interface PositionPickerProps {
   position: LatLng | null;
@@ -36,7 +26,8 @@ export function PositionPicker({
 }: PositionPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatCoordinates } = useFormatters();
-  const { MapCanvas, readPosition, openDeviceSettings } = useScreenAdapters();
+  const { MapCanvas } = useScreenAdapters();
+  const locateDevice = useLocateDevice('pin');
   const [isSatellite, setIsSatellite] = useState(false);
   // Separate from `position`, so that a tap does not move the map under the finger.
   const [focusPosition, setFocusPosition] = useState(position);
@@ -49,22 +40,11 @@ export function PositionPicker({
     onChange(tappedPosition);
   }
 
-  async function explainDeniedPermission(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      icon: 'location-outline',
-      title: t('felling.pin.deniedTitle'),
-      message: t('felling.pin.deniedMessage'),
-      confirmLabel: t('felling.pin.openSettings'),
-    });
-    if (isConfirmed) await openDeviceSettings();
-  }
-
   async function placePinAtDevice(): Promise<void> {
-    const result = await readPosition({ mayRequestPermission: true, timeoutMs: POSITION_TIMEOUT_MS });
-    if (result.status === 'denied') return explainDeniedPermission();
-    if (result.status === 'unavailable') return showToast(t('felling.pin.unavailable'), 'error');
-    setFocusPosition(result.position);
-    placePin(result.position);
+    const devicePosition = await locateDevice();
+    if (!devicePosition) return;
+    setFocusPosition(devicePosition);
+    placePin(devicePosition);
   }
 
   return (

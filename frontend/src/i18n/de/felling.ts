@@ -29,12 +29,6 @@ export const felling: typeof english = {
     useMyPosition: 'Meinen Standort verwenden',
     positionRequired: 'Setzen Sie zuerst den Punkt auf der Karte.',
     confirm: 'Punkt übernehmen',
-    unavailable:
-      'Ihr Standort wurde nicht gefunden. Versuchen Sie es im Freien erneut oder tippen Sie auf die Karte.',
-    deniedTitle: 'Standortzugriff ist aus',
-    deniedMessage:
-      'Stammweg braucht Ihren Standort, um den Punkt dort zu setzen, wo Sie stehen. Erlauben Sie ihn in den Geräteeinstellungen oder tippen Sie auf die Karte.',
-    openSettings: 'Einstellungen öffnen',
   },
   action: {
     complete: 'Ergänzen und senden',

@@ -26,11 +26,6 @@ export const felling = {
     useMyPosition: 'Use my position',
     positionRequired: 'Place the pin on the map first.',
     confirm: 'Use this pin',
-    unavailable: 'Your position could not be found. Try again in the open, or tap the map.',
-    deniedTitle: 'Location access is off',
-    deniedMessage:
-      'Stammweg needs your location to place the pin where you stand. Allow it in the device settings, or tap the map.',
-    openSettings: 'Open settings',
   },
   action: {
     complete: 'Complete and send',

@@ -64,7 +64,7 @@ export const orders = {
     reason: '“{{reason}}”',
     reviewTitle: 'Work arrived late',
     review:
-      'Somebody worked on this order without a connection while it was cancelled, split or reassigned. Check the entries marked as late.',
+      'Somebody worked on this order without a connection while it was cancelled, split or reassigned. Check the marked entries.',
     split: 'This order was split. The work continues in its parts.',
     shared: '{{name}} shares this order with you. You can read it, but not change it.',
   },
