@@ -2,7 +2,7 @@ import type { Course, Posting } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SPACE, type IconName } from '../../constants';
+import type { IconName } from '../../constants';
 import { AppText, Button, HStack, Icon, ToneChip, VStack } from '../../src/components';
 import { useFormatters } from '../../src/lib';
 import { KeyFigure, OfferCard } from '../transport/map-list/OfferCard';
@@ -30,14 +30,10 @@ export function PostingSummary({
   const { name, forestDistrict } = posting.location;
   return (
     <VStack gap="xs">
-      <HStack isWrapping align="baseline" gap="none" style={styles.heading}>
-        <AppText variant="subheading" style={styles.text}>
-          {name}
-        </AppText>
-        <AppText variant="caption" style={styles.text}>
-          {forestDistrict}
-        </AppText>
-      </HStack>
+      <VStack gap="none">
+        <AppText variant="subheading">{name}</AppText>
+        {forestDistrict ? <AppText variant="caption">{forestDistrict}</AppText> : null}
+      </VStack>
       <FactLine icon="layers-outline" text={articleName} />
       <FactLine icon="calendar-outline" text={formatWindow(posting.plannedStart, posting.plannedEnd)} />
     </VStack>
@@ -109,7 +105,6 @@ export function PostingCard({
 }
 
 const styles = StyleSheet.create({
-  heading: { columnGap: SPACE.sm },
   text: { flexShrink: 1 },
   acceptButton: { minWidth: 112 },
 });

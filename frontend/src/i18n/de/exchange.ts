@@ -17,7 +17,7 @@ export const exchange: typeof english = {
   distanceAway: '{{distance}} entfernt',
   straightLine: 'Luftlinie',
   position: 'Lage',
-  hiddenUntilAccepted: 'Auftraggeber und Ziel sehen Sie nach der Annahme.',
+  hiddenUntilAccepted: 'Auftraggeber und Lieferort sehen Sie nach der Annahme.',
   sortInArrivals_one: '{{count}} neue Anfrage einsortieren',
   sortInArrivals_other: '{{count}} neue Anfragen einsortieren',
   accept: 'Annehmen',

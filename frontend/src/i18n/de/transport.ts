@@ -86,7 +86,7 @@ export const transport: typeof english = {
     splitSubtitle: 'Jeder Teil erhält dieses Dokument mit eigener Menge und Nummer.',
     exchangeTitle: 'Das sehen alle Fuhrunternehmer',
     exchangeSubtitle:
-      'Mit der Lage des Abholorts. Ihr Name, das Ziel und Ihr Text bleiben bis zur Annahme verborgen.',
+      'Mit der Lage des Ladeplatzes. Ihr Name, der Lieferort und Ihr Text bleiben bis zur Annahme verborgen.',
   },
   target: {
     exchangeDescription: 'Offen für alle Fuhrunternehmer. Wer zuerst annimmt, fährt.',
@@ -149,8 +149,8 @@ export const transport: typeof english = {
     declineMessage: 'Der Auftraggeber sieht Ihren Grund, und der Auftrag verschwindet aus Ihrer Liste.',
     declined: 'Auftrag abgelehnt',
     replyBy: 'Antworten Sie bis {{day}}, {{time}} Uhr. Danach geht der Auftrag in die Börse.',
-    toPickup: 'Abholung: {{name}}',
-    toDestination: 'Ziel: {{name}}',
+    toPickup: 'Ladeplatz: {{name}}',
+    toDestination: 'Lieferort: {{name}}',
   },
   load: {
     section: 'Fuhren',
