@@ -1,34 +1,17 @@
-import { randomUUID } from 'node:crypto';
-import { startMailCatcher, type MailCatcher } from '@stammweg/dev/mail/mail-catcher';
-import { buildAmendChange, type ChangeOfKind, type OrderFields, type User } from '@stammweg/domain';
+import { buildAmendChange, type OrderFields, type User } from '@stammweg/domain';
 import { listOrderDocuments } from '@stammweg/domain/eldat';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { hub, scenario, setUpHub } from '../device/device-fixture';
 import {
   buildHarvestReport,
   buildHaulierTarget,
   buildNote,
   EXCHANGE_TARGET,
 } from '../support/change-builders';
-import { flushMailQueue } from '../support/job-queue';
-import { createScenario, type Scenario } from '../support/scenario';
-import { startTestHub, type TestHub } from '../support/test-hub';
 import { readText } from './sample-files';
+import { buildSendChange } from './send-change';
 
-let mailCatcher: MailCatcher;
-let hub: TestHub;
-let scenario: Scenario;
-
-beforeAll(async () => {
-  mailCatcher = await startMailCatcher();
-  hub = await startTestHub({ SMTP_URL: mailCatcher.smtpUrl });
-});
-beforeEach(async () => {
-  scenario = await createScenario(hub);
-});
-afterAll(async () => {
-  await hub.stop();
-  await mailCatcher.stop();
-});
+setUpHub();
 
 /** Returns one line per document, such as `freightOrder: sent accepted`. */
 async function listStatusChains(orderId: string, user?: User) {
@@ -69,24 +52,6 @@ async function createReassignedTransport() {
     target: buildHaulierTarget(scenario.hauliers.b),
   });
   return orderId;
-}
-
-function buildSendChange(
-  orderId: string,
-  overrides: Partial<ChangeOfKind<'sendDocument'>> = {},
-): ChangeOfKind<'sendDocument'> {
-  const transmissionId = randomUUID();
-  const recipient = { recipientName: null, recipientEmail: `mill-${transmissionId}@test.example` };
-  return {
-    kind: 'sendDocument',
-    orderId,
-    transmissionId,
-    documentId: 'report',
-    sequence: null,
-    language: 'de',
-    ...recipient,
-    ...overrides,
-  };
 }
 
 describe('revisions', () => {
@@ -246,62 +211,5 @@ describe('confidentiality', () => {
     await expect(scenario.applyChanges(scenario.users.partner, buildSendChange(orderId))).rejects.toThrow(
       'notPermitted',
     );
-  });
-});
-
-describe('sending', () => {
-  /** The report and the request to send it arrive in one batch, as from a device that was offline. */
-  async function reportAndSend(overrides: Partial<ChangeOfKind<'sendDocument'>> = {}) {
-    const change = buildSendChange(await scenario.createFellingOrder(), overrides);
-    await scenario.applyChanges(scenario.users.forester, buildHarvestReport(change.orderId), change);
-    return change;
-  }
-
-  async function receiveMail({ recipientEmail }: ChangeOfKind<'sendDocument'>) {
-    await flushMailQueue(hub.database);
-    return mailCatcher.findMessagesTo(recipientEmail);
-  }
-
-  test('mails the file and a PDF in the chosen language', async () => {
-    const [mail] = await receiveMail(await reportAndSend());
-    expect(mail.subject).toMatch(/^Bereitstellungsmeldung F-\d+/);
-    expect(mail.parsed.attachments.map(({ content }) => content.toString('latin1', 0, 5))).toEqual([
-      '{"doc',
-      '%PDF-',
-    ]);
-  });
-
-  test('gives each transmission its own transaction id', async () => {
-    const change = await reportAndSend();
-    const [mail] = await receiveMail(change);
-    expect(JSON.parse(mail.parsed.attachments[0].content.toString()).document.meta.transaction_id).toBe(
-      change.transmissionId,
-    );
-  });
-
-  test('shows on the order which revision has left', async () => {
-    const change = await reportAndSend();
-    await receiveMail(change);
-    expect((await scenario.pullOrder(change.orderId)).transmissions).toMatchObject([
-      { recipientEmail: change.recipientEmail, sequence: 1, status: 'sent' },
-    ]);
-  });
-
-  test('shows an address that the mail server refuses as failed', async () => {
-    const change = await reportAndSend({ recipientEmail: 'nobody@mill.invalid' });
-    await receiveMail(change);
-    expect((await scenario.pullOrder(change.orderId)).transmissions).toMatchObject([{ status: 'failed' }]);
-  });
-
-  test('retries until the mail server is back', async () => {
-    await mailCatcher.stop();
-    const change = await reportAndSend();
-    const failedJobs = hub
-      .database('graphileWorker.jobs')
-      .where({ taskIdentifier: 'sendDocument' })
-      .whereNotNull('lastError');
-    await expect.poll(() => failedJobs.clone(), { timeout: 30_000 }).toHaveLength(1);
-    mailCatcher = await startMailCatcher(mailCatcher.port);
-    expect(await receiveMail(change)).toHaveLength(1);
   });
 });

@@ -47,7 +47,7 @@ export interface DocumentItem extends WoodCodes, DocumentAmount {
   remark: string;
 }
 
-export interface DocumentVehicle extends DocumentAmount {
+interface DocumentVehicle extends DocumentAmount {
   plate: string;
 }
 

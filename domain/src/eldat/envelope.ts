@@ -1,6 +1,6 @@
 import type { DocumentKind, DocumentStatus } from '../model/document';
 
-export interface DocumentStatusEntry {
+interface DocumentStatusEntry {
   status: DocumentStatus;
   at: string;
 }

@@ -1,7 +1,6 @@
 export * from './code-lists/wood-codes';
 export * from './content';
 export * from './draft';
-export type { DocumentEnvelope } from './envelope';
 export * from './import/compare-amendment';
 export { getImportProcessId } from './import/identity';
 export { getDefaultChoices, type ImportChoices } from './import/import-changes';

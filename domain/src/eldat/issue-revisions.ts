@@ -11,14 +11,14 @@ import { planRevisions, type MasterFacts } from './plan-revisions';
 import { measureSiteRoutes, resolveDocumentContent } from './resolve-content';
 
 /** A new revision, with all that its file is written from. */
-export interface IssuedRevision {
+interface IssuedRevision {
   revision: DocumentRevision;
   status: DocumentStatus;
   content: DocumentContent;
   envelope: DocumentEnvelope;
 }
 
-export interface IssueContext {
+interface IssueContext {
   /** Holds the order's parents and source. */
   orders: Pick<OrderLookup, 'getOrder'>;
   master: DocumentMasterLookup;

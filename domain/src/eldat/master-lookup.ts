@@ -24,7 +24,7 @@ export interface DocumentMasterSource {
 }
 
 /** Holds ids of master records that a document of the organisation `orgId` quotes. */
-export interface MasterQuotation extends HaulierScoped {
+interface MasterQuotation extends HaulierScoped {
   orgId: string;
   facts: Partial<DocumentFacts>;
 }

@@ -7,7 +7,7 @@ import { isWithdrawnStage, type DocumentHistory } from './history';
 
 export type MasterFacts = Pick<DocumentFacts, 'approachMeters' | 'exitMeters' | 'masterChecksum'>;
 
-export interface RevisionInputs {
+interface RevisionInputs {
   sourceNumber: string | null;
   getMasterFacts: (state: DocumentState) => MasterFacts;
 }

@@ -15,7 +15,7 @@ import {
   listArticleCandidates,
 } from './matching';
 
-export interface ImportContext {
+interface ImportContext {
   actor: Actor;
   locations: readonly Location[];
   articles: readonly Article[];

@@ -28,7 +28,7 @@ export interface EldatFile {
   notices: ReadNotice[];
 }
 
-export interface EldatFileSummary {
+interface EldatFileSummary {
   message: string;
   piles: {
     number: string | null;

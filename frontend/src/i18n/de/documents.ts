@@ -68,7 +68,7 @@ export const documents: typeof english = {
     failedHint: 'Der Mailserver hat diese Adresse abgelehnt. Prüfen Sie sie und senden Sie erneut.',
   },
   import: {
-    title: 'ELDAT-Datei importieren',
+    title: 'ELDAT-Import',
     emptyTitle: 'Aus der Datei eines Partners wird ein Auftrag',
     emptyMessage:
       'Eine Bereitstellungsmeldung wird zu abfuhrbereiten Poltern, ein Transportauftrag zu Entwürfen. Sie sehen alles, bevor es gespeichert wird.',
