@@ -7,13 +7,13 @@ import type { OrderDetail } from '../../src/services/order-detail';
 import { getArticleName } from '../orders/article-text';
 import { LineProgressView } from './LineProgressView';
 
-/** Renders nothing for a single line without feedback, which the overview shows in full. */
+/** Renders nothing where the harvest report or, for a single line without feedback, the overview says it all. */
 export function LinesSection({ detail }: { detail: OrderDetail }): ReactElement | null {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const { aggregate } = detail;
   const hasFeedback = aggregate.feedback.length > 0;
-  if (!hasFeedback && aggregate.lines.length === 1) return null;
+  if (aggregate.report || (!hasFeedback && aggregate.lines.length === 1)) return null;
   return (
     <Section title={t(hasFeedback ? 'felling.lines.progressTitle' : 'felling.lines.title')}>
       <ContentCard>

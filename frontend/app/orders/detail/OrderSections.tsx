@@ -31,13 +31,13 @@ export function OrderSections({ detail }: { detail: OrderDetail }): ReactElement
         <LinesSection detail={detail} />
         <DescriptionSection detail={detail} />
         <ContactsSection detail={detail} />
-        <RelatedOrdersSection detail={detail} relation="linkedTransports" />
-        <FeedbackSection detail={detail} />
       </VStack>
       <VStack gap="xl">
+        <RelatedOrdersSection detail={detail} relation="linkedTransports" />
         {!isHaulier && <TimelineSection aggregate={detail.aggregate} />}
         <PhotosSection detail={detail} />
         <NotesSection detail={detail} />
+        <FeedbackSection detail={detail} />
         <DocumentsSection orderId={order.id} />
         <RelatedOrdersSection detail={detail} relation="parent" />
         <RelatedOrdersSection detail={detail} relation="source" />

@@ -24,7 +24,8 @@ export function TimelineSection({
 
   function buildEventEntry(event: StatusEvent): TimelineEntry {
     const { lat, lng } = event;
-    const actionName = t(`common.event.${event.action}`);
+    const isPartialDelivery = event.action === 'deliver' && event.status !== 'delivered';
+    const actionName = t(isPartialDelivery ? 'orders.detail.loadDelivered' : `common.event.${event.action}`);
     const changedFieldLabels = ORDER_FIELD_NAMES.filter((name) => event.changedFields.includes(name))
       .map((name) => t(`common.orderField.${name}`))
       .join(', ');

@@ -56,6 +56,8 @@ export const orders: typeof english = {
     window: { felling: 'Geplant', transport: 'Abholung' },
     district: 'Revier',
     importedFrom: 'Importiert von',
+    pile: 'Polter',
+    loadDelivered: 'Fuhre geliefert',
     timeline: 'Verlauf',
     showEarlier: 'Frühere Schritte anzeigen',
     showAll: 'Alle {{count}} anzeigen',

@@ -49,6 +49,8 @@ export const orders = {
     window: { felling: 'Planned', transport: 'Pickup' },
     district: 'District',
     importedFrom: 'Imported from',
+    pile: 'Pile',
+    loadDelivered: 'Load delivered',
     timeline: 'Timeline',
     showEarlier: 'Show earlier steps',
     showAll: 'Show all {{count}}',
