@@ -1,6 +1,7 @@
-import { PendingScreen } from '../navigation/PendingScreen';
 import type { AreaRoutes } from '../navigation/types';
+import { DispatchBoardScreen } from './board/DispatchBoardScreen';
 import type { QueueName } from './board/queues';
+import { PlannerScreen } from './planner/PlannerScreen';
 
 export type DispatchStackParams = Record<never, never>;
 
@@ -14,14 +15,14 @@ export const dispatchRoutes: AreaRoutes<keyof DispatchStackParams, keyof Dispatc
   screens: {},
   tabs: {
     Dispatch: {
-      component: PendingScreen,
+      component: DispatchBoardScreen,
       labelKey: 'common.tab.dispatch',
       icon: 'albums-outline',
       roles: ['client', 'dispatcher'],
       sortOrder: 30,
     },
     Planner: {
-      component: PendingScreen,
+      component: PlannerScreen,
       labelKey: 'common.tab.planner',
       icon: 'calendar-outline',
       roles: ['client', 'dispatcher', 'forester'],

@@ -1,6 +1,7 @@
 import { RETURN_ACTIONS, UNFINISHED_STATUSES, type Role } from '@stammweg/domain';
 import { ORDER_TYPE_APPEARANCE, STATUS_APPEARANCE, type Appearance } from '../../constants';
 import type { OrderFilter } from '../../src/db/order-filter';
+import { ATTENTION_APPEARANCE, FLAGGED_ORDERS } from '../dispatch/attention';
 import { buildQueueFilter, QUEUE_APPEARANCE } from '../dispatch/board/queues';
 
 /** Every list that Home counts on a tile or previews in a section. */
@@ -18,9 +19,9 @@ export const LIST_APPEARANCE = {
   readyTimber: QUEUE_APPEARANCE.readyTimber,
   unassigned: QUEUE_APPEARANCE.unassigned,
   delivered: QUEUE_APPEARANCE.delivered,
-  overdue: { tone: 'red', icon: 'alarm-outline' },
-  returned: { tone: 'amber', icon: 'arrow-undo-outline' },
-  flagged: { tone: 'amber', icon: 'flag' },
+  overdue: ATTENTION_APPEARANCE.overdue,
+  returned: ATTENTION_APPEARANCE.declined,
+  flagged: ATTENTION_APPEARANCE.flagged,
   drafts: STATUS_APPEARANCE.draft,
   openFellings: ORDER_TYPE_APPEARANCE.felling,
   openTransports: ORDER_TYPE_APPEARANCE.transport,
@@ -86,7 +87,7 @@ export function buildListFilters(today: string): Record<OrderListName, OrderFilt
     delivered: buildQueueFilter(['delivered']),
     overdue: { ...OWN_ORDERS, statuses: UNFINISHED_STATUSES, endsBefore: today },
     returned: { ...OWN_ORDERS, statuses: ['draft'], lastActions: RETURN_ACTIONS },
-    flagged: { scope: 'ownOrganisation', needsReview: true },
+    flagged: FLAGGED_ORDERS,
     drafts: { ...OWN_ORDERS, statuses: ['draft'] },
     openFellings: { ...OWN_ORDERS, type: 'felling', statuses: SENT_STATUSES },
     openTransports: { ...OWN_ORDERS, type: 'transport', statuses: SENT_STATUSES },

@@ -3,10 +3,9 @@ import { STATUS_APPEARANCE, type Appearance } from '../../../constants';
 import type { OrderFilter, OrderSort } from '../../../src/db/order-filter';
 
 export const ORDER_QUEUE_NAMES = ['unassigned', 'awaiting', 'posted', 'underWay', 'delivered'] as const;
-export const QUEUE_NAMES = ['readyTimber', ...ORDER_QUEUE_NAMES] as const;
 
 export type OrderQueueName = (typeof ORDER_QUEUE_NAMES)[number];
-export type QueueName = (typeof QUEUE_NAMES)[number];
+export type QueueName = 'readyTimber' | OrderQueueName;
 
 export const QUEUE_STATUSES: Record<OrderQueueName, readonly OrderStatus[]> = {
   unassigned: ['draft'],

@@ -1,0 +1,26 @@
+import { isOverdue } from '@stammweg/domain';
+import type { Appearance } from '../../constants';
+import type { OrderFilter } from '../../src/db/order-filter';
+import type { OrderListRow } from '../../src/db/order-list';
+
+export const ATTENTION_APPEARANCE = {
+  overdue: { tone: 'red', icon: 'alarm-outline' },
+  declined: { tone: 'amber', icon: 'arrow-undo-outline' },
+  expired: { tone: 'amber', icon: 'megaphone-outline' },
+  flagged: { tone: 'amber', icon: 'flag' },
+} satisfies Record<string, Appearance>;
+
+/** Late work is often on a cancelled order, so this filter is not limited to the board's queues. */
+export const FLAGGED_ORDERS: OrderFilter = { scope: 'ownOrganisation', needsReview: true };
+
+type AttentionReason = keyof typeof ATTENTION_APPEARANCE;
+
+/** Returns why `order` needs the dispatcher, the most urgent reason first. */
+export function listAttentionReasons(order: OrderListRow, today: string): AttentionReason[] {
+  const reasons: AttentionReason[] = [];
+  if (isOverdue(order, today)) reasons.push('overdue');
+  if (order.status === 'draft' && order.lastAction === 'decline') reasons.push('declined');
+  if (order.status === 'draft' && order.lastAction === 'expire') reasons.push('expired');
+  if (order.needsReview) reasons.push('flagged');
+  return reasons;
+}

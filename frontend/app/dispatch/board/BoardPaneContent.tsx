@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useLayoutSize } from '../../../src/lib';
+import { OrderDetailPane } from '../../orders/OrderDetailPane';
+import { BulkFormPane } from '../bulk/BulkFormPane';
+import { BulkResultsPane } from '../bulk/BulkResultsPane';
+import { FlaggedOrdersPane } from './FlaggedOrdersPane';
+import { PilePane } from './PilePane';
+import type { BoardSelection } from './use-board-selection';
+import type { BoardPane } from './use-board-view';
+
+interface BoardPaneContentProps {
+  pane: BoardPane;
+  selection: BoardSelection;
+  onPaneChange: (pane: BoardPane | null) => void;
+  onOrderRemoved: () => void;
+}
+
+export function BoardPaneContent({
+  pane,
+  selection,
+  onPaneChange,
+  onOrderRemoved,
+}: BoardPaneContentProps): ReactElement {
+  const closePane = (): void => onPaneChange(null);
+  const closeItem = useLayoutSize() === 'portrait' ? undefined : closePane;
+
+  switch (pane.kind) {
+    case 'order':
+      return <OrderDetailPane orderId={pane.itemId} onClose={closeItem} onRemoved={onOrderRemoved} />;
+    case 'pile':
+      return <PilePane item={pane.item} onClose={closeItem} />;
+    case 'flagged':
+      return (
+        <FlaggedOrdersPane
+          onOpenOrder={(itemId) => onPaneChange({ kind: 'order', itemId })}
+          onClose={closePane}
+        />
+      );
+    case 'bulkForm':
+      return (
+        <BulkFormPane
+          action={pane.action}
+          items={selection.checkedItems}
+          onClose={closePane}
+          onSubmitted={(results) => {
+            selection.clearSelection();
+            onPaneChange({ kind: 'bulkResults', action: pane.action, results });
+          }}
+        />
+      );
+    case 'bulkResults':
+      return <BulkResultsPane action={pane.action} results={pane.results} onClose={closePane} />;
+  }
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChipBar, ChoiceChip, SearchInput, VStack } from '../../../src/components';
+import { useOrderCount } from '../../../src/hooks/use-orders';
+import { useLayoutSize } from '../../../src/lib';
+import { ATTENTION_APPEARANCE, FLAGGED_ORDERS } from '../attention';
+import type { BoardQueue } from './use-board-queues';
+import type { BoardView } from './use-board-view';
+
+interface BoardToolbarProps {
+  queues: readonly BoardQueue[];
+  view: BoardView;
+  onViewChange: (patch: Partial<BoardView>) => void;
+  onOpenFlagged: () => void;
+}
+
+export function BoardToolbar({ queues, view, onViewChange, onOpenFlagged }: BoardToolbarProps): ReactElement {
+  const { t } = useTranslation();
+  const layoutSize = useLayoutSize();
+  const isLandscape = layoutSize === 'landscape';
+  const { data: flaggedCount = 0 } = useOrderCount(FLAGGED_ORDERS);
+
+  return (
+    <VStack gap="sm" style={isLandscape && styles.row}>
+      <View style={isLandscape && styles.fill}>
+        <SearchInput
+          value={view.search}
+          onChangeText={(search) => onViewChange({ search })}
+          placeholder={t('dispatch.board.searchPlaceholder')}
+        />
+      </View>
+      <ChipBar label={t('dispatch.board.filters')} isWrapping={layoutSize !== 'phone'}>
+        {!isLandscape &&
+          queues.map(({ name, itemCount }) => (
+            <ChoiceChip
+              key={name}
+              label={t(`dispatch.queue.${name}`)}
+              count={itemCount}
+              isSelected={name === view.queue}
+              onPress={() =>
+                onViewChange({ queue: name, pane: view.pane?.kind === 'bulkForm' ? view.pane : null })
+              }
+            />
+          ))}
+        <ChoiceChip
+          role="checkbox"
+          icon={ATTENTION_APPEARANCE.overdue.icon}
+          label={t('dispatch.attention.overdue')}
+          count={queues.reduce((sum, { overdueCount }) => sum + overdueCount, 0)}
+          isSelected={view.isOverdueOnly}
+          onPress={() => onViewChange({ isOverdueOnly: !view.isOverdueOnly })}
+        />
+        {flaggedCount > 0 && (
+          <ChoiceChip
+            role="button"
+            icon={ATTENTION_APPEARANCE.flagged.icon}
+            label={t('dispatch.attention.flagged')}
+            count={flaggedCount}
+            isSelected={false}
+            onPress={onOpenFlagged}
+          />
+        )}
+      </ChipBar>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+});

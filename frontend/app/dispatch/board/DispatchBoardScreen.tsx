@@ -1,0 +1,123 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyView,
+  ErrorView,
+  IconButton,
+  ListDetailLayout,
+  LoadingView,
+  ScreenFrame,
+} from '../../../src/components';
+import { useLayoutSize, useToday } from '../../../src/lib';
+import type { TabScreenProps } from '../../navigation/types';
+import { BulkActionBar } from '../bulk/BulkActionBar';
+import { BoardPaneContent } from './BoardPaneContent';
+import { BoardToolbar } from './BoardToolbar';
+import { QueueColumns, SingleQueue } from './QueueViews';
+import { useBoardQueues } from './use-board-queues';
+import { useBoardSelection } from './use-board-selection';
+import { useBoardView, type BoardPane } from './use-board-view';
+
+export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispatch'>): ReactElement {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const layoutSize = useLayoutSize();
+  const isLandscape = layoutSize === 'landscape';
+  const { view, updateView, openItem } = useBoardView(route.params);
+  const filter = {
+    search: useDeferredValue(view.search),
+    isOverdueOnly: view.isOverdueOnly,
+    today: useToday(),
+  };
+  const queuesByName = useBoardQueues(filter);
+  const queues = Object.values(queuesByName);
+  const listedQueue = queuesByName[view.queue];
+  const selection = useBoardSelection();
+  const { pane } = view;
+  const openItemId = pane && 'itemId' in pane ? pane.itemId : null;
+  const CreateButton = isLandscape ? Button : IconButton;
+
+  // In portrait the pane is always visible, so the first card opens whenever nothing else is open.
+  if (layoutSize === 'portrait' && isFocused && pane === null) {
+    const firstItem = listedQueue.items.find(({ id }) => id !== view.removedOrderId);
+    if (firstItem) openItem(firstItem);
+  }
+
+  function setPane(nextPane: BoardPane | null): void {
+    updateView({ pane: nextPane });
+  }
+
+  function renderQueues(): ReactElement {
+    if (queues.some(({ isError }) => isError)) {
+      return <ErrorView error={null} onRetry={() => Promise.all(queues.map(({ refetch }) => refetch()))} />;
+    }
+    if (queues.some(({ isLoading }) => isLoading)) return <LoadingView />;
+    const viewProps = { filter, selection, openItemId, onOpen: openItem };
+    return isLandscape ? (
+      <QueueColumns {...viewProps} queues={queues} />
+    ) : (
+      <SingleQueue {...viewProps} queue={listedQueue} />
+    );
+  }
+
+  return (
+    <ListDetailLayout
+      isDetailFloating={isLandscape}
+      onCloseDetail={() => setPane(null)}
+      list={
+        <ScreenFrame
+          title={t('common.tab.dispatch')}
+          isScrollable={false}
+          actions={
+            <CreateButton
+              variant="outline"
+              icon="add"
+              label={t('dispatch.board.newRequest')}
+              onPress={() => navigation.navigate('TransportRequest')}
+            />
+          }
+          toolbar={
+            <BoardToolbar
+              queues={queues}
+              view={view}
+              onViewChange={updateView}
+              onOpenFlagged={() => setPane({ kind: 'flagged' })}
+            />
+          }
+          footer={
+            selection.checkedItems.length > 0 &&
+            pane?.kind !== 'bulkForm' && (
+              <BulkActionBar
+                items={selection.checkedItems}
+                onChoose={(action) => setPane({ kind: 'bulkForm', action })}
+                onClear={selection.clearSelection}
+              />
+            )
+          }
+        >
+          {renderQueues()}
+        </ScreenFrame>
+      }
+      detail={
+        pane && (
+          <BoardPaneContent
+            pane={pane}
+            selection={selection}
+            onPaneChange={setPane}
+            onOrderRemoved={() => updateView({ pane: null, removedOrderId: openItemId })}
+          />
+        )
+      }
+      placeholder={
+        <EmptyView
+          icon="albums-outline"
+          tone="grey"
+          title={t('dispatch.board.placeholderTitle')}
+          message={t('dispatch.board.placeholderMessage')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { sumAmountsByUnit } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { STATUS_APPEARANCE, type IconName } from '../../../constants';
+import { AppText, Button, ButtonRow, HStack, IconButton, VStack } from '../../../src/components';
+import { useCurrentUser } from '../../../src/hooks/use-session';
+import { useFormatters, useLayoutSize } from '../../../src/lib';
+import type { BoardItem } from '../board/board-items';
+import { BULK_ACTIONS, isActionApplicable, type BulkAction } from './bulk-plan';
+
+export const BULK_ACTION_ICONS: Record<BulkAction, IconName> = {
+  assign: 'material:truck-outline',
+  post: STATUS_APPEARANCE.posted.icon,
+  reschedule: STATUS_APPEARANCE.scheduled.icon,
+  close: STATUS_APPEARANCE.closed.icon,
+};
+
+interface BulkActionBarProps {
+  items: readonly BoardItem[];
+  onChoose: (action: BulkAction) => void;
+  onClear: () => void;
+}
+
+/** Sums up the checked cards, and offers each action that applies to at least one of them. */
+export function BulkActionBar({ items, onChoose, onClear }: BulkActionBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmounts } = useFormatters();
+  const user = useCurrentUser();
+  const isLandscape = useLayoutSize() === 'landscape';
+  const actions = BULK_ACTIONS.filter((action) =>
+    items.some((item) => isActionApplicable(action, item, user)),
+  );
+
+  return (
+    <VStack gap="sm" style={isLandscape && styles.singleRow} testID="bulk-action-bar">
+      <HStack isFlexible={isLandscape}>
+        <VStack gap="none" isFlexible align={isLandscape ? 'flex-end' : undefined}>
+          <AppText variant="strong">{t('dispatch.bulk.selectedCount', { count: items.length })}</AppText>
+          <AppText variant="caption">{formatAmounts(sumAmountsByUnit(items))}</AppText>
+        </VStack>
+        <IconButton icon="close" label={t('dispatch.bulk.clearSelection')} onPress={onClear} />
+      </HStack>
+      <View style={styles.buttons}>
+        <ButtonRow>
+          {actions.map((action, index) => (
+            <Button
+              key={action}
+              variant={index === 0 ? 'filled' : 'outline'}
+              icon={isLandscape ? BULK_ACTION_ICONS[action] : undefined}
+              label={t(`dispatch.bulk.action.${action}`)}
+              onPress={() => onChoose(action)}
+            />
+          ))}
+        </ButtonRow>
+      </View>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The buttons are on the left, where an open detail pane does not cover them.
+  singleRow: { flexDirection: 'row-reverse', alignItems: 'center' },
+  buttons: { flexShrink: 1 },
+});
