@@ -60,7 +60,7 @@ export function SideBar({ tabs, selectedName, onSelect, user, isRail }: SideBarP
 
 const useStyles = createThemedStyles((palette) => ({
   bar: { borderRightWidth: 1, borderRightColor: palette.line, backgroundColor: palette.inset },
-  content: { flexGrow: 1, gap: SPACE.lg, paddingVertical: SPACE.lg },
+  content: { flexGrow: 1, gap: SPACE.lg, paddingVertical: SPACE.lg, paddingHorizontal: SPACE.xs },
   wideContent: { paddingHorizontal: SPACE.md },
   inset: { paddingHorizontal: SPACE.sm },
   tabs: { flexGrow: 1 },
