@@ -3,7 +3,7 @@ import './browser/page.css';
 import { App } from '@stammweg/frontend/app/App';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { enableOfflineReload, preloadSplitModules } from './browser/offline-reload';
+import { enableOfflineReload } from './browser/offline-reload';
 import { followAppLanguage } from './browser/page-language';
 import { browserScreenAdapters } from './browser/screen-adapters';
 import { browserServiceAdapters } from './browser/service-adapters';
@@ -15,7 +15,6 @@ async function startApp(): Promise<void> {
   registerRootComponent(() =>
     createElement(App, { serviceAdapters: browserServiceAdapters, screenAdapters: browserScreenAdapters }),
   );
-  await preloadSplitModules();
 }
 
 void startApp();

@@ -14,8 +14,3 @@ export async function enableOfflineReload(): Promise<void> {
   const styleUrls = Array.from(document.styleSheets, ({ href }) => href ?? '');
   await Promise.all(['/', ...scriptUrls, ...styleUrls].filter(Boolean).map((url) => fetch(url)));
 }
-
-/** A phone has dynamically imported modules in its one bundle. A browser must fetch them while it is online. */
-export async function preloadSplitModules(): Promise<void> {
-  await import('proj4');
-}
