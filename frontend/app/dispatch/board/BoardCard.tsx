@@ -36,16 +36,16 @@ export const BoardCard = memo(function BoardCard({
   const styles = useStyles();
   const { tones } = usePalette();
   const amountText = useFormatters().formatAmount(item);
-  const { reference, haulierName, destinationName, windowText, labels, warnings } = useCardContent(
+  const { reference, haulierName, destinationName, progressText, labels, warnings } = useCardContent(
     item,
     today,
   );
   const lines = isNarrow
-    ? [item.articleName, haulierName, windowText ?? reference]
+    ? [item.articleName, haulierName, progressText ?? reference]
     : [
         joinMetaParts([reference, item.articleName]),
         destinationName && `→ ${destinationName}`,
-        joinMetaParts([windowText, haulierName]),
+        joinMetaParts([progressText, haulierName]),
       ];
 
   return (
@@ -55,10 +55,14 @@ export const BoardCard = memo(function BoardCard({
     >
       <TouchTarget accessibilityState={{ selected: isOpen }} onPress={() => onOpen(item)}>
         <View style={[styles.content, !isNarrow && styles.widePadding]}>
-          <AppText variant="strong" color="primary" isTabular style={styles.amount}>
-            {amountText}
-          </AppText>
-          <AppText variant={isNarrow ? 'label' : 'strong'}>{item.locationName}</AppText>
+          <View style={isNarrow ? styles.stackedHeading : styles.inlineHeading}>
+            <AppText variant="strong" color="primary" isTabular style={styles.amount}>
+              {amountText}
+            </AppText>
+            <AppText variant={isNarrow ? 'label' : 'strong'} style={!isNarrow && styles.fill}>
+              {item.locationName}
+            </AppText>
+          </View>
           <AppText variant="caption">{lines.filter(Boolean).join('\n')}</AppText>
           {labels.map((label) => (
             <IconLabel key={label.icon} {...label} />
@@ -105,7 +109,11 @@ const useStyles = createThemedStyles((palette) => ({
   openCard: { borderColor: palette.primary, backgroundColor: palette.selection },
   content: { gap: 2, padding: SPACE.sm },
   widePadding: { paddingHorizontal: SPACE.md },
-  amount: { marginRight: SPACE.xl + SPACE.xs, marginBottom: 2 },
+  stackedHeading: { gap: SPACE.xs },
+  inlineHeading: { flexDirection: 'row-reverse', gap: SPACE.sm },
+  fill: { flex: 1 },
+  // Keeps the amount clear of the checkbox.
+  amount: { marginRight: SPACE.xl + SPACE.xs },
   warning: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },
   checkbox: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: SPACE.xs },
 }));

@@ -28,7 +28,13 @@ export function BoardPaneContent({
     case 'order':
       return <OrderDetailPane orderId={pane.itemId} onClose={closeItem} onRemoved={onOrderRemoved} />;
     case 'pile':
-      return <PilePane item={pane.item} onClose={closeItem} />;
+      return (
+        <PilePane
+          item={pane.item}
+          onOpenPile={(item) => onPaneChange({ kind: 'pile', itemId: item.id, item })}
+          onClose={closeItem}
+        />
+      );
     case 'flagged':
       return (
         <FlaggedOrdersPane

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SIZE } from '../../../constants';
 import { ChipBar, ChoiceChip, SearchInput, VStack } from '../../../src/components';
 import { useOrderCount } from '../../../src/hooks/use-orders';
 import { useLayoutSize } from '../../../src/lib';
 import { ATTENTION_APPEARANCE, FLAGGED_ORDERS } from '../attention';
 import type { BoardQueue } from './use-board-queues';
 import type { BoardView } from './use-board-view';
+
+/** In landscape the toolbar shares a line with the sidebar, the title and the create button. */
+const RESERVED_WIDTH = SIZE.sidebar + 240;
 
 interface BoardToolbarProps {
   queues: readonly BoardQueue[];
@@ -17,13 +21,14 @@ interface BoardToolbarProps {
 
 export function BoardToolbar({ queues, view, onViewChange, onOpenFlagged }: BoardToolbarProps): ReactElement {
   const { t } = useTranslation();
+  const { width: windowWidth } = useWindowDimensions();
   const layoutSize = useLayoutSize();
   const isLandscape = layoutSize === 'landscape';
   const { data: flaggedCount = 0 } = useOrderCount(FLAGGED_ORDERS);
 
   return (
-    <VStack gap="sm" style={isLandscape && styles.row}>
-      <View style={isLandscape && styles.fill}>
+    <VStack gap="sm" style={isLandscape && [styles.row, { width: windowWidth - RESERVED_WIDTH }]}>
+      <View style={isLandscape && styles.search}>
         <SearchInput
           value={view.search}
           onChangeText={(search) => onViewChange({ search })}
@@ -67,6 +72,6 @@ export function BoardToolbar({ queues, view, onViewChange, onOpenFlagged }: Boar
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  fill: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  search: { flexGrow: 1, flexBasis: 260 },
 });

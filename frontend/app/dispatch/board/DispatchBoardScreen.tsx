@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   EmptyView,
   ErrorView,
   IconButton,
@@ -37,7 +36,6 @@ export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispa
   const selection = useBoardSelection();
   const { pane } = view;
   const openItemId = pane && 'itemId' in pane ? pane.itemId : null;
-  const CreateButton = isLandscape ? Button : IconButton;
 
   // In portrait the pane is always visible, so the first card opens whenever nothing else is open.
   if (layoutSize === 'portrait' && isFocused && pane === null) {
@@ -62,6 +60,15 @@ export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispa
     );
   }
 
+  const toolbar = (
+    <BoardToolbar
+      queues={queues}
+      view={view}
+      onViewChange={updateView}
+      onOpenFlagged={() => setPane({ kind: 'flagged' })}
+    />
+  );
+
   return (
     <ListDetailLayout
       isDetailFloating={isLandscape}
@@ -71,21 +78,17 @@ export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispa
           title={t('common.tab.dispatch')}
           isScrollable={false}
           actions={
-            <CreateButton
-              variant="outline"
-              icon="add"
-              label={t('dispatch.board.newRequest')}
-              onPress={() => navigation.navigate('TransportRequest')}
-            />
+            <>
+              {isLandscape && toolbar}
+              <IconButton
+                variant="outline"
+                icon="add"
+                label={t('dispatch.board.newRequest')}
+                onPress={() => navigation.navigate('TransportRequest')}
+              />
+            </>
           }
-          toolbar={
-            <BoardToolbar
-              queues={queues}
-              view={view}
-              onViewChange={updateView}
-              onOpenFlagged={() => setPane({ kind: 'flagged' })}
-            />
-          }
+          toolbar={!isLandscape && toolbar}
           footer={
             selection.checkedItems.length > 0 &&
             pane?.kind !== 'bulkForm' && (

@@ -4,35 +4,57 @@ import { NextStepButton } from '../../../src/components';
 import { useReadyTimber } from '../../../src/hooks/use-orders';
 import { joinMetaParts } from '../../../src/lib';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { MapPane } from '../../transport/map-list/MapPane';
 import { PileDetail } from '../../transport/timber/PileDetail';
-import { PaneFrame } from '../PaneFrame';
-import type { PileItem } from './board-items';
+import { toPileItem, type PileItem } from './board-items';
 
-export function PilePane({ item, onClose }: { item: PileItem; onClose?: () => void }): ReactElement {
+interface PilePaneProps {
+  item: PileItem;
+  onOpenPile: (item: PileItem) => void;
+  onClose?: () => void;
+}
+
+/** A pile's balance, below a map of the piles of the same harvest report. */
+export function PilePane({ item, onOpenPile, onClose }: PilePaneProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const sourceOrderId = item.readyPile.orderId;
-  const { data: sourcePiles } = useReadyTimber({ orderId: sourceOrderId, includeExhausted: true });
-  const readyPile = sourcePiles?.find(({ pile }) => pile.id === item.id) ?? item.readyPile;
+  const { data, isPlaceholderData } = useReadyTimber({ orderId: sourceOrderId, includeExhausted: true });
+  const reportPiles = data && !isPlaceholderData ? data : [item.readyPile];
+  const readyPile = reportPiles.find(({ pile }) => pile.id === item.id) ?? item.readyPile;
+
+  function openPile(pileId: string): void {
+    const pressedPile = reportPiles.find(({ pile }) => pile.id === pileId);
+    if (pressedPile) onOpenPile(toPileItem(pressedPile));
+  }
 
   return (
-    <PaneFrame
-      title={item.locationName}
-      subtitle={joinMetaParts([
-        t('transport.pile.name', { number: readyPile.pile.number }),
-        item.articleName,
-      ])}
-      onClose={onClose}
-      footer={
-        <NextStepButton
-          variant={readyPile.balance.remaining > 0 ? 'filled' : 'outline'}
-          icon="material:truck-outline"
-          label={t('transport.pile.requestTransport')}
-          onPress={() => navigation.navigate('TransportRequest', { sourceOrderId, pileId: item.id })}
-        />
-      }
-    >
-      <PileDetail readyPile={readyPile} />
-    </PaneFrame>
+    <MapPane
+      markers={reportPiles.map(({ pile: { id, number, lat, lng } }) => ({
+        id,
+        kind: 'pile',
+        title: t('transport.pile.name', { number }),
+        position: { lat, lng },
+        isSelected: id === item.id,
+      }))}
+      onMarkerPress={openPile}
+      onCloseDetail={onClose}
+      detail={{
+        title: item.locationName,
+        subtitle: joinMetaParts([
+          t('transport.pile.name', { number: readyPile.pile.number }),
+          item.articleName,
+        ]),
+        content: <PileDetail readyPile={readyPile} />,
+        footer: (
+          <NextStepButton
+            variant={readyPile.balance.remaining > 0 ? 'filled' : 'outline'}
+            icon="material:truck-outline"
+            label={t('transport.pile.requestTransport')}
+            onPress={() => navigation.navigate('TransportRequest', { sourceOrderId, pileId: item.id })}
+          />
+        ),
+      }}
+    />
   );
 }

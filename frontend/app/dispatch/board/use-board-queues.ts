@@ -1,4 +1,4 @@
-import { sumAmountsByUnit, UNFINISHED_STATUSES, type Amount } from '@stammweg/domain';
+import { UNFINISHED_STATUSES, type Amount } from '@stammweg/domain';
 import { useMemo } from 'react';
 import type { OrderFilter } from '../../../src/db/order-filter';
 import type { OrderTotal } from '../../../src/db/order-list';
@@ -9,6 +9,7 @@ import {
   useReadyTimber,
 } from '../../../src/hooks/use-orders';
 import { getRoadsideAge } from '../../transport/timber/roadside-age';
+import { calculateTotals } from '../totals';
 import { toPileItem, toTransportItems, type BoardItem } from './board-items';
 import {
   buildQueueFilter,
@@ -52,7 +53,7 @@ function usePileQueue({ search, isOverdueOnly, today }: BoardFilter): BoardQueue
       items,
       itemCount: items.length,
       overdueCount: overdueItems.length,
-      totals: sumAmountsByUnit(items),
+      totals: calculateTotals(items),
     };
   }, [readyPiles, isOverdueOnly, today]);
   return {
@@ -101,7 +102,7 @@ function useTransportQueue(name: OrderQueueName, { search, isOverdueOnly, today 
     items,
     itemCount: sumOrderCounts(totals),
     overdueCount: sumOrderCounts(overdueTotals),
-    totals: sumAmountsByUnit(totals),
+    totals: calculateTotals(totals),
     isLoading,
     isError,
     refetch,

@@ -14,7 +14,8 @@ interface CardContent {
   reference: string | null;
   haulierName?: string | null;
   destinationName?: string | null;
-  windowText?: string;
+  /** The window, or the hauled quantity once there is one. */
+  progressText?: string;
   labels: CardLabel[];
   /** Shown as tinted bands, so that they stand out in a long queue. */
   warnings: CardLabel[];
@@ -22,7 +23,7 @@ interface CardContent {
 
 export function useCardContent(item: BoardItem, today: string): CardContent {
   const { t } = useTranslation();
-  const { formatWindow, formatDatePattern } = useFormatters();
+  const { formatAmount, formatWindow, formatDatePattern } = useFormatters();
 
   function describePile(readyPile: ReadyPile): CardContent {
     const { dayCount, isLongStorage } = getRoadsideAge(readyPile, today);
@@ -39,6 +40,13 @@ export function useCardContent(item: BoardItem, today: string): CardContent {
       labels: isLongStorage ? [] : [ageLabel],
       warnings: isLongStorage ? [ageLabel] : [],
     };
+  }
+
+  function describeProgress({ hauledQuantity, unit, plannedStart, plannedEnd }: OrderListRow): string {
+    if (hauledQuantity > 0)
+      return t('dispatch.board.hauled', { amount: formatAmount({ quantity: hauledQuantity, unit }) });
+    const hasWindowBegun = plannedStart !== null && plannedEnd !== null && plannedStart <= today;
+    return formatWindow(hasWindowBegun ? null : plannedStart, plannedEnd);
   }
 
   function listLabels({ status, replyDeadline, syncState }: OrderListRow): CardLabel[] {
@@ -61,7 +69,7 @@ export function useCardContent(item: BoardItem, today: string): CardContent {
     reference: order.number,
     haulierName: order.haulierName,
     destinationName: order.destinationName,
-    windowText: formatWindow(order.plannedStart, order.plannedEnd),
+    progressText: describeProgress(order),
     labels: listLabels(order),
     warnings: listAttentionReasons(order, today).map((reason) => ({
       ...ATTENTION_APPEARANCE[reason],

@@ -1,4 +1,3 @@
-import { sumAmountsByUnit } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { AppText, Button, ButtonRow, HStack, IconButton, VStack } from '../../..
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useFormatters, useLayoutSize } from '../../../src/lib';
 import type { BoardItem } from '../board/board-items';
+import { calculateTotals } from '../totals';
 import { BULK_ACTIONS, isActionApplicable, type BulkAction } from './bulk-plan';
 
 export const BULK_ACTION_ICONS: Record<BulkAction, IconName> = {
@@ -37,7 +37,7 @@ export function BulkActionBar({ items, onChoose, onClear }: BulkActionBarProps):
       <HStack isFlexible={isLandscape}>
         <VStack gap="none" isFlexible align={isLandscape ? 'flex-end' : undefined}>
           <AppText variant="strong">{t('dispatch.bulk.selectedCount', { count: items.length })}</AppText>
-          <AppText variant="caption">{formatAmounts(sumAmountsByUnit(items))}</AppText>
+          <AppText variant="caption">{formatAmounts(calculateTotals(items))}</AppText>
         </VStack>
         <IconButton icon="close" label={t('dispatch.bulk.clearSelection')} onPress={onClear} />
       </HStack>

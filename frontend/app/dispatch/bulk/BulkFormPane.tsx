@@ -1,15 +1,8 @@
-import { sumAmountsByUnit, type PlannedWindow } from '@stammweg/domain';
+import { type PlannedWindow } from '@stammweg/domain';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  ContentCard,
-  NextStepButton,
-  RowGroup,
-  Section,
-  showInvalidFormToast,
-} from '../../../src/components';
+import { AppText, ContentCard, NextStepButton, RowGroup, Section, showToast } from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useFormatters, useSchemaForm, useToday } from '../../../src/lib';
 import { PlannedDateFields } from '../../felling/PlannedDateFields';
@@ -23,7 +16,8 @@ import {
 import { TargetPicker } from '../../transport/target/TargetPicker';
 import type { BoardItem } from '../board/board-items';
 import { PaneFrame } from '../PaneFrame';
-import { createBulkSchema } from './bulk-form';
+import { calculateTotals } from '../totals';
+import { createBulkSchema, type BulkFormValues } from './bulk-form';
 import {
   isActionApplicable,
   isDispatchAction,
@@ -45,6 +39,12 @@ interface BulkFormPaneProps {
   items: readonly BoardItem[];
   onSubmitted: (results: BulkResult[]) => void;
   onClose: () => void;
+}
+
+/** Names the problem, because its field may be scrolled out of view. */
+function showFirstError({ target, destinationIds, plannedEnd }: FieldErrors<BulkFormValues>): void {
+  const message = (target ?? destinationIds ?? plannedEnd)?.message;
+  if (typeof message === 'string') showToast(message, 'error');
 }
 
 function AffectedItemsSection({ items }: { items: readonly BoardItem[] }): ReactElement {
@@ -97,12 +97,12 @@ export function BulkFormPane({ action, items, onSubmitted, onClose }: BulkFormPa
   const submitForm = handleSubmit(async ({ target, destinationIds }) => {
     const terms = { action, window, destinationIds, target: buildTransportTarget(target, new Date()) };
     onSubmitted(await submitItems(items, terms));
-  }, showInvalidFormToast);
+  }, showFirstError);
 
   return (
     <PaneFrame
       title={t(`dispatch.bulk.title.${action}`)}
-      subtitle={formatAmounts(sumAmountsByUnit(affectedItems))}
+      subtitle={formatAmounts(calculateTotals(affectedItems))}
       onClose={onClose}
       footer={
         <NextStepButton
@@ -120,9 +120,6 @@ export function BulkFormPane({ action, items, onSubmitted, onClose }: BulkFormPa
         recipient={targetField.value.recipient}
         window={window}
       />
-      {itemsWithoutDestination.length > 0 && (
-        <DestinationFields form={form} items={itemsWithoutDestination} />
-      )}
       {action === 'assign' && (
         <Section title={t('common.role.haulier')}>
           <TargetPicker
@@ -132,6 +129,9 @@ export function BulkFormPane({ action, items, onSubmitted, onClose }: BulkFormPa
             error={targetState.error?.message}
           />
         </Section>
+      )}
+      {itemsWithoutDestination.length > 0 && (
+        <DestinationFields form={form} items={itemsWithoutDestination} />
       )}
       {(action === 'reschedule' || undatedCount > 0) && (
         <ContentCard>

@@ -1,4 +1,3 @@
-import { sumAmountsByUnit } from '@stammweg/domain';
 import { useEffect, type ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { useLocations } from '../../../src/hooks/use-master-data';
 import { useTransportSuggestion } from '../../../src/hooks/use-orders';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import type { BoardItem } from '../board/board-items';
+import { calculateTotals } from '../totals';
 import type { BulkFormValues } from './bulk-form';
 
 interface DestinationFieldsProps {
@@ -27,7 +27,7 @@ function DestinationField({
   const { field, fieldState } = useController({ control, name: 'destinationIds' });
   const suggestedId = useTransportSuggestion(articleCode).data?.destinationId;
   const destinationId = field.value[articleCode] ?? null;
-  const totals = sumAmountsByUnit(items.filter((item) => item.articleCode === articleCode));
+  const totals = calculateTotals(items.filter((item) => item.articleCode === articleCode));
 
   useEffect(() => {
     if (suggestedId)

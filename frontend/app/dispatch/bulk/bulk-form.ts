@@ -27,7 +27,7 @@ export function createBulkSchema(
     })
     .refine(({ destinationIds }) => articleCodes.every((code) => code in destinationIds), {
       path: ['destinationIds'],
-      message: 'common.validation.required' satisfies TextKey,
+      message: 'dispatch.bulk.destinationRequired' satisfies TextKey,
     })
     .refine(({ plannedEnd }) => !hasWindowEnded(plannedEnd, today), {
       path: ['plannedEnd'],

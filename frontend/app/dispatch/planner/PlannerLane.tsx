@@ -11,8 +11,6 @@ import type { LaneGeometry } from './use-lane-geometry';
 import type { DropTarget } from './use-order-drag';
 import { getDaySpan, type DatedOrder, type Lane } from './week-plan';
 
-/** Keeps several lanes in view, however many orders each has. */
-const COLLAPSED_ROW_COUNT = 3;
 const ROWS_PER_EXPANSION = 20;
 
 interface BarOptions {
@@ -25,6 +23,10 @@ interface BarOptions {
 
 interface PlannerLaneProps extends BarOptions {
   lane: Lane;
+  /** The rows shown until the user asks for more. */
+  collapsedRowCount: number;
+  /** Its row is shown in addition, so that a moved order does not vanish into a collapsed lane. */
+  pinnedOrderId: string | null;
   /** Set while a dragged order is over this lane. */
   dropTarget: DropTarget | null;
   /** Set while an order is dragged that cannot go to this lane. */
@@ -84,6 +86,8 @@ function DropHighlight({
 
 export const PlannerLane = memo(function PlannerLane({
   lane: { assignee, orderCount, totals, rows },
+  collapsedRowCount,
+  pinnedOrderId,
   dropTarget,
   isDimmed,
   onHeightChange,
@@ -92,9 +96,15 @@ export const PlannerLane = memo(function PlannerLane({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatAmounts } = useFormatters();
-  const [shownRowCount, setShownRowCount] = useState(COLLAPSED_ROW_COUNT);
-  const hiddenOrderCount = rows.slice(shownRowCount).flat().length;
-  const isExpanded = shownRowCount > COLLAPSED_ROW_COUNT && rows.length > COLLAPSED_ROW_COUNT;
+  const [extraRowCount, setExtraRowCount] = useState(0);
+  const shownRows = rows
+    .map((orders, rowIndex) => ({ orders, rowIndex }))
+    .filter(
+      ({ orders, rowIndex }) =>
+        rowIndex < collapsedRowCount + extraRowCount || orders.some(({ id }) => id === pinnedOrderId),
+    );
+  const hiddenOrderCount = orderCount - shownRows.flatMap(({ orders }) => orders).length;
+  const isExpanded = extraRowCount > 0 && rows.length > collapsedRowCount;
   const summary =
     orderCount > 0
       ? joinMetaParts([t('orders.list.count', { count: orderCount }), formatAmounts(totals)])
@@ -104,7 +114,7 @@ export const PlannerLane = memo(function PlannerLane({
       variant="ghost"
       icon="chevron-down"
       label={t('dispatch.planner.showMore', { count: hiddenOrderCount })}
-      onPress={() => setShownRowCount(shownRowCount + ROWS_PER_EXPANSION)}
+      onPress={() => setExtraRowCount(extraRowCount + ROWS_PER_EXPANSION)}
     />
   );
 
@@ -126,13 +136,13 @@ export const PlannerLane = memo(function PlannerLane({
             variant="ghost"
             icon="chevron-up"
             label={t('dispatch.planner.showFewer')}
-            onPress={() => setShownRowCount(COLLAPSED_ROW_COUNT)}
+            onPress={() => setExtraRowCount(0)}
           />
         ) : (
           expandButton
         )}
       </HStack>
-      {rows.slice(0, shownRowCount).map((orders, rowIndex) => (
+      {shownRows.map(({ orders, rowIndex }) => (
         <BarRow key={rowIndex} orders={orders} {...barOptions} />
       ))}
       {isExpanded && expandButton}

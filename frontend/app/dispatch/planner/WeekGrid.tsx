@@ -1,24 +1,35 @@
 import { canMoveToAssignee } from '@stammweg/domain';
-import { useRef, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { createThemedStyles, SPACE } from '../../../constants';
 import { AppText } from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
-import { useContainerWidth, useFormatters } from '../../../src/lib';
+import { useFormatters } from '../../../src/lib';
 import { DragPreview } from './DragPreview';
 import { toGridWidth } from './grid-width';
 import { PlannerLane } from './PlannerLane';
 import { useLaneGeometry } from './use-lane-geometry';
 import { useOrderDrag } from './use-order-drag';
 import type { WeekPlan } from './use-week-plan';
-import { isWeekendDate, type DatedOrder, type PlannedDay } from './week-plan';
+import { isWeekendDate, type DatedOrder, type Lane, type PlannedDay } from './week-plan';
+
+/** Of a row of bars, and also of a lane's header. */
+const ESTIMATED_ROW_HEIGHT = 54;
+const MIN_COLLAPSED_ROW_COUNT = 3;
 
 interface WeekGridProps {
   plan: WeekPlan;
   today: string;
   onOrderPress: (order: DatedOrder) => void;
+}
+
+/** Shares the viewport among the lanes with orders, so that one busy lane does not push the others out of view. */
+function calculateCollapsedRowCount(lanes: readonly Lane[], viewportHeight: number): number {
+  const availableRowCount = viewportHeight / ESTIMATED_ROW_HEIGHT - lanes.length;
+  const busyLaneCount = Math.max(1, lanes.filter(({ orderCount }) => orderCount > 0).length);
+  return Math.max(MIN_COLLAPSED_ROW_COUNT, Math.ceil(availableRowCount / busyLaneCount));
 }
 
 function DayHeader({ day, isToday }: { day: PlannedDay; isToday: boolean }): ReactElement {
@@ -45,20 +56,36 @@ export function WeekGrid({ plan, today, onOrderPress }: WeekGridProps): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useCurrentUser();
-  const { width, onLayout } = useContainerWidth();
+  const [viewportSize, setViewportSize] = useState({ width: 0, height: 0 });
+  const [pinnedOrderId, setPinnedOrderId] = useState<string | null>(null);
   const listRef = useRef<FlatList>(null);
   const geometry = useLaneGeometry(listRef);
   const { channel, draggedOrder, dropTarget } = useOrderDrag(plan, geometry);
   const { viewportRef, pointer } = channel;
+  const collapsedRowCount = calculateCollapsedRowCount(plan.lanes, viewportSize.height);
+  if (draggedOrder && draggedOrder.id !== pinnedOrderId) setPinnedOrderId(draggedOrder.id);
+
+  const handleOrderPress = useCallback(
+    (order: DatedOrder) => {
+      setPinnedOrderId(order.id);
+      onOrderPress(order);
+    },
+    [onOrderPress],
+  );
 
   return (
-    <View style={styles.grid} onLayout={onLayout}>
+    <View style={styles.grid}>
       <View style={styles.dayHeaders}>
         {plan.days.map((day) => (
           <DayHeader key={day.date} day={day} isToday={day.date === today} />
         ))}
       </View>
-      <Animated.View ref={viewportRef} collapsable={false} style={styles.viewport}>
+      <Animated.View
+        ref={viewportRef}
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
+        style={styles.viewport}
+      >
         <View style={[StyleSheet.absoluteFill, styles.dayColumns]}>
           {plan.days.map(({ date }) => (
             <View
@@ -82,6 +109,8 @@ export function WeekGrid({ plan, today, onOrderPress }: WeekGridProps): ReactEle
           renderItem={({ item: lane }) => (
             <PlannerLane
               lane={lane}
+              collapsedRowCount={collapsedRowCount}
+              pinnedOrderId={pinnedOrderId}
               weekStart={plan.weekStart}
               today={today}
               channel={channel}
@@ -91,12 +120,17 @@ export function WeekGrid({ plan, today, onOrderPress }: WeekGridProps): ReactEle
                 draggedOrder !== undefined && !canMoveToAssignee(draggedOrder, lane.assignee.id, user)
               }
               onHeightChange={geometry.setLaneHeight}
-              onOrderPress={onOrderPress}
+              onOrderPress={handleOrderPress}
             />
           )}
         />
         {draggedOrder && (
-          <DragPreview order={draggedOrder} dropTarget={dropTarget} pointer={pointer} viewportWidth={width} />
+          <DragPreview
+            order={draggedOrder}
+            dropTarget={dropTarget}
+            pointer={pointer}
+            viewportWidth={viewportSize.width}
+          />
         )}
       </Animated.View>
       <AppText variant="caption" style={styles.hint}>

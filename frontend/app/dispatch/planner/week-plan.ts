@@ -1,4 +1,4 @@
-import { getAssigneeId, sumAmountsByUnit, UNITS, type Amount, type PlannedWindow } from '@stammweg/domain';
+import { getAssigneeId, type Amount, type PlannedWindow } from '@stammweg/domain';
 import { addDays } from 'date-fns/addDays';
 import { differenceInBusinessDays } from 'date-fns/differenceInBusinessDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -7,6 +7,7 @@ import { getISODay } from 'date-fns/getISODay';
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import type { OrderListRow } from '../../../src/db/order-list';
+import { calculateTotals } from '../totals';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -88,10 +89,9 @@ export function buildPlannedDays(orders: readonly DatedOrder[], weekStart: strin
       unit: order.unit,
       quantity: calculateDailyQuantity(order, date),
     }));
-    const volumes = sumAmountsByUnit(shares)
+    const volumes = calculateTotals(shares)
       .map(({ unit, quantity }) => ({ unit, quantity: Math.round(quantity) }))
-      .filter(({ quantity }) => quantity > 0)
-      .sort((first, second) => UNITS.indexOf(first.unit) - UNITS.indexOf(second.unit));
+      .filter(({ quantity }) => quantity > 0);
     return { date, orders: dayOrders, volumes };
   });
 }
@@ -115,7 +115,7 @@ export function buildLanes(orders: readonly DatedOrder[], assignees: readonly As
     return {
       assignee,
       orderCount: laneOrders.length,
-      totals: sumAmountsByUnit(laneOrders),
+      totals: calculateTotals(laneOrders),
       rows: packRows(laneOrders),
     };
   });

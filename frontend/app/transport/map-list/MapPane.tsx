@@ -24,7 +24,8 @@ interface MapPaneProps {
   /** Null shows the map alone. */
   detail: MapPaneDetail | null;
   onMarkerPress: (markerId: string) => void;
-  onCloseDetail: () => void;
+  /** Omitted where the pane always shows a detail. */
+  onCloseDetail?: () => void;
 }
 
 export function MapPane({
@@ -49,7 +50,8 @@ export function MapPane({
       subtitle={detail?.subtitle ?? t('transport.map.hint')}
       actions={
         isTablet &&
-        detail && <IconButton icon="close" label={t('common.button.close')} onPress={onCloseDetail} />
+        detail &&
+        onCloseDetail && <IconButton icon="close" label={t('common.button.close')} onPress={onCloseDetail} />
       }
       footer={detail?.footer}
     >

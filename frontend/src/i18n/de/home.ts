@@ -15,7 +15,7 @@ export const home: typeof english = {
     readyTimber: 'Abfuhrbereit',
     unassigned: 'Zu vergeben',
     delivered: 'Abzuschließen',
-    overdue: 'Überfällig',
+    overdue: 'Überfällige Aufträge',
     returned: 'Abgelehnt oder abgelaufen',
     flagged: 'Zu prüfen',
     drafts: 'Entwürfe und Rückläufer',

@@ -13,7 +13,7 @@ export const home = {
     readyTimber: 'Ready timber',
     unassigned: 'Needs a haulier',
     delivered: 'Deliveries to close',
-    overdue: 'Overdue',
+    overdue: 'Overdue orders',
     returned: 'Declined or expired',
     flagged: 'To review',
     drafts: 'Drafts and returned',
