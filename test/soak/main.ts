@@ -1,13 +1,9 @@
-import { Command, InvalidArgumentError } from 'commander';
+import { Command } from 'commander';
+import { parseInteger } from '../support/command-arguments';
 import { runSoak } from './soak-run';
 import type { Tally } from './tally';
 
 const MAX_PRINTED_BREACH_COUNT = 30;
-
-function parseInteger(text: string) {
-  if (!/^\d{1,15}$/.test(text)) throw new InvalidArgumentError('Expected a non-negative integer.');
-  return Number(text);
-}
 
 function printCounts(title: string, counts: Tally) {
   console.log(`\n${title}`);
