@@ -3,7 +3,8 @@ import type { LineInput, OrderFields, PileInput } from '@stammweg/domain';
 import { getSampleLocation } from './locations';
 import type { FellingPlan } from './order-plans';
 import { ASSOCIATION_ID } from './organisations';
-import { formatRelativeDay, type SampleSessions } from './sample-sessions';
+import { uploadPilePhotos } from './photos';
+import { formatRelativeDay, resolveRelativeTime, type SampleSessions } from './sample-sessions';
 import { createSampleTransport } from './transports';
 
 const WORK_DURATION_DAYS = 4;
@@ -74,6 +75,10 @@ async function reportHarvest({ sessions, plan, orderId, foresterId }: FellingCon
     readyForPickup: plan.outcome !== 'unreleased',
     note: '',
   };
+  if (plan.hasPhotos) {
+    const takenAt = resolveRelativeTime({ day, hour: 14.8 });
+    await uploadPilePhotos(sessions.getSession(foresterId), { orderId, takenAt, piles: report.lines });
+  }
   await sessions.applyChanges(
     foresterId,
     { day, hour: 15.4 },

@@ -26,6 +26,8 @@ export interface FellingPlan {
   description: string;
   lines: LinePlan[];
   note?: string;
+  /** Whether the forester photographs each pile. */
+  hasPhotos?: boolean;
 }
 
 function planLine(
@@ -87,6 +89,7 @@ export const FELLING_PLANS: FellingPlan[] = [
     startDay: -13,
     description: WINDTHROW,
     note: 'Snow chains are needed above the second bend.',
+    hasPhotos: true,
     lines: [
       planLine(
         'FI-SG',

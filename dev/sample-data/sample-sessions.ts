@@ -13,6 +13,11 @@ export function formatRelativeDay(day: number): string {
   return format(addDays(startOfToday(), day), 'yyyy-MM-dd');
 }
 
+/** Never returns a time in the future. */
+export function resolveRelativeTime({ day, hour }: RelativeTime): Date {
+  return min([addMinutes(addDays(startOfToday(), day), hour * 60), new Date()]);
+}
+
 /** A session per sample user. Sample orders go through the hub's routes, so they obey its rules. */
 export class SampleSessions {
   private readonly sessions: HubSession[];
@@ -31,8 +36,7 @@ export class SampleSessions {
     return session;
   }
 
-  async applyChanges(userId: string, { day, hour }: RelativeTime, ...changes: Change[]): Promise<void> {
-    const createdAt = min([addMinutes(addDays(startOfToday(), day), hour * 60), new Date()]);
-    await this.getSession(userId).applyChanges(changes, createdAt);
+  async applyChanges(userId: string, time: RelativeTime, ...changes: Change[]): Promise<void> {
+    await this.getSession(userId).applyChanges(changes, resolveRelativeTime(time));
   }
 }

@@ -1,3 +1,23 @@
-import type { CatalogueScreen } from '../catalogue-screen';
+import type { Page } from '@playwright/test';
+import { getShownByTestId, openOrder } from '../../browser/support/order-actions';
+import { pressButton } from '../../browser/support/transport-actions';
+import type { CatalogueScreen, ScreenContext } from '../catalogue-screen';
 
-export const MEDIA_SCREENS: CatalogueScreen[] = [];
+async function openGallery(page: Page, { t }: ScreenContext) {
+  await openOrder(page, 'Windwurf Nordhang', t('common.status.harvested'));
+  await pressButton(page, t('media.openGallery'));
+  await page.getByText(t('media.uploadState.uploaded'), { exact: true }).first().waitFor();
+}
+
+export const MEDIA_SCREENS: CatalogueScreen[] = [
+  { name: 'photo-gallery', user: 'dispatcher', open: openGallery },
+  {
+    name: 'photo-viewer',
+    user: 'dispatcher',
+    async open(page, context) {
+      await openGallery(page, context);
+      await getShownByTestId(page, 'photo-tile').first().click();
+      await page.getByTestId('full-photo').getByRole('img').waitFor();
+    },
+  },
+];

@@ -7,6 +7,7 @@ import { DocumentsSection } from '../../documents/DocumentsSection';
 import { FeedbackSection } from '../../felling/FeedbackSection';
 import { LinesSection } from '../../felling/LinesSection';
 import { HarvestReportSection } from '../../harvest/HarvestReportSection';
+import { MapSection } from '../../map/MapSection';
 import { PhotosSection } from '../../media/PhotosSection';
 import { TransportSection } from '../../transport/TransportSection';
 import { SharingSection } from '../sharing/SharingSection';
@@ -30,6 +31,7 @@ export function OrderSections({ detail }: { detail: OrderDetail }): ReactElement
         <HarvestReportSection detail={detail} />
         <LinesSection detail={detail} />
         <DescriptionSection detail={detail} />
+        <MapSection detail={detail} />
         <ContactsSection detail={detail} />
       </VStack>
       <VStack gap="xl">

@@ -2,7 +2,7 @@ import { calculateCourse, type LatLng } from '@stammweg/domain';
 import type { MapMarker } from '../../../src/device/screen-adapters';
 
 /** Native maps slow down with more custom markers than this. */
-const MAX_MARKER_COUNT = 100;
+export const MAX_MARKER_COUNT = 100;
 const FOCUSED_MARKER_COUNT = 4;
 
 /** An entry of a list that a map shows too. Entries with the same `siteId` share a marker. */

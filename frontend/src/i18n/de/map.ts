@@ -14,12 +14,11 @@ export const map: typeof english = {
     markerLimit: '{{shownCount}} von {{totalCount}} Orten sichtbar. Die übrigen finden Sie über die Suche.',
     emptyTitle: 'Noch keine Orte',
     emptyMessage: 'Hier erscheinen die Orte Ihres Betriebs und Ihrer Aufträge.',
-    deselect: 'Alle Orte zeigen',
   },
   orders: {
     count_one: '{{count}} offener Auftrag',
     count_other: '{{count}} offene Aufträge',
-    none: 'An diesem Ort ist kein Auftrag offen.',
+    none: 'Kein offener Auftrag',
   },
   snippet: {
     title: 'Karte und Wege',

@@ -42,11 +42,6 @@ export const transport: typeof english = {
     own: 'Ihr Standort',
     showDistance: 'Entfernung zeigen',
     searching: 'Standort wird gesucht …',
-    unavailable: 'Noch kein Standort. Versuchen Sie es unter freiem Himmel erneut.',
-    deniedTitle: 'Standortzugriff ist aus',
-    deniedMessage:
-      'Stammweg braucht Ihren Standort, um die Entfernung zum Holz zu zeigen. Alles andere funktioniert auch ohne.',
-    openSettings: 'Einstellungen öffnen',
   },
   request: {
     step: {

@@ -12,12 +12,11 @@ export const map = {
     markerLimit: '{{shownCount}} of {{totalCount}} sites shown. Search for the others.',
     emptyTitle: 'No sites yet',
     emptyMessage: 'The sites of your organisation and of your orders appear here.',
-    deselect: 'Show all sites',
   },
   orders: {
     count_one: '{{count}} open order',
     count_other: '{{count}} open orders',
-    none: 'No open orders at this site.',
+    none: 'No open orders',
   },
   snippet: {
     title: 'Map and routes',

@@ -40,11 +40,6 @@ export const transport = {
     own: 'Your position',
     showDistance: 'Show distance',
     searching: 'Looking for your position…',
-    unavailable: 'No position yet. Try again under open sky.',
-    deniedTitle: 'Location access is off',
-    deniedMessage:
-      'Stammweg needs your position to show how far away the timber is. Everything else works without it.',
-    openSettings: 'Open settings',
   },
   request: {
     step: {

@@ -1,0 +1,52 @@
+import { canDrawRoutes } from '@stammweg/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenFrame } from '../../src/components';
+import { useCurrentUser } from '../../src/hooks/use-session';
+import type { OrderDetail } from '../../src/services/order-detail';
+import type { StackScreenProps } from '../navigation/types';
+import { OrderLoader } from '../orders/OrderLoader';
+import { WaypointCard } from '../transport/job/WaypointCard';
+import { DrawRoutesButton } from './DrawRoutesButton';
+import { LayeredMap } from './LayeredMap';
+import { MapScreenContent } from './MapScreenContent';
+import { listOrderPiles } from './order-piles';
+import { useSiteFeatures } from './use-site-features';
+
+function OrderMap({ detail: { aggregate, location } }: { detail: OrderDetail }): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { order } = aggregate;
+  const piles = listOrderPiles(aggregate);
+  const { markers, ...features } = useSiteFeatures(location, piles);
+  const [selectedId, setSelectedId] = useState(piles[0]?.id);
+  const selectedMarker = markers.find(({ id }) => id === selectedId) ?? markers[0];
+  const isDrawable = location !== null && canDrawRoutes(location, user, order);
+  return (
+    <ScreenFrame
+      title={location?.name ?? t('common.tab.map')}
+      subtitle={t('map.snippet.title')}
+      isScrollable={false}
+      width="wide"
+      footer={isDrawable && <DrawRoutesButton site={location} orderId={order.id} isLarge />}
+    >
+      <MapScreenContent>
+        <LayeredMap
+          {...features}
+          markers={markers.map((marker) => ({ ...marker, isSelected: marker === selectedMarker }))}
+          onMarkerPress={({ id }) => setSelectedId(id)}
+        />
+        {selectedMarker && <WaypointCard title={selectedMarker.title} target={selectedMarker.position} />}
+      </MapScreenContent>
+    </ScreenFrame>
+  );
+}
+
+export function OrderMapScreen({ route }: StackScreenProps<'OrderMap'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <OrderLoader orderId={route.params.orderId} title={t('common.tab.map')}>
+      {(detail) => <OrderMap detail={detail} />}
+    </OrderLoader>
+  );
+}

@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ContentCard, CountBadge, Divider, ListRow, NoMatchView } from '../../src/components';
+import { joinMetaParts } from '../../src/lib';
+import type { MapSite } from './use-map-sites';
+
+interface SiteListProps {
+  sites: readonly MapSite[];
+  selectedId: string | null;
+  onSelect: (locationId: string) => void;
+}
+
+export function SiteList({ sites, selectedId, onSelect }: SiteListProps): ReactElement {
+  const { t } = useTranslation();
+  if (sites.length === 0) return <NoMatchView />;
+  return (
+    <ContentCard isFlush testID="site-list" style={styles.card}>
+      <FlashList
+        data={sites}
+        keyExtractor={({ location }) => location.id}
+        ItemSeparatorComponent={Divider}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: { location, description, openOrderCount, icon, tone } }) => (
+          <ListRow
+            icon={icon}
+            tone={tone}
+            title={location.name}
+            meta={description}
+            trailing={<CountBadge count={openOrderCount} />}
+            accessibilityLabel={joinMetaParts([
+              location.name,
+              description,
+              t('map.orders.count', { count: openOrderCount }),
+            ])}
+            isSelected={location.id === selectedId}
+            onPress={() => onSelect(location.id)}
+          />
+        )}
+      />
+    </ContentCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flex: 1 } });

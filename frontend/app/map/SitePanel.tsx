@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import { canDrawRoutes } from '@stammweg/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants';
+import { AppText, ContentCard, Divider, HStack } from '../../src/components';
+import { useOrderList } from '../../src/hooks/use-orders';
+import { useCurrentUser } from '../../src/hooks/use-session';
+import { useAppNavigation } from '../navigation/use-app-navigation';
+import { OrderListItem } from '../orders/OrderListItem';
+import { DrawRoutesButton } from './DrawRoutesButton';
+import { OPEN_ORDERS_FILTER, type MapSite } from './use-map-sites';
+
+/** The selected site's open orders, and the button for its routes. */
+export function SitePanel({ site: { location, openOrderCount } }: { site: MapSite }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const user = useCurrentUser();
+  const { rows, loadMore } = useOrderList({ ...OPEN_ORDERS_FILTER, locationId: location.id });
+  const viaOrder = rows.find((order) => canDrawRoutes(location, user, order));
+  const hasOrders = openOrderCount > 0;
+  return (
+    <ContentCard isFlush testID="site-panel" style={hasOrders && styles.panelWithOrders}>
+      <HStack justify="space-between" gap="none" isWrapping style={styles.header}>
+        <AppText role="heading" variant="strong" style={styles.heading}>
+          {hasOrders ? t('map.orders.count', { count: openOrderCount }) : t('map.orders.none')}
+        </AppText>
+        {canDrawRoutes(location, user, viaOrder) && (
+          <DrawRoutesButton variant="ghost" site={location} orderId={viaOrder?.id} />
+        )}
+      </HStack>
+      {hasOrders && (
+        <>
+          <Divider />
+          <FlashList
+            data={rows}
+            keyExtractor={({ id }) => id}
+            ItemSeparatorComponent={Divider}
+            onEndReached={loadMore}
+            renderItem={({ item }) => (
+              <OrderListItem
+                order={item}
+                onPress={(orderId) => navigation.navigate('OrderDetail', { orderId })}
+              />
+            )}
+          />
+        </>
+      )}
+    </ContentCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A fixed height keeps the map above from moving when the orders have loaded.
+  panelWithOrders: { height: '40%', maxHeight: 340 },
+  header: { paddingVertical: SPACE.xs },
+  heading: { paddingLeft: SPACE.lg, paddingVertical: SPACE.sm },
+});

@@ -1,0 +1,118 @@
+import type { Page } from '@playwright/test';
+import { LIMITS } from '@stammweg/domain';
+import sharp from 'sharp';
+import { sendRawRequest, uploadPhoto } from '../support/raw-http';
+import { getShownText, setOffline, takePhoto } from './support/app-actions';
+import { expect, test } from './support/fixtures';
+import { openOrder } from './support/order-actions';
+import { CHECK_SIZES, confirmDialog, pressButton } from './support/transport-actions';
+
+const SITE_NAME = 'Müllerschlag';
+
+function getCameraButton(page: Page) {
+  return page.getByRole('button', { name: 'Take photo' });
+}
+
+function getPhotoTiles(page: Page, uploadState: 'Pending' | 'Uploaded') {
+  return page.getByRole('button', { name: new RegExp(`^Photo by .*${uploadState}$`) });
+}
+
+for (const { size, device } of CHECK_SIZES) {
+  test(`check 8: photos taken offline are pending, and uploaded after reconnecting (${device})`, async ({
+    scenario,
+    openApp,
+  }) => {
+    const orderId = await scenario.createFellingOrder();
+    const page = await openApp(scenario.users.forester, { size });
+    await setOffline(page, true);
+    await openOrder(page, SITE_NAME);
+    for (const photoCount of [1, 2, 3]) {
+      await takePhoto(getCameraButton(page));
+      await expect(getPhotoTiles(page, 'Pending')).toHaveCount(photoCount);
+    }
+    await pressButton(page, 'All photos');
+    await expect(getShownText(page, /^Pending$/)).toHaveCount(3);
+
+    await setOffline(page, false);
+
+    await expect(getShownText(page, /^Uploaded$/)).toHaveCount(3);
+    expect((await scenario.pullOrder(orderId)).photos).toHaveLength(3);
+  });
+
+  test(`check 12: a denied camera is explained, with a link to the settings (${device})`, async ({
+    scenario,
+    openApp,
+  }) => {
+    await scenario.createFellingOrder();
+    const page = await openApp(scenario.users.forester, { size, permissions: [] });
+    await openOrder(page, SITE_NAME);
+    await getCameraButton(page).click();
+    await expect(page.getByRole('dialog')).toContainText('Stammweg needs the camera');
+
+    await confirmDialog(page, 'Open settings');
+    await expect(page.getByRole('dialog', { name: 'Site settings' })).toBeVisible();
+  });
+}
+
+test('a photo reaches the hub at 1,600 px, with its time and position', async ({ scenario, openApp }) => {
+  const position = { lat: 49.0421, lng: 13.2871 };
+  const orderId = await scenario.createFellingOrder();
+  const page = await openApp(scenario.users.forester, { geolocation: position });
+  await openOrder(page, SITE_NAME);
+  const startTime = Date.now();
+  await takePhoto(getCameraButton(page), { width: 2400, height: 3200 });
+  await getPhotoTiles(page, 'Uploaded').waitFor();
+
+  const [photo] = (await scenario.pullOrder(orderId)).photos;
+  const { bytes } = await sendRawRequest(await scenario.getSession(scenario.users.client), photo.remotePath!);
+  expect(await sharp(bytes).metadata()).toMatchObject({ format: 'jpeg', width: 1200, height: 1600 });
+  expect(photo).toMatchObject(position);
+  expect(Date.parse(photo.takenAt)).toBeGreaterThanOrEqual(startTime);
+});
+
+test("the client sees the forester's photo, and again offline after a restart", async ({
+  scenario,
+  openApp,
+}) => {
+  await uploadPhoto(await scenario.getSession(scenario.users.forester), await scenario.createFellingOrder());
+  const page = await openApp(scenario.users.client);
+  await openOrder(page, SITE_NAME);
+  await getPhotoTiles(page, 'Uploaded').locator('img').waitFor();
+
+  await setOffline(page, true);
+  await page.reload();
+  await openOrder(page, SITE_NAME);
+  await getPhotoTiles(page, 'Uploaded').click();
+
+  await expect(page.getByRole('img', { name: 'Photo by Florian Eder' })).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
+});
+
+test('with location denied, a photo is saved without a position and the user is told why', async ({
+  scenario,
+  openApp,
+}) => {
+  await scenario.createFellingOrder();
+  const page = await openApp(scenario.users.forester, { permissions: ['camera'] });
+  await openOrder(page, SITE_NAME);
+  await takePhoto(getCameraButton(page));
+  await expect(page.getByRole('dialog', { name: 'Location access is off' })).toContainText('Open settings');
+
+  await confirmDialog(page, 'Not now');
+  await getPhotoTiles(page, 'Uploaded').click();
+  await expect(page.getByTestId('photo-facts')).toContainText('No position');
+});
+
+test('the camera button goes with the fiftieth photo', async ({ scenario, openApp }) => {
+  const orderId = await scenario.createFellingOrder();
+  const client = await scenario.getSession(scenario.users.client);
+  for (let index = 1; index < LIMITS.maxPhotosPerOrder; index++) await uploadPhoto(client, orderId);
+  const page = await openApp(scenario.users.forester);
+  await openOrder(page, SITE_NAME);
+  await takePhoto(getCameraButton(page));
+
+  await expect(getShownText(page, 'This order has 50 photos')).toBeVisible();
+  await expect(getCameraButton(page)).toBeHidden();
+});
