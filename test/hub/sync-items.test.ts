@@ -126,6 +126,15 @@ test('a new map pin and its order are stored from one batch', async ({ scenario,
   };
   const { masterStamp } = await client.sync();
   const page = await client.sync([buildItem(pin), buildItem(buildFellingDraft(scenario, { locationId }))]);
-  expect(page.references.locations).toMatchObject([{ name: 'Am Bach', updatedAt: page.masterStamp }]);
-  expect(page.masterStamp).not.toBe(masterStamp);
+  expect(page.orders).toMatchObject([{ order: { locationId } }]);
+  expect(await client.fetchBody(`/master?since=${masterStamp}`)).toMatchObject({
+    locations: [{ name: 'Am Bach', updatedAt: page.masterStamp }],
+  });
+});
+
+test('a page does not repeat records that the reader gets as master data', async ({ scenario, client }) => {
+  await scenario.createTransport();
+  const page = await client.sync();
+  expect(page.orders).toHaveLength(1);
+  expect(page.references).toMatchObject({ locations: [], organisations: [], hauliers: [] });
 });

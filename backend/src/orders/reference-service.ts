@@ -1,4 +1,4 @@
-import type { Actor, OrderAggregate, OrderReferences } from '@stammweg/domain';
+import { canCreateOrders, type Actor, type OrderAggregate, type OrderReferences } from '@stammweg/domain';
 import type { Database } from '../common/database';
 import { loadReferencedRecords } from './reference-repository';
 
@@ -29,5 +29,27 @@ export async function loadOrderReferences(
       name,
       phone: active ? phone : '',
     })),
+  };
+}
+
+/**
+ * Leaves out what `GET /master` gives `reader` up to `masterStamp`. A later record stays, because an order
+ * may have been read after the stamp.
+ */
+export function omitMasterRecords(
+  { locations, organisations, hauliers, people }: OrderReferences,
+  reader: Actor,
+  masterStamp: string,
+): OrderReferences {
+  const isWithinStamp = ({ updatedAt }: { updatedAt: string }): boolean => updatedAt <= masterStamp;
+  const knownHauliers = canCreateOrders(reader) ? hauliers.filter(isWithinStamp) : [];
+  const knownOrgIds = [reader.orgId, ...knownHauliers.map(({ orgId }) => orgId)];
+  return {
+    locations: locations.filter(
+      (location) => !([reader.orgId, null].includes(location.orgId) && isWithinStamp(location)),
+    ),
+    organisations: organisations.filter(({ id }) => !knownOrgIds.includes(id)),
+    hauliers: hauliers.filter((haulier) => !knownHauliers.includes(haulier)),
+    people,
   };
 }

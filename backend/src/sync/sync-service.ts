@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { Caller } from '../auth/caller';
 import type { HubContext } from '../common/hub-context';
 import { listDeliveryNumberPool } from '../delivery-numbers/delivery-number-service';
+import { omitMasterRecords } from '../orders/reference-service';
 import { buildAccessKey, decodeCursor, encodeCursor, findResetReason } from './cursor';
 import { listReaderChannels } from './feed-channels';
 import { pullOrderPage } from './pull-service';
@@ -41,6 +42,7 @@ export async function synchroniseDevice(
     results,
     reset,
     ...page,
+    references: omitMasterRecords(page.references, user, masterStamp),
     cursor: encodeCursor({ streamId: stream.id, accessKey: buildAccessKey(caller), revision, positions }),
     masterStamp,
     deliveryNumbers: continuedStream ? null : await listDeliveryNumberPool(database, caller),
