@@ -1,4 +1,4 @@
-import type { Browser, BrowserContext } from '@playwright/test';
+import type { Browser, BrowserContext, BrowserContextOptions } from '@playwright/test';
 import type { LatLng } from '@stammweg/domain';
 import type { AppServers } from './app-servers';
 
@@ -31,8 +31,21 @@ const DEFAULT_OPTIONS: Required<DeviceOptions> = {
   geolocation: { lat: 49.0169, lng: 13.2353 },
 };
 
+export function buildContextOptions({ hub }: AppServers, options: DeviceOptions = {}): BrowserContextOptions {
+  const { size, locale, colorScheme, geolocation } = { ...DEFAULT_OPTIONS, ...options };
+  return {
+    viewport: WINDOW_SIZES[size],
+    locale,
+    colorScheme,
+    timezoneId: hub.context.settings.timeZone,
+    geolocation: { latitude: geolocation.lat, longitude: geolocation.lng },
+    reducedMotion: 'reduce',
+  };
+}
+
 /** Opens the app in browser contexts, each with its own storage as a device has. */
-export function createDevicePool(browser: Browser, { appUrl, hub }: AppServers) {
+export function createDevicePool(browser: Browser, servers: AppServers) {
+  const { appUrl, hub } = servers;
   const contexts: BrowserContext[] = [];
   /** Uncaught errors, and requests to any host but the app and the hub. */
   const violations: string[] = [];
@@ -48,15 +61,8 @@ export function createDevicePool(browser: Browser, { appUrl, hub }: AppServers) 
   }
 
   async function openDevice(options: DeviceOptions = {}) {
-    const { size, locale, colorScheme, permissions, geolocation } = { ...DEFAULT_OPTIONS, ...options };
-    const context = await browser.newContext({
-      viewport: WINDOW_SIZES[size],
-      locale,
-      colorScheme,
-      timezoneId: hub.context.settings.timeZone,
-      geolocation: { latitude: geolocation.lat, longitude: geolocation.lng },
-      reducedMotion: 'reduce',
-    });
+    const { permissions = DEFAULT_OPTIONS.permissions } = options;
+    const context = await browser.newContext(buildContextOptions(servers, options));
     contexts.push(context);
     recordViolations(context);
     await context.grantPermissions(permissions);
