@@ -31,11 +31,12 @@ for (const { size, device } of CHECK_SIZES) {
       await expect(getPhotoTiles(page, 'Pending')).toHaveCount(photoCount);
     }
     await pressButton(page, 'All photos');
-    await expect(getShownText(page, /^Pending$/)).toHaveCount(3);
+    await getShownText(page, `${SITE_NAME} · 3 pending`).waitFor();
+    await expect(getPhotoTiles(page, 'Pending')).toHaveCount(3);
 
     await setOffline(page, false);
 
-    await expect(getShownText(page, /^Uploaded$/)).toHaveCount(3);
+    await expect(getPhotoTiles(page, 'Uploaded')).toHaveCount(3);
     expect((await scenario.pullOrder(orderId)).photos).toHaveLength(3);
   });
 
@@ -105,7 +106,7 @@ test('with location denied, a photo is saved without a position and the user is 
   await expect(page.getByTestId('photo-facts')).toContainText('No position');
 });
 
-test('the camera button goes with the fiftieth photo', async ({ scenario, openApp }) => {
+test('the fiftieth photo replaces the camera button with an explanation', async ({ scenario, openApp }) => {
   const orderId = await scenario.createFellingOrder();
   const client = await scenario.getSession(scenario.users.client);
   for (let index = 1; index < LIMITS.maxPhotosPerOrder; index++) await uploadPhoto(client, orderId);

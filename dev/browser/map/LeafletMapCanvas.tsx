@@ -23,13 +23,15 @@ function createMap(container: HTMLElement): LeafletMap {
     zoomAnimation: false,
     fadeAnimation: false,
     trackResize: false,
+    // A phone's map fits an area exactly, not to the next whole zoom level.
+    zoomSnap: 0.25,
     minZoom: 3,
     maxZoom: 19,
   });
 }
 
 /** Fits `bounds` once the container is visible, and again when its width changes. Returns a function that stops this. */
-function fitWhenVisible(map: LeafletMap, bounds: MapBounds): () => void {
+function fitWhenVisible(map: LeafletMap, bounds: MapBounds, topInset: number): () => void {
   const container = map.getContainer();
   let fittedWidth = 0;
   const updateView = (): void => {
@@ -38,7 +40,11 @@ function fitWhenVisible(map: LeafletMap, bounds: MapBounds): () => void {
     if (container.clientWidth === fittedWidth) return;
     fittedWidth = container.clientWidth;
     const { focusPadding } = MAP_METRICS;
-    map.fitBounds(latLngBounds(bounds), { padding: [focusPadding, focusPadding], animate: false });
+    map.fitBounds(latLngBounds(bounds), {
+      paddingTopLeft: [focusPadding, focusPadding + topInset],
+      paddingBottomRight: [focusPadding, focusPadding],
+      animate: false,
+    });
   };
   updateView();
   const observer = new ResizeObserver(updateView);
@@ -49,6 +55,7 @@ function fitWhenVisible(map: LeafletMap, bounds: MapBounds): () => void {
 /** Stands in for Google Maps. */
 export function LeafletMapCanvas(props: MapCanvasProps): ReactElement {
   const { accessibilityLabel, layer, markers, routes, isInteractive, onMapPress, onMarkerPress } = props;
+  const { topInset = 0 } = props;
   const bounds = useFocusBounds(props.focusPositions);
   const [map, setMap] = useState<LeafletMap | null>(null);
 
@@ -58,7 +65,7 @@ export function LeafletMapCanvas(props: MapCanvasProps): ReactElement {
     return () => void createdMap.remove();
   }, []);
 
-  useEffect(() => (map ? fitWhenVisible(map, bounds) : undefined), [map, bounds]);
+  useEffect(() => (map ? fitWhenVisible(map, bounds, topInset) : undefined), [map, bounds, topInset]);
 
   useEffect(() => {
     if (!map) return;

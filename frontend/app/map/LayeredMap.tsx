@@ -12,6 +12,9 @@ import { useMapLayer } from './map-layer-store';
 import { RouteLegend } from './RouteLegend';
 import type { MapFeatures } from './use-site-features';
 
+/** With the map's own padding, this keeps a fitted marker clear of the layer switch. */
+const LAYER_SWITCH_INSET = 40;
+
 interface LayeredMapProps extends MapFeatures, Pick<MapCanvasProps, 'onMapPress'> {
   onMarkerPress?: (marker: MapMarker) => void;
 }
@@ -66,6 +69,7 @@ export function LayeredMap({
           markers={allMarkers}
           routes={routes.filter(({ path }) => path.length > 0)}
           focusPositions={deviceFocus ? [deviceFocus.position] : focusPositions}
+          topInset={LAYER_SWITCH_INSET}
           onMapPress={onMapPress}
           onMarkerPress={onMarkerPress && reportMarkerPress}
         />

@@ -1,7 +1,7 @@
 import { canDrawRoutes } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenFrame } from '../../src/components';
+import { ChipBar, ChoiceChip, ScreenFrame } from '../../src/components';
 import { useCurrentUser } from '../../src/hooks/use-session';
 import type { OrderDetail } from '../../src/services/order-detail';
 import type { StackScreenProps } from '../navigation/types';
@@ -21,11 +21,27 @@ function OrderMap({ detail: { aggregate, location } }: { detail: OrderDetail }):
   const { markers, ...features } = useSiteFeatures(location, piles);
   const [selectedId, setSelectedId] = useState(piles[0]?.id);
   const selectedMarker = markers.find(({ id }) => id === selectedId) ?? markers[0];
+  // Piles at the same position hide each other's markers.
+  const pileChips = piles.length > 1 && (
+    <ChipBar label={t('harvest.form.step.piles')}>
+      {markers
+        .filter(({ kind }) => kind === 'pile')
+        .map(({ id, title }) => (
+          <ChoiceChip
+            key={id}
+            label={title}
+            isSelected={id === selectedId}
+            onPress={() => setSelectedId(id)}
+          />
+        ))}
+    </ChipBar>
+  );
   const isDrawable = location !== null && canDrawRoutes(location, user, order);
   return (
     <ScreenFrame
       title={location?.name ?? t('common.tab.map')}
       subtitle={t('map.snippet.title')}
+      toolbar={pileChips}
       isScrollable={false}
       width="wide"
       footer={isDrawable && <DrawRoutesButton site={location} orderId={order.id} isLarge />}
@@ -34,7 +50,7 @@ function OrderMap({ detail: { aggregate, location } }: { detail: OrderDetail }):
         <LayeredMap
           {...features}
           markers={markers.map((marker) => ({ ...marker, isSelected: marker === selectedMarker }))}
-          onMarkerPress={({ id }) => setSelectedId(id)}
+          onMarkerPress={({ id, kind }) => kind !== 'device' && setSelectedId(id)}
         />
         {selectedMarker && <WaypointCard title={selectedMarker.title} target={selectedMarker.position} />}
       </MapScreenContent>

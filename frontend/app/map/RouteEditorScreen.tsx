@@ -9,18 +9,12 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
-  ColumnGrid,
   ErrorView,
-  HStack,
-  IconButton,
   LoadingView,
   NextStepButton,
   ScreenFrame,
-  SegmentedControl,
   showToast,
   useLeaveGuard,
-  VStack,
 } from '../../src/components';
 import { useScreenAdapters } from '../../src/device/screen-adapters-context';
 import { useStoredLocation } from '../../src/hooks/use-master-data';
@@ -29,69 +23,12 @@ import { useCurrentUser } from '../../src/hooks/use-session';
 import { useSubmitChanges } from '../../src/hooks/use-submit-changes';
 import type { StackScreenProps } from '../navigation/types';
 import { useAppNavigation } from '../navigation/use-app-navigation';
-import { useLocateDevice } from '../permissions/use-locate-device';
 import { LayeredMap } from './LayeredMap';
 import { MapScreenContent } from './MapScreenContent';
 import { listOrderPiles } from './order-piles';
-import { useRouteDraft, type RouteDraft } from './use-route-draft';
+import { RouteTools } from './RouteTools';
+import { useRouteDraft } from './use-route-draft';
 import { ROUTE_KINDS, useSiteFeatures } from './use-site-features';
-
-interface RouteToolsProps {
-  draft: RouteDraft;
-  onAddPoint: (position: LatLng) => void;
-}
-
-function RouteTools({ draft, onAddPoint }: RouteToolsProps): ReactElement {
-  const { t } = useTranslation();
-  const locateDevice = useLocateDevice('pin');
-  const pointCount = draft.paths[draft.activeKind].length;
-
-  async function addDevicePosition(): Promise<void> {
-    const position = await locateDevice();
-    if (position) onAddPoint(position);
-  }
-
-  return (
-    <ColumnGrid minColumnWidth={300} maxColumns={2} gap="sm">
-      <SegmentedControl
-        label={t('map.editor.routeLabel')}
-        options={[
-          { value: 'approach', icon: 'enter-outline', label: t('map.editor.kind.approach') },
-          { value: 'exit', icon: 'exit-outline', label: t('map.editor.kind.exit') },
-        ]}
-        value={draft.activeKind}
-        onChange={draft.setActiveKind}
-      />
-      <HStack>
-        <VStack isFlexible align="center">
-          <AppText variant="strong" color="textSecondary" aria-live="polite" isTabular>
-            {t('map.editor.pointCount', { count: pointCount })}
-          </AppText>
-        </VStack>
-        <IconButton
-          variant="outline"
-          icon="arrow-undo-outline"
-          label={t('map.editor.undo')}
-          isDisabled={!draft.canUndo}
-          onPress={draft.undoEdit}
-        />
-        <IconButton
-          variant="outline"
-          icon="material:map-marker-plus-outline"
-          label={t('map.editor.addMyPosition')}
-          onPress={addDevicePosition}
-        />
-        <IconButton
-          variant="dangerOutline"
-          icon="trash-outline"
-          label={t('map.editor.clear')}
-          isDisabled={pointCount === 0}
-          onPress={draft.clearPath}
-        />
-      </HStack>
-    </ColumnGrid>
-  );
-}
 
 function RouteEditor({
   site,

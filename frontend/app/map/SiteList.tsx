@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ContentCard, CountBadge, Divider, ListRow, NoMatchView } from '../../src/components';
@@ -12,12 +12,26 @@ interface SiteListProps {
   onSelect: (locationId: string) => void;
 }
 
+/** Leaves a visible row where it is, so that the list does not move under the finger. */
+function revealRow(list: FlashListRef<MapSite>, index: number): void {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  if (index < startIndex || index > endIndex) void list.scrollToIndex({ index, viewPosition: 0.5 });
+}
+
 export function SiteList({ sites, selectedId, onSelect }: SiteListProps): ReactElement {
   const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<MapSite>>(null);
+  const selectedIndex = sites.findIndex(({ location }) => location.id === selectedId);
+
+  useEffect(() => {
+    if (listRef.current && selectedIndex !== -1) revealRow(listRef.current, selectedIndex);
+  }, [selectedIndex]);
+
   if (sites.length === 0) return <NoMatchView />;
   return (
     <ContentCard isFlush testID="site-list" style={styles.card}>
       <FlashList
+        ref={listRef}
         data={sites}
         keyExtractor={({ location }) => location.id}
         ItemSeparatorComponent={Divider}

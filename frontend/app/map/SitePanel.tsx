@@ -18,7 +18,8 @@ export function SitePanel({ site: { location, openOrderCount } }: { site: MapSit
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const { rows, loadMore } = useOrderList({ ...OPEN_ORDERS_FILTER, locationId: location.id });
-  const viaOrder = rows.find((order) => canDrawRoutes(location, user, order));
+  const isOwnSite = canDrawRoutes(location, user, undefined);
+  const viaOrder = isOwnSite ? undefined : rows.find((order) => canDrawRoutes(location, user, order));
   const hasOrders = openOrderCount > 0;
   return (
     <ContentCard isFlush testID="site-panel" style={hasOrders && styles.panelWithOrders}>
@@ -26,7 +27,7 @@ export function SitePanel({ site: { location, openOrderCount } }: { site: MapSit
         <AppText role="heading" variant="strong" style={styles.heading}>
           {hasOrders ? t('map.orders.count', { count: openOrderCount }) : t('map.orders.none')}
         </AppText>
-        {canDrawRoutes(location, user, viaOrder) && (
+        {(isOwnSite || viaOrder) && (
           <DrawRoutesButton variant="ghost" site={location} orderId={viaOrder?.id} />
         )}
       </HStack>

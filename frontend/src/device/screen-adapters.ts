@@ -59,6 +59,8 @@ export interface MapCanvasProps {
   routes: MapRoute[];
   /** The view fits these positions at first, and again whenever their values change. */
   focusPositions: LatLng[];
+  /** The height of controls that lie over the top of the map. The fitted positions stay below them. */
+  topInset?: number;
   isInteractive: boolean;
   onMapPress?: (position: LatLng) => void;
   onMarkerPress?: (markerId: string) => void;

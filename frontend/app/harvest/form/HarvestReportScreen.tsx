@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { sumAmountsByUnit, type Location } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import {
@@ -19,7 +19,12 @@ import type { StackScreenProps } from '../../navigation/types';
 import { OrderLoader } from '../../orders/OrderLoader';
 import { CompletionStep } from './CompletionStep';
 import { PilesStep } from './PilesStep';
-import { readPileInputs, type ReportForm } from './report-schema';
+import {
+  readPileInputs,
+  type ReportForm,
+  type ReportFormInput,
+  type ReportFormOutput,
+} from './report-schema';
 import { ReportDocument, ReviewStep } from './ReviewStep';
 import { useReportForm } from './use-report-form';
 
@@ -49,26 +54,20 @@ function ReportWizard({ detail, site }: { detail: OrderDetail; site: Location })
   const showPreviousStep = (): void => setStepIndex(stepIndex - 1);
   useAndroidBack(useIsFocused() && stepIndex > 0, showPreviousStep);
 
-  function revealErrors(): void {
-    const invalidIndex = form
-      .getValues('lines')
-      .findIndex((_pile, index) => form.getFieldState(`lines.${index}`).invalid);
-    if (invalidIndex !== -1) setExpandedIndex(invalidIndex);
+  async function completeStep(values: ReportFormOutput): Promise<void> {
+    if (step === 'review') return sendReport(values);
+    Keyboard.dismiss();
+    setStepIndex(stepIndex + 1);
+  }
+
+  function revealErrors(errors: FieldErrors<ReportFormInput>): void {
+    setStepIndex(REPORT_STEPS.indexOf(errors.lines ? 'piles' : 'completion'));
+    if (Array.isArray(errors.lines)) setExpandedIndex(errors.lines.findIndex(Boolean));
     showInvalidFormToast();
   }
 
-  // Each step validates the whole form: the later steps start with valid values.
-  const submitStep = form.handleSubmit(
-    async (values) => {
-      if (step === 'review') return sendReport(values);
-      Keyboard.dismiss();
-      setStepIndex(stepIndex + 1);
-    },
-    (errors) => {
-      setStepIndex(REPORT_STEPS.indexOf(errors.lines ? 'piles' : 'completion'));
-      revealErrors();
-    },
-  );
+  // Each step validates the whole form, because the later steps start with valid values.
+  const submitStep = form.handleSubmit(completeStep, revealErrors);
 
   return (
     <ScreenFrame

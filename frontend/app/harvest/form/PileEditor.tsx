@@ -30,6 +30,7 @@ interface PileEditorProps {
   index: number;
   otherPiles: readonly PileInput[];
   onRemove: () => Promise<void>;
+  onCollapse: () => void;
 }
 
 /** A pile that a rejected correction changed stays unlocked until it has its stored article and unit again. */
@@ -48,6 +49,7 @@ export function PileEditor({
   index,
   otherPiles,
   onRemove,
+  onCollapse,
 }: PileEditorProps): ReactElement {
   const { t } = useTranslation();
   const isLocked = isPileLocked(detail, pile);
@@ -85,6 +87,7 @@ export function PileEditor({
             onPress={onRemove}
           />
         )}
+        <IconButton icon="chevron-up" label={t('harvest.piles.collapse')} onPress={onCollapse} />
       </HStack>
       {isLocked && <Banner tone="grey" icon="lock-closed-outline" message={t('harvest.piles.locked')} />}
       <SelectField
@@ -113,22 +116,24 @@ export function PileEditor({
           isDisabled={isLocked}
         />
       </ColumnGrid>
-      <TextField
-        control={control}
-        name={`lines.${index}.number`}
-        label={t('harvest.piles.number')}
-        maxLength={LIMITS.maxReferenceLength}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        selectTextOnFocus
-      />
-      <PilePositionInput
-        title={title}
-        position={pile}
-        site={site}
-        otherPiles={otherPiles}
-        onChange={movePile}
-      />
+      <ColumnGrid minColumnWidth={240} maxColumns={2}>
+        <TextField
+          control={control}
+          name={`lines.${index}.number`}
+          label={t('harvest.piles.number')}
+          maxLength={LIMITS.maxReferenceLength}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          selectTextOnFocus
+        />
+        <PilePositionInput
+          title={title}
+          position={pile}
+          site={site}
+          otherPiles={otherPiles}
+          onChange={movePile}
+        />
+      </ColumnGrid>
     </ContentCard>
   );
 }

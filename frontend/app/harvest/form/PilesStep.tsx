@@ -68,6 +68,7 @@ export function PilesStep({ form, detail, site, expandedIndex, onExpand }: Piles
               index={index}
               otherPiles={piles.filter(({ id }) => id !== pile.id)}
               onRemove={() => removePile(index)}
+              onCollapse={() => onExpand(null)}
             />
           ) : (
             <ContentCard key={pile.id} isFlush>

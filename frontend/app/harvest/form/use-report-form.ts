@@ -45,9 +45,14 @@ export function useReportForm(detail: OrderDetail, site: LatLng): ReportEditor {
     return currentReport ? buildExistingReport(currentReport) : buildNewReport();
   });
   const form = useSchemaForm(reportFormSchema, initialValues);
-  const { allowLeaving } = useLeaveGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const { allowLeaving } = useLeaveGuard(isDirty);
 
   async function sendReport({ eudrReference, ...report }: ReportFormOutput): Promise<void> {
+    if (currentReport && !rejected && !isDirty) {
+      showToast(t('harvest.form.unchanged'), 'info');
+      return navigation.goBack();
+    }
     // An untouched reference is omitted, so that it cannot overwrite one that the client entered meanwhile.
     const changedReference = eudrReference === initialEudrReference ? {} : { eudrReference };
     await submitChanges([{ kind: 'saveHarvestReport', orderId: order.id, report, ...changedReference }]);

@@ -23,6 +23,7 @@ function toRegion([southWest, northEast]: MapBounds): Region {
 
 export function NativeMapCanvas(props: MapCanvasProps): ReactElement {
   const { accessibilityLabel, layer, markers, routes, isInteractive, onMapPress, onMarkerPress } = props;
+  const { topInset = 0 } = props;
   const bounds = useFocusBounds(props.focusPositions);
   const mapRef = useRef<MapView>(null);
   // `onMapReady` fires without a network, whereas `onMapLoaded` waits for tiles.
@@ -33,10 +34,10 @@ export function NativeMapCanvas(props: MapCanvasProps): ReactElement {
     // Android throws if it is asked to fit a map that has no size.
     if (!isMapReady || fittableWidth === 0) return;
     mapRef.current?.fitToCoordinates(bounds.map(toCoordinate), {
-      edgePadding: EDGE_PADDING,
+      edgePadding: { ...EDGE_PADDING, top: focusPadding + topInset },
       animated: false,
     });
-  }, [isMapReady, fittableWidth, bounds]);
+  }, [isMapReady, fittableWidth, bounds, topInset]);
 
   function reportMapPress({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
     if (action !== 'marker-press') onMapPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });

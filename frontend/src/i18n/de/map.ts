@@ -29,14 +29,12 @@ export const map: typeof english = {
     routeLabel: 'Einzuzeichnender Weg',
     kind: { approach: 'Anfahrt', exit: 'Abfuhr' },
     hint: {
-      approach: 'Tippen Sie den Weg von der öffentlichen Straße zum Ladeplatz Punkt für Punkt an.',
-      exit: 'Tippen Sie den Weg an, auf dem der beladene Lkw den Wald verlässt.',
+      approach: 'Anfahrt Punkt für Punkt antippen.',
+      exit: 'Abfuhr Punkt für Punkt antippen.',
     },
     undo: 'Rückgängig',
     clear: 'Weg löschen',
-    addMyPosition: 'Meinen Standort anfügen',
-    pointCount_one: '{{count}} Punkt',
-    pointCount_other: '{{count}} Punkte',
+    addMyPosition: 'GPS-Punkt',
     save: 'Wege speichern',
     saved: 'Wege gespeichert',
     tooFewPoints:
