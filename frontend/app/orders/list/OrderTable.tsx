@@ -85,7 +85,7 @@ function useFullColumns(): OrderColumn[] {
     {
       key: 'plannedStart',
       title: t('common.term.date'),
-      width: 128,
+      width: 140,
       renderCell: (order) => (
         <AppText variant="caption">{formatWindow(order.plannedStart, order.plannedEnd)}</AppText>
       ),
