@@ -31,10 +31,10 @@ const IDLE_DELAY_MS = 250;
 const MAX_DRAIN_ROUND_COUNT = 20;
 
 /** Returns whether the user did something. */
-async function performStep(actor: SimulatedUser) {
+async function performStep(actor: SimulatedUser, allActors: readonly SimulatedUser[]) {
   actor.injectDeviceFaults();
   try {
-    const hasActed = (await actor.resumeWork()) && (await performRandomAction(actor));
+    const hasActed = (await actor.resumeWork()) && (await performRandomAction(actor, allActors));
     if (!hasActed) await delay(IDLE_DELAY_MS);
     if (actor.random.drawBoolean(0.2)) await actor.device.syncNow();
     return hasActed;
@@ -57,7 +57,7 @@ async function performActions(
 
   async function runUser(actor: SimulatedUser) {
     while (isRunning()) {
-      if (!(await performStep(actor))) continue;
+      if (!(await performStep(actor, actors))) continue;
       performedCount += 1;
       onProgress?.(performedCount);
     }

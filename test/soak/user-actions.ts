@@ -104,12 +104,21 @@ async function viewPhoto(actor: SimulatedUser) {
   return photo !== undefined && actor.device.services.photos.loadPhotoUri(photo).then(Boolean, () => false);
 }
 
-async function acceptPosting({ device, random }: SimulatedUser) {
+/** About half of the other hauliers accept the same posting at the same moment. */
+async function acceptPosting(actor: SimulatedUser, allActors: readonly SimulatedUser[]) {
+  const { device, random } = actor;
   const { exchange, queries } = device.services;
   if (!(await exchange.refreshPostings()).ok) return false;
-  const posting = random.pickItem((await queries.readCachedExchange()).postings.slice(0, 2));
-  if (posting) await exchange.acceptPosting(posting.id);
-  return posting !== undefined;
+  const posting = random.pickItem((await queries.readCachedExchange()).postings);
+  if (!posting) return false;
+  const rivals = allActors.filter(
+    (other) => other !== actor && canUseExchange(other.user) && random.drawBoolean(),
+  );
+  // A rival's app may have been killed, which makes its call reject.
+  await Promise.allSettled(
+    [actor, ...rivals].map((haulier) => haulier.device.services.exchange.acceptPosting(posting.id)),
+  );
+  return true;
 }
 
 async function reserveNumbers({ device, random }: SimulatedUser) {
@@ -156,7 +165,7 @@ const USER_ACTIONS = [
   { weight: 0.2, perform: signOut },
 ];
 
-export async function performRandomAction(actor: SimulatedUser) {
+export async function performRandomAction(actor: SimulatedUser, allActors: readonly SimulatedUser[]) {
   const actions = USER_ACTIONS.filter(({ isPermitted }) => isPermitted?.(actor.user) ?? true);
-  return actor.random.pickWeighted(actions)!.perform(actor);
+  return actor.random.pickWeighted(actions)!.perform(actor, allActors);
 }
