@@ -33,7 +33,7 @@ test('a harvest report that is sent on offline reaches the mill as an ELDAT file
 
   await expect(getShownByTestId(page, 'transmission')).toContainText('E-mailed');
   const [eldatFile, pdf] = servers.mailCatcher.findMessagesTo(MILL_ADDRESS)[0].parsed.attachments;
-  expect((await readEldatFile(eldatFile.content)).content.items).toMatchObject([
+  expect(readEldatFile(eldatFile.content).content.items).toMatchObject([
     { species: 'fi', quantity: 100, unit: 'fm' },
   ]);
   expect(pdf.contentType).toBe('application/pdf');

@@ -104,7 +104,7 @@ test('a shortened remark ends in an ellipsis and never in part of a number', asy
       await buildContent({ ...REQUEST, kind: 'freightOrder', remark }),
       envelope,
     );
-    expect((await readText(fileText)).content.remark).toMatch(/^x+ Tel\.( \+49 171 \/ 234 5678 y+)?…$/);
+    expect(readText(fileText).content.remark).toMatch(/^x+ Tel\.( \+49 171 \/ 234 5678 y+)?…$/);
   }
 });
 

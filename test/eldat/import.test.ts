@@ -36,7 +36,7 @@ const REVISED_REPORT = reviseSample('harvest-report', ({ wood_data }) => {
 });
 
 async function planImport(device: TestDevice, fileText: string) {
-  return device.services.queries.loadImportPlan(await readText(fileText));
+  return device.services.queries.loadImportPlan(readText(fileText));
 }
 
 /** Imports as the screen does, and returns the outcome for each order. */

@@ -25,34 +25,34 @@ function buildProduct(overrides = {}) {
 }
 
 /** Reads a 1.0.3 report whose only pile has these products. */
-async function readPile(products: object[], pileFields = {}) {
+function readPile(products: object[], pileFields = {}) {
   const fileText = editSample('harvest-report', ({ wood_data }) => {
     const wood_id = [{ wood_id_type: 'pol', wood_id_no: '001' }];
     wood_data.allocated_pile = [{ wood_id, product_data: products.map(buildProduct), ...pileFields }];
   });
-  return (await readText(fileText)).content.items;
+  return readText(fileText).content.items;
 }
 
 /** Reads a 1.0.2 report whose only pile has these products. */
-async function readOldPile(products: [aggregationType: string, definition: object][]) {
+function readOldPile(products: [aggregationType: string, definition: object][]) {
   const fileText = editSample('harvest-report-1.0.2', ({ wood_data }) => {
     wood_data[0].allocated_wood[0].product_data = products.map(([aggregation_type, definition]) => ({
       aggregation_type,
       wood_definition: buildProduct(definition),
     }));
   });
-  return (await readText(fileText)).content.items;
+  return readText(fileText).content.items;
 }
 
 describe.each(Object.entries(expectedSummaries))('%s', (fileName, expectedSummary) => {
   const fileText = loadSample(fileName.replace('.eldat', ''));
 
-  test('reads as expected.json says', async () => {
-    expect(summariseEldatFile(await readText(fileText))).toEqual(expectedSummary);
+  test('reads as expected.json says', () => {
+    expect(summariseEldatFile(readText(fileText))).toEqual(expectedSummary);
   });
 
-  test('reads the same with a byte-order mark and Windows line ends', async () => {
-    expect(await readText(`\uFEFF${fileText.replace(/\n/g, '\r\n')}`)).toEqual(await readText(fileText));
+  test('reads the same with a byte-order mark and Windows line ends', () => {
+    expect(readText(`\uFEFF${fileText.replace(/\n/g, '\r\n')}`)).toEqual(readText(fileText));
   });
 });
 
@@ -64,53 +64,51 @@ describe('amounts', () => {
     ['stk', 'pcs', null],
     ['lut', 't', 'lut'],
     ['atr', 't', 'atr'],
-  ])('reads %s as %s', async (code, unit, tonneBasis) => {
-    expect(await readPile([{ amount: buildAmount(7, code) }])).toMatchObject([
-      { quantity: 7, unit, tonneBasis },
-    ]);
+  ])('reads %s as %s', (code, unit, tonneBasis) => {
+    expect(readPile([{ amount: buildAmount(7, code) }])).toMatchObject([{ quantity: 7, unit, tonneBasis }]);
   });
 
-  test('takes the volume among several amounts', async () => {
+  test('takes the volume among several amounts', () => {
     const amount = [buildAmount(41, 'stk'), buildAmount(20, 'lut'), buildAmount(45.5, 'rmm')];
-    expect(await readOldPile([['pol', { amount }]])).toMatchObject([{ quantity: 45.5, unit: 'rm' }]);
+    expect(readOldPile([['pol', { amount }]])).toMatchObject([{ quantity: 45.5, unit: 'rm' }]);
   });
 
-  test('passes over a volume of 0', async () => {
+  test('passes over a volume of 0', () => {
     const amount = [buildAmount(0, 'fmo'), buildAmount(45.5, 'rmm')];
-    expect(await readOldPile([['pol', { amount }]])).toMatchObject([{ quantity: 45.5, unit: 'rm' }]);
+    expect(readOldPile([['pol', { amount }]])).toMatchObject([{ quantity: 45.5, unit: 'rm' }]);
   });
 
-  test('takes a product in pieces beside the same product in fm as a second measure', async () => {
-    expect(await readPile([{ amount: buildAmount(41, 'stk') }, {}])).toMatchObject([
-      { quantity: 10, unit: 'fm' },
-    ]);
+  test('takes a product in pieces beside the same product in fm as a second measure', () => {
+    expect(readPile([{ amount: buildAmount(41, 'stk') }, {}])).toMatchObject([{ quantity: 10, unit: 'fm' }]);
   });
 
-  test('gives notice of plain cubic metres', async () => {
-    const file = await readText(loadSample('freight-order').replace('"fmo"', '"cbm"'));
+  test('gives notice of plain cubic metres', () => {
+    const file = readText(loadSample('freight-order').replace('"fmo"', '"cbm"'));
     expect(file).toMatchObject({ notices: ['cubicMetres'], content: { items: [{ unit: 'fm' }] } });
   });
 
-  test('refuses a unit that we lack, by name', async () => {
-    await expect(readPile([{ amount: buildAmount(90, 'lfm') }])).rejects.toMatchObject({
-      code: 'unsupportedUnit',
-      subject: 'lfm',
-    });
+  test('refuses a unit that we lack, by name', () => {
+    expect(() => readPile([{ amount: buildAmount(90, 'lfm') }])).toThrow(
+      expect.objectContaining({
+        code: 'unsupportedUnit',
+        subject: 'lfm',
+      }),
+    );
   });
 });
 
 describe('articles on a pile', () => {
-  test('gives a row per article', async () => {
-    expect(await readPile([{}, { species: 'ta', amount: buildAmount(4, 'fmo') }])).toMatchObject([
+  test('gives a row per article', () => {
+    expect(readPile([{}, { species: 'ta', amount: buildAmount(4, 'fmo') }])).toMatchObject([
       { pileNumber: '001', species: 'fi', quantity: 10 },
       { pileNumber: '001', species: 'ta', quantity: 4 },
     ]);
   });
 
-  test('counts timber once that is listed per pile and again per log', async () => {
+  test('counts timber once that is listed per pile and again per log', () => {
     const log = { amount: buildAmount(5, 'fmo') };
     expect(
-      await readOldPile([
+      readOldPile([
         ['ein', log],
         ['ein', log],
         ['pol', {}],
@@ -118,19 +116,19 @@ describe('articles on a pile', () => {
     ).toMatchObject([{ quantity: 10 }]);
   });
 
-  test('adds up the single logs of one article', async () => {
+  test('adds up the single logs of one article', () => {
     const logs = [0.1, 0.2].map(
       (volume) => ['ein', { amount: buildAmount(volume, 'fmo') }] as [string, object],
     );
-    expect(await readOldPile(logs)).toMatchObject([{ quantity: 0.3 }]);
+    expect(readOldPile(logs)).toMatchObject([{ quantity: 0.3 }]);
   });
 
-  test('takes the quality with the largest share', async () => {
+  test('takes the quality with the largest share', () => {
     const quality = [
       { qual_type: 'b', qual_rat: 30 },
       { qual_type: 'c', qual_rat: 70 },
     ];
-    expect(await readPile([{ quality }])).toMatchObject([{ quality: 'c' }]);
+    expect(readPile([{ quality }])).toMatchObject([{ quality: 'c' }]);
   });
 });
 
@@ -157,12 +155,12 @@ describe('species in the measurement block', () => {
         ],
       },
     ],
-  ])('takes the largest share of %s', async (type, measurement) => {
-    const items = await readPile([{ species: undefined }], { forest_measured: { [type]: measurement } });
+  ])('takes the largest share of %s', (type, measurement) => {
+    const items = readPile([{ species: undefined }], { forest_measured: { [type]: measurement } });
     expect(items).toMatchObject([{ species: 'ki' }]);
   });
 
-  test('gives each product the species that was measured in its quality', async () => {
+  test('gives each product the species that was measured in its quality', () => {
     const measurement = {
       estimate: [
         { species: 'bu', species_quality: 50, quality_definition: { qual_type: 'in' } },
@@ -170,23 +168,23 @@ describe('species in the measurement block', () => {
       ],
     };
     const products = ['b', 'in'].map((qual_type) => ({ species: undefined, quality: [{ qual_type }] }));
-    const items = await readPile(products, { forest_measured: { measurement_type_sectional: measurement } });
+    const items = readPile(products, { forest_measured: { measurement_type_sectional: measurement } });
     expect(items).toMatchObject([{ species: 'ei' }, { species: 'bu' }]);
   });
 });
 
 describe('pile numbers', () => {
-  test('prefers the number on the product', async () => {
+  test('prefers the number on the product', () => {
     const wood_id = [{ wood_id_type: 'pol', wood_id_no: '0042' }];
-    expect(await readPile([{ wood_id }])).toMatchObject([{ pileNumber: '0042', lotNumber: '2026-0412' }]);
+    expect(readPile([{ wood_id }])).toMatchObject([{ pileNumber: '0042', lotNumber: '2026-0412' }]);
   });
 
-  test('finds the pile number among other ids', async () => {
+  test('finds the pile number among other ids', () => {
     const wood_id = [
       { wood_id_type: 'los', wood_id_no: '9' },
       { wood_id_type: 'pol', wood_id_no: '007' },
     ];
-    expect(await readPile([{}], { wood_id })).toMatchObject([{ pileNumber: '007', lotNumber: '9' }]);
+    expect(readPile([{}], { wood_id })).toMatchObject([{ pileNumber: '007', lotNumber: '9' }]);
   });
 });
 
@@ -201,14 +199,15 @@ describe('positions', () => {
     ['31467', 3448345, 5373821, 48.5, 8.3],
     ['31468', 4594208, 5434567, 49.0412, 13.2871],
     ['31469', 5479258, 5696184, 51.4, 14.7],
-  ])('converts %s %d %d to within 3 m', async (crs, longitude, latitude, lat, lng) => {
-    const [item] = await readPile([{ coordinate: { crs, longitude, latitude } }]);
+  ])('converts %s %d %d to within 3 m', (crs, longitude, latitude, lat, lng) => {
+    const [item] = readPile([{ coordinate: { crs, longitude, latitude } }]);
     expect(calculateCourse(item.position!, { lat, lng }).distanceMeters).toBeLessThanOrEqual(3);
   });
 
-  test('refuses an unknown system by name', async () => {
-    const reading = readPile([{ coordinate: { ...POSITION, crs: '2056' } }]);
-    await expect(reading).rejects.toMatchObject({ code: 'unknownCoordinateSystem', subject: '2056' });
+  test('refuses an unknown system by name', () => {
+    expect(() => readPile([{ coordinate: { ...POSITION, crs: '2056' } }])).toThrow(
+      expect.objectContaining({ code: 'unknownCoordinateSystem', subject: '2056' }),
+    );
   });
 
   test.each([
@@ -217,11 +216,13 @@ describe('positions', () => {
     ['swapped degrees', { crs: '4326', longitude: 49.04, latitude: 13.28 }],
     ['swapped UTM axes', { crs: '25833', longitude: 5433449, latitude: 374820 }],
     ['a huge UTM value', { crs: '25833', longitude: 1e300, latitude: 1e300 }],
-  ])('refuses %s', async (_name, coordinate) => {
-    await expect(readPile([{ coordinate }])).rejects.toMatchObject({ code: 'implausiblePosition' });
+  ])('refuses %s', (_name, coordinate) => {
+    expect(() => readPile([{ coordinate }])).toThrow(
+      expect.objectContaining({ code: 'implausiblePosition' }),
+    );
   });
 
-  test('converts a route', async () => {
+  test('converts a route', () => {
     const fileText = editSample('freight-order', ({ transfer_address }) => {
       const route = [
         { longitude: 419283, latitude: 5861821 },
@@ -229,7 +230,7 @@ describe('positions', () => {
       ];
       transfer_address.loading_location.route_definition = { crs: '25833', route };
     });
-    expect((await readText(fileText)).content.approachRoute?.path[1]).toEqual({ lat: 49.0412, lng: 13.2871 });
+    expect(readText(fileText).content.approachRoute?.path[1]).toEqual({ lat: 49.0412, lng: 13.2871 });
   });
 });
 
@@ -242,15 +243,15 @@ test.each([
   ['2026-02-09T19:00:00-04:00', '2026-02-10'],
   ['2026-02-10 08:00:00+0100', '2026-02-10'],
   ['2026-02-10', '2026-02-10'],
-])('reads the day of %s as %s', async (dateTime, expectedDay) => {
+])('reads the day of %s as %s', (dateTime, expectedDay) => {
   const fileText = editSample('harvest-report', ({ wood_data }) => (wood_data.felling_date = dateTime));
-  expect((await readText(fileText)).content.completedOn).toBe(expectedDay);
+  expect(readText(fileText).content.completedOn).toBe(expectedDay);
 });
 
-test('reads the piles of a 1.0.2 delivery note', async () => {
+test('reads the piles of a 1.0.2 delivery note', () => {
   const { pile_data } = JSON.parse(loadSample('freight-order')).document.eldat.transfer_order;
   const fileText = editSample('delivery-note', (message) => (message.origin = [{ pile_data }]));
-  expect((await readText(fileText)).content.items).toMatchObject([{ pileNumber: '001', quantity: 62.4 }]);
+  expect(readText(fileText).content.items).toMatchObject([{ pileNumber: '001', quantity: 62.4 }]);
 });
 
 describe('other files', () => {
@@ -269,21 +270,19 @@ describe('other files', () => {
     ['notEldat', Buffer.from('%PDF-1.7, binary, data')],
     ['notEldat', Buffer.from('['.repeat(50_000) + ']'.repeat(50_000))],
     ['invalidField', Buffer.from(buildMessageFile('wood_allocation'))],
-  ])('refuses a file with the code %s', async (code, bytes) => {
-    await expect(readEldatFile(bytes)).rejects.toMatchObject({ code });
+  ])('refuses a file with the code %s', (code, bytes) => {
+    expect(() => readEldatFile(bytes)).toThrow(expect.objectContaining({ code }));
   });
 
-  test('names the path of an invalid field', async () => {
-    await expect(readPile([{ amount: buildAmount(-1, 'fmo') }])).rejects.toThrow(
-      /product_data.*amount_value/,
-    );
+  test('names the path of an invalid field', () => {
+    expect(() => readPile([{ amount: buildAmount(-1, 'fmo') }])).toThrow(/product_data.*amount_value/);
   });
 
   test.each([
     ['deliveryNote', loadSample('delivery-note')],
     ['unusableQuantity', loadSample('freight-order').replace('62.4', '0')],
-  ])('reads but does not import a file with the code %s', async (code, fileText) => {
-    const file = await readText(fileText);
+  ])('reads but does not import a file with the code %s', (code, fileText) => {
+    const file = readText(fileText);
     expect(() => assertImportable(file)).toThrow(expect.objectContaining({ code }));
   });
 });

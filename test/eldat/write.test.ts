@@ -47,18 +47,18 @@ describe('generated documents', () => {
     expect(documents.map(({ fileText }) => fileText).flatMap(createEldatValidator())).toEqual([]);
   });
 
-  test('read back with the same piles, quantities, units, positions, routes, dates and numbers', async () => {
+  test('read back with the same piles, quantities, units, positions, routes, dates and numbers', () => {
     for (const { content, fileText } of documents) {
-      expect(selectExactValues((await readText(fileText)).content)).toEqual(selectExactValues(content));
+      expect(selectExactValues(readText(fileText).content)).toEqual(selectExactValues(content));
     }
   });
 
-  test('read back with the same process and chain', async () => {
+  test('read back with the same process and chain', () => {
     for (const {
       envelope: { statuses, ...ids },
       fileText,
     } of documents) {
-      expect(await readText(fileText)).toMatchObject(ids);
+      expect(readText(fileText)).toMatchObject(ids);
     }
   });
 

@@ -23,7 +23,7 @@ const NOTICE_MESSAGES: Record<ReadNotice, string> = {
 async function readDocumentFile(filePath: string): Promise<EldatFile> {
   try {
     assertReadableSize((await stat(filePath)).size);
-    return await readEldatFile(await readFile(filePath));
+    return readEldatFile(await readFile(filePath));
   } catch (error) {
     throw error instanceof EldatReadError ? new OperatorError(`${filePath}: ${error.message}`) : error;
   }

@@ -5,6 +5,8 @@ import { measureRoute } from '../resolve-content';
 import type { RawCoordinate, RawRoute } from './file-schema';
 import { EldatReadError } from './read-error';
 
+declare const require: (moduleName: string) => unknown;
+
 interface ProjectedSystem {
   definition: string;
   centralMeridian: number;
@@ -57,19 +59,21 @@ function readDegrees(coordinate: RawCoordinate): LatLng | null {
   return isInDegreeRange(coordinate) && !hasSwappedAxes ? { lat, lng } : null;
 }
 
-const convertersByDefinition = new Map<string, Promise<Converter>>();
+const convertersByDefinition = new Map<string, Converter>();
 
-/** Few files need proj4, so the app does not evaluate it at start. */
-function loadConverter({ definition }: ProjectedSystem): Promise<Converter> {
-  const converter =
-    convertersByDefinition.get(definition) ??
-    import('proj4').then(({ default: proj4 }) => proj4(definition, 'WGS84'));
+/**
+ * Few files need proj4, so an inline require keeps it out of the app's start. A dynamic import would make
+ * Metro split it into a bundle of its own, which a development build cannot load offline.
+ */
+function getConverter({ definition }: ProjectedSystem): Converter {
+  const proj4 = require('proj4/dist/proj4') as (fromSystem: string, toSystem: string) => Converter;
+  const converter = convertersByDefinition.get(definition) ?? proj4(definition, 'WGS84');
   convertersByDefinition.set(definition, converter);
   return converter;
 }
 
-async function convertToDegrees(coordinate: RawCoordinate, system: ProjectedSystem): Promise<LatLng | null> {
-  const converter = await loadConverter(system);
+function convertToDegrees(coordinate: RawCoordinate, system: ProjectedSystem): LatLng | null {
+  const converter = getConverter(system);
   const { longitude, latitude: northing } = coordinate;
   const easting = longitude > system.eastingPrefix ? longitude - system.eastingPrefix : longitude;
   const { x: lng, y: lat } = converter.forward({ x: easting, y: northing });
@@ -81,16 +85,14 @@ async function convertToDegrees(coordinate: RawCoordinate, system: ProjectedSyst
 }
 
 /** Returns the position in WGS 84. 0, 0 is what senders write when they have none. */
-export async function readPosition(coordinate: RawCoordinate | null | undefined): Promise<LatLng | null> {
+export function readPosition(coordinate: RawCoordinate | null | undefined): LatLng | null {
   if (!coordinate || (coordinate.latitude === 0 && coordinate.longitude === 0)) return null;
   const systemName = coordinate.crs.toUpperCase().replace(/^EPSG:?|\s/g, '');
   const projectedSystem = PROJECTED_SYSTEMS.get(systemName);
   if (!projectedSystem && !GEOGRAPHIC_SYSTEMS.includes(systemName)) {
     throw new EldatReadError('unknownCoordinateSystem', coordinate.crs);
   }
-  const position = projectedSystem
-    ? await convertToDegrees(coordinate, projectedSystem)
-    : readDegrees(coordinate);
+  const position = projectedSystem ? convertToDegrees(coordinate, projectedSystem) : readDegrees(coordinate);
   if (position) return position;
   const { latitude, longitude, crs } = coordinate;
   throw new EldatReadError(
@@ -100,13 +102,10 @@ export async function readPosition(coordinate: RawCoordinate | null | undefined)
 }
 
 /** A route may omit `crs`. It is then in degrees or, if its values rule that out, in the system of its place. */
-export async function readRoute(
-  rawRoute: RawRoute | null | undefined,
-  placeCrs = '',
-): Promise<DocumentRoute | null> {
+export function readRoute(rawRoute: RawRoute | null | undefined, placeCrs = ''): DocumentRoute | null {
   if (!rawRoute) return null;
   const crs = rawRoute.crs || (rawRoute.route.every(isInDegreeRange) ? '' : placeCrs);
-  const positions = await Promise.all(rawRoute.route.map((point) => readPosition({ ...point, crs })));
+  const positions = rawRoute.route.map((point) => readPosition({ ...point, crs }));
   const path = positions.filter((position) => position !== null);
   const lengthMeters = measureRoute(path);
   return lengthMeters === null ? null : { lengthMeters, path };

@@ -86,15 +86,12 @@ function readRemarkFields(parsedRemark: {
   return { eudrReference: null, remark: composeRemark({ eudrReference }, parsedRemark.text) };
 }
 
-export async function readWoodAllocation(
-  message: RawWoodAllocation,
-  notices: Set<ReadNotice>,
-): Promise<DocumentContent> {
+export function readWoodAllocation(message: RawWoodAllocation, notices: Set<ReadNotice>): DocumentContent {
   const { supplier, other_address } = message.address;
   const lots = message.wood_data;
   if (message.doc_type === 'ang') notices.add('offer');
-  const itemsByLot = await Promise.all(
-    lots.map(async (lot) => readPiles([...lot.allocated_pile, ...lot.allocated_wood], notices, lot)),
+  const itemsByLot = lots.map((lot) =>
+    readPiles([...lot.allocated_pile, ...lot.allocated_wood], notices, lot),
   );
   const parsedRemark = parseRemark(message.delivery_inf?.del_inf_text ?? '', [
     'readyForPickup',
@@ -117,7 +114,7 @@ export async function readWoodAllocation(
     client: readParty(supplier),
     contact: findContact(other_address.flatMap((address) => address.other_contact)),
     site: siteName || district ? { name: siteName, district, position: null } : null,
-    approachRoute: await readRoute(message.delivery_inf?.route_definition, pileCrs),
+    approachRoute: readRoute(message.delivery_inf?.route_definition, pileCrs),
     items: itemsByLot.flat(),
     completedOn:
       lots
@@ -128,19 +125,19 @@ export async function readWoodAllocation(
   };
 }
 
-async function readPlace({ location }: RawTransferLocation): Promise<DocumentPlace | null> {
+function readPlace({ location }: RawTransferLocation): DocumentPlace | null {
   const data = location?.location_data;
   const name = data?.location_name || data?.location_city || '';
-  const position = await readPosition(data?.coordinate);
+  const position = readPosition(data?.coordinate);
   return name || position ? { name, district: data?.forestry?.district_name ?? '', position } : null;
 }
 
-function readPlaceRoute({ location, route_definition }: RawTransferLocation): Promise<DocumentRoute | null> {
+function readPlaceRoute({ location, route_definition }: RawTransferLocation): DocumentRoute | null {
   const data = location?.location_data;
   return readRoute(route_definition ?? data?.route_definition, data?.coordinate?.crs);
 }
 
-async function readTransferAddress(address: RawTransferAddress): Promise<Omit<DocumentContent, 'kind'>> {
+function readTransferAddress(address: RawTransferAddress): Omit<DocumentContent, 'kind'> {
   const { transfer_employer: employer, loading_location, unloading_location } = address;
   return {
     ...EMPTY_CONTENT,
@@ -150,19 +147,16 @@ async function readTransferAddress(address: RawTransferAddress): Promise<Omit<Do
     client: readParty(employer),
     haulier: readParty(address.shipper),
     contact: findContact(loading_location.other_contact),
-    site: await readPlace(loading_location),
-    destination: await readPlace(unloading_location),
-    approachRoute: await readPlaceRoute(loading_location),
-    exitRoute: await readPlaceRoute(unloading_location),
+    site: readPlace(loading_location),
+    destination: readPlace(unloading_location),
+    approachRoute: readPlaceRoute(loading_location),
+    exitRoute: readPlaceRoute(unloading_location),
   };
 }
 
-export async function readTransferOrder(
-  message: RawTransferOrder,
-  notices: Set<ReadNotice>,
-): Promise<DocumentContent> {
+export function readTransferOrder(message: RawTransferOrder, notices: Set<ReadNotice>): DocumentContent {
   const { validity_period, trans_period_date, delivery_no_range, trans_text } = message.transfer_inf;
-  const content = await readTransferAddress(message.transfer_address);
+  const content = readTransferAddress(message.transfer_address);
   const isOwnShipper = content.haulier?.name === content.client.name;
   const parsedRemark = parseRemark(
     trans_text,
@@ -175,25 +169,22 @@ export async function readTransferOrder(
     kind: isRequest ? 'transportRequest' : 'freightOrder',
     haulier: isRequest ? null : content.haulier,
     deliveryNumber: delivery_no_range.map(({ delivery_no }) => delivery_no).join(', ') || null,
-    items: await readPiles(message.pile_data, notices),
+    items: readPiles(message.pile_data, notices),
     windowStart: readDay(validity_period?.from),
     // The haulage deadline is given only where it differs from the end of the order's validity.
     windowEnd: readDay(trans_period_date ?? validity_period?.until),
   };
 }
 
-export async function readDeliveryNote(
-  message: RawDeliveryNote,
-  notices: Set<ReadNotice>,
-): Promise<DocumentContent> {
+export function readDeliveryNote(message: RawDeliveryNote, notices: Set<ReadNotice>): DocumentContent {
   const { delivery, haulier, haul_means } = message.transfer;
   const statuses = [...message.status, ...message.status_arr];
   return {
-    ...(await readTransferAddress(message.transfer_address)),
+    ...readTransferAddress(message.transfer_address),
     ...readRemarkFields(parseRemark(haul_means[0]?.haul_text ?? '', ['eudrReference'])),
     kind: 'deliveryNote',
     deliveryNumber: delivery.delivery_no || null,
-    items: await readPiles(
+    items: readPiles(
       message.origin.flatMap((origin) => origin.pile_data),
       notices,
     ),

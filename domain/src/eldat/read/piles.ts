@@ -99,7 +99,7 @@ function listArticleRows(pile: RawPile, lot: RawLot | undefined, notices: Set<Re
   return groupBy(dropRepeatedLevels(rows), getArticleKey).flatMap(mergeArticleRows);
 }
 
-async function readItem(row: ProductRow, pile: RawPile, lot: RawLot | undefined): Promise<DocumentItem> {
+function readItem(row: ProductRow, pile: RawPile, lot: RawLot | undefined): DocumentItem {
   // The most specific number wins.
   const woodIds = [...row.wood_id, ...pile.wood_id, ...(lot?.wood_id ?? [])];
   const { tags, text } = parseRemark(row.all_wood_text || pile.all_wood_text || pile.pile_text, [
@@ -119,18 +119,14 @@ async function readItem(row: ProductRow, pile: RawPile, lot: RawLot | undefined)
     // A cubic metre of chips is a loose one.
     unit: code === 'cbm' && row.grade === 'hs' ? 'srm' : unit,
     tonneBasis,
-    position: (await readPosition(row.coordinate)) ?? (await readPosition(pile.coordinate)),
+    position: readPosition(row.coordinate) ?? readPosition(pile.coordinate),
     remark: text,
   };
 }
 
 /** Returns one item per article on each pile, and adds to `notices`. */
-export function readPiles(
-  piles: readonly RawPile[],
-  notices: Set<ReadNotice>,
-  lot?: RawLot,
-): Promise<DocumentItem[]> {
+export function readPiles(piles: readonly RawPile[], notices: Set<ReadNotice>, lot?: RawLot): DocumentItem[] {
   const pileRows = piles.flatMap((pile) => listArticleRows(pile, lot, notices).map((row) => ({ row, pile })));
   if (pileRows.some(({ row }) => row.selectedAmount.code === 'cbm')) notices.add('cubicMetres');
-  return Promise.all(pileRows.map(({ row, pile }) => readItem(row, pile, lot)));
+  return pileRows.map(({ row, pile }) => readItem(row, pile, lot));
 }

@@ -56,16 +56,14 @@ function parseDocument(json: unknown): RawDocument {
   return parsed.data;
 }
 
-async function readMessage(
+function readMessage(
   { wood_allocation, transfer_order, delivery_note }: RawDocument['eldat'],
   notices: Set<ReadNotice>,
-): Promise<{ message: RawMessage; content: DocumentContent }> {
+): { message: RawMessage; content: DocumentContent } {
   if (wood_allocation)
-    return { message: wood_allocation, content: await readWoodAllocation(wood_allocation, notices) };
-  if (transfer_order)
-    return { message: transfer_order, content: await readTransferOrder(transfer_order, notices) };
-  if (delivery_note)
-    return { message: delivery_note, content: await readDeliveryNote(delivery_note, notices) };
+    return { message: wood_allocation, content: readWoodAllocation(wood_allocation, notices) };
+  if (transfer_order) return { message: transfer_order, content: readTransferOrder(transfer_order, notices) };
+  if (delivery_note) return { message: delivery_note, content: readDeliveryNote(delivery_note, notices) };
   throw new EldatReadError('notEldat');
 }
 
@@ -76,10 +74,10 @@ function readId(id: string | undefined): string | null {
 }
 
 /** Reads an ELDATsmart 1.0.2 or 1.0.3 file by its shape. Throws `EldatReadError` for anything else. */
-export async function readEldatFile(bytes: Uint8Array): Promise<EldatFile> {
+export function readEldatFile(bytes: Uint8Array): EldatFile {
   const { meta, eldat } = parseDocument(parseJsonFile(bytes));
   const notices = new Set<ReadNotice>();
-  const { message, content } = await readMessage(eldat, notices);
+  const { message, content } = readMessage(eldat, notices);
   if (content.items.length === 0 && content.kind !== 'deliveryNote') throw new EldatReadError('noPiles');
 
   const statuses = [...message.status, ...message.status_arr]

@@ -24,7 +24,7 @@ type ImportStep =
 async function readPickedFile({ name: fileName, sizeBytes, readBytes }: PickedFile): Promise<ImportStep> {
   try {
     assertReadableSize(sizeBytes);
-    const file = await readEldatFile(await readBytes());
+    const file = readEldatFile(await readBytes());
     assertImportable(file);
     return { name: 'preview', fileName, file };
   } catch (error) {
