@@ -42,6 +42,15 @@ export function checkNumbers(orders: OrderAggregate[]) {
   return { counts, breaches };
 }
 
+function listReadErrors(eldatText: string) {
+  try {
+    readEldatFile(Buffer.from(eldatText));
+    return [];
+  } catch (error) {
+    return [String(error)];
+  }
+}
+
 /** Every document that an order calls for must exist, be readable and, if it is at hand, satisfy the official schema. */
 export async function checkDocuments(database: Database, orders: OrderAggregate[]) {
   const breaches = orders.flatMap((aggregate) =>
@@ -52,11 +61,7 @@ export async function checkDocuments(database: Database, orders: OrderAggregate[
   const listSchemaErrors = isEldatSchemaMissing ? () => [] : createEldatValidator();
   const files = await database('documentFiles').select('orderId', 'documentId', 'eldatText');
   for (const { orderId, documentId, eldatText } of files) {
-    const readErrors = await readEldatFile(Buffer.from(eldatText)).then(
-      () => [],
-      (error) => [String(error)],
-    );
-    const errors = [...readErrors, ...listSchemaErrors(eldatText)];
+    const errors = [...listReadErrors(eldatText), ...listSchemaErrors(eldatText)];
     breaches.push(...errors.map((error) => `Document ${documentId} of order ${orderId}: ${error}`));
   }
   const counts = new Tally([
