@@ -45,7 +45,9 @@ async function dragWithFinger(page: Page, laneName: string, date: string) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [startPoint] });
   await page.getByTestId('drag-preview').waitFor();
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [endPoint] });
+  for (const point of [{ ...endPoint, x: (startPoint.x + endPoint.x) / 2 }, endPoint]) {
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  }
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 

@@ -1,5 +1,5 @@
 import { canChangeWindow } from '@stammweg/domain';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -40,11 +40,6 @@ export const OrderBar = memo(function OrderBar({
   const { formatAmount, formatWindow } = useFormatters();
   const isMovable = canChangeWindow(order, useCurrentUser());
   const gesture = useMemo(() => createDragGesture(order.id, channel), [order.id, channel]);
-  // The release that ends a drag must not also count as a press.
-  const wasDraggedRef = useRef(false);
-  useEffect(() => {
-    if (isDragged) wasDraggedRef.current = true;
-  }, [isDragged]);
 
   const [reason] = listAttentionReasons(order, today);
   const { icon, tone } = reason ? ATTENTION_APPEARANCE[reason] : STATUS_APPEARANCE[order.status];
@@ -57,6 +52,11 @@ export const OrderBar = memo(function OrderBar({
   ];
   const isUnsent = order.syncState !== 'synced';
 
+  function handlePress(): void {
+    const isEndOfDrag = isMovable && channel.hasDragged.get();
+    if (!isEndOfDrag) onPress(order);
+  }
+
   const bar = (
     <View collapsable={false} style={[styles.fill, isDragged && styles.dragged]}>
       <TouchTarget
@@ -65,10 +65,7 @@ export const OrderBar = memo(function OrderBar({
           ...facts,
           isUnsent && t(`common.syncState.${order.syncState}`),
         ])}
-        onPressIn={() => {
-          wasDraggedRef.current = false;
-        }}
-        onPress={() => !wasDraggedRef.current && onPress(order)}
+        onPress={handlePress}
         style={[styles.bar, { backgroundColor: background, borderLeftColor: foreground }]}
         testID="planner-order"
       >

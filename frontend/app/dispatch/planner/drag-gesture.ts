@@ -17,6 +17,8 @@ export interface DragChannel {
   viewportRef: AnimatedRef<View>;
   pressPoint: SharedValue<Point>;
   pointer: SharedValue<Point>;
+  /** Whether the current touch has become a drag. Its release must then not count as a press. */
+  hasDragged: SharedValue<boolean>;
   onStart: (orderId: string) => void;
   /** `dropPoint` is null if the system cancelled the gesture. */
   onEnd: (dropPoint: Point | null) => void;
@@ -25,7 +27,7 @@ export interface DragChannel {
 /** A finger drags after holding still briefly, so that it can still scroll. A mouse drags at once. */
 export function createDragGesture(
   orderId: string,
-  { viewportRef, pressPoint, pointer, onStart, onEnd }: DragChannel,
+  { viewportRef, pressPoint, pointer, hasDragged, onStart, onEnd }: DragChannel,
 ): ComposedGesture {
   function toViewportPoint({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): Point {
     'worklet';
@@ -36,8 +38,12 @@ export function createDragGesture(
   function createPan(): PanGesture {
     return Gesture.Pan()
       .maxPointers(1)
-      .onBegin((event) => pressPoint.set(toViewportPoint(event)))
+      .onBegin((event) => {
+        hasDragged.set(false);
+        pressPoint.set(toViewportPoint(event));
+      })
       .onStart((event) => {
+        hasDragged.set(true);
         pointer.set(toViewportPoint(event));
         scheduleOnRN(onStart, orderId);
       })

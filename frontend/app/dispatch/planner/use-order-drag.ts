@@ -47,6 +47,7 @@ export function useOrderDrag({ orders, lanes }: WeekPlan, geometry: LaneGeometry
   const viewportRef = useAnimatedRef<View>();
   const pressPoint = useSharedValue<Point>({ x: 0, y: 0 });
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
+  const hasDragged = useSharedValue(false);
   const [drag, setDrag] = useState<DragState>(null);
   const [dropTarget, setDropTarget] = useState<DropTarget | null>(null);
   const order = orders.find(({ id }) => id === drag?.orderId);
@@ -57,13 +58,14 @@ export function useOrderDrag({ orders, lanes }: WeekPlan, geometry: LaneGeometry
       viewportRef,
       pressPoint,
       pointer,
+      hasDragged,
       onStart: (orderId) => setDrag({ orderId }),
       onEnd: (dropPoint) => {
         setDropTarget(null);
         setDrag((current) => current && dropPoint && { ...current, dropPoint });
       },
     }),
-    [viewportRef, pressPoint, pointer],
+    [viewportRef, pressPoint, pointer, hasDragged],
   );
 
   function findDropTarget(point: Point): DropTarget | null {
