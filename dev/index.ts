@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// The app imports this dynamically. Importing it here keeps it in the main bundle, as on a phone, for offline use.
+import 'proj4';
 import './browser/page.css';
 import { App } from '@stammweg/frontend/app/App';
 import { registerRootComponent } from 'expo';
