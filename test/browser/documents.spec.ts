@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { readEldatFile } from '@stammweg/domain/eldat';
 import { editSample } from '../eldat/sample-files';
-import { buildHarvestReport, buildLoad, getDateInDays } from '../support/change-builders';
+import { buildFeedback, buildHarvestReport, buildLoad, getDateInDays } from '../support/change-builders';
 import { getShownText, openTab, pickFile, setOffline, waitUntilSynced } from './support/app-actions';
 import { openDocument, openImport, pickSampleFile } from './support/document-actions';
 import { expect, test } from './support/fixtures';
+import { sendReport } from './support/harvest-actions';
 import { getOrderOverview, getShownByTestId, openOrder, pickOption } from './support/order-actions';
 
 const MILL_ADDRESS = 'purchasing@mill.example';
@@ -13,15 +14,21 @@ function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
 }
 
-test('a harvest report that is sent on offline reaches the mill as an ELDAT file with a PDF', async ({
+test('a harvest report that is filed and sent on offline reaches the mill as an ELDAT file with a PDF', async ({
   scenario,
   servers,
   openApp,
 }) => {
-  await scenario.createHarvestedOrder();
+  const { order, lines } = await scenario.pullOrder(await scenario.createFellingOrder());
+  await scenario.applyChanges(
+    scenario.users.forester,
+    buildFeedback(order.id, lines[0].id, { quantityDone: 100 }),
+  );
   const page = await openApp(scenario.users.forester);
   await setOffline(page, true);
   await openOrder(page, 'Müllerschlag');
+  await getButton(page, 'File harvest report').click();
+  await sendReport(page);
   await openDocument(page, 'Harvest report');
 
   await getButton(page, 'Send to a partner').click();
