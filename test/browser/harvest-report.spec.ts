@@ -136,6 +136,19 @@ test('a repeated pile number is marked on its pile', async ({ scenario, openApp 
   await expect(getField(page, 'Quantity')).toHaveValue('5');
 });
 
+test('a correction can remove a pile', async ({ scenario, openApp }) => {
+  await scenario.createHarvestedOrder({ lines: [buildPile(), buildPile({ number: '002', quantity: 30 })] });
+  const page = await openApp(scenario.users.forester);
+  await openOrder(page, SITE_NAME);
+  await pressButton(page, 'Correct harvest report');
+  await page.getByRole('button', { name: 'Pile 001' }).click();
+  await pressButton(page, 'Remove pile');
+  await confirmDialog(page, 'Remove');
+  await sendReport(page);
+
+  await expect(getShownByTestId(page, 'pile-row')).toHaveText([/Pile 002.*30 fm/]);
+});
+
 test('a rejected correction reopens in the form and can be sent again', async ({ scenario, openApp }) => {
   const { orderId, source } = await scenario.createHarvestedOrder({ lines: [buildPile()] });
   await scenario.createTransport({ source });

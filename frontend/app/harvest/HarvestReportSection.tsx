@@ -15,9 +15,8 @@ import {
 import { joinMetaParts, useFormatters } from '../../src/lib';
 import type { OrderDetail } from '../../src/services/order-detail';
 import { useAppNavigation } from '../navigation/use-app-navigation';
-import { CollapsibleRowGroup } from '../orders/CollapsibleRowGroup';
 import { PileBalancesSection } from '../transport/timber/PileBalancesSection';
-import { PileRow } from './PileRow';
+import { PileList } from './PileRow';
 import { PlanComparisonView } from './PlanComparisonView';
 
 function ReportCard({ detail, report }: { detail: OrderDetail; report: HarvestReport }): ReactElement {
@@ -86,11 +85,7 @@ export function HarvestReportSection({ detail }: { detail: OrderDetail }): React
       <Section title={t('harvest.title')} action={correctButton}>
         <ReportCard detail={detail} report={report} />
         {!showsBalances && (
-          <CollapsibleRowGroup>
-            {report.lines.map((pile) => (
-              <PileRow key={pile.id} pile={pile} articles={Object.values(articles)} site={location} />
-            ))}
-          </CollapsibleRowGroup>
+          <PileList piles={report.lines} articles={Object.values(articles)} site={location} />
         )}
       </Section>
       {showsBalances && <PileBalancesSection orderId={order.id} />}

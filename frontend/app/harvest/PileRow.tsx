@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, HStack, Icon, ListRow } from '../../src/components';
 import { useFormatters } from '../../src/lib';
+import { CollapsibleRowGroup } from '../orders/CollapsibleRowGroup';
 import { usePilePositionText } from './pile-position';
 
 interface PileRowProps {
@@ -41,5 +42,19 @@ export function PileRow({ pile, articles, site, onPress }: PileRowProps): ReactE
     >
       <AppText variant="caption">{positionText}</AppText>
     </ListRow>
+  );
+}
+
+interface PileListProps extends Pick<PileRowProps, 'articles' | 'site'> {
+  piles: readonly PileInput[];
+}
+
+export function PileList({ piles, ...rowProps }: PileListProps): ReactElement {
+  return (
+    <CollapsibleRowGroup>
+      {piles.map((pile) => (
+        <PileRow key={pile.id} pile={pile} {...rowProps} />
+      ))}
+    </CollapsibleRowGroup>
   );
 }

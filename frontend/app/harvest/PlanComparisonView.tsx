@@ -7,7 +7,6 @@ import {
 } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText, HStack, ProgressBar, ToneChip, VStack } from '../../src/components';
 import { useFormatters } from '../../src/lib';
 
@@ -39,19 +38,17 @@ function ComparisonRow({ row, articleName }: { row: PlanComparison; articleName:
   const { planned, actual, unit } = row;
   const figures = { actual: formatNumber(actual), planned: formatAmount({ quantity: planned, unit }) };
   return (
-    <VStack gap="sm" testID="plan-comparison">
-      <HStack justify="space-between" isWrapping>
-        <VStack gap="none" style={styles.texts}>
+    <VStack gap="xs">
+      <HStack>
+        <VStack isFlexible>
           <AppText variant="strong">{articleName}</AppText>
-          <AppText variant="caption" isTabular>
-            {planned > 0
-              ? t('harvest.comparison.figures', figures)
-              : formatAmount({ quantity: actual, unit })}
-          </AppText>
         </VStack>
         <DeviationChip row={row} />
       </HStack>
       {planned > 0 && <ProgressBar label={articleName} fraction={actual / planned} />}
+      <AppText variant="caption" isTabular>
+        {planned > 0 ? t('harvest.comparison.figures', figures) : formatAmount({ quantity: actual, unit })}
+      </AppText>
     </VStack>
   );
 }
@@ -76,5 +73,3 @@ export function PlanComparisonView({ plan, piles, articles }: PlanComparisonView
     </VStack>
   );
 }
-
-const styles = StyleSheet.create({ texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });

@@ -23,12 +23,17 @@ export function SitePanel({ site: { location, openOrderCount } }: { site: MapSit
   const hasOrders = openOrderCount > 0;
   return (
     <ContentCard isFlush testID="site-panel" style={hasOrders && styles.panelWithOrders}>
-      <HStack justify="space-between" gap="none" isWrapping style={styles.header}>
+      <HStack gap="none" style={styles.header}>
         <AppText role="heading" variant="strong" style={styles.heading}>
           {hasOrders ? t('map.orders.count', { count: openOrderCount }) : t('map.orders.none')}
         </AppText>
         {(isOwnSite || viaOrder) && (
-          <DrawRoutesButton variant="ghost" site={location} orderId={viaOrder?.id} />
+          <DrawRoutesButton
+            variant="ghost"
+            site={location}
+            orderId={viaOrder?.id}
+            style={styles.routesButton}
+          />
         )}
       </HStack>
       {hasOrders && (
@@ -56,5 +61,6 @@ const styles = StyleSheet.create({
   // A fixed height keeps the map above from moving when the orders have loaded.
   panelWithOrders: { height: '40%', maxHeight: 340 },
   header: { paddingVertical: SPACE.xs },
-  heading: { paddingLeft: SPACE.lg, paddingVertical: SPACE.sm },
+  heading: { flex: 1, paddingLeft: SPACE.lg },
+  routesButton: { maxWidth: '65%' },
 });

@@ -79,15 +79,17 @@ export function PileEditor({
             {title}
           </AppText>
         </VStack>
-        {!isLocked && otherPiles.length > 0 && (
-          <IconButton
-            icon="trash-outline"
-            color="danger"
-            label={t('harvest.piles.remove')}
-            onPress={onRemove}
-          />
-        )}
-        <IconButton icon="chevron-up" label={t('harvest.piles.collapse')} onPress={onCollapse} />
+        <HStack gap="none">
+          {!isLocked && otherPiles.length > 0 && (
+            <IconButton
+              icon="trash-outline"
+              color="danger"
+              label={t('harvest.piles.remove')}
+              onPress={onRemove}
+            />
+          )}
+          <IconButton icon="chevron-up" label={t('harvest.piles.collapse')} onPress={onCollapse} />
+        </HStack>
       </HStack>
       {isLocked && <Banner tone="grey" icon="lock-closed-outline" message={t('harvest.piles.locked')} />}
       <SelectField

@@ -3,12 +3,15 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ContentCard, ListRow, Section } from '../../../src/components';
+import { useLayoutSize } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { DocumentPreview } from '../../documents/DocumentPreview';
 import { MapSnippet } from '../../map/MapSnippet';
 import { useSiteFeatures } from '../../map/use-site-features';
+import { PileList } from '../PileRow';
 import { PlanComparisonSection } from './PlanComparisonSection';
 import { readPileInputs, type ReportForm, type ReportFormInput } from './report-schema';
+import { usePileArticles } from './use-pile-articles';
 
 interface ReviewProps {
   form: ReportForm;
@@ -38,6 +41,9 @@ export function ReviewStep({ form, detail, site }: ReviewProps & { site: Locatio
   const { t } = useTranslation();
   const { lines, readyForPickup } = form.getValues();
   const piles = readPileInputs(lines);
+  const articles = usePileArticles(detail);
+  // On a phone the list would push the document, which names the piles too, further down.
+  const isTablet = useLayoutSize() !== 'phone';
   const features = useSiteFeatures(site, piles);
   return (
     <>
@@ -51,6 +57,11 @@ export function ReviewStep({ form, detail, site }: ReviewProps & { site: Locatio
         />
       </ContentCard>
       <PlanComparisonSection detail={detail} piles={piles} />
+      {isTablet && (
+        <Section title={t('harvest.piles.count', { count: piles.length })}>
+          <PileList piles={piles} articles={articles} site={site} />
+        </Section>
+      )}
     </>
   );
 }

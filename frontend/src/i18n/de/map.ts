@@ -33,7 +33,7 @@ export const map: typeof english = {
       exit: 'Abfuhr Punkt für Punkt antippen.',
     },
     undo: 'Rückgängig',
-    clear: 'Weg löschen',
+    clear: 'Löschen',
     addMyPosition: 'GPS-Punkt',
     save: 'Wege speichern',
     saved: 'Wege gespeichert',
