@@ -72,7 +72,9 @@ export function createHttpApp(context: HubContext, routes: HubRoute[]): Express 
   app.set('trust proxy', trustedProxies);
   app.set('etag', false);
   app.use(createRequestLogger(context.logger));
-  app.use(helmet());
+  // The hub serves no pages, so this policy is both stricter and shorter than the default.
+  const directives = { defaultSrc: ["'none'"], frameAncestors: ["'none'"] };
+  app.use(helmet({ contentSecurityPolicy: { useDefaults: false, directives } }));
   app.use(
     cors({
       origin: allowedOrigins,
