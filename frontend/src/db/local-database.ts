@@ -5,8 +5,8 @@ import { SqlSession, type ChangeTopic } from './sql-session';
 type DatabaseTask<Result> = (sql: SqlSession) => Promise<Result>;
 type ChangeListener = (topics: ReadonlySet<ChangeTopic>) => void;
 
-/** A negative `cache_size` is in KiB. */
-const CONNECTION_SETTINGS = 'PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000;';
+/** A negative `cache_size` is in KiB. This upper limit holds the search index of 100,000 orders. */
+const CONNECTION_SETTINGS = 'PRAGMA journal_mode = WAL; PRAGMA cache_size = -48000;';
 
 async function runInTransaction<Result>(
   connection: SqlConnection,

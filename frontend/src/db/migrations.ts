@@ -52,7 +52,11 @@ export const MIGRATIONS: readonly string[] = [
     updated_at TEXT NOT NULL,
     search_text TEXT NOT NULL
   );
-  CREATE INDEX order_rows_by_creation ON order_rows (created_at);
+  -- Covers the search and the list's filters, which have to read every order.
+  CREATE INDEX order_rows_by_creation ON order_rows (
+    created_at, status, search_text, location_id, haulier_id,
+    type, article_code, other_article_codes, planned_start, planned_end
+  );
   CREATE INDEX order_rows_by_status ON order_rows (status, created_at);
   CREATE INDEX order_rows_by_location ON order_rows (location_id);
   CREATE INDEX order_rows_by_destination ON order_rows (destination_id) WHERE destination_id IS NOT NULL;

@@ -41,6 +41,8 @@ export async function listOrderRows(
 ): Promise<OrderListRow[]> {
   const condition = buildOrderCondition(filter);
   const orderBy = buildOrderByClause(sort);
+  // Without a page to cut out, SQLite should choose its index for the condition instead of for the sorting.
+  const pageOrder = limit === NO_LIMIT && offset === 0 ? '' : `ORDER BY ${orderBy}`;
   // The inner query pages on the narrow rows, so aggregates and names are read for one page only.
   const rows = await sql.selectRows<OrderDisplayColumns & { orderJson: string; isUnread: number }>(
     `SELECT ${VISIBLE_AGGREGATE} -> '$.order' AS orderJson,
@@ -57,7 +59,7 @@ export async function listOrderRows(
        coalesce(json_array_length(r.other_article_codes), 0) AS otherArticleCount,
        r.hauled_quantity AS hauledQuantity, r.sync_state AS syncState, r.is_unread AS isUnread
      FROM order_rows r
-     WHERE r.rowid IN (SELECT r.rowid FROM order_rows r WHERE ${condition.text} ORDER BY ${orderBy} LIMIT ? OFFSET ?)
+     WHERE r.rowid IN (SELECT r.rowid FROM order_rows r WHERE ${condition.text} ${pageOrder} LIMIT ? OFFSET ?)
      ORDER BY ${orderBy}`,
     [...condition.parameters, limit, offset],
   );
@@ -89,9 +91,11 @@ export async function countOrdersByColumn(
   filter: OrderFilter,
 ): Promise<Record<string, number>> {
   const { text, parameters } = buildOrderCondition(filter);
+  // A unary plus makes SQLite choose its index for the condition instead of for the grouping.
+  const groupKey = parameters.length > 0 ? `+${column}` : column;
   const rows = await sql.selectRows<{ id: string; orderCount: number }>(
     `SELECT ${column} AS id, count(*) AS orderCount FROM order_rows r
-     WHERE ${column} IS NOT NULL AND ${text} GROUP BY ${column}`,
+     WHERE ${column} IS NOT NULL AND ${text} GROUP BY ${groupKey}`,
     parameters,
   );
   return Object.fromEntries(rows.map(({ id, orderCount }) => [id, orderCount]));
@@ -151,7 +155,7 @@ export async function findTransportSuggestion(
 ): Promise<TransportSuggestion> {
   async function findLastUsedId(kind: 'location' | 'haulier', column: string): Promise<string | null> {
     const [id] = await sql.selectValues<string>(
-      `SELECT ${column} FROM order_rows r
+      `SELECT ${column} FROM order_rows r INDEXED BY order_rows_by_creation
        WHERE is_own AND article_code = ? AND ${buildMasterSubquery(kind, column, "confirmed_data ->> 'active'")}
        ORDER BY created_at DESC LIMIT 1`,
       [articleCode],
