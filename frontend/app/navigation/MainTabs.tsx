@@ -10,6 +10,7 @@ import { TAB_SCREENS } from './route-registry';
 import { ScreenBoundary } from './ScreenBoundary';
 import { SideBar } from './SideBar';
 import { partitionBottomTabs, selectTabsForRoles } from './tab-selection';
+import { TabVisibilityProvider } from './TabVisibilityProvider';
 import type { TabParams } from './types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -51,7 +52,7 @@ export function MainTabs({ user }: { user: User }): ReactElement {
       screenLayout={({ route, navigation, children }) => (
         <InsetBoundary consumedEdge={barEdge}>
           <ScreenBoundary onBack={isUnderMore(route.name) ? () => navigation.navigate('More') : null}>
-            {children}
+            <TabVisibilityProvider routeKey={route.key}>{children}</TabVisibilityProvider>
           </ScreenBoundary>
         </InsetBoundary>
       )}

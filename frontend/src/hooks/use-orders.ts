@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useContext, useMemo } from 'react';
 import type { OrderFilter, OrderSort } from '../db/order-filter';
 import type { OrderFacet, OrderListRow, OrderPage, OrderTotal, TransportSuggestion } from '../db/order-list';
 import type { PileFilter, PileTotal, ReadyPile } from '../db/pile-rows';
@@ -7,6 +7,7 @@ import type { ChangeTopic } from '../db/sql-session';
 import type { OrderDetail } from '../services/order-detail';
 import { buildQueryKey } from '../store/query-client';
 import { useServices } from '../store/services-context';
+import { IsTabHiddenContext } from '../store/tab-visibility-context';
 import { useDatabaseQuery, type DatabaseQueryOptions } from './use-database-query';
 
 /** Rows show, and searches match, the names of master records. */
@@ -27,9 +28,11 @@ export function useOrderList(
   { sort, pageSize = DEFAULT_PAGE_SIZE }: { sort?: OrderSort; pageSize?: number } = {},
 ): OrderListResult {
   const { queries } = useServices();
+  const isTabHidden = useContext(IsTabHiddenContext);
   const { data, isLoading, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: buildQueryKey(ORDER_TOPICS, ['orderList', filter, sort, pageSize]),
     queryFn: ({ pageParam }) => queries.listOrderRows(filter, { sort, limit: pageSize, offset: pageParam }),
+    enabled: !isTabHidden,
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, lastOffset) =>
       lastPage.length === pageSize ? lastOffset + pageSize : undefined,
@@ -51,7 +54,8 @@ function useFilteredQuery<Filter, Data>(
   filter: Filter,
   loadData: (filter: Filter) => Promise<Data>,
 ): UseQueryResult<Data> {
-  return useDatabaseQuery(ORDER_TOPICS, [name, filter], () => loadData(filter), { keepPrevious: true });
+  const options = { keepPrevious: true, isPaused: useContext(IsTabHiddenContext) };
+  return useDatabaseQuery(ORDER_TOPICS, [name, filter], () => loadData(filter), options);
 }
 
 /** Loads every match at once, so `filter` must bound the result, for example by `ids` or dates. */
