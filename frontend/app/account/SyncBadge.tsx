@@ -10,14 +10,14 @@ import {
   CountBadge,
   HStack,
   IconSquare,
-  ProgressBar,
   TouchTarget,
   VStack,
 } from '../../src/components';
 import { useSyncNow, useSyncStatus } from '../../src/hooks/use-sync';
 import { useCurrentTime, useFormatters } from '../../src/lib';
-import type { PullProgress, SyncStatus } from '../../src/services/sync/sync-status';
+import type { SyncStatus } from '../../src/services/sync/sync-status';
 import { useAppNavigation } from '../navigation/use-app-navigation';
+import { PullProgressBar } from './PullProgressBar';
 import { summariseSyncStatus, SYNC_SUMMARY_APPEARANCE } from './sync-summary';
 
 function SyncSummary({ status }: { status: SyncStatus }): ReactElement {
@@ -50,23 +50,6 @@ function SyncSummary({ status }: { status: SyncStatus }): ReactElement {
   );
 }
 
-function PullProgressBar({ receivedCount, totalCount }: PullProgress): ReactElement {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const label = t('account.sync.pullProgress', {
-    received: formatNumber(receivedCount),
-    total: formatNumber(totalCount),
-  });
-  return (
-    <VStack gap="xs">
-      <ProgressBar label={label} fraction={receivedCount / totalCount} />
-      <AppText variant="caption" isTabular>
-        {label}
-      </AppText>
-    </VStack>
-  );
-}
-
 /** The sync state, the pending count, the time of the last sync, and "Sync now". */
 export function SyncBadge(): ReactElement {
   const { t } = useTranslation();
@@ -87,7 +70,7 @@ export function SyncBadge(): ReactElement {
           testID="sync-now"
         />
       </HStack>
-      {status.pullProgress && <PullProgressBar {...status.pullProgress} />}
+      <PullProgressBar />
       {status.isOnline && status.lastFailure && (
         <Banner tone="amber" message={t(`account.sync.failure.${status.lastFailure}`)} />
       )}

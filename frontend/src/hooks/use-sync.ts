@@ -4,12 +4,15 @@ import { useShallow } from 'zustand/react/shallow';
 import type { SyncAlert } from '../db/alerts';
 import type { FailedItem, FailedItemCommands } from '../services/failed-items';
 import type { SyncLogEntry } from '../services/sync/sync-log';
-import type { SyncStatus } from '../services/sync/sync-status';
+import type { PullProgress, SyncStatus } from '../services/sync/sync-status';
 import { useServices } from '../store/services-context';
 import { useDatabaseQuery } from './use-database-query';
 
 export function useSyncStatus(): SyncStatus {
-  return useStore(useServices().sync.status, useShallow((status) => status));
+  return useStore(
+    useServices().sync.status,
+    useShallow((status) => status),
+  );
 }
 
 export function useIsOnline(): boolean {
@@ -18,6 +21,14 @@ export function useIsOnline(): boolean {
 
 export function useHasMasterData(): boolean {
   return useStore(useServices().sync.status, (status) => status.hasMasterData);
+}
+
+export function usePullProgress(): PullProgress | null {
+  return useStore(useServices().sync.status, (status) => status.pullProgress);
+}
+
+export function useIsFirstPullRunning(): boolean {
+  return useStore(useServices().sync.status, (status) => status.isSyncing && status.lastSyncAt === null);
 }
 
 export function useSyncNow(): () => Promise<void> {

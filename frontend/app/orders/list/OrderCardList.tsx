@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useAsyncPress } from '../../../src/components';
 import type { OrderListRow } from '../../../src/db/order-list';
 import { useSyncNow } from '../../../src/hooks/use-sync';
@@ -14,7 +14,7 @@ export interface OrderCollectionProps {
   onEndReached: () => void;
 }
 
-export function OrderCardList({
+export const OrderCardList = memo(function OrderCardList({
   rows,
   selectedOrderId,
   scrollKey,
@@ -25,19 +25,23 @@ export function OrderCardList({
   const list = useRef<FlashListRef<OrderListRow>>(null);
   const { isPending: isRefreshing, handlePress: refresh } = useAsyncPress(useSyncNow());
   useEffect(() => list.current?.scrollToTop(), [scrollKey]);
+  const renderRow = useCallback<ListRenderItem<OrderListRow>>(
+    ({ item: order }) => (
+      <SwipeableOrderRow
+        order={order}
+        isSelected={order.id === selectedOrderId}
+        onSelect={onSelect}
+        onDeleted={onDeleted}
+      />
+    ),
+    [selectedOrderId, onSelect, onDeleted],
+  );
   return (
     <FlashList
       ref={list}
       data={rows}
       keyExtractor={(order) => order.id}
-      renderItem={({ item: order }) => (
-        <SwipeableOrderRow
-          order={order}
-          isSelected={order.id === selectedOrderId}
-          onSelect={onSelect}
-          onDeleted={onDeleted}
-        />
-      )}
+      renderItem={renderRow}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       refreshing={isRefreshing}
@@ -47,4 +51,4 @@ export function OrderCardList({
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );
-}
+});

@@ -12,8 +12,9 @@ import {
   ScreenFrame,
 } from '../../../src/components';
 import type { OrderSort } from '../../../src/db/order-filter';
-import { useOrderCount, useOrderList } from '../../../src/hooks/use-orders';
+import { useOrderList } from '../../../src/hooks/use-orders';
 import { useCurrentUser } from '../../../src/hooks/use-session';
+import { useIsFirstPullRunning } from '../../../src/hooks/use-sync';
 import { useLayoutSize } from '../../../src/lib';
 import type { TabScreenProps } from '../../navigation/types';
 import { OrderDetailPane } from '../OrderDetailPane';
@@ -22,6 +23,7 @@ import { OrderCardList } from './OrderCardList';
 import { OrderListToolbar } from './OrderListToolbar';
 import { OrderTable } from './OrderTable';
 import { useOrderSelection } from './use-order-selection';
+import { useStatusCounts } from './use-status-counts';
 
 function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +37,8 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
   const baseFilter = { ...presetFilter, search: useDeferredValue(search) };
   const filter = applySelection(baseFilter, selection);
   const { rows, isLoading, isError, loadMore, refetch } = useOrderList(filter, { sort });
-  const { data: orderCount } = useOrderCount(filter);
+  const { matchCount } = useStatusCounts({ baseFilter, selection });
+  const isFirstPullRunning = useIsFirstPullRunning();
   const { selectedOrderId, selectOrder, handleOrderRemoved } = useOrderSelection(rows);
   const isFiltered = presetFilter !== undefined || search !== '' || countActiveFilters(selection) > 0;
   const createButton = {
@@ -65,6 +68,7 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
         />
       );
     }
+    if (rows.length === 0 && isFirstPullRunning) return <LoadingView />;
     if (rows.length === 0) {
       return (
         <EmptyView
@@ -96,7 +100,7 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
       list={
         <ScreenFrame
           title={t('common.tab.orders')}
-          subtitle={orderCount === undefined ? undefined : t('orders.list.count', { count: orderCount })}
+          subtitle={matchCount === undefined ? undefined : t('orders.list.count', { count: matchCount })}
           isScrollable={false}
           actions={canCreate && <CreateButton variant="filled" {...createButton} />}
           toolbar={

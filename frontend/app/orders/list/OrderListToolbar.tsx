@@ -4,6 +4,7 @@ import { ChipBar, ChoiceChip, HStack, IconButton, SearchInput, VStack } from '..
 import { useArticles } from '../../../src/hooks/use-master-data';
 import { useOrderCount } from '../../../src/hooks/use-orders';
 import { useFormatters } from '../../../src/lib';
+import { PullProgressBar } from '../../account/PullProgressBar';
 import { applySelection, countActiveFilters, type FilterControlProps } from './filter-selection';
 import { OrderFilterSheet } from './OrderFilterSheet';
 import { StatusChips } from './StatusChips';
@@ -111,6 +112,7 @@ export function OrderListToolbar({
         <UnreadChip {...controlProps} />
         <StatusChips {...controlProps} />
       </ChipBar>
+      <PullProgressBar />
       {isSheetOpen && <OrderFilterSheet {...controlProps} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import type { TFunction } from 'i18next';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants';
 import { AppText, DataTable, HStack, SyncStateMark, VStack, type TableColumn } from '../../../src/components';
 import type { OrderSort } from '../../../src/db/order-filter';
 import type { OrderListRow } from '../../../src/db/order-list';
-import { joinMetaParts, useContainerWidth, useFormatters } from '../../../src/lib';
+import { joinMetaParts, useContainerWidth, useFormatters, type Formatters } from '../../../src/lib';
 import { formatRowArticle } from '../article-text';
 import { OrderStatusChips, OrderTypeIcon } from '../OrderListItem';
 import type { OrderCollectionProps } from './OrderCardList';
@@ -42,9 +43,7 @@ function StatusCell({ order, meta }: { order: OrderListRow; meta?: string }): Re
   );
 }
 
-function useFullColumns(): OrderColumn[] {
-  const { t } = useTranslation();
-  const { formatAmount, formatWindow } = useFormatters();
+function buildFullColumns(t: TFunction, { formatAmount, formatWindow }: Formatters): OrderColumn[] {
   return [
     {
       key: 'number',
@@ -99,9 +98,7 @@ function useFullColumns(): OrderColumn[] {
   ];
 }
 
-function useCompactColumns(): OrderColumn[] {
-  const { t } = useTranslation();
-  const { formatAmount, formatWindow } = useFormatters();
+function buildCompactColumns(t: TFunction, { formatAmount, formatWindow }: Formatters): OrderColumn[] {
   return [
     {
       key: 'location',
@@ -129,13 +126,22 @@ function useCompactColumns(): OrderColumn[] {
   ];
 }
 
+function useColumns(isFullWidth: boolean): OrderColumn[] {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  return useMemo(() => {
+    const columns = isFullWidth ? buildFullColumns(t, formatters) : buildCompactColumns(t, formatters);
+    return columns.map((column) => ({ ...column, isSortable: true }));
+  }, [isFullWidth, t, formatters]);
+}
+
 interface OrderTableProps extends OrderCollectionProps {
   /** Undefined for the default, newest first. */
   sort: OrderSort | undefined;
   onSortChange: (sort: OrderSort) => void;
 }
 
-export function OrderTable({
+export const OrderTable = memo(function OrderTable({
   rows,
   selectedOrderId,
   scrollKey,
@@ -145,14 +151,13 @@ export function OrderTable({
   onEndReached,
 }: OrderTableProps): ReactElement {
   const { width, onLayout } = useContainerWidth();
-  const fullColumns = useFullColumns();
-  const compactColumns = useCompactColumns();
-  const columns = width >= FULL_TABLE_MIN_WIDTH ? fullColumns : compactColumns;
+  const columns = useColumns(width >= FULL_TABLE_MIN_WIDTH);
+  const selectRow = useCallback((order: OrderListRow) => onSelect(order.id), [onSelect]);
   return (
     <View onLayout={onLayout} style={styles.container}>
       {width > 0 && (
         <DataTable
-          columns={columns.map((column) => ({ ...column, isSortable: true }))}
+          columns={columns}
           rows={rows}
           getRowKey={(order) => order.id}
           selectedRowKey={selectedOrderId}
@@ -165,13 +170,13 @@ export function OrderTable({
           onSortChange={({ key, direction }) =>
             onSortChange({ column: key, direction: direction === 'ascending' ? 'asc' : 'desc' })
           }
-          onRowPress={(order) => onSelect(order.id)}
+          onRowPress={selectRow}
           onEndReached={onEndReached}
         />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1, marginHorizontal: SPACE.lg, marginBottom: SPACE.lg },

@@ -2,14 +2,14 @@ import { ORDER_STATUSES, type OrderStatus } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChip } from '../../../src/components';
-import { useOrderFacetCounts } from '../../../src/hooks/use-orders';
-import { applySelection, type FilterControlProps } from './filter-selection';
+import type { FilterControlProps } from './filter-selection';
+import { useStatusCounts } from './use-status-counts';
 
 /** One counted chip for each status that is selected or has matching orders. */
 export function StatusChips({ baseFilter, selection, onChange }: FilterControlProps): ReactElement {
   const { t } = useTranslation();
-  const { statuses: selectedStatuses = [], ...otherFilters } = selection;
-  const { data: counts = {} } = useOrderFacetCounts('status', applySelection(baseFilter, otherFilters));
+  const { statuses: selectedStatuses = [] } = selection;
+  const { countsByStatus } = useStatusCounts({ baseFilter, selection });
 
   function toggleStatus(status: OrderStatus): void {
     const statuses = selectedStatuses.includes(status)
@@ -20,13 +20,13 @@ export function StatusChips({ baseFilter, selection, onChange }: FilterControlPr
 
   return (
     <>
-      {ORDER_STATUSES.filter((status) => status in counts || selectedStatuses.includes(status)).map(
+      {ORDER_STATUSES.filter((status) => status in countsByStatus || selectedStatuses.includes(status)).map(
         (status) => (
           <ChoiceChip
             key={status}
             role="checkbox"
             label={t(`common.status.${status}`)}
-            count={counts[status] ?? 0}
+            count={countsByStatus[status] ?? 0}
             isSelected={selectedStatuses.includes(status)}
             onPress={() => toggleStatus(status)}
           />

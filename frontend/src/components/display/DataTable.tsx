@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { createThemedStyles, SIZE, SPACE } from '../../../constants';
@@ -105,7 +105,33 @@ function BodyCell<Row>({ column, row }: { column: TableColumn<Row>; row: Row }):
   );
 }
 
-/** A virtualised table that fills its parent. */
+interface BodyRowProps<Row> {
+  columns: readonly TableColumn<Row>[];
+  row: Row;
+  isSelected: boolean;
+  onPress: (row: Row) => void;
+}
+
+function BodyRow<Row>({ columns, row, isSelected, onPress }: BodyRowProps<Row>): ReactElement {
+  const styles = useStyles();
+  return (
+    <TouchTarget
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onPress(row)}
+      style={[styles.row, styles.bodyRow, isSelected && styles.selectedRow]}
+      testID="table-row"
+    >
+      {columns.map((column) => (
+        <BodyCell key={column.key} column={column} row={row} />
+      ))}
+    </TouchTarget>
+  );
+}
+
+/** The cast restores the type parameter, which `memo` drops. */
+const MemoisedBodyRow = memo(BodyRow) as typeof BodyRow;
+
+/** A virtualised table that fills its parent. Unchanged rows skip rendering while `columns` and `onRowPress` are stable. */
 export function DataTable<Row, Key extends string>({
   columns,
   rows,
@@ -120,23 +146,17 @@ export function DataTable<Row, Key extends string>({
 }: DataTableProps<Row, Key>): ReactElement {
   const styles = useStyles();
   const { width, onLayout } = useContainerWidth();
-  const visibleColumns = columns.filter(({ minTableWidth = 0 }) => width >= minTableWidth);
+  const visibleColumns = useMemo(
+    () => columns.filter(({ minTableWidth = 0 }) => width >= minTableWidth),
+    [columns, width],
+  );
   const list = useRef<FlashListRef<Row>>(null);
   useEffect(() => list.current?.scrollToTop(), [scrollKey]);
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
     const isSelected = getRowKey(row) === selectedRowKey;
     return (
-      <TouchTarget
-        accessibilityState={{ selected: isSelected }}
-        onPress={() => onRowPress(row)}
-        style={[styles.row, styles.bodyRow, isSelected && styles.selectedRow]}
-        testID="table-row"
-      >
-        {visibleColumns.map((column) => (
-          <BodyCell key={column.key} column={column} row={row} />
-        ))}
-      </TouchTarget>
+      <MemoisedBodyRow columns={visibleColumns} row={row} isSelected={isSelected} onPress={onRowPress} />
     );
   }
 

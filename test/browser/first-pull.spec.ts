@@ -1,0 +1,37 @@
+import { createDataSet } from '../benchmarks/data/data-set';
+import { SCENARIO_PASSWORD } from '../support/scenario-data';
+import { getShownText, openTab, submitSignIn } from './support/app-actions';
+import { expect, test } from './support/fixtures';
+import { getOrderOverview, getOrderRows } from './support/order-actions';
+import { pressButton } from './support/transport-actions';
+
+test('the list is usable after the first page of a pull, and shows its progress', async ({
+  servers,
+  openDevice,
+}) => {
+  const { association, growArchive } = await createDataSet(servers.hub, 1, 'bare');
+  await growArchive(1_100);
+  const page = await openDevice();
+  let releaseSecondPage!: () => void;
+  const secondPageRelease = new Promise<void>((resolve) => (releaseSecondPage = resolve));
+  await page.route(`${servers.hub.url}/sync`, async (route) => {
+    if (route.request().postDataJSON().cursor !== null) await secondPageRelease;
+    await route.continue();
+  });
+  const progressBar = page.getByRole('progressbar', { name: 'Loading orders: 1,000 of 1,100' });
+
+  await submitSignIn(page, { email: association.users.dispatcher.email, password: SCENARIO_PASSWORD });
+  await expect(progressBar).toBeVisible();
+  await openTab(page, 'Orders');
+  await expect(getShownText(page, '1,000 orders')).toBeVisible();
+  await expect(progressBar).toBeVisible();
+  await page.getByRole('searchbox').fill('F-00002');
+  await getOrderRows(page).filter({ hasText: 'F-00002' }).click();
+  await expect(getOrderOverview(page)).toBeVisible();
+  await pressButton(page, 'Back');
+  await page.getByRole('searchbox').clear();
+  releaseSecondPage();
+
+  await expect(getShownText(page, '1,100 orders')).toBeVisible();
+  await expect(progressBar).toBeHidden();
+});
