@@ -59,8 +59,9 @@ function useFilteredQuery<Filter, Data>(
 }
 
 /** Loads every match at once, so `filter` must bound the result, for example by `ids` or dates. */
-export function useOrderRows(filter: OrderFilter): UseQueryResult<OrderListRow[]> {
-  return useFilteredQuery('orderRows', filter, useServices().queries.listOrderRows);
+export function useOrderRows(filter: OrderFilter, sort?: OrderSort): UseQueryResult<OrderListRow[]> {
+  const { queries } = useServices();
+  return useFilteredQuery('orderRows', { filter, sort }, () => queries.listOrderRows(filter, { sort }));
 }
 
 /** As `useOrderRows`, for an event handler. */
