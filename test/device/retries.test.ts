@@ -7,6 +7,7 @@ import { createJpeg } from '../support/test-jpeg';
 import {
   buildResponse,
   listSentItems,
+  recordRequests,
   scenario,
   sendFellingOrder,
   setUpHub,
@@ -250,4 +251,20 @@ test('the page size is halved after a timeout', async () => {
   await vi.advanceTimersByTimeAsync(5_000);
 
   expect(JSON.parse((await retry).data).pageSize).toBe(pageSize / 2);
+});
+
+test('an app that is stopped while it clears its cache leaves no retry timer', async () => {
+  const device = await startDevice(scenario.users.client);
+  installFakeTimeouts();
+  const clearing = device.services.sessionCommands.clearCache();
+  device.services.session.suspendSession();
+  device.hasSignal = false;
+  await clearing;
+  await device.waitUntilIdle();
+  device.hasSignal = true;
+  const requests = recordRequests(device);
+
+  await advanceTime(device, 5_000);
+
+  expect(requests).toHaveLength(0);
 });

@@ -39,7 +39,9 @@ export function createSessionCommands(
 
   const signIn: SessionCommands['signIn'] = async (credentials) => {
     const request = { ...credentials, deviceId: await getDeviceId() };
-    const result = await attemptRequest(async () => session.openOnlineSession(await publicHub.signIn(request), request.password));
+    const result = await attemptRequest(async () =>
+      session.openOnlineSession(await publicHub.signIn(request), request.password),
+    );
     if (result.ok) return result;
 
     const lastUser = (await database.read((sql) => readState(sql, 'session')))?.user;
@@ -81,7 +83,7 @@ export function createSessionCommands(
         await deleteOrphanedPhotos(dependencies);
         return outcome;
       } finally {
-        sync.startSyncing();
+        session.startSyncingIfActive();
       }
     },
     retryStart: () => session.restoreSession(),

@@ -75,6 +75,11 @@ export class SessionManager {
     this.dependencies.sync.stopSyncing();
   }
 
+  startSyncingIfActive(): void {
+    if (!this.isSuspended && this.store.getState().status === 'signedIn')
+      this.dependencies.sync.startSyncing();
+  }
+
   async openOnlineSession(response: SessionResponse, password: string): Promise<void> {
     const { database, passwordVerifier, sync, tokens } = this.dependencies;
     sync.stopSyncing();
@@ -119,8 +124,7 @@ export class SessionManager {
       this.refreshUser(),
     ]);
     this.store.setState({ status: 'signedIn', signOutReason: null, startError: null });
-    if (this.isSuspended) return;
-    sync.startSyncing();
+    this.startSyncingIfActive();
     const retentionStart = subDays(adapters.getCurrentTime(), SENT_ITEM_RETENTION_DAYS).toISOString();
     runInBackground(database.write((sql) => deleteConfirmedEntries(sql, retentionStart)));
   }
