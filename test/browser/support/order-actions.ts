@@ -21,7 +21,11 @@ export async function openOrder(page: Page, search: string, rowText: string | Re
   await openTab(page, 'Orders');
   await page.getByRole('searchbox').fill(search);
   await getOrderRows(page).filter({ hasText: search }).filter({ hasText: rowText }).first().click();
-  await getOrderOverview(page).waitFor();
+  // In portrait the pane shows the list's first order until the chosen one has loaded.
+  await getShownByTestId(page, 'detail-pane')
+    .filter({ hasText: search })
+    .getByTestId('order-overview')
+    .waitFor();
 }
 
 /** Presses an entry of the open order's actions sheet. */

@@ -18,6 +18,7 @@ import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
 import { MasterDataGuard } from '../../orders/MasterDataGuard';
 import { OrderLoader } from '../../orders/OrderLoader';
+import { EudrReferenceField } from '../EudrReferenceField';
 import { LocationField, type SelectableLocation } from '../LocationField';
 import { PlannedDateFields } from '../PlannedDateFields';
 import { FellingOrderSummary } from './FellingOrderSummary';
@@ -136,15 +137,7 @@ function FellingOrderForm({ title, detail }: { title: string; detail: OrderDetai
               isOptional
               multiline
             />
-            <TextField
-              control={control}
-              name="eudrReference"
-              label={t('common.orderField.eudrReference')}
-              hint={t('felling.form.eudrHint')}
-              isOptional
-              autoCapitalize="characters"
-              autoCorrect={false}
-            />
+            <EudrReferenceField control={control} name="eudrReference" />
           </ContentCard>
         </Section>
       </FormLayout>

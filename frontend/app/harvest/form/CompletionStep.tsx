@@ -12,6 +12,7 @@ import {
 } from '../../../src/components';
 import { joinMetaParts, toPlainDate, useCurrentTime } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
+import { EudrReferenceField } from '../../felling/EudrReferenceField';
 import { PhotosSection } from '../../media/PhotosSection';
 import type { ReportForm } from './report-schema';
 
@@ -58,15 +59,7 @@ export function CompletionStep({
       <PhotosSection detail={detail} />
       <Section title={t('harvest.origin.title')}>
         <ContentCard>
-          <TextField
-            control={control}
-            name="eudrReference"
-            label={t('common.orderField.eudrReference')}
-            hint={t('felling.form.eudrHint')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            isOptional
-          />
+          <EudrReferenceField control={control} name="eudrReference" />
           <KeyValueRow
             isStacked
             label={t('harvest.origin.certificate')}

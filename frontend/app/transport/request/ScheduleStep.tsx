@@ -3,6 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ColumnGrid, ContentCard, DateField, TextField } from '../../../src/components';
 import { toPlainDate, useCurrentTime } from '../../../src/lib';
+import { EudrReferenceField } from '../../felling/EudrReferenceField';
 import type { PickupWindow } from './pickup-windows';
 import type { RequestFormValues } from './request-schema';
 import { RequestLocationField } from './RequestLocationField';
@@ -68,16 +69,7 @@ export function ScheduleStep({ isDestinationLocked }: { isDestinationLocked?: bo
           isOptional
           multiline
         />
-        {source === null && (
-          <TextField
-            control={control}
-            name="eudrReference"
-            label={t('common.orderField.eudrReference')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            isOptional
-          />
-        )}
+        {source === null && <EudrReferenceField control={control} name="eudrReference" />}
       </ContentCard>
     </>
   );
