@@ -29,6 +29,18 @@ async function saveSampleMasterData(database: Database): Promise<void> {
   );
 }
 
+/** The hub stamps its automatic steps with the time of loading. Each gets the time of its cause. */
+async function backdateAutomaticEvents(database: Database): Promise<void> {
+  await database.raw(`
+    update status_events as automatic set at = (
+      select max(cause.at) from status_events as cause join orders on orders.id = cause.order_id
+      where cause.user_id is not null and (
+        (orders.id = automatic.order_id and cause.sort_index < automatic.sort_index)
+        or (automatic.action = 'close' and orders.source_order_id = automatic.order_id and cause.action = 'deliver')
+      )
+    ) where automatic.user_id is null`);
+}
+
 /** Loads the sample region into a hub that has no organisation yet, and otherwise does nothing. */
 export async function loadSampleData(hub: Pick<RunningHub, 'url' | 'context'>): Promise<void> {
   const { database } = hub.context;
@@ -37,4 +49,5 @@ export async function loadSampleData(hub: Pick<RunningHub, 'url' | 'context'>): 
   await saveSampleMasterData(database);
   const sessions = await SampleSessions.signIn(hub.url);
   for (const plan of FELLING_PLANS) await createSampleFellingOrder(sessions, plan);
+  await backdateAutomaticEvents(database);
 }

@@ -10,7 +10,7 @@ export interface TransportPlan {
   driverId?: SampleUserId;
 }
 
-export interface LinePlan {
+interface LinePlan {
   articleCode: string;
   quantity: number;
   unit: Unit;

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { buildAmendChange } from '@stammweg/domain';
 import { getDateInDays } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
@@ -11,6 +10,7 @@ import {
   submitSignIn,
   waitUntilSynced,
 } from './support/app-actions';
+import { fillFellingOrder, fillLine, openNewFellingOrder } from './support/felling-actions';
 import { expect, test } from './support/fixtures';
 import {
   chooseOrderAction,
@@ -20,33 +20,7 @@ import {
   openOrder,
   pickOption,
 } from './support/order-actions';
-
-const DEVICES = [
-  ['phone', 'phone'],
-  ['tablet', 'landscape'],
-] as const;
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function openNewFellingOrder(page: Page) {
-  await openTab(page, 'Orders');
-  await getButton(page, 'New order').click();
-  await page.getByTestId('new-order-felling').click();
-}
-
-async function fillLine(page: Page, articleName: string, quantity: string) {
-  await pickOption(page, 'Article', articleName);
-  await page.getByRole('textbox', { name: 'Estimated quantity' }).last().fill(quantity);
-}
-
-async function fillFellingOrder(page: Page) {
-  await openNewFellingOrder(page);
-  await pickOption(page, 'Site', 'Müllerschlag');
-  await fillLine(page, 'Spruce sawlogs', '120,5');
-  await pickDate(page.getByRole('button', { name: /^Planned start/ }), getDateInDays(3));
-}
+import { CHECK_SIZES, pressButton } from './support/transport-actions';
 
 async function listHubOrders(scenario: Scenario) {
   const session = await scenario.getSession(scenario.users.dispatcher);
@@ -54,7 +28,7 @@ async function listHubOrders(scenario: Scenario) {
   return [...session.orders.values()];
 }
 
-for (const [device, size] of DEVICES) {
+for (const { device, size } of CHECK_SIZES) {
   test(`check 1: a felling order sent on a ${device} is received, and the forester sees it`, async ({
     scenario,
     openApp,
@@ -62,7 +36,7 @@ for (const [device, size] of DEVICES) {
     const clientPage = await openApp(scenario.users.client, { size });
     await fillFellingOrder(clientPage);
 
-    await getButton(clientPage, 'Send').click();
+    await pressButton(clientPage, 'Send');
 
     await expect(getShownByTestId(clientPage, 'timeline')).toContainText(/Sent.*Clara Kern.*Received.*Hub/);
     await expect(getOrderOverview(clientPage)).toContainText('Received');
@@ -79,7 +53,7 @@ for (const [device, size] of DEVICES) {
     const page = await openApp(scenario.users.client, { size });
     await setOffline(page, true);
     await fillFellingOrder(page);
-    await getButton(page, 'Send').click();
+    await pressButton(page, 'Send');
     await expect(getOrderOverview(page)).toContainText(/Sent.*Queued/);
     await page.reload();
     await openOrder(page, 'Müllerschlag', 'Queued');
@@ -95,7 +69,7 @@ test('sending an empty form marks every missing field', async ({ scenario, openA
   const page = await openApp(scenario.users.client);
   await openNewFellingOrder(page);
 
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
 
   const requiredFields = ['site', 'forester', 'article', 'quantity', 'start', 'end'];
   await expect(getShownText(page, 'This is required.')).toHaveCount(requiredFields.length);
@@ -111,14 +85,14 @@ test('an order with a new map pin and two lines, made offline, reaches the hub',
   await setOffline(page, true);
   await openNewFellingOrder(page);
   await page.getByRole('button', { name: 'Site:' }).click();
-  await getButton(page, 'New map pin').click();
+  await pressButton(page, 'New map pin');
   await page.getByRole('textbox', { name: 'Name' }).fill('Dachsbau');
-  await getButton(page, 'Use my position').click();
+  await pressButton(page, 'Use my position');
   await expect(getShownText(page, '49.05000° N, 13.30000° E')).toBeVisible();
-  await getButton(page, 'Use this pin').click();
+  await pressButton(page, 'Use this pin');
   await pickOption(page, 'Forester', 'Franziska Wolf');
   await fillLine(page, 'Spruce sawlogs', '80');
-  await getButton(page, 'Add another article').click();
+  await pressButton(page, 'Add another article');
   await fillLine(page, 'Beech pulpwood', '30');
   await expect(page.getByRole('radiogroup', { name: 'Unit' }).last().getByRole('radio')).toHaveText([
     'rm',
@@ -126,7 +100,7 @@ test('an order with a new map pin and two lines, made offline, reaches the hub',
     't',
   ]);
   await pickDate(page.getByRole('button', { name: /^Planned start/ }), getDateInDays(3));
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
   await expect(getOrderOverview(page)).toContainText('80 fm · 30 rm');
 
   await setOffline(page, false);
@@ -144,11 +118,11 @@ test('an order with a new map pin and two lines, made offline, reaches the hub',
 test('a saved draft can be edited, and stays off the hub', async ({ scenario, openApp }) => {
   const page = await openApp(scenario.users.client);
   await fillFellingOrder(page);
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await chooseOrderAction(page, 'Edit order');
   await page.getByRole('textbox', { name: 'Estimated quantity' }).fill('90');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await expect(getOrderOverview(page)).toContainText(/90 fm.*Draft.*On this device/);
   expect(await listHubOrders(scenario)).toEqual([]);
@@ -164,7 +138,7 @@ test('rotating a tablet in the middle of the form loses nothing', async ({ scena
     /Müllerschlag.*Florian Eder.*120\.5 fm.*Spare the firs/,
   );
   await resizeWindow(page, 'phone');
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
 
   await expect(getOrderOverview(page)).toContainText('Synced');
   expect(await listHubOrders(scenario)).toMatchObject([
@@ -187,7 +161,7 @@ test('an edit that a pulled change has overtaken becomes a conflict note and an 
   await scenario.applyChanges(scenario.users.forester, rivalEdit!);
   await expect(getShownText(page, 'Somebody has just changed: Service description')).toBeVisible();
 
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await page.getByRole('dialog').getByRole('button', { name: 'OK' }).click();
   await expect(getShownByTestId(page, 'note')).toHaveText([/Conflict copy.*Cut to 4 m\./]);
@@ -198,15 +172,15 @@ test('an order that the hub rejects can be corrected', async ({ scenario, server
   const page = await openApp(scenario.users.client);
   await setOffline(page, true);
   await fillFellingOrder(page);
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
   await servers.hub.saveMasterData({ locations: [{ ...scenario.locations.site, active: false }] });
   await setOffline(page, false);
 
-  await getButton(page, 'Correct').click();
+  await pressButton(page, 'Correct');
   await expect(page.getByRole('button', { name: 'Site:' })).toBeVisible();
   await expect(getShownText(page, 'This site is no longer available.')).toBeVisible();
   await pickOption(page, 'Site', 'Polterplatz Eichberg');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await expect(getOrderOverview(page)).toContainText(/Received.*Synced/);
   expect(await listHubOrders(scenario)).toMatchObject([
@@ -222,13 +196,13 @@ test('correcting a rejected edit keeps its other changes', async ({ scenario, se
   await chooseOrderAction(page, 'Edit order');
   await pickOption(page, 'Site', 'Polterplatz Eichberg');
   await page.getByRole('textbox', { name: 'Estimated quantity' }).fill('90');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await servers.hub.saveMasterData({ locations: [{ ...scenario.locations.pickup, active: false }] });
   await setOffline(page, false);
 
-  await getButton(page, 'Correct').click();
+  await pressButton(page, 'Correct');
   await pickOption(page, 'Site', 'Müllerschlag');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await expect(getOrderOverview(page)).toContainText(/90 fm.*Synced/);
   expect((await scenario.pullOrder(orderId)).order).toMatchObject({
@@ -246,7 +220,7 @@ test('creating an order is blocked until master data has loaded', async ({
   await page.route(`${servers.hub.url}/master*`, (route) => route.abort());
   await submitSignIn(page, { email: scenario.users.client.email, password: scenario.password });
   await openTab(page, 'Orders');
-  await getButton(page, 'New order').click();
+  await pressButton(page, 'New order');
   await expect(page.getByRole('heading', { name: 'Master data not loaded — connect once' })).toBeVisible();
 
   await page.unrouteAll();

@@ -30,7 +30,7 @@ function mayHaveLostClaim({ order, events }: OrderAggregate, { actor, restoredAt
 }
 
 /** Whether the actor was the order's forester or haulier at the version that they acted on, and lost it since. */
-export function isFormerAssignee(aggregate: OrderAggregate, context: ChangeContext): boolean {
+function isFormerAssignee(aggregate: OrderAggregate, context: ChangeContext): boolean {
   if (mayHaveLostClaim(aggregate, context)) return true;
   const { order } = aggregate;
   const { actor, metadata } = context;

@@ -8,7 +8,7 @@ import type { ChangeContext } from '../context';
 import { RejectionError } from '../rejection';
 import { assertUnusedId } from '../validation';
 
-export function appendNote(aggregate: OrderAggregate, note: Note): OrderAggregate {
+function appendNote(aggregate: OrderAggregate, note: Note): OrderAggregate {
   assertUnusedId(aggregate.notes, note.id, 'noteId');
   return flagIfLate({ ...aggregate, notes: [...aggregate.notes, note] }, note);
 }
