@@ -5,8 +5,6 @@ import { buildQueryKey } from '../store/query-client';
 export interface DatabaseQueryOptions {
   /** Shows the previous key's data until the new key's has loaded. Right for a filter, wrong for a form's record. */
   keepPrevious?: boolean;
-  /** Keeps the data, and defers refreshing it until this is false. */
-  isPaused?: boolean;
 }
 
 /** Runs `loadData`, and runs it again after each transaction that changed one of `topics`. */
@@ -14,12 +12,11 @@ export function useDatabaseQuery<Data>(
   topics: readonly ChangeTopic[],
   key: QueryKey,
   loadData: () => Promise<Data>,
-  { keepPrevious = false, isPaused = false }: DatabaseQueryOptions = {},
+  { keepPrevious = false }: DatabaseQueryOptions = {},
 ): UseQueryResult<Data> {
   return useQuery({
     queryKey: buildQueryKey(topics, key),
     queryFn: () => loadData(),
-    enabled: !isPaused,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }

@@ -1,10 +1,11 @@
-import { keepPreviousData, useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useContext, useMemo } from 'react';
 import type { OrderFilter, OrderSort } from '../db/order-filter';
 import type { OrderFacet, OrderListRow, OrderPage, OrderTotal, TransportSuggestion } from '../db/order-list';
 import type { PileFilter, PileTotal, ReadyPile } from '../db/pile-rows';
 import type { ChangeTopic } from '../db/sql-session';
 import type { OrderDetail } from '../services/order-detail';
+import type { Queries } from '../services/queries';
 import { buildQueryKey } from '../store/query-client';
 import { useServices } from '../store/services-context';
 import { IsTabHiddenContext } from '../store/tab-visibility-context';
@@ -12,7 +13,7 @@ import { useDatabaseQuery, type DatabaseQueryOptions } from './use-database-quer
 
 /** Rows show, and searches match, the names of master records. */
 const ORDER_TOPICS: readonly ChangeTopic[] = ['orders', 'master'];
-const DEFAULT_PAGE_SIZE = 60;
+const DEFAULT_PAGE_SIZE = 30;
 
 interface OrderListResult {
   rows: OrderListRow[];
@@ -27,11 +28,12 @@ export function useOrderList(
   filter: OrderFilter,
   { sort, pageSize = DEFAULT_PAGE_SIZE }: { sort?: OrderSort; pageSize?: number } = {},
 ): OrderListResult {
-  const { queries } = useServices();
+  const { createAbortableQueries } = useServices();
   const isTabHidden = useContext(IsTabHiddenContext);
   const { data, isLoading, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: buildQueryKey(ORDER_TOPICS, ['orderList', filter, sort, pageSize]),
-    queryFn: ({ pageParam }) => queries.listOrderRows(filter, { sort, limit: pageSize, offset: pageParam }),
+    queryFn: ({ pageParam, signal }) =>
+      createAbortableQueries(signal).listOrderRows(filter, { sort, limit: pageSize, offset: pageParam }),
     enabled: !isTabHidden,
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, lastOffset) =>
@@ -49,19 +51,27 @@ export function useOrderList(
   return { rows, isLoading, isError, hasMore: hasNextPage, loadMore, refetch };
 }
 
-function useFilteredQuery<Filter, Data>(
+/** The query for a filter that has changed meanwhile is aborted, so fast typing builds no backlog. */
+function useFilteredQuery<Data>(
   name: string,
-  filter: Filter,
-  loadData: (filter: Filter) => Promise<Data>,
+  filter: object,
+  loadData: (queries: Queries) => Promise<Data>,
 ): UseQueryResult<Data> {
-  const options = { keepPrevious: true, isPaused: useContext(IsTabHiddenContext) };
-  return useDatabaseQuery(ORDER_TOPICS, [name, filter], () => loadData(filter), options);
+  const { createAbortableQueries } = useServices();
+  const isTabHidden = useContext(IsTabHiddenContext);
+  return useQuery({
+    queryKey: buildQueryKey(ORDER_TOPICS, [name, filter]),
+    queryFn: ({ signal }) => loadData(createAbortableQueries(signal)),
+    enabled: !isTabHidden,
+    placeholderData: keepPreviousData,
+  });
 }
 
 /** Loads every match at once, so `filter` must bound the result, for example by `ids` or dates. */
 export function useOrderRows(filter: OrderFilter, sort?: OrderSort): UseQueryResult<OrderListRow[]> {
-  const { queries } = useServices();
-  return useFilteredQuery('orderRows', { filter, sort }, () => queries.listOrderRows(filter, { sort }));
+  return useFilteredQuery('orderRows', { filter, sort }, (queries) =>
+    queries.listOrderRows(filter, { sort }),
+  );
 }
 
 /** As `useOrderRows`, for an event handler. */
@@ -78,9 +88,7 @@ export interface OrderPreview {
 export function useOrderPreviews<Request extends OrderPage & { filter: OrderFilter }>(
   requests: readonly Request[],
 ): UseQueryResult<(Request & OrderPreview)[]> {
-  const { queries } = useServices();
-
-  async function loadPreview(request: Request): Promise<Request & OrderPreview> {
+  async function loadPreview(queries: Queries, request: Request): Promise<Request & OrderPreview> {
     const orderCount = await queries.countOrders(request.filter);
     const needsRows = orderCount > 0 && request.limit !== 0;
     return {
@@ -90,19 +98,23 @@ export function useOrderPreviews<Request extends OrderPage & { filter: OrderFilt
     };
   }
 
-  return useFilteredQuery('orderPreviews', requests, () => Promise.all(requests.map(loadPreview)));
+  return useFilteredQuery('orderPreviews', requests, (queries) =>
+    Promise.all(requests.map((request) => loadPreview(queries, request))),
+  );
 }
 
 export function useOrderCount(filter: OrderFilter): UseQueryResult<number> {
-  return useFilteredQuery('orderCount', filter, useServices().queries.countOrders);
+  return useFilteredQuery('orderCount', filter, (queries) => queries.countOrders(filter));
 }
 
 export function useOrderTotals(filter: OrderFilter): UseQueryResult<OrderTotal[]> {
-  return useFilteredQuery('orderTotals', filter, useServices().queries.listOrderTotals);
+  return useFilteredQuery('orderTotals', filter, (queries) => queries.listOrderTotals(filter));
 }
 
 export function useOrderCountsByLocation(filter: OrderFilter): UseQueryResult<Record<string, number>> {
-  return useFilteredQuery('orderCountsByLocation', filter, useServices().queries.countOrdersByLocation);
+  return useFilteredQuery('orderCountsByLocation', filter, (queries) =>
+    queries.countOrdersByLocation(filter),
+  );
 }
 
 /** By status, type or article code. A value without orders has no entry. */
@@ -110,18 +122,17 @@ export function useOrderFacetCounts(
   facet: OrderFacet,
   filter: OrderFilter,
 ): UseQueryResult<Record<string, number>> {
-  const { queries } = useServices();
-  return useFilteredQuery('orderFacetCounts', { facet, filter }, () =>
+  return useFilteredQuery('orderFacetCounts', { facet, filter }, (queries) =>
     queries.countOrdersByFacet(facet, filter),
   );
 }
 
 export function useReadyTimber(filter: PileFilter = {}): UseQueryResult<ReadyPile[]> {
-  return useFilteredQuery('readyTimber', filter, useServices().queries.listReadyPiles);
+  return useFilteredQuery('readyTimber', filter, (queries) => queries.listReadyPiles(filter));
 }
 
 export function useReadyTimberTotals(filter: PileFilter = {}): UseQueryResult<PileTotal[]> {
-  return useFilteredQuery('readyTimberTotals', filter, useServices().queries.listPileTotals);
+  return useFilteredQuery('readyTimberTotals', filter, (queries) => queries.listPileTotals(filter));
 }
 
 /** By haulier id. */

@@ -26,6 +26,7 @@ export interface Services {
   sync: SyncEngine;
   settings: UserValueStore<UserSettings>;
   queries: Queries;
+  createAbortableQueries: (signal: AbortSignal) => Queries;
   commands: OrderCommands;
   failedItems: FailedItemCommands;
   photos: PhotoService;
@@ -66,6 +67,7 @@ export function createServices(adapters: ServiceAdapters): Services {
     sync,
     settings,
     queries: createQueries(database),
+    createAbortableQueries: (signal) => createQueries(database, signal),
     commands,
     failedItems: createFailedItemCommands(context, sync.requestSync),
     photos: createPhotoService(context, commands),

@@ -1,4 +1,5 @@
 import { listAvailableDeliveryNumbers, type OrderStatus } from '@stammweg/domain';
+import { assertNotAborted } from '../api/idle-timeout';
 import { listAlerts } from '../db/alerts';
 import { listUnusedDeliveryNumbers } from '../db/delivery-numbers';
 import { readState, requireUser } from '../db/device-state';
@@ -82,11 +83,18 @@ type BoundQuery<Query> = Query extends (sql: SqlSession, ...parameters: infer Pa
 /** The functions of `QUERY_FUNCTIONS` without their `sql` parameter. */
 export type Queries = { [Name in keyof typeof QUERY_FUNCTIONS]: BoundQuery<(typeof QUERY_FUNCTIONS)[Name]> };
 
-/** Each query runs as one task of the database queue, so it reads one consistent state. */
-export function createQueries(database: LocalDatabase): Queries {
+/**
+ * Each query runs as one task of the database queue, so it reads one consistent state.
+ * A query that is still waiting in the queue when `signal` is aborted rejects without running.
+ */
+export function createQueries(database: LocalDatabase, signal?: AbortSignal): Queries {
   const boundQueries = Object.entries<QueryFunction>(QUERY_FUNCTIONS).map(([name, runQuery]) => [
     name,
-    (...parameters: never[]) => database.read((sql) => runQuery(sql, ...parameters)),
+    (...parameters: never[]) =>
+      database.read((sql) => {
+        assertNotAborted(signal);
+        return runQuery(sql, ...parameters);
+      }),
   ]);
   return Object.fromEntries(boundQueries) as Queries;
 }

@@ -1,5 +1,5 @@
 import { canCreateOrders } from '@stammweg/domain';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -34,7 +34,7 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
   const [selection, setSelection] = useState<FilterSelection>({});
   const [sort, setSort] = useState<OrderSort>();
 
-  const baseFilter = { ...presetFilter, search: useDeferredValue(search) };
+  const baseFilter = { ...presetFilter, search };
   const filter = applySelection(baseFilter, selection);
   const { rows, isLoading, isError, loadMore, refetch } = useOrderList(filter, { sort });
   const { matchCount } = useStatusCounts({ baseFilter, selection });
