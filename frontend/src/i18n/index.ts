@@ -2,7 +2,8 @@
 import 'intl-pluralrules';
 import { LANGUAGES, type Language } from '@stammweg/domain';
 import i18n, { type ParseKeys } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 import { de } from './de';
 import { en } from './en';
 
@@ -40,6 +41,16 @@ export function resolveLanguage(languageTags: readonly string[]): Language {
   return supportedLanguages[0] ?? DEFAULT_LANGUAGE;
 }
 
+function subscribeToLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+function getLanguageTag(): string {
+  return i18n.language;
+}
+
+/** Every row's formatters call this, and it mounts much faster than `useTranslation`. */
 export function useLanguage(): Language {
-  return resolveLanguage([useTranslation().i18n.language]);
+  return resolveLanguage([useSyncExternalStore(subscribeToLanguage, getLanguageTag)]);
 }

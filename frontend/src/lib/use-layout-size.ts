@@ -1,5 +1,5 @@
-import { useCallback, useState } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent, type View } from 'react-native';
 import { BREAKPOINT } from '../../constants';
 
 /** Named after the typical device, but derived from the window's width only, so split screen works too. */
@@ -11,12 +11,21 @@ export function useLayoutSize(): LayoutSize {
   return width >= BREAKPOINT.portrait ? 'portrait' : 'phone';
 }
 
-/** Measures the view that receives `onLayout`. `width` is 0 until the first layout. */
-export function useContainerWidth(): { width: number; onLayout: (event: LayoutChangeEvent) => void } {
+interface ContainerWidth {
+  width: number;
+  ref: RefObject<View | null>;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** Measures the view that receives `ref` and `onLayout`. `width` is 0 until the first layout. */
+export function useContainerWidth(): ContainerWidth {
   const [width, setWidth] = useState(0);
+  const ref = useRef<View>(null);
+  // `onLayout` fires only after the first frame has been shown.
+  useLayoutEffect(() => setWidth(ref.current?.offsetWidth ?? 0), []);
   const onLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     // A hidden view reports 0, which would reflow its content for nothing.
     if (layout.width > 0) setWidth(layout.width);
   }, []);
-  return { width, onLayout };
+  return { width, ref, onLayout };
 }

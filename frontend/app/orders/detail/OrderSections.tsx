@@ -1,5 +1,5 @@
 import { listParties } from '@stammweg/domain';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { ColumnGrid, VStack } from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import type { OrderDetail } from '../../../src/services/order-detail';
@@ -18,34 +18,54 @@ import { OrderOverviewCard } from './OrderOverviewCard';
 import { RelatedOrdersSection } from './RelatedOrdersSection';
 import { TimelineSection } from './TimelineSection';
 
-/** The work itself, then its records. A wide pane shows the two side by side. */
-export function OrderSections({ detail }: { detail: OrderDetail }): ReactElement {
+interface SectionsProps {
+  detail: OrderDetail;
+}
+
+const WorkSections = memo(function WorkSections({ detail }: SectionsProps): ReactElement {
+  return (
+    <>
+      <RelatedOrdersSection detail={detail} relation="children" />
+      <TransportSection detail={detail} />
+      <HarvestReportSection detail={detail} />
+      <LinesSection detail={detail} />
+      <DescriptionSection detail={detail} />
+      <MapSection detail={detail} />
+      <ContactsSection detail={detail} />
+    </>
+  );
+});
+
+const RecordSections = memo(function RecordSections({ detail }: SectionsProps): ReactElement {
   const { order } = detail.aggregate;
   const isHaulier = listParties(order, useCurrentUser()).includes('haulier');
+  return (
+    <>
+      <RelatedOrdersSection detail={detail} relation="linkedTransports" />
+      {!isHaulier && <TimelineSection aggregate={detail.aggregate} />}
+      <PhotosSection detail={detail} />
+      <NotesSection detail={detail} />
+      <FeedbackSection detail={detail} />
+      <DocumentsSection orderId={order.id} />
+      <RelatedOrdersSection detail={detail} relation="parent" />
+      <RelatedOrdersSection detail={detail} relation="source" />
+      <SharingSection detail={detail} />
+      {isHaulier && <TimelineSection aggregate={detail.aggregate} />}
+    </>
+  );
+});
+
+/** The work itself, then its records. A wide pane shows the two side by side. */
+export const OrderSections = memo(function OrderSections({ detail }: SectionsProps): ReactElement {
+  // The overview shows at once. The other sections, with the map, follow in an interruptible render.
+  const deferredDetail = useDeferredValue<OrderDetail | null>(detail, null);
   return (
     <ColumnGrid minColumnWidth={340} maxColumns={2} gap="xl">
       <VStack gap="xl">
         <OrderOverviewCard detail={detail} />
-        <RelatedOrdersSection detail={detail} relation="children" />
-        <TransportSection detail={detail} />
-        <HarvestReportSection detail={detail} />
-        <LinesSection detail={detail} />
-        <DescriptionSection detail={detail} />
-        <MapSection detail={detail} />
-        <ContactsSection detail={detail} />
+        {deferredDetail && <WorkSections detail={deferredDetail} />}
       </VStack>
-      <VStack gap="xl">
-        <RelatedOrdersSection detail={detail} relation="linkedTransports" />
-        {!isHaulier && <TimelineSection aggregate={detail.aggregate} />}
-        <PhotosSection detail={detail} />
-        <NotesSection detail={detail} />
-        <FeedbackSection detail={detail} />
-        <DocumentsSection orderId={order.id} />
-        <RelatedOrdersSection detail={detail} relation="parent" />
-        <RelatedOrdersSection detail={detail} relation="source" />
-        <SharingSection detail={detail} />
-        {isHaulier && <TimelineSection aggregate={detail.aggregate} />}
-      </VStack>
+      <VStack gap="xl">{deferredDetail && <RecordSections detail={deferredDetail} />}</VStack>
     </ColumnGrid>
   );
-}
+});

@@ -150,11 +150,11 @@ export const OrderTable = memo(function OrderTable({
   onSortChange,
   onEndReached,
 }: OrderTableProps): ReactElement {
-  const { width, onLayout } = useContainerWidth();
+  const { width, ref, onLayout } = useContainerWidth();
   const columns = useColumns(width >= FULL_TABLE_MIN_WIDTH);
   const selectRow = useCallback((order: OrderListRow) => onSelect(order.id), [onSelect]);
   return (
-    <View onLayout={onLayout} style={styles.container}>
+    <View ref={ref} onLayout={onLayout} style={styles.container}>
       {width > 0 && (
         <DataTable
           columns={columns}

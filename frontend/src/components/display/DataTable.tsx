@@ -145,7 +145,7 @@ export function DataTable<Row, Key extends string>({
   emptyView,
 }: DataTableProps<Row, Key>): ReactElement {
   const styles = useStyles();
-  const { width, onLayout } = useContainerWidth();
+  const { width, ref, onLayout } = useContainerWidth();
   const visibleColumns = useMemo(
     () => columns.filter(({ minTableWidth = 0 }) => width >= minTableWidth),
     [columns, width],
@@ -162,7 +162,7 @@ export function DataTable<Row, Key extends string>({
 
   return (
     <ContentCard isFlush style={styles.table}>
-      <View onLayout={onLayout} style={[styles.row, styles.headerRow]}>
+      <View ref={ref} onLayout={onLayout} style={[styles.row, styles.headerRow]}>
         {visibleColumns.map((column) => (
           <HeaderCell key={column.key} column={column} sort={sort} onSortChange={onSortChange} />
         ))}
