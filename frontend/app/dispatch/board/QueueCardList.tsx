@@ -6,6 +6,9 @@ import type { BoardItem } from './board-items';
 /** A card that arrives at the top of a queue is the most urgent, and must not be scrolled out of view. */
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
+/** Less than FlashList's default, because six lists render when the board opens. */
+const DRAW_DISTANCE = 80;
+
 export interface CardListOptions extends CardHandlers {
   today: string;
   openItemId: string | null;
@@ -53,6 +56,7 @@ export const QueueCardList = memo(function QueueCardList({
       renderItem={renderCard}
       keyExtractor={getItemId}
       onEndReached={onEndReached}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
       showsVerticalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

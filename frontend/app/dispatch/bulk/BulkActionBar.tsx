@@ -34,7 +34,7 @@ export function BulkActionBar({ items, onChoose, onClear }: BulkActionBarProps):
 
   return (
     <VStack gap="sm" style={isLandscape && styles.singleRow} testID="bulk-action-bar">
-      <HStack isFlexible={isLandscape}>
+      <HStack isFlexible={isLandscape} style={styles.summary}>
         <VStack gap="none" isFlexible align={isLandscape ? 'flex-end' : undefined}>
           <AppText variant="strong">{t('dispatch.bulk.selectedCount', { count: items.length })}</AppText>
           <AppText variant="caption">{formatAmounts(calculateTotals(items))}</AppText>
@@ -61,5 +61,6 @@ export function BulkActionBar({ items, onChoose, onClear }: BulkActionBarProps):
 const styles = StyleSheet.create({
   // The buttons are on the left, where an open detail pane does not cover them.
   singleRow: { flexDirection: 'row-reverse', alignItems: 'center' },
+  summary: { minWidth: 200 },
   buttons: { flexShrink: 1 },
 });
