@@ -4,9 +4,11 @@ export async function up(database: Knex): Promise<void> {
   await database.raw(`
     create table master_clock (
       is_singleton boolean primary key default true check (is_singleton),
-      stamp timestamptz(3) not null
+      stamp timestamptz(3) not null,
+      -- The last stamp that changed more than organisations' own locations, and so may concern every device.
+      shared_stamp timestamptz(3) not null
     );
-    insert into master_clock (stamp) values (now());
+    insert into master_clock (stamp, shared_stamp) values (now(), now());
 
     create table organisations (
       id text primary key,

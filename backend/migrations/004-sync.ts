@@ -14,7 +14,7 @@ export async function up(database: Knex): Promise<void> {
       position bigint not null,
       primary key (channel, order_id)
     );
-    create index feed_entries_position_index on feed_entries (channel, position);
+    create index feed_entries_position_index on feed_entries (channel, position) include (owner_org_id);
 
     create table sync_streams (
       id uuid primary key,

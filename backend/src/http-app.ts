@@ -58,7 +58,8 @@ function createRequestLogger(logger: Logger): RequestHandler {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
-    serializers: { err: serialiseError },
+    // pino-http binds the request to a child logger even when quiet, which would serialise all of it.
+    serializers: { err: serialiseError, req: () => undefined },
     customSuccessObject: (request, response, { responseTime }) =>
       describeRequest(request, response, responseTime),
     customErrorObject: (request, response, _error, { responseTime }) =>

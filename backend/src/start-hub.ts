@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { access, constants, mkdir } from 'node:fs/promises';
+import { createTokenCodecs } from './auth/tokens';
 import { connectDatabase } from './common/database';
 import { OperatorError } from './common/errors';
 import type { HubContext } from './common/hub-context';
@@ -9,8 +10,10 @@ import { startJobRunner, type JobRunner } from './common/job-runner';
 import { createLogger } from './common/logger';
 import { migrateDatabase } from './common/migrate';
 import type { HubSettings } from './common/settings';
+import { ExchangeThrottle } from './exchange/exchange-throttle';
 import { createHttpApp } from './http-app';
 import { HUB_JOBS } from './jobs';
+import { createMailTransport } from './mail/mail-transport';
 import { HUB_ROUTES } from './routes';
 import { ChangeListener } from './sync/change-listener';
 
@@ -59,7 +62,16 @@ export async function startHub(settings: HubSettings): Promise<RunningHub> {
   const database = connectDatabase(settings, logger);
   const shutdown = new AbortController();
   const changeListener = new ChangeListener(settings.databaseUrl, logger);
-  const context: HubContext = { settings, database, logger, changeListener, shutdownSignal: shutdown.signal };
+  const context: HubContext = {
+    settings,
+    database,
+    logger,
+    tokens: createTokenCodecs(settings.tokenSecret),
+    mailTransport: createMailTransport(settings),
+    changeListener,
+    exchangeThrottle: new ExchangeThrottle(),
+    shutdownSignal: shutdown.signal,
+  };
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     createHttpApp(context, HUB_ROUTES),
@@ -69,6 +81,7 @@ export async function startHub(settings: HubSettings): Promise<RunningHub> {
   async function releaseResources(): Promise<void> {
     shutdown.abort();
     await Promise.all([closeServer(server), jobRunner?.stop(), changeListener.stop()]);
+    context.mailTransport.close();
     await database.destroy();
   }
 

@@ -5,6 +5,7 @@ import type { ExchangeResponse } from '@stammweg/domain';
 import { describe, expect, onTestFinished } from 'vitest';
 import { EXCHANGE_TARGET } from '../support/change-builders';
 import { sendRawRequest } from '../support/raw-http';
+import { buildLocation } from '../support/scenario-data';
 import type { TestHub } from '../support/test-hub';
 import { createHubTest, POLL_OPTIONS } from './hub-fixture';
 
@@ -19,14 +20,14 @@ async function openPolls(
   const { cursor, masterStamp } = await session.sync();
   const path = `/changes?${new URLSearchParams({ cursor, masterStamp, ...stamps })}`;
   let checkCount = 0;
-  function countCheck(_result: unknown, { sql }: { sql: string }) {
-    if (sql.includes('from feed_counters')) checkCount += 1;
+  function countChecks({ rows }: { rows: unknown[] }, { sql }: { sql: string }) {
+    if (sql.includes('from feed_counters')) checkCount += rows.length;
   }
-  context.database.on('query-response', countCheck);
+  context.database.on('query-response', countChecks);
   const client = { hubUrl: url, accessToken: session.accessToken };
   const responses = Array.from({ length: pollCount }, async () => (await sendRawRequest(client, path)).body);
   await expect.poll(() => checkCount, POLL_OPTIONS).toBeGreaterThanOrEqual(pollCount);
-  context.database.off('query-response', countCheck);
+  context.database.off('query-response', countChecks);
   return { answers: Promise.all(responses) };
 }
 
@@ -85,4 +86,18 @@ test('waiting polls hold no database connection', async ({ hub, scenario, forest
   const { answers } = await openPolls(hub, forester, { pollCount });
   await scenario.createFellingOrder();
   expect((await answers).filter(({ needsSync }) => needsSync)).toHaveLength(pollCount);
+});
+
+describe("a device's master stamp", () => {
+  test("ignores another organisation's location", async ({ hub, scenario, client }) => {
+    const { masterStamp } = await client.sync();
+    await hub.saveMasterData({ locations: [{ ...scenario.locations.strangerSite, name: 'Neuer Hang' }] });
+    expect(await client.sync()).toMatchObject({ masterStamp });
+  });
+
+  test('advances with a public location', async ({ hub, client }) => {
+    const mill = buildLocation({ name: 'Sägewerk Au', kind: 'destination', orgId: null });
+    const { stamp } = await hub.saveMasterData({ locations: [mill] });
+    expect(await client.sync()).toMatchObject({ masterStamp: stamp });
+  });
 });

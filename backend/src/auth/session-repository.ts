@@ -1,5 +1,6 @@
 import type { User } from '@stammweg/domain';
 import { queryRows, type Database } from '../common/database';
+import { createBatchedQuery } from '../common/query-batching';
 import type { Caller } from './caller';
 
 export interface StoredSession {
@@ -8,13 +9,20 @@ export interface StoredSession {
   isExpired: boolean;
 }
 
-type SessionRow = User & Omit<Caller, 'user' | 'sessionId'> & Omit<StoredSession, 'caller'>;
+type SessionRow = User & Omit<Caller, 'user'> & Omit<StoredSession, 'caller'>;
 
-export async function findSession(database: Database, sessionId: string): Promise<StoredSession | undefined> {
-  const [row] = await queryRows<SessionRow>(
-    database,
-    `select users.id, users.email, users.name, users.phone, users.org_id, users.roles,
-            hauliers.id as haulier_id, users.language, users.email_notifications, sessions.device_id,
+function toStoredSession(row: SessionRow): StoredSession {
+  const { sessionId, deviceId, partnerOrgIds, isAccountActive, isExpired, ...user } = row;
+  return { caller: { user, partnerOrgIds, sessionId, deviceId }, isAccountActive, isExpired };
+}
+
+export const findSession = createBatchedQuery<string, StoredSession | undefined>(
+  async (database, sessionIds) => {
+    const rows = await queryRows<SessionRow>(
+      database,
+      `select users.id, users.email, users.name, users.phone, users.org_id, users.roles,
+            hauliers.id as haulier_id, users.language, users.email_notifications,
+            sessions.id as session_id, sessions.device_id,
             users.active and organisations.active as is_account_active,
             sessions.expires_at <= now() as is_expired,
             array(
@@ -27,13 +35,13 @@ export async function findSession(database: Database, sessionId: string): Promis
      join users on users.id = sessions.user_id
      join organisations on organisations.id = users.org_id
      left join hauliers on hauliers.org_id = users.org_id
-     where sessions.id = :sessionId`,
-    { sessionId },
-  );
-  if (!row) return undefined;
-  const { deviceId, partnerOrgIds, isAccountActive, isExpired, ...user } = row;
-  return { caller: { user, partnerOrgIds, sessionId, deviceId }, isAccountActive, isExpired };
-}
+     where sessions.id = any(:sessionIds)`,
+      { sessionIds },
+    );
+    const sessionsById = new Map(rows.map((row) => [row.sessionId, toStoredSession(row)]));
+    return sessionIds.map((sessionId) => sessionsById.get(sessionId));
+  },
+);
 
 export async function insertSession(
   database: Database,

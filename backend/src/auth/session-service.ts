@@ -7,7 +7,7 @@ import type { HubContext } from '../common/hub-context';
 import { verifyCredentials } from './account-service';
 import type { Caller } from './caller';
 import { deleteSession, extendSession, findSession, insertSession } from './session-repository';
-import { signToken, verifyToken, type TokenClaims } from './tokens';
+import type { TokenClaims } from './tokens';
 
 /** Counted from the last refresh. */
 const SESSION_LIFETIME_DAYS = 90;
@@ -23,22 +23,21 @@ async function loadCaller(database: Database, sessionId: string): Promise<Caller
   return session.caller;
 }
 
-async function issueTokens(context: HubContext, user: User, claims: TokenClaims): Promise<SessionResponse> {
-  const { tokenSecret } = context.settings;
-  return {
-    accessToken: await signToken(tokenSecret, 'access', claims),
-    refreshToken: await signToken(tokenSecret, 'refresh', claims),
-    user,
-  };
+function issueTokens(
+  { tokens }: Pick<HubContext, 'tokens'>,
+  user: User,
+  claims: TokenClaims,
+): SessionResponse {
+  return { accessToken: tokens.access.sign(claims), refreshToken: tokens.refresh.sign(claims), user };
 }
 
 export async function authenticateCaller(context: HubContext, accessToken: string): Promise<Caller> {
-  const { sessionId } = await verifyToken(context.settings.tokenSecret, 'access', accessToken);
+  const { sessionId } = context.tokens.access.verify(accessToken);
   return loadCaller(context.database, sessionId);
 }
 
 export async function openSession(
-  context: HubContext,
+  context: Pick<HubContext, 'database' | 'tokens'>,
   userId: string,
   deviceId: string = randomUUID(),
 ): Promise<SessionResponse> {
@@ -61,7 +60,7 @@ export async function signIn(
 
 /** A refresh token stays valid until its successor is used, so a lost response signs nobody out. */
 export async function refreshSession(context: HubContext, refreshToken: string): Promise<SessionResponse> {
-  const { sessionId, generation } = await verifyToken(context.settings.tokenSecret, 'refresh', refreshToken);
+  const { sessionId, generation } = context.tokens.refresh.verify(refreshToken);
   const { user } = await loadCaller(context.database, sessionId);
   const isCurrent = await extendSession(context.database, sessionId, generation, calculateSessionExpiry());
   if (!isCurrent) throw new HubError('unauthenticated');
@@ -69,6 +68,6 @@ export async function refreshSession(context: HubContext, refreshToken: string):
 }
 
 export async function signOut(context: HubContext, refreshToken: string): Promise<void> {
-  const { sessionId } = await verifyToken(context.settings.tokenSecret, 'refresh', refreshToken);
+  const { sessionId } = context.tokens.refresh.verify(refreshToken);
   await deleteSession(context.database, sessionId);
 }

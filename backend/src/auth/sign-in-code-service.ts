@@ -32,7 +32,8 @@ function hashCode(settings: HubSettings, email: string, code: string): string {
 export const sendSignInCodeJob: JobDefinition<{ email: string; purpose: CodePurpose }> = {
   name: 'sendSignInCode',
   maxAttempts: MAX_MAIL_ATTEMPTS,
-  async run({ database, settings }, { email, purpose }) {
+  async run(context, { email, purpose }) {
+    const { database, settings } = context;
     const account = await findAccount(database, email);
     if (!account?.isActive) return;
     const code = generateCode();
@@ -42,7 +43,7 @@ export const sendSignInCodeJob: JobDefinition<{ email: string; purpose: CodePurp
       codeHash: hashCode(settings, email, code),
       expiresAt: add(new Date(), CODE_LIFETIMES[purpose]),
     });
-    await sendMail(settings, composeCodeMail(account, purpose, code));
+    await sendMail(context, composeCodeMail(account, purpose, code));
   },
 };
 

@@ -1,7 +1,5 @@
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import { HubError } from '../common/errors';
-
-type TokenKind = 'access' | 'refresh';
 
 export interface TokenClaims {
   sessionId: string;
@@ -9,22 +7,41 @@ export interface TokenClaims {
   generation: number;
 }
 
+interface TokenCodec {
+  sign(claims: TokenClaims): string;
+  /** Throws `unauthenticated` for an invalid or expired token. */
+  verify(token: string): TokenClaims;
+}
+
+type TokenKind = 'access' | 'refresh';
+export type TokenCodecs = Record<TokenKind, TokenCodec>;
+
 const ALGORITHM = 'HS256';
 const ACCESS_TOKEN_LIFETIME = '1h';
 
-export function signToken(secret: string, kind: TokenKind, claims: TokenClaims): Promise<string> {
-  const token = new SignJWT({ ...claims }).setProtectedHeader({ alg: ALGORITHM }).setAudience(kind);
-  // A refresh token expires with its session.
-  if (kind === 'access') token.setExpirationTime(ACCESS_TOKEN_LIFETIME);
-  return token.sign(Buffer.from(secret));
+function createTokenCodec(key: string, kind: TokenKind, expiresIn?: string): TokenCodec {
+  const verifyToken = createVerifier({
+    key,
+    algorithms: [ALGORITHM],
+    allowedAud: kind,
+    requiredClaims: ['aud'],
+  });
+  return {
+    sign: createSigner({ key, algorithm: ALGORITHM, aud: kind, expiresIn, noTimestamp: true }),
+    verify(token) {
+      try {
+        return verifyToken(token);
+      } catch (error) {
+        throw error instanceof TokenError ? new HubError('unauthenticated') : error;
+      }
+    },
+  };
 }
 
-export async function verifyToken(secret: string, kind: TokenKind, token: string): Promise<TokenClaims> {
-  try {
-    const options = { algorithms: [ALGORITHM], audience: kind };
-    const { payload } = await jwtVerify<TokenClaims>(token, Buffer.from(secret), options);
-    return payload;
-  } catch (error) {
-    throw error instanceof errors.JOSEError ? new HubError('unauthenticated') : error;
-  }
+export function createTokenCodecs(secret: string): TokenCodecs {
+  return {
+    access: createTokenCodec(secret, 'access', ACCESS_TOKEN_LIFETIME),
+    // A refresh token expires with its session.
+    refresh: createTokenCodec(secret, 'refresh'),
+  };
 }

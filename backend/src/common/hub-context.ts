@@ -1,3 +1,6 @@
+import type { TokenCodecs } from '../auth/tokens';
+import type { ExchangeThrottle } from '../exchange/exchange-throttle';
+import type { MailTransport } from '../mail/mail-transport';
 import type { ChangeListener } from '../sync/change-listener';
 import type { Database } from './database';
 import type { Logger } from './logger';
@@ -8,7 +11,10 @@ export interface HubContext {
   settings: HubSettings;
   database: Database;
   logger: Logger;
+  tokens: TokenCodecs;
+  mailTransport: MailTransport;
   changeListener: ChangeListener;
+  exchangeThrottle: ExchangeThrottle;
   /** Aborted when shutdown begins, so that long polls return. */
   shutdownSignal: AbortSignal;
 }

@@ -61,9 +61,9 @@ async function composeDocumentMail(
   };
 }
 
-async function deliverMail({ settings }: HubContext, message: MailMessage): Promise<TransmissionOutcome> {
+async function deliverMail(context: HubContext, message: MailMessage): Promise<TransmissionOutcome> {
   try {
-    await sendMail(settings, message);
+    await sendMail(context, message);
     return { status: 'sent', sentAt: new Date().toISOString() };
   } catch (error) {
     if (refusedRecipientSchema.safeParse(error).success) return { status: 'failed', sentAt: null };

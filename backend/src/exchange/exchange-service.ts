@@ -12,6 +12,9 @@ import { createWriteMetadata, writeOrders } from '../orders/order-write-service'
 import { loadReferencedRecords } from '../orders/reference-repository';
 import { listPostedOrders, readExchangeStamp } from './exchange-repository';
 
+/** All hauliers get the same list, and every change to it advances the stamp. */
+const latestExchanges = new WeakMap<Database, ExchangeResponse>();
+
 async function assertActiveHaulier(database: Database, actor: Actor): Promise<void> {
   const { hauliers } = await loadReferencedRecords(database, { hauliers: [actor.haulierId] });
   if (!canUseExchange(actor) || !hauliers[0]?.active) throw new HubError('notPermitted');
@@ -21,8 +24,13 @@ export async function listPostings(database: Database, actor: Actor): Promise<Ex
   await assertActiveHaulier(database, actor);
   // Read first: a stamp older than the list only causes one more refresh.
   const stamp = await readExchangeStamp(database);
+  const latestExchange = latestExchanges.get(database);
+  if (latestExchange?.stamp === stamp) return latestExchange;
+
   const postedOrders = await listPostedOrders(database);
-  return { stamp, postings: postedOrders.map((order) => buildPosting(order, order.location)) };
+  const exchange = { stamp, postings: postedOrders.map((order) => buildPosting(order, order.location)) };
+  latestExchanges.set(database, exchange);
+  return exchange;
 }
 
 export async function claimPosting(

@@ -1,8 +1,7 @@
-import { createTransport } from 'nodemailer';
 import type { Database } from '../common/database';
+import type { HubContext } from '../common/hub-context';
 import { deleteJobs, listJobIdsWithFlag } from '../common/job-repository';
 import { enqueueJobs, type JobDefinition } from '../common/jobs';
-import type { HubSettings } from '../common/settings';
 
 interface MailAttachment {
   filename: string;
@@ -21,30 +20,18 @@ export interface MailMessage {
   attachments?: MailAttachment[];
 }
 
-const SMTP_CONNECT_TIMEOUT_MS = 10_000;
-const SMTP_SOCKET_TIMEOUT_MS = 60_000;
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
-
 /** The backoff grows to six hours, so this spans about four weeks. The job then waits for the operator. */
 export const MAX_MAIL_ATTEMPTS = 125;
 
-/** Sends at once, so only a job may call it. Options in the query of `smtpUrl` override those below. */
-export async function sendMail({ smtpUrl, mailFrom }: HubSettings, message: MailMessage): Promise<void> {
-  const transport = createTransport({
-    url: smtpUrl,
-    requireTLS: !LOOPBACK_HOSTS.includes(new URL(smtpUrl).hostname),
-    connectionTimeout: SMTP_CONNECT_TIMEOUT_MS,
-    socketTimeout: SMTP_SOCKET_TIMEOUT_MS,
-    disableFileAccess: true,
-    disableUrlAccess: true,
-  });
-  await transport.sendMail({ ...message, from: mailFrom, headers: { 'Auto-Submitted': 'auto-generated' } });
+/** Sends at once, so only a job may call it. */
+export async function sendMail({ mailTransport }: HubContext, message: MailMessage): Promise<void> {
+  await mailTransport.sendMail(message);
 }
 
 export const sendMailJob: JobDefinition<MailMessage> = {
   name: 'sendMail',
   maxAttempts: MAX_MAIL_ATTEMPTS,
-  run: ({ settings }, message) => sendMail(settings, message),
+  run: sendMail,
 };
 
 /** Queues `message` in the caller's transaction. It is retried until the SMTP server accepts it. */

@@ -1,4 +1,5 @@
-import { CHANGES_CHANNEL, type Database, type Transaction } from '../common/database';
+import { CHANGES_CHANNEL, queryRows, type Database, type Transaction } from '../common/database';
+import { MASTER_CHANNEL } from '../sync/feed-channels';
 
 export async function readMasterStamp(database: Database): Promise<string> {
   const { stamp } = await database('masterClock').first('stamp');
@@ -14,7 +15,17 @@ export async function lockMasterClock(transaction: Transaction): Promise<string>
   return new Date(Math.max(Date.now(), Date.parse(stamp) + 1)).toISOString();
 }
 
-export async function advanceMasterClock(transaction: Transaction, stamp: string): Promise<void> {
-  await transaction('masterClock').update({ stamp });
-  await transaction.raw('select pg_notify(?, ?)', [CHANGES_CHANNEL, 'master']);
+/** Wakes the long polls on `channels` at the commit. */
+export async function advanceMasterClock(
+  transaction: Transaction,
+  stamp: string,
+  channels: string[],
+): Promise<void> {
+  await transaction('masterClock').update(
+    channels.includes(MASTER_CHANNEL) ? { stamp, sharedStamp: stamp } : { stamp },
+  );
+  await queryRows(transaction, 'select pg_notify(:changesChannel, unnest(cast(:channels as text[])))', {
+    changesChannel: CHANGES_CHANNEL,
+    channels,
+  });
 }

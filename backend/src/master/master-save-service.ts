@@ -1,5 +1,6 @@
 import { deleteSessionsOfInactiveUsers } from '../auth/session-repository';
 import type { Transaction } from '../common/database';
+import { MASTER_CHANNEL, toOrganisationChannel } from '../sync/feed-channels';
 import { advanceMasterClock, lockMasterClock } from './master-clock-repository';
 import { MASTER_KINDS, type MasterRecords } from './master-records';
 import {
@@ -17,6 +18,15 @@ function addReverseDirections(partnerships: Partnerships): Partnerships {
     { orgId: partnerOrgId, partnerOrgId: orgId, active },
   ]);
   return [...new Map(directions.map((row) => [`${row.orgId}\0${row.partnerOrgId}`, row])).values()];
+}
+
+/** Users add pins and draw routes all day, which must not wake the devices of other organisations. */
+function listAffectedChannels({ locations = [], ...otherRecords }: Partial<MasterRecords>): string[] {
+  if (Object.keys(otherRecords).length > 0) return [MASTER_CHANNEL];
+  const channels = locations.map(({ orgId }) =>
+    orgId === null ? MASTER_CHANNEL : toOrganisationChannel(orgId),
+  );
+  return [...new Set(channels)];
 }
 
 /**
@@ -43,6 +53,6 @@ export async function saveMasterData(
     await updatePasswordHashes(transaction, records.users);
     await recordForesterOrganisations(transaction, stamp);
   }
-  if (changedRowCount > 0) await advanceMasterClock(transaction, stamp);
+  if (changedRowCount > 0) await advanceMasterClock(transaction, stamp, listAffectedChannels(records));
   return { stamp };
 }

@@ -1,5 +1,6 @@
 import type { HarvestReport, OrderAggregate, Pile } from '@stammweg/domain';
 import { queryRows, type Database, type Transaction } from '../common/database';
+import { createBatchedQuery } from '../common/query-batching';
 import { REVISIONS_TABLE, TRANSMISSIONS_TABLE } from '../documents/document-tables';
 import { CHILD_TABLES, ORDER_COLUMNS } from './order-tables';
 import { buildChildrenSubquery, buildSelectList } from './record-sql';
@@ -37,9 +38,16 @@ async function listAggregates(
   }));
 }
 
+const findOrder = createBatchedQuery<string, OrderAggregate | undefined>(async (database, orderIds) => {
+  const aggregates = await listAggregates(database, 'id', orderIds);
+  const aggregatesById = new Map(aggregates.map((aggregate) => [aggregate.order.id, aggregate]));
+  return orderIds.map((orderId) => aggregatesById.get(orderId));
+});
+
 /** Returns unfiltered orders. Pass each through `filterOrderForReader` before it leaves the hub. */
-export function listOrders(database: Database, orderIds: readonly string[]): Promise<OrderAggregate[]> {
-  return listAggregates(database, 'id', orderIds);
+export async function listOrders(database: Database, orderIds: readonly string[]): Promise<OrderAggregate[]> {
+  const aggregates = await Promise.all([...new Set(orderIds)].map((orderId) => findOrder(database, orderId)));
+  return aggregates.filter((aggregate) => aggregate !== undefined);
 }
 
 /** Locks the families of `orderIds` in id order, and returns all of their orders. */

@@ -1,5 +1,6 @@
 import type { Article, Forester, Haulier, Location, Organisation } from '@stammweg/domain';
 import { queryRows, type Database, type Transaction } from '../common/database';
+import { createBatchedQuery } from '../common/query-batching';
 import { MASTER_TABLES, type MasterKind } from '../master/master-records';
 import { buildRecordsSubquery } from './record-sql';
 
@@ -15,6 +16,9 @@ interface ReferencedRecords {
 }
 
 type ReferenceKind = keyof ReferencedRecords;
+
+/** The lists may hold nulls and duplicates. */
+type KeysByKind = Partial<Record<ReferenceKind, (string | null)[]>>;
 
 const USER_FIELD_NAMES = ['id', 'orgId', 'name', 'phone', 'active'];
 
@@ -43,13 +47,13 @@ const SUBQUERIES: Record<ReferenceKind, string> = {
 
 const NO_RECORDS = { articles: [], locations: [], hauliers: [], organisations: [], users: [], foresters: [] };
 
-/** Loads master records by key in one query. The key lists may hold nulls and duplicates. */
-export async function loadReferencedRecords(
-  database: Database,
-  keysByKind: Partial<Record<ReferenceKind, (string | null)[]>>,
-): Promise<ReferencedRecords> {
-  const requests = Object.entries(keysByKind)
-    .map(([kind, keys]) => [kind as ReferenceKind, [...new Set(keys)].filter((key) => key !== null)] as const)
+function listDistinctKeys(keySets: readonly KeysByKind[], kind: ReferenceKind): string[] {
+  return [...new Set(keySets.flatMap((keysByKind) => keysByKind[kind] ?? []))].filter((key) => key !== null);
+}
+
+async function queryRecords(database: Database, keySets: readonly KeysByKind[]): Promise<ReferencedRecords> {
+  const requests = (Object.keys(SUBQUERIES) as ReferenceKind[])
+    .map((kind) => [kind, listDistinctKeys(keySets, kind)] as const)
     .filter(([, keys]) => keys.length > 0);
   if (requests.length === 0) return NO_RECORDS;
 
@@ -58,6 +62,32 @@ export async function loadReferencedRecords(
   const [records] = await queryRows<Partial<ReferencedRecords>>(database, `select ${selectList}`, bindings);
   return { ...NO_RECORDS, ...records };
 }
+
+function filterByKey<Row>(rows: Row[], keyName: keyof Row, keys: unknown[] = []): Row[] {
+  const keySet = new Set(keys);
+  return rows.filter((row) => keySet.has(row[keyName]));
+}
+
+function selectRecords(records: ReferencedRecords, keysByKind: KeysByKind): ReferencedRecords {
+  const hauliers = filterByKey(records.hauliers, 'id', keysByKind.hauliers);
+  const orgIds = [...(keysByKind.organisations ?? []), ...hauliers.map(({ orgId }) => orgId)];
+  return {
+    articles: filterByKey(records.articles, 'code', keysByKind.articles),
+    locations: filterByKey(records.locations, 'id', keysByKind.locations),
+    hauliers,
+    organisations: filterByKey(records.organisations, 'id', orgIds),
+    users: filterByKey(records.users, 'id', keysByKind.users),
+    foresters: filterByKey(records.foresters, 'id', keysByKind.foresters),
+  };
+}
+
+/** Loads master records by key in one query. */
+export const loadReferencedRecords = createBatchedQuery<KeysByKind, ReferencedRecords>(
+  async (database, keySets) => {
+    const records = await queryRecords(database, keySets);
+    return keySets.map((keysByKind) => selectRecords(records, keysByKind));
+  },
+);
 
 /**
  * Loads the locations with `locationIds` and those of the orders with `orderIds`. Takes the lock that a new

@@ -17,10 +17,11 @@ async function detectChanges(
 ): Promise<ChangesResponse> {
   const cursor = decodeCursor(query.cursor);
   const channels = listReaderChannels(caller.user);
-  const { counters, masterStamp, stream } = await readSyncStatus(database, cursor.streamId, [
-    ...channels,
-    EXCHANGE_CHANNEL,
-  ]);
+  const { counters, masterStamp, stream } = await readSyncStatus(database, {
+    streamId: cursor.streamId,
+    orgId: caller.user.orgId,
+    channels: [...channels, EXCHANGE_CHANNEL],
+  });
   const haveOrdersChanged = channels.some(
     (channel, index) => (counters[channel] ?? 0) > (cursor.positions[index] ?? 0),
   );
@@ -34,7 +35,7 @@ async function detectChanges(
 
 /** Returns at a change, the timeout, a disconnect or shutdown. Holds no database connection while it waits. */
 export async function waitForChanges(
-  { database, changeListener, shutdownSignal }: HubContext,
+  { database, changeListener, exchangeThrottle, shutdownSignal }: HubContext,
   caller: Caller,
   query: ChangesQuery,
   disconnectSignal: AbortSignal,
@@ -45,9 +46,14 @@ export async function waitForChanges(
     hasEnded = true;
     resume();
   };
-  const channels = [...listReaderChannels(caller.user), MASTER_CHANNEL];
-  if (watchesExchange(caller, query)) channels.push(EXCHANGE_CHANNEL);
-  const unsubscribe = changeListener.subscribe(channels, () => resume());
+  const unsubscribe = changeListener.subscribe([...listReaderChannels(caller.user), MASTER_CHANNEL], () =>
+    resume(),
+  );
+  const unsubscribeFromExchange = changeListener.subscribe(
+    watchesExchange(caller, query) ? [EXCHANGE_CHANNEL] : [],
+    () => resume(),
+  );
+  let exchangeTimer: NodeJS.Timeout | undefined;
   const timeout = setTimeout(end, LIMITS.longPollTimeoutMs);
   disconnectSignal.addEventListener('abort', end);
 
@@ -55,13 +61,21 @@ export async function waitForChanges(
     while (!hasEnded && !shutdownSignal.aborted) {
       // Created before the query, so that a commit between the query and the wait is not missed.
       const resumed = new Promise<void>((resolve) => (resume = resolve));
-      const changes = await detectChanges(database, caller, query);
-      if (changes.needsSync || changes.hasExchangeChanged) return changes;
+      const { needsSync, hasExchangeChanged } = await detectChanges(database, caller, query);
+      const exchangeDelayMs = hasExchangeChanged ? exchangeThrottle.reserveSlot(caller.sessionId) : null;
+      if (needsSync || exchangeDelayMs === 0) return { needsSync, hasExchangeChanged: exchangeDelayMs === 0 };
+      if (exchangeDelayMs !== null) {
+        unsubscribeFromExchange();
+        clearTimeout(exchangeTimer);
+        exchangeTimer = setTimeout(() => resume(), exchangeDelayMs);
+      }
       await resumed;
     }
     return { needsSync: false, hasExchangeChanged: false };
   } finally {
     unsubscribe();
+    unsubscribeFromExchange();
+    clearTimeout(exchangeTimer);
     clearTimeout(timeout);
   }
 }

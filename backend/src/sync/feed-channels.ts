@@ -5,7 +5,7 @@ export const MASTER_CHANNEL = 'master';
 /** Has a counter, which is the exchange's stamp, and no feed entries. */
 export const EXCHANGE_CHANNEL = 'exchange';
 
-const toOrganisationChannel = (orgId: string): string => `org:${orgId}`;
+export const toOrganisationChannel = (orgId: string): string => `org:${orgId}`;
 const toForesterChannel = (userId: string): string => `forester:${userId}`;
 const toHaulierChannel = (haulierId: string): string => `haulier:${haulierId}`;
 

@@ -1,5 +1,5 @@
-import type { Knex } from 'knex';
 import { CHANGES_CHANNEL, queryRows, type Database, type Transaction } from '../common/database';
+import { createBatchedQuery } from '../common/query-batching';
 import type { OrderWrite } from '../orders/order-write';
 import { EXCHANGE_CHANNEL, listOrderChannels } from './feed-channels';
 
@@ -53,24 +53,34 @@ export interface FeedRange {
   excludedOrgId: string | null;
 }
 
-function queryFeedRange(
-  database: Database,
-  { channel, afterPosition, excludedOrgId }: FeedRange,
-): Knex.QueryBuilder {
-  return database('feedEntries')
-    .where({ channel })
-    .where('position', '>', afterPosition)
-    .whereRaw('owner_org_id is distinct from ?', [excludedOrgId]);
-}
+const RANGES = `rows from (json_to_recordset(:ranges) as (
+  channel text, "afterPosition" bigint, "excludedOrgId" text, "limit" integer
+)) with ordinality as ranges`;
 
-export function listFeedEntries(database: Database, range: FeedRange, limit: number): Promise<FeedEntry[]> {
-  return queryFeedRange(database, range)
-    .select('channel', 'orderId', 'position')
-    .orderBy('position')
-    .limit(limit);
-}
+const ENTRIES_IN_RANGE = `feed_entries
+  where channel = ranges.channel and position > "afterPosition" and owner_org_id is distinct from "excludedOrgId"`;
+
+export const listFeedEntries = createBatchedQuery<FeedRange & { limit: number }, FeedEntry[]>(
+  async (database, ranges) => {
+    const rows = await queryRows<{ entries: FeedEntry[] }>(
+      database,
+      `select (
+       select coalesce(json_agg(entry), '[]') from (
+         select channel, order_id as "orderId", position from ${ENTRIES_IN_RANGE} order by position limit "limit"
+       ) as entry
+     ) as entries
+     from ${RANGES} order by ordinality`,
+      { ranges: JSON.stringify(ranges) },
+    );
+    return rows.map(({ entries }) => entries);
+  },
+);
 
 export async function countFeedEntries(database: Database, range: FeedRange): Promise<number> {
-  const [{ count }] = await queryFeedRange(database, range).count();
-  return Number(count);
+  const [row] = await queryRows<{ count: number }>(
+    database,
+    `select (select count(*) from ${ENTRIES_IN_RANGE}) from ${RANGES}`,
+    { ranges: JSON.stringify([range]) },
+  );
+  return row?.count ?? 0;
 }

@@ -41,7 +41,7 @@ async function readFeedPage(database: Database, reader: Actor, request: PullRequ
   for (const range of listFeedRanges(reader, request.positions)) {
     const counter = request.counters[range.channel] ?? 0;
     const limit = request.pageSize - page.entries.length;
-    const entries = counter > range.afterPosition ? await listFeedEntries(database, range, limit) : [];
+    const entries = counter > range.afterPosition ? await listFeedEntries(database, { ...range, limit }) : [];
     const lastPosition = entries.at(-1)?.position ?? range.afterPosition;
     const isExhausted = entries.length < limit;
     page.entries.push(...entries);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { queryRows, type Database } from '../common/database';
+import { createBatchedQuery } from '../common/query-batching';
 import type { FeedPositions } from './feed-repository';
 
 const STREAM_RETENTION_DAYS = 365;
@@ -15,31 +16,38 @@ export interface SyncStream {
 }
 
 export interface SyncStatus {
+  /** Of the last change to master data, not counting other organisations' locations. */
   masterStamp: string;
   counters: FeedPositions;
   stream: SyncStream | null;
 }
 
+interface SyncStatusRequest {
+  streamId: string | null;
+  orgId: string;
+  channels: string[];
+}
+
 /** Reads, in one query, all that an idle sync or a long poll needs. */
-export async function readSyncStatus(
-  database: Database,
-  streamId: string | null,
-  channels: string[],
-): Promise<SyncStatus> {
-  const [status] = await queryRows<SyncStatus>(
+export const readSyncStatus = createBatchedQuery<SyncStatusRequest, SyncStatus>((database, requests) =>
+  queryRows(
     database,
-    `select stamp as master_stamp,
+    `select
+       greatest(
+         (select shared_stamp from master_clock),
+         (select max(updated_at) from locations where org_id = "orgId")
+       ) as master_stamp,
        (select coalesce(json_object_agg(channel, position), '{}')
-        from feed_counters where channel = any(:channels)) as counters,
+        from feed_counters where channel = any(channels)) as counters,
        (select json_build_object(
           'id', id, 'userId', user_id, 'revision', revision, 'initialPositions', initial_positions)
-        from sync_streams where id = :streamId) as stream
-     from master_clock`,
-    { streamId, channels },
-  );
-  if (!status) throw new Error('Table master_clock has no row');
-  return status;
-}
+        from sync_streams where id = "streamId") as stream
+     from rows from (json_to_recordset(:requests) as ("streamId" uuid, "orgId" text, channels text[]))
+       with ordinality
+     order by ordinality`,
+    { requests: JSON.stringify(requests) },
+  ),
+);
 
 export async function createStream(
   database: Database,
@@ -52,12 +60,18 @@ export async function createStream(
 }
 
 /** Returns the new revision. */
-export async function advanceStream(database: Database, streamId: string): Promise<number> {
-  const [{ revision }] = await database('syncStreams')
-    .where('id', streamId)
-    .update({ revision: database.raw('revision + 1'), advancedAt: database.fn.now() }, ['revision']);
-  return revision;
-}
+export const advanceStream = createBatchedQuery<string, number>(async (database, streamIds) => {
+  const rows = await queryRows<Pick<SyncStream, 'id' | 'revision'>>(
+    database,
+    `update sync_streams set revision = revision + 1, advanced_at = now()
+     where id = any(array(select id from sync_streams where id = any(:streamIds) order by id for no key update))
+     returning id, revision`,
+    { streamIds },
+  );
+  const revisionsById = new Map(rows.map(({ id, revision }) => [id, revision]));
+  // The device of a stream that was deleted meanwhile resets at its next sync, whatever its revision.
+  return streamIds.map((streamId) => revisionsById.get(streamId) ?? 0);
+});
 
 export async function deleteAbandonedStreams(database: Database): Promise<void> {
   await database.raw('delete from sync_streams where advanced_at < now() - make_interval(days => ?)', [

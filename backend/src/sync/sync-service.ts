@@ -18,13 +18,17 @@ export async function synchroniseDevice(
   const { database } = context;
   const { user } = caller;
   const cursor = request.cursor === null ? null : decodeCursor(request.cursor);
-  const channels = listReaderChannels(user);
-  const status = await readSyncStatus(database, cursor?.streamId ?? null, channels);
+  const statusRequest = {
+    streamId: cursor?.streamId ?? null,
+    orgId: user.orgId,
+    channels: listReaderChannels(user),
+  };
+  const status = await readSyncStatus(database, statusRequest);
   const reset = cursor && findResetReason(cursor, status.stream, caller);
 
   const results = reset === 'hubRestored' ? [] : await pushItems(context, caller, request.items);
   const hasPushed = results.length > 0;
-  const { counters, masterStamp } = hasPushed ? await readSyncStatus(database, null, channels) : status;
+  const { counters, masterStamp } = hasPushed ? await readSyncStatus(database, statusRequest) : status;
 
   const continuedStream = reset ? null : status.stream;
   const stream = continuedStream ?? (await createStream(database, user.id, counters));

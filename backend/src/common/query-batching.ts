@@ -1,0 +1,22 @@
+import DataLoader from 'dataloader';
+import type { Database } from './database';
+
+const MAX_BATCH_SIZE = 1_000;
+
+/**
+ * Returns a query for one key. Its calls within one turn of the event loop share one call of `queryAll`,
+ * which returns a value per key, in sequence. One write wakes several devices, so their syncs share queries.
+ *
+ * Nothing is cached: a query starts after the call that it answers, and so sees every earlier commit.
+ */
+export function createBatchedQuery<Key, Value>(
+  queryAll: (database: Database, keys: readonly Key[]) => Promise<Value[]>,
+): (database: Database, key: Key) => Promise<Value> {
+  const loaders = new WeakMap<Database, DataLoader<Key, Value>>();
+  const options = { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate };
+  return (database, key) => {
+    const loader = loaders.get(database) ?? new DataLoader((keys) => queryAll(database, keys), options);
+    loaders.set(database, loader);
+    return loader.load(key);
+  };
+}
