@@ -1,4 +1,4 @@
-import type { Location, LocationKind } from '@stammweg/domain';
+import { LOCATION_KINDS, type Location, type LocationKind } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -60,6 +60,8 @@ export function LocationField<Values extends FieldValues, Output>({
   );
   // An order keeps its location when that is deactivated.
   if (selectedLocation && !locations.some(({ id }) => id === value)) locations.unshift(selectedLocation);
+  // There can be thousands of options, so each kind is translated once.
+  const kindLabels = new Map(LOCATION_KINDS.map((kind) => [kind, t(`common.locationKind.${kind}`)]));
 
   function selectLocation(location: SelectableLocation | undefined): void {
     if (!location) return;
@@ -82,7 +84,7 @@ export function LocationField<Values extends FieldValues, Output>({
         options={locations.map((location) => ({
           value: location.id,
           label: location.name,
-          description: joinMetaParts([t(`common.locationKind.${location.kind}`), location.forestDistrict]),
+          description: joinMetaParts([kindLabels.get(location.kind), location.forestDistrict]),
         }))}
         value={value}
         onChange={(locationId) => selectLocation(locations.find(({ id }) => id === locationId))}

@@ -67,9 +67,11 @@ export class SqlSession {
     const [firstRow] = rows;
     if (!firstRow) return;
     const columns = Object.keys(firstRow);
+    // Materialising the rows as JSONB parses each once instead of once per column.
     // `WHERE true` keeps SQLite from parsing `ON CONFLICT` as a join constraint.
     const insertion = `INTO ${table} (${columns.join(', ')})
-      SELECT ${columns.map((_column, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true`;
+      WITH input AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+      SELECT ${columns.map((_column, index) => `value ->> ${index}`).join(', ')} FROM input WHERE true`;
     await this.runStatement(
       conflictUpdate
         ? `INSERT ${insertion} ON CONFLICT DO UPDATE SET ${conflictUpdate}`
