@@ -8,8 +8,6 @@ const NO_POSITION_MAINTENANCE = { disabled: true };
 
 /** Less than FlashList's default, because six lists render when the board opens. */
 const DRAW_DISTANCE = 80;
-/** About one card. Six lists mount at once, and the default would double the cards that they render. */
-const DRAW_DISTANCE = 120;
 
 export interface CardListOptions extends CardHandlers {
   today: string;
@@ -57,7 +55,6 @@ export const QueueCardList = memo(function QueueCardList({
       data={items}
       renderItem={renderCard}
       keyExtractor={getItemId}
-      drawDistance={DRAW_DISTANCE}
       onEndReached={onEndReached}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
