@@ -3,7 +3,7 @@ import type { exchange as english } from '../en/exchange';
 export const exchange: typeof english = {
   title: 'Frachtenbörse',
   postingCount_one: '{{count}} offene Anfrage',
-  postingCount_other: '{{count}} offene Anfragen',
+  postingCount_other: '{{count, number}} offene Anfragen',
   refresh: 'Aktualisieren',
   filters: 'Sortierung und Filter',
   sortBy: 'Sortierung',

@@ -1,7 +1,7 @@
 export const exchange = {
   title: 'Freight exchange',
   postingCount_one: '{{count}} open request',
-  postingCount_other: '{{count}} open requests',
+  postingCount_other: '{{count, number}} open requests',
   refresh: 'Refresh',
   filters: 'Sorting and filters',
   sortBy: 'Sort by',
