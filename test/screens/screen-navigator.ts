@@ -5,19 +5,21 @@ import { i18n, resolveLanguage } from '@stammweg/frontend/src/i18n';
 import { submitSignIn, waitUntilStable, waitUntilSynced } from '../browser/support/app-actions';
 import {
   ALL_PERMISSIONS,
-  createDevicePool,
+  createDeviceGroup,
   WINDOW_SIZES,
   type DeviceOptions,
   type WindowSizeName,
 } from '../browser/support/app-devices';
 import { startAppServers } from '../browser/support/app-servers';
+import { PagePool } from '../browser/support/page-pool';
 import type { CatalogueScreen } from './catalogue-screen';
 
 /** Starts a hub with the sample data, and opens catalogue screens on it with one signed-in page per user. */
 export async function startScreenNavigator(browser: Browser, deviceOptions: DeviceOptions = {}) {
   const servers = await startAppServers();
   await loadSampleData(servers.hub);
-  const devices = createDevicePool(browser, servers);
+  const pagePool = new PagePool(browser);
+  const devices = createDeviceGroup(pagePool, servers);
   const t = i18n.getFixedT(resolveLanguage([deviceOptions.locale ?? '']));
   const pagesByUser = new Map<CatalogueScreen['user'], Page>();
 
@@ -50,7 +52,7 @@ export async function startScreenNavigator(browser: Browser, deviceOptions: Devi
   }
 
   async function stop() {
-    await devices.closeAll();
+    await pagePool.closeAll();
     await servers.stop();
   }
 

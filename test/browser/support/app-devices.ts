@@ -1,6 +1,7 @@
-import type { Browser, BrowserContext, BrowserContextOptions } from '@playwright/test';
+import type { BrowserContextOptions, Page, Request, WebError } from '@playwright/test';
 import type { LatLng } from '@stammweg/domain';
 import type { AppServers } from './app-servers';
+import type { PagePool } from './page-pool';
 
 export const WINDOW_SIZES = {
   narrow: { width: 320, height: 640 },
@@ -44,36 +45,37 @@ export function buildContextOptions({ hub }: AppServers, options: DeviceOptions 
 }
 
 /** Opens the app in browser contexts, each with its own storage as a device has. */
-export function createDevicePool(browser: Browser, servers: AppServers) {
+export function createDeviceGroup(pagePool: PagePool, servers: AppServers) {
   const { appUrl, hub } = servers;
-  const contexts: BrowserContext[] = [];
+  const pages: Page[] = [];
   /** Uncaught errors, and requests to any host but the app and the hub. */
   const violations: string[] = [];
 
-  function recordViolations(context: BrowserContext) {
-    context.on('weberror', (webError) => {
-      violations.push(`Uncaught error: ${webError.error().stack || webError.error().message}`);
-    });
-    context.on('request', (request) => {
-      const { protocol, origin, href } = new URL(request.url());
-      if (protocol !== 'data:' && ![appUrl, hub.url].includes(origin)) violations.push(`Request to ${href}`);
-    });
+  function recordError(webError: WebError) {
+    violations.push(`Uncaught error: ${webError.error().stack || webError.error().message}`);
+  }
+
+  function checkRequest(request: Request) {
+    const { protocol, origin, href } = new URL(request.url());
+    if (protocol !== 'data:' && ![appUrl, hub.url].includes(origin)) violations.push(`Request to ${href}`);
   }
 
   async function openDevice(options: DeviceOptions = {}) {
     const { permissions = DEFAULT_OPTIONS.permissions } = options;
-    const context = await browser.newContext(buildContextOptions(servers, options));
-    contexts.push(context);
-    recordViolations(context);
-    await context.grantPermissions(permissions);
-    const page = await context.newPage();
+    const page = await pagePool.acquirePage(buildContextOptions(servers, options));
+    pages.push(page);
+    page.context().on('weberror', recordError).on('request', checkRequest);
+    await page.context().grantPermissions(permissions);
     await page.goto(appUrl);
     return page;
   }
 
-  async function closeAll() {
-    await Promise.all(contexts.splice(0).map((context) => context.close()));
+  async function releaseDevices() {
+    for (const page of pages.splice(0)) {
+      page.context().off('weberror', recordError).off('request', checkRequest);
+      await pagePool.releasePage(page, appUrl);
+    }
   }
 
-  return { openDevice, violations, closeAll };
+  return { openDevice, violations, releaseDevices };
 }

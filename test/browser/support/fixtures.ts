@@ -2,8 +2,9 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { createScenario, type Scenario } from '../../support/scenario';
 import { SCENARIO_PASSWORD } from '../../support/scenario-data';
 import { submitSignIn, waitUntilSynced } from './app-actions';
-import { createDevicePool, type DeviceOptions } from './app-devices';
-import { startAppServers, type AppServers } from './app-servers';
+import { createDeviceGroup, type DeviceOptions } from './app-devices';
+import { startAppServers, startWebServer, type AppServers, type WebServer } from './app-servers';
+import { PagePool } from './page-pool';
 
 interface Fixtures {
   /** Each test has its own hub and database, because the exchange and the list of hauliers are hub-wide. */
@@ -15,10 +16,33 @@ interface Fixtures {
   openApp: (user: { email: string; password?: string }, options?: DeviceOptions) => Promise<Page>;
 }
 
-export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  servers: async ({}, use) => {
-    const servers = await startAppServers();
+interface WorkerFixtures {
+  webServer: WebServer;
+  pagePool: PagePool;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  webServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    async ({}, use) => {
+      const webServer = await startWebServer();
+      await use(webServer);
+      webServer.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  pagePool: [
+    async ({ browser }, use) => {
+      const pagePool = new PagePool(browser);
+      await use(pagePool);
+      await pagePool.closeAll();
+    },
+    { scope: 'worker' },
+  ],
+
+  servers: async ({ webServer }, use) => {
+    const servers = await startAppServers(webServer);
     await use(servers);
     await servers.stop();
   },
@@ -27,10 +51,10 @@ export const test = base.extend<Fixtures>({
     await use(await createScenario(servers.hub));
   },
 
-  openDevice: async ({ browser, servers }, use) => {
-    const devices = createDevicePool(browser, servers);
+  openDevice: async ({ pagePool, servers }, use) => {
+    const devices = createDeviceGroup(pagePool, servers);
     await use(devices.openDevice);
-    await devices.closeAll();
+    await devices.releaseDevices();
     expect(devices.violations, 'uncaught errors and requests to other hosts').toEqual([]);
   },
 
