@@ -40,6 +40,31 @@ function restrictLayer(files, patterns, ignores = []) {
   };
 }
 
+/** An area of frontend/app may import only the areas before it, which rules out cycles. */
+const APP_AREAS = [
+  'permissions',
+  'shared',
+  'account',
+  'documents',
+  'map',
+  'media',
+  'exchange',
+  'felling',
+  'transport',
+  'harvest',
+  'orders',
+  'dispatch',
+  'home',
+];
+
+function restrictArea(area, index) {
+  const noLaterAreas = forbidImports(
+    `${area} may import only the areas before it in APP_AREAS. Move the code to app/shared.`,
+    `^(\\.\\./)+(${APP_AREAS.slice(index).join('|')})/`,
+  );
+  return restrictLayer([`frontend/app/${area}/**`], [NO_NATIVE_MODULES, NO_SERVICES, noLaterAreas]);
+}
+
 const HERMES_MESSAGE = 'Hermes does not implement this.';
 
 export default defineConfig([
@@ -123,6 +148,7 @@ export default defineConfig([
   restrictLayer(['frontend/**'], [NO_NATIVE_MODULES]),
   restrictLayer(['frontend/*.ts', 'frontend/src/device/native/**'], []),
   restrictLayer(['frontend/app/**'], [NO_NATIVE_MODULES, NO_SERVICES]),
+  ...APP_AREAS.map(restrictArea),
   restrictLayer(['frontend/src/components/**'], [NO_NATIVE_MODULES, NO_SERVICES, NO_HOOKS, NO_SCREENS]),
   restrictLayer(['frontend/src/{hooks,store}/**'], [NO_NATIVE_MODULES, NO_STORAGE, NO_SCREENS]),
   restrictLayer(['frontend/src/{services,db,api}/**'], [NO_NATIVE_MODULES, NO_REACT]),

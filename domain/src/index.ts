@@ -30,6 +30,7 @@ export { calculateSplitRemainder, isSplitBalanced } from './rules/handlers/split
 export * from './rules/harvest-suggestions';
 export * from './rules/hub-batch';
 export * from './rules/hub-steps';
+export * from './rules/load-suggestions';
 export * from './rules/order-fields';
 export * from './rules/permissions';
 export * from './rules/pile-balance';

@@ -3,8 +3,7 @@ import {
   DEFAULT_POSTING_QUERY,
   type LocatedPosting,
 } from '@stammweg/frontend/app/exchange/posting-query';
-import { estimateLoadCount } from '@stammweg/frontend/app/transport/job/load-quantity';
-import { buildSiteMarkers, findNextItemAtSite } from '@stammweg/frontend/app/transport/map-list/site-markers';
+import { buildSiteMarkers, findNextItemAtSite } from '@stammweg/frontend/app/shared/map-list/site-markers';
 import { calculateReplyDeadline } from '@stammweg/frontend/app/transport/target/target-choice';
 import { describe, expect, test } from 'vitest';
 
@@ -34,15 +33,6 @@ function buildLocatedPosting(
 test('the next working day after a Friday is Monday morning', () => {
   const fridayAfternoon = new Date(2027, 0, 8, 16, 30);
   expect(calculateReplyDeadline('nextMorning', fridayAfternoon)).toBe(new Date(2027, 0, 11, 9).toISOString());
-});
-
-test.each([
-  [1, 1],
-  [26.2, 1],
-  [30, 2],
-  [100, 4],
-])('%d fm are estimated as %d truck loads', (quantity, expectedCount) => {
-  expect(estimateLoadCount({ quantity, unit: 'fm' })).toBe(expectedCount);
 });
 
 describe('exchange filters', () => {

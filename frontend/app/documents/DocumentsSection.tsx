@@ -1,12 +1,11 @@
 import { DOCUMENT_KIND_NAMES } from '@stammweg/domain/eldat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorView, Section, VStack } from '../../src/components';
+import { CollapsibleRowGroup, ErrorView, Section, VStack } from '../../src/components';
 import { useOrderDocuments } from '../../src/hooks/use-documents';
 import { useLanguage } from '../../src/i18n';
 import { joinMetaParts } from '../../src/lib';
 import { useAppNavigation } from '../navigation/use-app-navigation';
-import { CollapsibleRowGroup } from '../orders/CollapsibleRowGroup';
 import { DOCUMENT_ICONS } from './DocumentCard';
 import { RevisionRow } from './RevisionRow';
 import { TransmissionList } from './TransmissionList';

@@ -4,8 +4,8 @@ import { Banner, Button, EmptyView, IconButton, LoadingView, NextStepButton } fr
 import { useDevicePosition } from '../../src/hooks/use-device-position';
 import { useIsOnline } from '../../src/hooks/use-sync';
 import { useCurrentTime, useFormatters } from '../../src/lib';
-import { MapListLayout } from '../transport/map-list/MapListLayout';
-import type { MapPaneDetail } from '../transport/map-list/MapPane';
+import { MapListLayout } from '../shared/map-list/MapListLayout';
+import type { MapPaneDetail } from '../shared/map-list/MapPane';
 import { DEFAULT_POSTING_QUERY } from './posting-query';
 import { PostingCard } from './PostingCard';
 import { PostingDetail } from './PostingDetail';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '../../constants';
 import { AppText, Button, HStack, Icon, ToneChip, VStack } from '../../src/components';
 import { useFormatters } from '../../src/lib';
-import { KeyFigure, OfferCard } from '../transport/map-list/OfferCard';
+import { KeyFigure, OfferCard } from '../shared/map-list/OfferCard';
 import type { PostingItem } from './use-posting-list';
 
 function FactLine({ icon, text }: { icon: IconName; text: string }): ReactElement {

@@ -1,9 +1,9 @@
+import { estimateLoadCount } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, ContentCard, KeyValueRow } from '../../src/components';
 import { useFormatters } from '../../src/lib';
-import { estimateLoadCount } from '../transport/job/load-quantity';
-import { KeyFigure } from '../transport/map-list/OfferCard';
+import { KeyFigure } from '../shared/map-list/OfferCard';
 import type { PostingItem } from './use-posting-list';
 
 export function PostingDetail({ item }: { item: PostingItem }): ReactElement {

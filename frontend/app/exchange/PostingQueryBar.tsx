@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipBar, ChoiceChip, useAsyncPress } from '../../src/components';
-import { PickerChip } from '../transport/map-list/PickerChip';
-import { usePositionPrompt } from '../transport/use-position-prompt';
+import { ChipBar, ChoiceChip, PickerChip, useAsyncPress } from '../../src/components';
+import { usePositionPrompt } from '../permissions/use-position-prompt';
 import { POSTING_SORTS, type PostingQuery } from './posting-query';
 import type { PostingItem } from './use-posting-list';
 

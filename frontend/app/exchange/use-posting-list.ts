@@ -6,7 +6,7 @@ import { useExchange, type ListedPosting } from '../../src/hooks/use-exchange';
 import { useArticles } from '../../src/hooks/use-master-data';
 import { describeErrorCode } from '../../src/lib';
 import type { ExchangeService } from '../../src/services/exchange-service';
-import type { MapListItem } from '../transport/map-list/site-markers';
+import type { MapListItem } from '../shared/map-list/site-markers';
 import { applyPostingQuery, type LocatedPosting, type PostingQuery } from './posting-query';
 
 export type PostingItem = ListedPosting & LocatedPosting & MapListItem & { articleName: string };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ContentCard, KeyValueRow, Section } from '../../src/components';
 import { useFormatters } from '../../src/lib';
 import type { OrderDetail } from '../../src/services/order-detail';
-import { getArticleName } from '../orders/article-text';
+import { getArticleName } from '../shared/order/article-text';
 import { LineProgressView } from './LineProgressView';
 
 /** Renders nothing where the harvest report or, for a single line without feedback, the overview says it all. */

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { AdaptiveSheet, Button, showToast, TextField } from '../../src/components';
 import { useSubmitChanges } from '../../src/hooks/use-submit-changes';
 import { useSchemaForm } from '../../src/lib';
-import { PlannedDateFields } from './PlannedDateFields';
+import { PlannedDateFields } from '../shared/fields/PlannedDateFields';
 
 const scheduleSchema = z.object({
   plannedStart: plainDateSchema,

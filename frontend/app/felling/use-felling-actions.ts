@@ -4,7 +4,7 @@ import { confirmAction, confirmWithReason, showToast } from '../../src/component
 import { useSubmitChanges } from '../../src/hooks/use-submit-changes';
 import type { OrderDetail } from '../../src/services/order-detail';
 import { useAppNavigation } from '../navigation/use-app-navigation';
-import type { OrderMenuAction } from '../orders/order-menu-action';
+import type { OrderMenuAction } from '../shared/order/order-menu-action';
 
 interface FellingAction extends OrderMenuAction {
   id: OrderAction;

@@ -1,9 +1,8 @@
 import type { Article, LatLng, PileInput } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, HStack, Icon, ListRow } from '../../src/components';
+import { AppText, CollapsibleRowGroup, HStack, Icon, ListRow } from '../../src/components';
 import { useFormatters } from '../../src/lib';
-import { CollapsibleRowGroup } from '../orders/CollapsibleRowGroup';
 import { usePilePositionText } from './pile-position';
 
 interface PileRowProps {

@@ -8,7 +8,7 @@ import { useArticles } from '../../src/hooks/use-master-data';
 import { useReadyTimber } from '../../src/hooks/use-orders';
 import { joinMetaParts, useFormatters } from '../../src/lib';
 import { useAppNavigation } from '../navigation/use-app-navigation';
-import { OrderListItem } from '../orders/OrderListItem';
+import { OrderListItem } from '../shared/order/OrderListItem';
 import { RoadsideAgeChip } from '../transport/timber/PileCard';
 import { FeedbackShortcut, JobShortcut, ScheduleShortcut, type ShortcutProps } from './OrderShortcuts';
 import { PREVIEW_ROW_COUNT, type WorkList } from './use-home-content';

@@ -15,7 +15,7 @@ import {
   VStack,
 } from '../../src/components';
 import { useAndroidBack, useLayoutSize } from '../../src/lib';
-import { MAX_MARKER_COUNT } from '../transport/map-list/site-markers';
+import { MAX_MARKER_COUNT } from '../shared/map-list/site-markers';
 import { LayeredMap } from './LayeredMap';
 import { MapScreenContent } from './MapScreenContent';
 import { SiteList } from './SiteList';

@@ -5,13 +5,13 @@ import { ChipBar, ChoiceChip, ScreenFrame } from '../../src/components';
 import { useCurrentUser } from '../../src/hooks/use-session';
 import type { OrderDetail } from '../../src/services/order-detail';
 import type { StackScreenProps } from '../navigation/types';
-import { OrderLoader } from '../orders/OrderLoader';
-import { WaypointCard } from '../transport/job/WaypointCard';
+import { OrderLoader } from '../shared/order/OrderLoader';
 import { DrawRoutesButton } from './DrawRoutesButton';
 import { LayeredMap } from './LayeredMap';
 import { MapScreenContent } from './MapScreenContent';
 import { listOrderPiles } from './order-piles';
 import { useSiteFeatures } from './use-site-features';
+import { WaypointCard } from './WaypointCard';
 
 function OrderMap({ detail: { aggregate, location } }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();

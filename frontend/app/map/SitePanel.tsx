@@ -8,7 +8,7 @@ import { AppText, ContentCard, Divider, HStack } from '../../src/components';
 import { useOrderList } from '../../src/hooks/use-orders';
 import { useCurrentUser } from '../../src/hooks/use-session';
 import { useAppNavigation } from '../navigation/use-app-navigation';
-import { OrderListItem } from '../orders/OrderListItem';
+import { OrderListItem } from '../shared/order/OrderListItem';
 import { DrawRoutesButton } from './DrawRoutesButton';
 import { OPEN_ORDERS_FILTER, type MapSite } from './use-map-sites';
 

@@ -9,7 +9,7 @@ import { joinMetaParts, useFormatters, useLayoutSize, type LayoutSize } from '..
 import type { OrderDetail } from '../../src/services/order-detail';
 import type { OrderPhoto } from '../../src/services/photo-service';
 import type { StackScreenProps } from '../navigation/types';
-import { OrderLoader } from '../orders/OrderLoader';
+import { OrderLoader } from '../shared/order/OrderLoader';
 import { PhotoTile } from './PhotoTile';
 import { TakePhotoButton } from './TakePhotoButton';
 import { UPLOAD_STATE_APPEARANCE, useUploadSummary } from './upload-state';

@@ -15,9 +15,9 @@ import {
 import { useOrderList } from '../../src/hooks/use-orders';
 import { useLayoutSize } from '../../src/lib';
 import type { StackScreenProps } from '../navigation/types';
-import { MasterDataGuard } from './MasterDataGuard';
-import { OrderListItem } from './OrderListItem';
-import { useOrderCommands } from './use-order-commands';
+import { MasterDataGuard } from '../shared/order/MasterDataGuard';
+import { OrderListItem } from '../shared/order/OrderListItem';
+import { useOrderCommands } from '../shared/order/use-order-commands';
 
 const CHOICES = [
   { id: 'felling', routeName: 'FellingOrderForm', ...ORDER_TYPE_APPEARANCE.felling },

@@ -15,6 +15,7 @@ import type { OrderDetail } from '../../src/services/order-detail';
 import { ScheduleSheet } from '../felling/ScheduleSheet';
 import { useFellingActions } from '../felling/use-felling-actions';
 import type { StackScreenProps } from '../navigation/types';
+import { OrderLoader } from '../shared/order/OrderLoader';
 import { hasTransportNextStep, TransportNextStep } from '../transport/TransportNextStep';
 import { useTransportMenuActions } from '../transport/use-transport-menu-actions';
 import { FailedItemList } from './detail/FailedItemList';
@@ -23,7 +24,6 @@ import { OrderMenuButton } from './detail/OrderMenuButton';
 import { OrderSections } from './detail/OrderSections';
 import { StatusUpdateSheet } from './detail/StatusUpdateSheet';
 import { useCommonActions } from './detail/use-common-actions';
-import { OrderLoader } from './OrderLoader';
 
 interface LoadedOrderPaneProps extends Pick<TitleBarProps, 'actions' | 'onBack'> {
   detail: OrderDetail;

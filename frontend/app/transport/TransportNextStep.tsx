@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NextStepButton } from '../../src/components';
 import type { OrderDetail } from '../../src/services/order-detail';
-import { useOrderCommands } from '../orders/use-order-commands';
+import { useOrderCommands } from '../shared/order/use-order-commands';
 import { isOpenJob } from './job/job-step';
 import { JobNextStep, type NextStepProps } from './job/JobNextStep';
 

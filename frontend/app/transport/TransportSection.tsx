@@ -5,9 +5,9 @@ import { Banner } from '../../src/components';
 import { useCurrentUser } from '../../src/hooks/use-session';
 import { joinMetaParts, useFormatters } from '../../src/lib';
 import type { OrderDetail } from '../../src/services/order-detail';
+import { WaypointCard } from '../map/WaypointCard';
 import { getJobStep, isOpenJob } from './job/job-step';
 import { LoadsSection } from './job/LoadsSection';
-import { WaypointCard } from './job/WaypointCard';
 
 function FallbackBanner({ order, isHaulier }: { order: Order; isHaulier: boolean }): ReactElement | null {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useSubmitChanges } from '../../src/hooks/use-submit-changes';
 import { toPlainDate } from '../../src/lib';
 import type { OrderDetail } from '../../src/services/order-detail';
 import { useAppNavigation } from '../navigation/use-app-navigation';
-import type { OrderMenuAction } from '../orders/order-menu-action';
+import type { OrderMenuAction } from '../shared/order/order-menu-action';
 import { useDeclineJob } from './job/use-decline-job';
 import { useSentToast } from './target/use-sent-toast';
 

@@ -28,6 +28,12 @@ export function createDecimalSchema(
     .pipe(numberSchema);
 }
 
+/** Returns the number in a quantity field for live totals, or 0 while its text is not a number. */
+export function readQuantityText(text: string): number {
+  const result = parseDecimalInput(text);
+  return result.isValid ? result.value : 0;
+}
+
 function isEmptyInput(input: unknown): boolean {
   return input === null || input === undefined || input === '';
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '../../../src/components';
 import { useOrderList } from '../../../src/hooks/use-orders';
-import { OrderListItem } from '../../orders/OrderListItem';
+import { OrderListItem } from '../../shared/order/OrderListItem';
 import { FLAGGED_ORDERS } from '../attention';
 import { PaneFrame } from '../PaneFrame';
 

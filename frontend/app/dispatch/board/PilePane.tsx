@@ -4,7 +4,7 @@ import { NextStepButton } from '../../../src/components';
 import { useReadyTimber } from '../../../src/hooks/use-orders';
 import { joinMetaParts } from '../../../src/lib';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { MapPane } from '../../transport/map-list/MapPane';
+import { MapPane } from '../../shared/map-list/MapPane';
 import { PileDetail } from '../../transport/timber/PileDetail';
 import { toPileItem, type PileItem } from './board-items';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, ContentCard, NextStepButton, RowGroup, Section, showToast } from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useFormatters, useSchemaForm, useToday } from '../../../src/lib';
-import { PlannedDateFields } from '../../felling/PlannedDateFields';
+import { PlannedDateFields } from '../../shared/fields/PlannedDateFields';
 import { getDefaultWindow } from '../../transport/request/pickup-windows';
 import { WindowPresetChips } from '../../transport/request/WindowPresetChips';
 import {

@@ -15,7 +15,7 @@ import {
 } from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { joinMetaParts, useFormatters, useToday } from '../../../src/lib';
-import { OrderStatusChips } from '../../orders/OrderListItem';
+import { OrderStatusChips } from '../../shared/order/OrderListItem';
 import { useOrderMoves } from './use-order-moves';
 import {
   countDaysBetween,

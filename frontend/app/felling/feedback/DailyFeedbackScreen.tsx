@@ -20,8 +20,8 @@ import { joinMetaParts, toPlainDate, useFormatters, useSchemaForm } from '../../
 import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { OrderOverviewCard } from '../../orders/detail/OrderOverviewCard';
-import { OrderLoader } from '../../orders/OrderLoader';
+import { OrderLoader } from '../../shared/order/OrderLoader';
+import { OrderOverviewCard } from '../../shared/order/OrderOverviewCard';
 import {
   buildEntryInput,
   EMPTY_ENTRY,

@@ -1,12 +1,18 @@
 import type { DailyFeedback } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, HStack, KeyValueRow, ListRow, ToneChip } from '../../../src/components';
+import {
+  AppText,
+  CollapsibleRowGroup,
+  HStack,
+  KeyValueRow,
+  ListRow,
+  ToneChip,
+} from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
-import { getArticleName } from '../../orders/article-text';
-import { CollapsibleRowGroup } from '../../orders/CollapsibleRowGroup';
+import { getArticleName } from '../../shared/order/article-text';
 import { useEntryFormatter } from './use-entry-formatter';
 
 interface FeedbackDay extends Pick<DailyFeedback, 'date' | 'userId' | 'userName'> {

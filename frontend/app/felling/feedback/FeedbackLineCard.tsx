@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ColumnGrid, ContentCard, QuantityField, TextField } from '../../../src/components';
 import { useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
-import { getArticleName } from '../../orders/article-text';
+import { getArticleName } from '../../shared/order/article-text';
 import { LineProgressView } from '../LineProgressView';
 import { hoursSchema, quantityDoneSchema, type FeedbackControl } from './feedback-form';
 import { useEntryFormatter } from './use-entry-formatter';

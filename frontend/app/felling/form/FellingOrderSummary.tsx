@@ -16,8 +16,8 @@ import {
 } from '../../../src/components';
 import { useScreenAdapters } from '../../../src/device/screen-adapters-context';
 import { useFormatters } from '../../../src/lib';
-import { useSelectedLocation, type SelectableLocation } from '../LocationField';
-import type { NewLocation } from '../PinPickerSheet';
+import { useSelectedLocation, type SelectableLocation } from '../../shared/fields/LocationField';
+import type { NewLocation } from '../../shared/fields/PinPickerSheet';
 import { lineFormSchema, type FellingForm } from './felling-form';
 
 const EMPTY_VALUE = '–';

@@ -20,7 +20,7 @@ import { useFailedItemCommands } from '../../../src/hooks/use-sync';
 import { describeErrorCode, useFormatters, useSchemaForm } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import type { NewLocation } from '../PinPickerSheet';
+import type { NewLocation } from '../../shared/fields/PinPickerSheet';
 import {
   buildEmptyFormInput,
   buildFormInput,

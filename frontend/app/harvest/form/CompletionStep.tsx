@@ -12,8 +12,8 @@ import {
 } from '../../../src/components';
 import { joinMetaParts, toPlainDate, useCurrentTime } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
-import { EudrReferenceField } from '../../felling/EudrReferenceField';
 import { PhotosSection } from '../../media/PhotosSection';
+import { EudrReferenceField } from '../../shared/fields/EudrReferenceField';
 import type { ReportForm } from './report-schema';
 
 export function CompletionStep({

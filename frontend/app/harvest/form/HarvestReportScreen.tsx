@@ -16,7 +16,7 @@ import {
 import { describeErrorCode, joinMetaParts, useAndroidBack, useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
-import { OrderLoader } from '../../orders/OrderLoader';
+import { OrderLoader } from '../../shared/order/OrderLoader';
 import { CompletionStep } from './CompletionStep';
 import { PilesStep } from './PilesStep';
 import {

@@ -5,9 +5,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants';
 import { AdaptiveSheet, Banner, Button, ButtonRow, PickerButton, VStack } from '../../../src/components';
 import { useFormatters } from '../../../src/lib';
-import { PositionPicker } from '../../felling/PositionPicker';
 import { useSiteFeatures } from '../../map/use-site-features';
 import { useLocateDevice } from '../../permissions/use-locate-device';
+import { PositionPicker } from '../../shared/fields/PositionPicker';
 import { isFarFromSite, usePilePositionText } from '../pile-position';
 
 interface PilePositionProps {

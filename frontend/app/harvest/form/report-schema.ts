@@ -2,8 +2,8 @@ import { findDuplicatePileIndex, pileInputSchema, reportInputSchema, type PileIn
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { TextKey } from '../../../src/i18n';
+import { readQuantityText } from '../../../src/lib';
 import { fellingFormSchema, lineFormSchema } from '../../felling/form/felling-form';
-import { readQuantityText } from '../../transport/quantity-text';
 
 const pileFormSchema = lineFormSchema.safeExtend(
   pileInputSchema.pick({ number: true, lat: true, lng: true }).shape,

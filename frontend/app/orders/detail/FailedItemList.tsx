@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { FailedItemCard } from '../../account/FailedItemCard';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { useOrderCommands } from '../use-order-commands';
+import { useOrderCommands } from '../../shared/order/use-order-commands';
 
 /** The order's rejected changes, each with a button to the form that corrects it if there is one. */
 export function FailedItemList({

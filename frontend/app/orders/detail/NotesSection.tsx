@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
+  CollapsibleRowGroup,
   ContentCard,
   HStack,
   ListRow,
@@ -15,7 +16,6 @@ import { useCommands } from '../../../src/hooks/use-commands';
 import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import { useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
-import { CollapsibleRowGroup } from '../CollapsibleRowGroup';
 import { TextEntrySheet } from './TextEntrySheet';
 
 function NoteRow({ note }: { note: Note }): ReactElement {

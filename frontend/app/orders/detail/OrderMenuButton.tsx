@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdaptiveSheet, IconButton, ListRow } from '../../../src/components';
-import type { OrderMenuAction } from '../order-menu-action';
+import type { OrderMenuAction } from '../../shared/order/order-menu-action';
 
 /** Opens a sheet with `actions`, the destructive ones last. Renders nothing without actions. */
 export function OrderMenuButton({ actions }: { actions: readonly OrderMenuAction[] }): ReactElement | null {

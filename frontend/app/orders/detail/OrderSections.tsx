@@ -9,14 +9,14 @@ import { LinesSection } from '../../felling/LinesSection';
 import { HarvestReportSection } from '../../harvest/HarvestReportSection';
 import { MapSection } from '../../map/MapSection';
 import { PhotosSection } from '../../media/PhotosSection';
+import { OrderOverviewCard } from '../../shared/order/OrderOverviewCard';
+import { TimelineSection } from '../../shared/order/TimelineSection';
 import { TransportSection } from '../../transport/TransportSection';
 import { SharingSection } from '../sharing/SharingSection';
 import { ContactsSection } from './ContactsSection';
 import { DescriptionSection } from './DescriptionSection';
 import { NotesSection } from './NotesSection';
-import { OrderOverviewCard } from './OrderOverviewCard';
 import { RelatedOrdersSection } from './RelatedOrdersSection';
-import { TimelineSection } from './TimelineSection';
 
 interface SectionsProps {
   detail: OrderDetail;

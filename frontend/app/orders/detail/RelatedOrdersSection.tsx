@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section } from '../../../src/components';
+import { CollapsibleRowGroup, Section } from '../../../src/components';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { CollapsibleRowGroup } from '../CollapsibleRowGroup';
-import { OrderListItem } from '../OrderListItem';
+import { OrderListItem } from '../../shared/order/OrderListItem';
 
 interface RelatedOrdersSectionProps {
   detail: OrderDetail;

@@ -2,8 +2,8 @@ import type { OrderAction } from '@stammweg/domain';
 import { useTranslation } from 'react-i18next';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import type { OrderMenuAction } from '../order-menu-action';
-import { useOrderCommands } from '../use-order-commands';
+import type { OrderMenuAction } from '../../shared/order/order-menu-action';
+import { useOrderCommands } from '../../shared/order/use-order-commands';
 
 type CommonActionId = OrderAction | 'delete';
 

@@ -7,8 +7,8 @@ import { AppText, DataTable, HStack, SyncStateMark, VStack, type TableColumn } f
 import type { OrderSort } from '../../../src/db/order-filter';
 import type { OrderListRow } from '../../../src/db/order-list';
 import { joinMetaParts, useContainerWidth, useFormatters, type Formatters } from '../../../src/lib';
-import { formatRowArticle } from '../article-text';
-import { OrderStatusChips, OrderTypeIcon } from '../OrderListItem';
+import { formatRowArticle } from '../../shared/order/article-text';
+import { OrderStatusChips, OrderTypeIcon } from '../../shared/order/OrderListItem';
 import type { OrderCollectionProps } from './OrderCardList';
 
 /** A narrower table folds number, article, quantity and date into its other two columns. */

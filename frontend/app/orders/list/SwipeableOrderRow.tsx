@@ -8,8 +8,8 @@ import { createThemedStyles, SPACE, usePalette } from '../../../constants';
 import { AppText, ContentCard, Icon, TouchTarget, useAsyncPress } from '../../../src/components';
 import type { OrderListRow } from '../../../src/db/order-list';
 import { useCurrentUser } from '../../../src/hooks/use-session';
-import { OrderListItem } from '../OrderListItem';
-import { useOrderCommands } from '../use-order-commands';
+import { OrderListItem } from '../../shared/order/OrderListItem';
+import { useOrderCommands } from '../../shared/order/use-order-commands';
 
 const ACTION_WIDTH = 88;
 

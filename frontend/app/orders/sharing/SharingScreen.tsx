@@ -19,8 +19,8 @@ import { joinMetaParts } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { OrderOverviewCard } from '../detail/OrderOverviewCard';
-import { OrderLoader } from '../OrderLoader';
+import { OrderLoader } from '../../shared/order/OrderLoader';
+import { OrderOverviewCard } from '../../shared/order/OrderOverviewCard';
 import { ViewerList } from './ViewerList';
 
 function SharedContentSummary({ detail }: { detail: OrderDetail }): ReactElement {

@@ -6,6 +6,7 @@ import {
   LIMITS,
   noteTextSchema,
   quantitySchema,
+  suggestLoadQuantity,
   unitSchema,
   type Load,
   type OrderAggregate,
@@ -14,17 +15,21 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { AdaptiveSheet, NextStepButton, showToast, SwitchRow, TextField } from '../../../src/components';
+import {
+  AdaptiveSheet,
+  NextStepButton,
+  showToast,
+  StepperField,
+  SwitchRow,
+  TextField,
+} from '../../../src/components';
 import { useCommands } from '../../../src/hooks/use-commands';
 import { useReadEventPosition } from '../../../src/hooks/use-device-position';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useSettings, useUpdateSettings } from '../../../src/hooks/use-settings';
 import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import type { TextKey } from '../../../src/i18n';
-import { createDecimalSchema, useFormatters, useSchemaForm } from '../../../src/lib';
-import { readQuantityText } from '../quantity-text';
-import { StepperField } from '../StepperField';
-import { suggestLoadQuantity } from './load-quantity';
+import { createDecimalSchema, readQuantityText, useFormatters, useSchemaForm } from '../../../src/lib';
 
 const loadFormSchema = z
   .object({

@@ -2,11 +2,10 @@ import { LIMITS, reservationRequestSchema } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Banner, Button, ContentCard, showToast } from '../../../src/components';
+import { Banner, Button, ContentCard, showToast, StepperField } from '../../../src/components';
 import { useReserveDeliveryNumbers } from '../../../src/hooks/use-delivery-numbers';
 import { useIsOnline } from '../../../src/hooks/use-sync';
 import { createDecimalSchema, describeErrorCode, useSchemaForm } from '../../../src/lib';
-import { StepperField } from '../StepperField';
 
 const reservationFormSchema = z.object({ count: createDecimalSchema(reservationRequestSchema.shape.count) });
 

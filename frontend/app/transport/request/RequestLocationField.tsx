@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { LocationField } from '../../felling/LocationField';
+import { LocationField } from '../../shared/fields/LocationField';
 import type { RequestFormValues } from './request-schema';
 
 const LOCATION_KINDS_BY_FIELD = {

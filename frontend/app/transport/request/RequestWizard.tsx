@@ -12,9 +12,8 @@ import {
   StepperHeader,
   VStack,
 } from '../../../src/components';
-import { joinMetaParts, useAndroidBack, useFormatters } from '../../../src/lib';
-import { useSelectedLocation } from '../../felling/LocationField';
-import { readQuantityText } from '../quantity-text';
+import { joinMetaParts, readQuantityText, useAndroidBack, useFormatters } from '../../../src/lib';
+import { useSelectedLocation } from '../../shared/fields/LocationField';
 import { EXCHANGE_RECIPIENT } from '../target/target-choice';
 import { useSentToast } from '../target/use-sent-toast';
 import { RecipientStep } from './RecipientStep';

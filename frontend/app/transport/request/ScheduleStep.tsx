@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ColumnGrid, ContentCard, DateField, TextField } from '../../../src/components';
 import { toPlainDate, useCurrentTime } from '../../../src/lib';
-import { EudrReferenceField } from '../../felling/EudrReferenceField';
+import { EudrReferenceField } from '../../shared/fields/EudrReferenceField';
 import type { PickupWindow } from './pickup-windows';
 import type { RequestFormValues } from './request-schema';
 import { RequestLocationField } from './RequestLocationField';

@@ -1,12 +1,10 @@
-import type { OrderAggregate } from '@stammweg/domain';
+import { estimateLoadCount, type OrderAggregate } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyValueRow, QuantityField, SelectField, UnitField } from '../../../src/components';
 import { useArticles, useStoredLocation } from '../../../src/hooks/use-master-data';
-import { joinMetaParts, useFormatters } from '../../../src/lib';
-import { estimateLoadCount } from '../job/load-quantity';
-import { readQuantityText } from '../quantity-text';
+import { joinMetaParts, readQuantityText, useFormatters } from '../../../src/lib';
 import type { RequestFormValues } from './request-schema';
 import { RequestLocationField } from './RequestLocationField';
 import { useRequestSource } from './use-request-source';

@@ -6,8 +6,8 @@ import type { TransportSuggestion } from '../../../src/db/order-list';
 import { useTransportSuggestion } from '../../../src/hooks/use-orders';
 import { toPlainDate, useCurrentTime, useFormatters, useSchemaForm } from '../../../src/lib';
 import type { StackScreenProps } from '../../navigation/types';
-import { MasterDataGuard } from '../../orders/MasterDataGuard';
-import { OrderLoader } from '../../orders/OrderLoader';
+import { MasterDataGuard } from '../../shared/order/MasterDataGuard';
+import { OrderLoader } from '../../shared/order/OrderLoader';
 import { AmendmentForm } from './AmendmentForm';
 import { createStepSchema, type RequestStep } from './request-schema';
 import {

@@ -21,9 +21,9 @@ import { joinMetaParts, toPlainDate, useCurrentTime, useFormatters, useSchemaFor
 import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { OrderOverviewCard } from '../../orders/detail/OrderOverviewCard';
-import { TimelineSection } from '../../orders/detail/TimelineSection';
-import { OrderLoader } from '../../orders/OrderLoader';
+import { OrderLoader } from '../../shared/order/OrderLoader';
+import { OrderOverviewCard } from '../../shared/order/OrderOverviewCard';
+import { TimelineSection } from '../../shared/order/TimelineSection';
 import { buildTransportTarget, createTargetChoice, EXCHANGE_RECIPIENT } from '../target/target-choice';
 import { PartRecipientField } from './PartRecipientField';
 import { divideInHalf, partsFormSchema, validateParts } from './split-parts';

@@ -20,8 +20,7 @@ import {
   QuantityField,
   VStack,
 } from '../../../src/components';
-import { useFormatters } from '../../../src/lib';
-import { readQuantityText } from '../quantity-text';
+import { readQuantityText, useFormatters } from '../../../src/lib';
 import type { PartsFormValues } from './split-parts';
 
 function RemainderBanner({ total, quantities }: { total: Amount; quantities: number[] }): ReactElement {

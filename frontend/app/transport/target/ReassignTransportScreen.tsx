@@ -18,9 +18,9 @@ import { joinMetaParts, toPlainDate, useSchemaForm } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { OrderLoader } from '../../orders/OrderLoader';
-import { OrderOverviewCard } from '../../orders/detail/OrderOverviewCard';
-import { TimelineSection } from '../../orders/detail/TimelineSection';
+import { OrderLoader } from '../../shared/order/OrderLoader';
+import { OrderOverviewCard } from '../../shared/order/OrderOverviewCard';
+import { TimelineSection } from '../../shared/order/TimelineSection';
 import {
   buildTransportTarget,
   createTargetChoice,

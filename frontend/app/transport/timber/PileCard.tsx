@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, HStack, ProgressBar, ToneChip, VStack } from '../../../src/components';
 import type { ReadyPile } from '../../../src/db/pile-rows';
 import { joinMetaParts, toPlainDate, useCurrentTime, useFormatters } from '../../../src/lib';
-import { KeyFigure, OfferCard } from '../map-list/OfferCard';
+import { KeyFigure, OfferCard } from '../../shared/map-list/OfferCard';
 import { getRoadsideAge } from './roadside-age';
 
 interface PileProps {

@@ -8,6 +8,7 @@ import {
   LoadingView,
   NextStepButton,
   NoMatchView,
+  PickerChip,
   SearchInput,
 } from '../../../src/components';
 import type { PileFilter, ReadyPile } from '../../../src/db/pile-rows';
@@ -16,9 +17,8 @@ import { useReadyTimber, useReadyTimberTotals } from '../../../src/hooks/use-ord
 import { useSyncNow } from '../../../src/hooks/use-sync';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import type { TabScreenProps } from '../../navigation/types';
-import { MapListLayout } from '../map-list/MapListLayout';
-import { PickerChip } from '../map-list/PickerChip';
-import type { MapListItem } from '../map-list/site-markers';
+import { MapListLayout } from '../../shared/map-list/MapListLayout';
+import type { MapListItem } from '../../shared/map-list/site-markers';
 import { PileCard } from './PileCard';
 import { PileDetail } from './PileDetail';
 

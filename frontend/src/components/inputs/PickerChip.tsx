@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../constants';
-import { ChoiceChip, OptionPicker, type PickerOption } from '../../../src/components';
+import { OptionPicker, type PickerOption } from '../overlays/OptionPicker';
+import { ChoiceChip } from './ChoiceChips';
 
 interface PickerChipProps<Value extends string> {
   label: string;

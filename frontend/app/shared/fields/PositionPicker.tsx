@@ -2,12 +2,12 @@ import type { LatLng } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants';
-import { AppText, Button, ChoiceChip, ContentCard, VStack } from '../../src/components';
-import type { MapMarker } from '../../src/device/screen-adapters';
-import { useScreenAdapters } from '../../src/device/screen-adapters-context';
-import { useFormatters } from '../../src/lib';
-import { useLocateDevice } from '../permissions/use-locate-device';
+import { SPACE } from '../../../constants';
+import { AppText, Button, ChoiceChip, ContentCard, VStack } from '../../../src/components';
+import type { MapMarker } from '../../../src/device/screen-adapters';
+import { useScreenAdapters } from '../../../src/device/screen-adapters-context';
+import { useFormatters } from '../../../src/lib';
+import { useLocateDevice } from '../../permissions/use-locate-device';
 
 interface PositionPickerProps {
   position: LatLng | null;

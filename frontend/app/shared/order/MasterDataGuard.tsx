@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyView, ScreenFrame } from '../../src/components';
-import { useHasMasterData, useSyncNow } from '../../src/hooks/use-sync';
+import { EmptyView, ScreenFrame } from '../../../src/components';
+import { useHasMasterData, useSyncNow } from '../../../src/hooks/use-sync';
 
 /** Replaces a screen that creates orders until the first master data has arrived. */
 export function MasterDataGuard({

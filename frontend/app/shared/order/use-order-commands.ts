@@ -1,10 +1,10 @@
 import { findActionRule, type Order } from '@stammweg/domain';
 import { useTranslation } from 'react-i18next';
-import { confirmAction, confirmWithReason, showToast } from '../../src/components';
-import { useCommands } from '../../src/hooks/use-commands';
-import { useCurrentUser } from '../../src/hooks/use-session';
-import { throwIfRejected, useSubmitChanges } from '../../src/hooks/use-submit-changes';
-import { useAppNavigation } from '../navigation/use-app-navigation';
+import { confirmAction, confirmWithReason, showToast } from '../../../src/components';
+import { useCommands } from '../../../src/hooks/use-commands';
+import { useCurrentUser } from '../../../src/hooks/use-session';
+import { throwIfRejected, useSubmitChanges } from '../../../src/hooks/use-submit-changes';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
 
 type OrderCommandName = 'editOrder' | 'copyOrder' | 'cancelOrder' | 'closeOrder' | 'deleteDraft';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../src/components';
 import { useDevicePosition } from '../../src/hooks/use-device-position';
-import { usePermissionNotice } from '../permissions/use-permission-notice';
+import { usePermissionNotice } from './use-permission-notice';
 
 /** Requests the position that distances need, and explains a refusal. Resolves to whether it was found. */
 export function usePositionPrompt(): () => Promise<boolean> {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyView, ErrorView, LoadingView, ScreenFrame, type TitleBarProps } from '../../src/components';
-import { useOrderDetail } from '../../src/hooks/use-orders';
-import type { OrderDetail } from '../../src/services/order-detail';
+import { EmptyView, ErrorView, LoadingView, ScreenFrame, type TitleBarProps } from '../../../src/components';
+import { useOrderDetail } from '../../../src/hooks/use-orders';
+import type { OrderDetail } from '../../../src/services/order-detail';
 
 interface OrderLoaderProps extends TitleBarProps {
   orderId: string;

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SPACE } from '../../constants';
-import { AdaptiveSheet, Button, InputError, SegmentedControl, TextField } from '../../src/components';
-import { useCommands } from '../../src/hooks/use-commands';
-import { useLocations } from '../../src/hooks/use-master-data';
-import type { TextKey } from '../../src/i18n';
-import { useSchemaForm } from '../../src/lib';
+import { SPACE } from '../../../constants';
+import { AdaptiveSheet, Button, InputError, SegmentedControl, TextField } from '../../../src/components';
+import { useCommands } from '../../../src/hooks/use-commands';
+import { useLocations } from '../../../src/hooks/use-master-data';
+import type { TextKey } from '../../../src/i18n';
+import { useSchemaForm } from '../../../src/lib';
 import { PositionPicker } from './PositionPicker';
 
 const MAX_REFERENCE_MARKER_COUNT = 40;

@@ -1,6 +1,6 @@
-import type { OrderListRow } from '../../src/db/order-list';
-import { joinMetaParts } from '../../src/lib';
-import type { OrderDetail } from '../../src/services/order-detail';
+import type { OrderListRow } from '../../../src/db/order-list';
+import { joinMetaParts } from '../../../src/lib';
+import type { OrderDetail } from '../../../src/services/order-detail';
 
 export function getArticleName({ articles }: OrderDetail, articleCode: string): string {
   return articles[articleCode]?.name ?? articleCode;

@@ -2,9 +2,9 @@ import { LOCATION_KINDS, type Location, type LocationKind } from '@stammweg/doma
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SelectInput } from '../../src/components';
-import { useLocations, useStoredLocation } from '../../src/hooks/use-master-data';
-import { joinMetaParts } from '../../src/lib';
+import { SelectInput } from '../../../src/components';
+import { useLocations, useStoredLocation } from '../../../src/hooks/use-master-data';
+import { joinMetaParts } from '../../../src/lib';
 import { PinPickerSheet, type NewLocation } from './PinPickerSheet';
 
 /** What a stored location and a new pin have in common. */

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, RowGroup } from '../../src/components';
+import { Button } from '../base/Button';
+import { RowGroup } from '../base/ContentCard';
 
 const COLLAPSED_ROW_COUNT = 4;
 

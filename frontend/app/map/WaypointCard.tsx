@@ -2,11 +2,11 @@ import { calculateCourse, type LatLng } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CORNER, createThemedStyles } from '../../../constants';
-import { AppText, Button, ContentCard, HStack, Icon, VStack } from '../../../src/components';
-import { useDevicePosition } from '../../../src/hooks/use-device-position';
-import { useFormatters } from '../../../src/lib';
-import { usePositionPrompt } from '../use-position-prompt';
+import { CORNER, createThemedStyles } from '../../constants';
+import { AppText, Button, ContentCard, HStack, Icon, VStack } from '../../src/components';
+import { useDevicePosition } from '../../src/hooks/use-device-position';
+import { useFormatters } from '../../src/lib';
+import { usePositionPrompt } from '../permissions/use-position-prompt';
 
 /** North is always up: the dial shows a bearing, not the device's heading. */
 function BearingDial({ bearingDegrees }: { bearingDegrees: number | undefined }): ReactElement {

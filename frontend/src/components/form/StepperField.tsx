@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SIZE, SPACE } from '../../constants';
-import { IconButton, QuantityField, type TextFieldProps } from '../../src/components';
-import { useScreenAdapters } from '../../src/device/screen-adapters-context';
-import { useFormatters } from '../../src/lib';
-import { readQuantityText } from './quantity-text';
+import { SIZE, SPACE } from '../../../constants';
+import { useScreenAdapters } from '../../device/screen-adapters-context';
+import { readQuantityText, useFormatters } from '../../lib';
+import { IconButton } from '../base/Button';
+import { QuantityField, type TextFieldProps } from './TextFields';
 
 interface StepperProps {
   unit?: Unit;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CORNER, createThemedStyles, ORDER_TYPE_APPEARANCE, SPACE } from '../../constants';
+import { CORNER, createThemedStyles, ORDER_TYPE_APPEARANCE, SPACE } from '../../../constants';
 import {
   AppText,
   HStack,
@@ -12,9 +12,9 @@ import {
   TouchTarget,
   useAsyncPress,
   VStack,
-} from '../../src/components';
-import type { OrderListRow } from '../../src/db/order-list';
-import { joinMetaParts, useFormatters } from '../../src/lib';
+} from '../../../src/components';
+import type { OrderListRow } from '../../../src/db/order-list';
+import { joinMetaParts, useFormatters } from '../../../src/lib';
 import { formatRowArticle } from './article-text';
 
 /** The type icon, with a dot while the order is unread. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ColumnGrid, DateField } from '../../src/components';
+import { ColumnGrid, DateField } from '../../../src/components';
 
 interface PlannedDateFieldsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

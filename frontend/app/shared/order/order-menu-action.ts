@@ -1,5 +1,5 @@
-import type { IconName } from '../../constants';
-import type { PressHandler } from '../../src/components';
+import type { IconName } from '../../../constants';
+import type { PressHandler } from '../../../src/components';
 
 /** An entry of an order's actions sheet, or its next step. */
 export interface OrderMenuAction {

@@ -17,7 +17,7 @@ import {
 import type { TextKey } from '../../../src/i18n';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
-import { getArticleName } from '../article-text';
+import { getArticleName } from './article-text';
 import { partitionStatusSteps } from './status-steps';
 
 /** Decorative: the status chip and the timeline say the same in words. */

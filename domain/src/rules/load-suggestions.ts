@@ -1,9 +1,6 @@
-import {
-  calculateOutstandingQuantity,
-  TYPICAL_LOAD_QUANTITY,
-  type Amount,
-  type OrderAggregate,
-} from '@stammweg/domain';
+import { TYPICAL_LOAD_QUANTITY, type Amount } from '../lib/quantity';
+import type { OrderAggregate } from '../model/order';
+import { calculateOutstandingQuantity } from './pile-balance';
 
 /** A driver takes a rest up to this share of a truck load along, instead of returning for it. */
 const TOLERATED_EXCESS = 0.15;
