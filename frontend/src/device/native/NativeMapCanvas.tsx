@@ -1,13 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { type MapPressEvent, type Region } from 'react-native-maps';
 import { MAP_METRICS } from '../../../constants/map-appearance';
 import { useFocusBounds, type MapBounds } from '../map-bounds';
-import { MapPin } from '../MapPin';
 import type { MapCanvasProps } from '../screen-adapters';
 import { MAP_PROVIDER, MAP_TYPES, toCoordinate } from './map-provider';
-import { NativeMapRoute } from './NativeMapRoute';
-import { StaticMarker } from './StaticMarker';
+import { NativeMapFeatures } from './NativeMapFeatures';
 
 const { focusPadding } = MAP_METRICS;
 const EDGE_PADDING = { top: focusPadding, right: focusPadding, bottom: focusPadding, left: focusPadding };
@@ -21,7 +20,7 @@ function toRegion([southWest, northEast]: MapBounds): Region {
   };
 }
 
-export function NativeMapCanvas(props: MapCanvasProps): ReactElement {
+function AttachedMap(props: MapCanvasProps): ReactElement {
   const { accessibilityLabel, layer, markers, routes, isInteractive, onMapPress, onMarkerPress } = props;
   const { topInset = 0 } = props;
   const bounds = useFocusBounds(props.focusPositions);
@@ -64,21 +63,14 @@ export function NativeMapCanvas(props: MapCanvasProps): ReactElement {
         onMapReady={() => setIsMapReady(true)}
         onPress={reportMapPress}
       >
-        {routes.map((route) => (
-          <NativeMapRoute key={route.id} route={route} />
-        ))}
-        {markers.map((marker) => (
-          <StaticMarker
-            key={[marker.id, marker.kind, marker.isSelected, marker.badgeCount].join()}
-            coordinate={toCoordinate(marker.position)}
-            title={marker.title}
-            zIndex={marker.isSelected ? 3 : 2}
-            onPress={() => onMarkerPress?.(marker.id)}
-          >
-            <MapPin marker={marker} />
-          </StaticMarker>
-        ))}
+        <NativeMapFeatures markers={markers} routes={routes} onMarkerPress={onMarkerPress} />
       </MapView>
     </View>
   );
+}
+
+/** Android detaches a covered screen, and a detached map misses the removal of its markers and routes. */
+export function NativeMapCanvas(props: MapCanvasProps): ReactElement | null {
+  const isDetached = !useIsFocused() && Platform.OS === 'android';
+  return isDetached ? null : <AttachedMap {...props} />;
 }
