@@ -33,6 +33,7 @@ async function showPhoneNumber(phoneNumber: string): Promise<void> {
 
 export const browserScreenAdapters: ScreenAdapters = {
   capturePhoto,
+  recoverInterruptedCapture: async () => null,
   readPosition,
   pickFile,
   openDeviceSettings: showSiteSettingsHint,

@@ -25,7 +25,7 @@ export function useTakePhoto(orderId: string): () => Promise<void> {
 
   return async () => {
     const earlyFix = readFix(EARLY_FIX_TIMEOUT_MS);
-    const capture = await capturePhoto();
+    const capture = await capturePhoto(orderId);
     if (capture.status === 'denied') return showPermissionNotice('photo');
     if (capture.status === 'cancelled') return;
 

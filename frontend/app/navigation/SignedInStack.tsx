@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { User } from '@stammweg/domain';
 import type { ReactElement } from 'react';
+import { usePhotoRecovery } from '../media/use-photo-recovery';
 import { MainTabs } from './MainTabs';
 import { STACK_SCREENS } from './route-registry';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -10,6 +11,8 @@ import { useStackScreenOptions } from './use-stack-screen-options';
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function SignedInStack({ user }: { user: User }): ReactElement {
+  usePhotoRecovery();
+
   return (
     <Stack.Navigator
       screenOptions={useStackScreenOptions()}

@@ -7,6 +7,12 @@ export type PhotoCaptureResult =
   /** `temporaryUri` is the resized JPEG, which the system may purge. */
   { status: 'captured'; temporaryUri: string } | { status: 'cancelled' } | { status: 'denied' };
 
+/** A photo that was taken while the system killed the app. */
+export interface InterruptedCapture {
+  orderId: string;
+  temporaryUri: string;
+}
+
 export type PositionResult =
   { status: 'found'; position: LatLng } | { status: 'denied' } | { status: 'unavailable' };
 
@@ -69,7 +75,9 @@ export interface MapCanvasProps {
 /** What the screens need from the device. */
 export interface ScreenAdapters {
   /** Asks for the camera permission if it has not been decided. */
-  capturePhoto: () => Promise<PhotoCaptureResult>;
+  capturePhoto: (orderId: string) => Promise<PhotoCaptureResult>;
+  /** Returns each capture only once. */
+  recoverInterruptedCapture: () => Promise<InterruptedCapture | null>;
   /** Without `mayRequestPermission`, an undecided permission counts as denied. */
   readPosition: (options: { mayRequestPermission: boolean; timeoutMs: number }) => Promise<PositionResult>;
   /** Resolves to null if the user cancels. */

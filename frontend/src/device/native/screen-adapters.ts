@@ -6,7 +6,7 @@ import { openSettings, openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import type { PickedFile, ScreenAdapters } from '../screen-adapters';
 import { AndroidDatePicker } from './AndroidDatePicker';
-import { capturePhoto } from './camera';
+import { capturePhoto, recoverInterruptedCapture } from './camera';
 import { IosDatePicker } from './IosDatePicker';
 import { NativeMapCanvas } from './NativeMapCanvas';
 import { getLanguageTags } from './portable-adapters';
@@ -36,6 +36,7 @@ async function dialPhoneNumber(phoneNumber: string): Promise<void> {
 
 export const nativeScreenAdapters: ScreenAdapters = {
   capturePhoto,
+  recoverInterruptedCapture,
   readPosition,
   pickFile,
   openDeviceSettings: openSettings,

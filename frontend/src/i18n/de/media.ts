@@ -8,6 +8,7 @@ export const media: typeof english = {
   emptyTitle: 'Noch keine Fotos',
   emptyMessage: 'Hier erscheinen Fotos von Poltern, Fuhren und Wegen.',
   limitReached: 'Dieser Auftrag hat {{limit}} Fotos. Mehr sind nicht möglich.',
+  recovered: 'Die App wurde beendet, während die Kamera geöffnet war. Ihr Foto ist gespeichert.',
   uploadState: { pending: 'Ausstehend', uploaded: 'Hochgeladen', failed: 'Fehlgeschlagen' },
   uploadCount: {
     pending: '{{photoCount}} ausstehend',

@@ -6,6 +6,7 @@ export const media = {
   emptyTitle: 'No photos yet',
   emptyMessage: 'Photos of piles, loads and tracks appear here.',
   limitReached: 'This order has {{limit}} photos, the most that it can hold.',
+  recovered: 'The app was closed while the camera was open. Your photo has been saved.',
   uploadState: { pending: 'Pending', uploaded: 'Uploaded', failed: 'Failed' },
   uploadCount: {
     pending: '{{photoCount}} pending',
