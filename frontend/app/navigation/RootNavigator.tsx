@@ -3,7 +3,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../constants';
-import { BrandMark, EmptyView, OverlayProvider, ScreenFrame } from '../../src/components';
+import { AppText, BrandMark, EmptyView, OverlayProvider, ScreenFrame } from '../../src/components';
 import { useScreenAdapters } from '../../src/device/screen-adapters-context';
 import { useSession, useSessionCommands } from '../../src/hooks/use-session';
 import { useSettings } from '../../src/hooks/use-settings';
@@ -32,7 +32,7 @@ export function LaunchView(): ReactElement {
 
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
-  const { status, user } = useSession();
+  const { status, user, startError } = useSession();
   const { retryStart } = useSessionCommands();
   const theme = useNavigationTheme();
   useLanguageSetting();
@@ -48,6 +48,9 @@ export function RootNavigator(): ReactElement {
           message={t('account.startFailure.message')}
           action={{ label: t('common.button.retry'), onPress: retryStart }}
         />
+        <AppText variant="caption" align="center" selectable>
+          {t('account.startFailure.detail', { detail: startError })}
+        </AppText>
       </ScreenFrame>
     );
   }

@@ -11,6 +11,7 @@ export const account: typeof english = {
     title: 'Die Daten auf diesem Gerät ließen sich nicht öffnen',
     message:
       'Geben Sie Speicher frei und versuchen Sie es erneut. Löschen Sie die App nicht: Nicht Gesendetes ginge verloren.',
+    detail: 'Für den Support: {{detail}}',
   },
   email: 'E-Mail-Adresse',
   newPassword: 'Neues Passwort',

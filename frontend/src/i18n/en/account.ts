@@ -10,6 +10,7 @@ export const account = {
   startFailure: {
     title: 'The data on this device could not be opened',
     message: 'Free up some storage and try again. Do not uninstall the app: unsent work would be lost.',
+    detail: 'For support: {{detail}}',
   },
   email: 'E-mail address',
   newPassword: 'New password',
