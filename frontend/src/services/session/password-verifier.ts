@@ -7,7 +7,9 @@ const SALT_BYTE_COUNT = 16;
 /** 8 MiB. Hermes has no JIT compiler, so a higher cost would make an offline sign-in take too long. */
 const SCRYPT_COST = { N: 2 ** 13, r: 8, p: 1 };
 /** The hash yields to the event loop at this interval, so that the screen stays responsive. */
-const TIME_SLICE_MS = 8;
+const SAVE_TIME_SLICE_MS = 8;
+/** React Native resumes only with the next frame, so a user who waits for the hash gets fewer yields. */
+const CHECK_TIME_SLICE_MS = 200;
 
 interface StoredVerifier {
   userId: string;
@@ -16,10 +18,13 @@ interface StoredVerifier {
   hash: string;
 }
 
-async function hashPassword(password: string, salt: string, cost: StoredVerifier['cost']): Promise<string> {
-  return bytesToHex(
-    await scryptAsync(password.normalize('NFKC'), salt, { ...cost, asyncTick: TIME_SLICE_MS }),
-  );
+async function hashPassword(
+  password: string,
+  salt: string,
+  cost: StoredVerifier['cost'],
+  timeSliceMs: number,
+): Promise<string> {
+  return bytesToHex(await scryptAsync(password.normalize('NFKC'), salt, { ...cost, asyncTick: timeSliceMs }));
 }
 
 /** The last user's salted password hash in the secure store, for signing in offline. */
@@ -36,7 +41,7 @@ export class PasswordVerifier {
     return this.enqueueOperation(async () => {
       await precedingWork;
       const salt = bytesToHex(this.adapters.getSecureRandomBytes(SALT_BYTE_COUNT));
-      const hash = await hashPassword(password, salt, SCRYPT_COST);
+      const hash = await hashPassword(password, salt, SCRYPT_COST, SAVE_TIME_SLICE_MS);
       const verifier: StoredVerifier = { userId, cost: SCRYPT_COST, salt, hash };
       await this.adapters.secureStore.setItem(VERIFIER_KEY, JSON.stringify(verifier));
     });
@@ -48,9 +53,8 @@ export class PasswordVerifier {
       const text = await this.adapters.secureStore.getItem(VERIFIER_KEY);
       const verifier = text === null ? null : (JSON.parse(text) as StoredVerifier);
       if (verifier?.userId !== userId) return 'unknown';
-      return (await hashPassword(password, verifier.salt, verifier.cost)) === verifier.hash
-        ? 'valid'
-        : 'invalid';
+      const hash = await hashPassword(password, verifier.salt, verifier.cost, CHECK_TIME_SLICE_MS);
+      return hash === verifier.hash ? 'valid' : 'invalid';
     });
   }
 
