@@ -14,6 +14,8 @@ export function ScreenBoundary({ onBack, children }: ScreenBoundaryProps): React
   return (
     <View
       aria-hidden={!isFocused}
+      // Without it, each change of `aria-hidden` detaches and reattaches the native children.
+      collapsable={false}
       testID={isFocused ? 'focused-screen' : 'covered-screen'}
       style={styles.screen}
     >

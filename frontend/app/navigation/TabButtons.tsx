@@ -55,7 +55,14 @@ export function CompactTabButton({ tab, isSelected, onPress, style }: TabButtonP
           <CountBadge count={count} />
         </View>
       </View>
-      <AppText variant="micro" color={color} align="center" numberOfLines={maxLineCount} adjustsFontSizeToFit>
+      <AppText
+        variant="micro"
+        color={color}
+        align="center"
+        numberOfLines={maxLineCount}
+        adjustsFontSizeToFit
+        style={styles.compactLabel}
+      >
         {label}
       </AppText>
     </TabTarget>
@@ -85,6 +92,8 @@ export function SidebarTabButton({ tab, isSelected, onPress }: TabButtonProps): 
 
 const useStyles = createThemedStyles((palette) => ({
   compactButton: { alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: 6 },
+  // A fixed line height does not shrink, so iOS would reduce a label that is slightly too high to its minimum.
+  compactLabel: { lineHeight: undefined },
   indicator: {
     width: 52,
     height: 30,

@@ -29,7 +29,14 @@ export function ColumnGrid({
   const columnWidth = columnCount === 1 ? '100%' : availableWidth / columnCount;
   const cells = Children.toArray(children).filter(isValidElement);
   return (
-    <HStack isWrapping gap={gap} align="stretch" onLayout={onLayout} style={{ opacity: width > 0 ? 1 : 0 }}>
+    <HStack
+      isWrapping
+      gap={gap}
+      align="stretch"
+      collapsable={false}
+      onLayout={onLayout}
+      style={{ opacity: width > 0 ? 1 : 0 }}
+    >
       {cells.map((cell) => (
         <View key={cell.key} style={{ width: columnWidth }}>
           {cell}

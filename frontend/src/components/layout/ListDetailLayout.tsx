@@ -5,6 +5,7 @@ import Animated, { FadeInRight } from 'react-native-reanimated';
 import { createThemedStyles } from '../../../constants';
 import { useAndroidBack, useLayoutSize } from '../../lib';
 import { BackActionContext } from './back-action-context';
+import { BackSwipeEdge } from './BackSwipeEdge';
 import { InsetBoundary } from './InsetBoundary';
 
 const SLIDE_IN_ANIMATION = FadeInRight.duration(120);
@@ -42,6 +43,7 @@ export function ListDetailLayout({
     <View style={styles.panes}>
       <View
         aria-hidden={isListCovered}
+        collapsable={false}
         testID={isListCovered ? 'covered-screen' : 'list-pane'}
         style={hasTwoPanes ? styles.listPane : styles.fill}
       >
@@ -62,6 +64,7 @@ export function ListDetailLayout({
               {detail || placeholder}
             </BackActionContext>
           </InsetBoundary>
+          {isListCovered && <BackSwipeEdge onBack={onCloseDetail} />}
         </Animated.View>
       )}
     </View>

@@ -40,6 +40,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
         aria-label={label}
         aria-modal={!isCovered}
         aria-hidden={isCovered}
+        collapsable={false}
+        onAccessibilityEscape={onClose}
         style={styles.layer}
       >
         <Pressable
