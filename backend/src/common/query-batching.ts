@@ -1,7 +1,8 @@
 import DataLoader from 'dataloader';
 import type { Database } from './database';
 
-const MAX_BATCH_SIZE = 1_000;
+/** A full page of orders becomes four queries, which PostgreSQL answers in parallel. */
+const MAX_BATCH_SIZE = 250;
 
 /**
  * Returns a query for one key. Its calls within one turn of the event loop share one call of `queryAll`,

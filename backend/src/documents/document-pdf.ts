@@ -15,9 +15,6 @@ type Pdf = PDFKit.PDFDocument;
 const REGULAR_FONT = require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
 const BOLD_FONT = require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
 
-/** Tabular figures, because kerning would tuck a decimal point under the digit beside it. */
-const FONT_FEATURES: PDFKit.Mixins.OpenTypeFeatures[] = ['tnum'];
-
 const COLORS = {
   text: '#1E293B',
   secondary: '#475569',
@@ -65,11 +62,19 @@ function applyStyle(pdf: Pdf, style: TextStyle): Pdf {
   return pdf.font(font).fontSize(size).fillColor(color).lineGap(1.5);
 }
 
+/**
+ * Tabular figures, where kerning would tuck a decimal point under the digit beside it. Other text gets no
+ * features, because pdfkit caches the layout of words only without them.
+ */
+function selectFontFeatures(text: string): PDFKit.Mixins.OpenTypeFeatures[] | undefined {
+  return /\d[.,]/.test(text) ? ['tnum'] : undefined;
+}
+
 function measureColumns(pdf: Pdf, columns: Column[]): number {
   const heights = columns.map(({ width, blocks }) =>
     blocks.reduce(
       (sum, { text, style }) =>
-        sum + applyStyle(pdf, style).heightOfString(text, { width, features: FONT_FEATURES }),
+        sum + applyStyle(pdf, style).heightOfString(text, { width, features: selectFontFeatures(text) }),
       0,
     ),
   );
@@ -79,12 +84,14 @@ function measureColumns(pdf: Pdf, columns: Column[]): number {
 /** Only the last column may run on to another page. */
 function drawColumns(pdf: Pdf, top: number, columns: Column[]): void {
   const firstPage = pdf.page;
+  let bottom = top;
   for (const { x, width, align, blocks } of columns) {
     pdf.y = top;
     for (const { text, style } of blocks)
-      applyStyle(pdf, style).text(text, x, pdf.y, { width, align, features: FONT_FEATURES });
+      applyStyle(pdf, style).text(text, x, pdf.y, { width, align, features: selectFontFeatures(text) });
+    bottom = Math.max(bottom, pdf.y);
   }
-  if (pdf.page === firstPage) pdf.y = top + measureColumns(pdf, columns);
+  if (pdf.page === firstPage) pdf.y = bottom;
 }
 
 function drawRule(pdf: Pdf, color: string): void {

@@ -8,7 +8,8 @@ import { HubError } from '../common/errors';
 import { listVisibleOrders } from '../orders/order-read-service';
 import { findDocument, listDocumentPage, type RevisionKey, type StoredDocument } from './document-repository';
 
-const EXPORT_PAGE_SIZE = 500;
+/** Also the number of files that are open at once. */
+const EXPORT_PAGE_SIZE = 100;
 /** An export holds every organisation's documents. */
 const PRIVATE_DIRECTORY_MODE = 0o700;
 
@@ -42,23 +43,25 @@ export async function requireVisibleDocument(
   return document;
 }
 
+function writeDocumentFile(outputDirectory: string, document: StoredDocument): Promise<void> {
+  // An order can have had a freight order with each of several hauliers.
+  const suffix = createHash('sha256')
+    .update(document.orderId + document.documentId)
+    .digest('hex')
+    .slice(0, 8);
+  return writeFile(
+    path.join(outputDirectory, `${buildFileName(document)}-${suffix}.eldat`),
+    document.eldatText,
+  );
+}
+
 /** Writes every stored revision into `outputDirectory`, and returns how many there are. */
 export async function exportDocuments(database: Database, outputDirectory: string): Promise<number> {
   await mkdir(outputDirectory, { recursive: true, mode: PRIVATE_DIRECTORY_MODE });
   let documentCount = 0;
   let page = await listDocumentPage(database, undefined, EXPORT_PAGE_SIZE);
   while (page.length > 0) {
-    for (const document of page) {
-      // An order can have had a freight order with each of several hauliers.
-      const suffix = createHash('sha256')
-        .update(document.orderId + document.documentId)
-        .digest('hex')
-        .slice(0, 8);
-      await writeFile(
-        path.join(outputDirectory, `${buildFileName(document)}-${suffix}.eldat`),
-        document.eldatText,
-      );
-    }
+    await Promise.all(page.map((document) => writeDocumentFile(outputDirectory, document)));
     documentCount += page.length;
     page = await listDocumentPage(database, page.at(-1), EXPORT_PAGE_SIZE);
   }

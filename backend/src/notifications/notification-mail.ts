@@ -4,17 +4,28 @@ import type { MailMessage } from '../mail/mail-service';
 import type { PendingNotification, Recipient } from './notification-repository';
 import type { NotificationKind } from './order-notifications';
 
-interface NotificationTexts {
-  locale: string;
+interface LocaleFormats {
+  numberFormat: Intl.NumberFormat;
+  dateFormat: Intl.DateTimeFormat;
+}
+
+interface NotificationTexts extends LocaleFormats {
   titles: Record<NotificationKind, string>;
   formatBundleSubject: (orderCount: number) => string;
   pieces: string;
   footer: string;
 }
 
+function createLocaleFormats(locale: string): LocaleFormats {
+  return {
+    numberFormat: new Intl.NumberFormat(locale),
+    dateFormat: new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' }),
+  };
+}
+
 const TEXTS: Record<Language, NotificationTexts> = {
   en: {
-    locale: 'en-GB',
+    ...createLocaleFormats('en-GB'),
     titles: {
       fellingOrder: 'New felling order',
       assigned: 'New freight order, please accept or decline',
@@ -31,7 +42,7 @@ const TEXTS: Record<Language, NotificationTexts> = {
     footer: 'Open Stammweg for the details. You can switch these e-mails off in Settings.',
   },
   de: {
-    locale: 'de-DE',
+    ...createLocaleFormats('de-DE'),
     titles: {
       fellingOrder: 'Neuer Einschlagsauftrag',
       assigned: 'Neuer Transportauftrag, bitte annehmen oder ablehnen',
@@ -51,16 +62,14 @@ const TEXTS: Record<Language, NotificationTexts> = {
 };
 
 /** Mail passes through other people's servers, so it holds no notes, descriptions or people's names. */
-function describeOrder(notification: PendingNotification, { locale, pieces }: NotificationTexts): string {
+function describeOrder(
+  notification: PendingNotification,
+  { numberFormat, dateFormat, pieces }: NotificationTexts,
+): string {
   const { kind, number, locationName, quantity, unit, plannedStart, plannedEnd } = notification;
   if (kind === 'withdrawn') return number;
-  const parts = [
-    number,
-    locationName,
-    `${quantity.toLocaleString(locale)} ${unit === 'pcs' ? pieces : unit}`,
-  ];
+  const parts = [number, locationName, `${numberFormat.format(quantity)} ${unit === 'pcs' ? pieces : unit}`];
   if (plannedStart && plannedEnd) {
-    const dateFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' });
     parts.push(dateFormat.formatRange(new Date(plannedStart), new Date(plannedEnd)));
   }
   return parts.join(' · ').replace(/\s+/g, ' ');
