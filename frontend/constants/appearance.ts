@@ -1,6 +1,6 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { OrderStatus, OrderType, SyncState } from '@stammweg/domain';
+import type { DisplayStatus, OrderType, SyncState } from '@stammweg/domain';
 import type { ColorTone } from './palette';
 
 export type IoniconName = keyof typeof Ionicons.glyphMap;
@@ -13,7 +13,7 @@ export interface Appearance {
   icon: IconName;
 }
 
-export const STATUS_APPEARANCE: Record<OrderStatus, Appearance> = {
+export const STATUS_APPEARANCE: Record<DisplayStatus, Appearance> = {
   draft: { tone: 'grey', icon: 'create-outline' },
   sent: { tone: 'amber', icon: 'paper-plane-outline' },
   received: { tone: 'amber', icon: 'mail-open-outline' },
@@ -28,9 +28,8 @@ export const STATUS_APPEARANCE: Record<OrderStatus, Appearance> = {
   delivered: { tone: 'green', icon: 'flag-outline' },
   closed: { tone: 'grey', icon: 'checkmark-done-outline' },
   cancelled: { tone: 'red', icon: 'close-circle-outline' },
+  split: { tone: 'grey', icon: 'git-branch-outline' },
 };
-
-export const SPLIT_APPEARANCE: Appearance = { tone: 'grey', icon: 'git-branch-outline' };
 
 export const ORDER_TYPE_APPEARANCE: Record<OrderType, Appearance> = {
   felling: { tone: 'green', icon: 'material:pine-tree-variant-outline' },

@@ -142,6 +142,24 @@ test('the parts of a split draft stay on the device', async () => {
   expect(await listHubOrderIds()).toEqual([]);
 });
 
+test('a split parent is counted as split, not under its stored status', async () => {
+  const { device, orderId } = await saveDraft();
+  await device.submitChanges(buildSplit(orderId));
+
+  expect(await device.services.queries.countOrdersByFacet('displayStatus', {})).toEqual({
+    draft: 2,
+    split: 1,
+  });
+});
+
+test('a split parent is listed as split, not under its stored status', async () => {
+  const { device, orderId } = await saveDraft();
+  await device.submitChanges(buildSplit(orderId));
+
+  expect(await device.listOrderIds({ displayStatuses: ['split'] })).toEqual([orderId]);
+  expect(await device.listOrderIds({ displayStatuses: ['draft'] })).toHaveLength(2);
+});
+
 test('sending one part of a split draft sends its parent and its sibling', async () => {
   const { device, orderId } = await saveDraft();
   const split = buildSplit(orderId);

@@ -61,3 +61,13 @@ export type OrderAction = (typeof ORDER_ACTIONS)[number];
 export function isEndedStatus(status: OrderStatus): boolean {
   return status === 'closed' || status === 'cancelled';
 }
+
+export const OPEN_STATUSES = ORDER_STATUSES.filter((status) => !isEndedStatus(status));
+
+export const DISPLAY_STATUSES = [...ORDER_STATUSES, 'split'] as const;
+export type DisplayStatus = (typeof DISPLAY_STATUSES)[number];
+
+/** A split parent keeps its stored status, but users see it as `split` until it has ended. */
+export function getDisplayStatus(order: { status: OrderStatus; isContainer: boolean }): DisplayStatus {
+  return order.isContainer && !isEndedStatus(order.status) ? 'split' : order.status;
+}

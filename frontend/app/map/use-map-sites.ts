@@ -1,4 +1,4 @@
-import { isEndedStatus, ORDER_STATUSES, type Location, type LocationKind } from '@stammweg/domain';
+import { OPEN_STATUSES, type Location, type LocationKind } from '@stammweg/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ORDER_TYPE_APPEARANCE, type Appearance } from '../../constants';
@@ -7,10 +7,7 @@ import { useMapLocations } from '../../src/hooks/use-master-data';
 import { useOrderCountsByLocation } from '../../src/hooks/use-orders';
 import { joinMetaParts } from '../../src/lib';
 
-export const OPEN_ORDERS_FILTER: OrderFilter = {
-  statuses: ORDER_STATUSES.filter((status) => !isEndedStatus(status)),
-  excludeContainers: true,
-};
+export const OPEN_ORDERS_FILTER: OrderFilter = { statuses: OPEN_STATUSES, excludeContainers: true };
 
 const LOCATION_KIND_APPEARANCE: Record<LocationKind, Appearance> = {
   harvestSite: ORDER_TYPE_APPEARANCE.felling,

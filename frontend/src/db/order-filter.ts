@@ -1,4 +1,11 @@
-import { ORDER_STATUSES, type OrderAction, type OrderStatus, type OrderType } from '@stammweg/domain';
+import {
+  OPEN_STATUSES,
+  ORDER_STATUSES,
+  type DisplayStatus,
+  type OrderAction,
+  type OrderStatus,
+  type OrderType,
+} from '@stammweg/domain';
 import { buildMasterSubquery } from './master-records';
 import { VISIBLE_AGGREGATE } from './order-aggregates';
 import {
@@ -15,6 +22,8 @@ export interface OrderFilter {
   search?: string;
   ids?: readonly string[];
   statuses?: readonly OrderStatus[];
+  /** As `statuses`, but compares with `getDisplayStatus`. */
+  displayStatuses?: readonly DisplayStatus[];
   type?: OrderType;
   /** Matches any line or pile. */
   articleCode?: string;
@@ -44,11 +53,23 @@ export interface OrderFilter {
   hasUnreleasedTimber?: boolean;
 }
 
+/** Lists the statuses, so that SQLite can use their index instead of scanning the ended orders. */
+const IS_OPEN_CONTAINER = `r.status IN (${OPEN_STATUSES.map((status) => `'${status}'`).join()}) AND r.is_container = 1`;
+
+function buildDisplayStatusCondition(statuses: readonly DisplayStatus[] = []): SqlCondition | null {
+  if (statuses.length === 0) return null;
+  return joinConditions('OR', [
+    buildCondition(`r.status ${IN_LIST} AND NOT (${IS_OPEN_CONTAINER})`, statuses),
+    buildFlagCondition(IS_OPEN_CONTAINER, statuses.includes('split')),
+  ]);
+}
+
 /** Builds the condition on the `order_rows` row `r`. */
 export function buildOrderCondition(filter: OrderFilter): SqlCondition {
   return joinConditions('AND', [
     buildCondition(`r.id ${IN_LIST}`, filter.ids),
     buildCondition(`r.status ${IN_LIST}`, filter.statuses?.length ? filter.statuses : undefined),
+    buildDisplayStatusCondition(filter.displayStatuses),
     buildCondition('r.type = ?', filter.type),
     buildCondition(
       `r.article_code = ?

@@ -115,13 +115,29 @@ async function countOrdersByArticle(sql: SqlSession, filter: OrderFilter): Promi
   return counts;
 }
 
-export type OrderFacet = 'status' | 'type' | 'article';
+/** Counts by stored status, which an index covers, and then moves the few open split parents to `split`. */
+async function countOrdersByDisplayStatus(
+  sql: SqlSession,
+  filter: OrderFilter,
+): Promise<Record<string, number>> {
+  const counts = await countOrdersByColumn(sql, 'status', { ...filter, displayStatuses: [] });
+  const splitCounts = await countOrdersByColumn(sql, 'status', { ...filter, displayStatuses: ['split'] });
+  for (const [status, splitCount] of Object.entries(splitCounts)) {
+    counts[status] = (counts[status] ?? 0) - splitCount;
+    counts.split = (counts.split ?? 0) + splitCount;
+  }
+  return Object.fromEntries(Object.entries(counts).filter(([, orderCount]) => orderCount > 0));
+}
 
+export type OrderFacet = 'displayStatus' | 'type' | 'article';
+
+/** The `displayStatus` facet ignores `filter.displayStatuses`. */
 export function countOrdersByFacet(
   sql: SqlSession,
   facet: OrderFacet,
   filter: OrderFilter,
 ): Promise<Record<string, number>> {
+  if (facet === 'displayStatus') return countOrdersByDisplayStatus(sql, filter);
   return facet === 'article' ? countOrdersByArticle(sql, filter) : countOrdersByColumn(sql, facet, filter);
 }
 

@@ -1,7 +1,7 @@
 import { listParties, type OrderAction, type OrderStatus } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SPLIT_APPEARANCE, STATUS_APPEARANCE, SYNC_STATE_APPEARANCE } from '../../../constants';
+import { STATUS_APPEARANCE, SYNC_STATE_APPEARANCE } from '../../../constants';
 import { Banner, Button } from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
@@ -98,7 +98,7 @@ export function OrderBanners({ detail }: DetailProps): ReactElement {
       {detail.availableActions.includes('reviewLateWork') && <ReviewBanner orderId={order.id} />}
       <InterruptionBanner detail={detail} />
       <DeliveryBanner detail={detail} />
-      {order.isContainer && <Banner {...SPLIT_APPEARANCE} message={t('orders.banner.split')} />}
+      {order.isContainer && <Banner {...STATUS_APPEARANCE.split} message={t('orders.banner.split')} />}
       {isSharedReader && order.sharedWithOrgIds.length > 0 && (
         <Banner icon="eye-outline" message={t('orders.banner.shared', { name: detail.organisation?.name })} />
       )}

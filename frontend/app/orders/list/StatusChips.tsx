@@ -1,4 +1,4 @@
-import { ORDER_STATUSES, type OrderStatus } from '@stammweg/domain';
+import { DISPLAY_STATUSES, type DisplayStatus } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChip } from '../../../src/components';
@@ -8,19 +8,19 @@ import { useStatusCounts } from './use-status-counts';
 /** One counted chip for each status that is selected or has matching orders. */
 export function StatusChips({ baseFilter, selection, onChange }: FilterControlProps): ReactElement {
   const { t } = useTranslation();
-  const { statuses: selectedStatuses = [] } = selection;
+  const { displayStatuses: selectedStatuses = [] } = selection;
   const { countsByStatus } = useStatusCounts({ baseFilter, selection });
 
-  function toggleStatus(status: OrderStatus): void {
+  function toggleStatus(status: DisplayStatus): void {
     const statuses = selectedStatuses.includes(status)
       ? selectedStatuses.filter((selectedStatus) => selectedStatus !== status)
       : [...selectedStatuses, status];
-    onChange({ ...selection, statuses: statuses.length > 0 ? statuses : undefined });
+    onChange({ ...selection, displayStatuses: statuses.length > 0 ? statuses : undefined });
   }
 
   return (
     <>
-      {ORDER_STATUSES.filter((status) => status in countsByStatus || selectedStatuses.includes(status)).map(
+      {DISPLAY_STATUSES.filter((status) => status in countsByStatus || selectedStatuses.includes(status)).map(
         (status) => (
           <ChoiceChip
             key={status}

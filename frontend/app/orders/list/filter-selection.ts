@@ -3,7 +3,7 @@ import type { OrderFilter } from '../../../src/db/order-filter';
 /** The filters that the user has set. A filter that is not set is undefined. */
 export type FilterSelection = Pick<
   OrderFilter,
-  'statuses' | 'type' | 'articleCode' | 'dateFrom' | 'dateTo' | 'isUnread'
+  'displayStatuses' | 'type' | 'articleCode' | 'dateFrom' | 'dateTo' | 'isUnread'
 >;
 
 export interface FilterControlProps {

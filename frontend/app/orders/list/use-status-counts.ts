@@ -13,10 +13,13 @@ export function useStatusCounts({
   baseFilter,
   selection,
 }: Pick<FilterControlProps, 'baseFilter' | 'selection'>): StatusCounts {
-  const { statuses, ...otherFilters } = selection;
-  const { data: countsByStatus } = useOrderFacetCounts('status', applySelection(baseFilter, otherFilters));
+  const { displayStatuses, ...otherFilters } = selection;
+  const { data: countsByStatus } = useOrderFacetCounts(
+    'displayStatus',
+    applySelection(baseFilter, otherFilters),
+  );
   if (!countsByStatus) return { countsByStatus: {}, matchCount: undefined };
-  const listedStatuses: readonly string[] = statuses ?? Object.keys(countsByStatus);
+  const listedStatuses: readonly string[] = displayStatuses ?? Object.keys(countsByStatus);
   const matchCount = listedStatuses.reduce((sum, status) => sum + (countsByStatus[status] ?? 0), 0);
   return { countsByStatus, matchCount };
 }

@@ -1,3 +1,4 @@
+import { getDisplayStatus, RETURN_ACTIONS } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,10 +36,10 @@ export function OrderTypeIcon({ order, size }: { order: OrderListRow; size?: num
 export function OrderStatusChips({ order }: { order: OrderListRow }): ReactElement {
   const { t } = useTranslation();
   const { status, lastAction } = order;
-  const isReturned = status === 'draft' && (lastAction === 'decline' || lastAction === 'expire');
+  const isReturned = status === 'draft' && lastAction !== null && RETURN_ACTIONS.includes(lastAction);
   return (
     <>
-      <StatusChip status={status} isContainer={order.isContainer} />
+      <StatusChip status={getDisplayStatus(order)} />
       {isReturned && <ToneChip tone="amber" label={t(`common.event.${lastAction}`)} />}
       {order.needsReview && <ToneChip tone="amber" icon="flag" label={t('orders.list.needsReview')} />}
     </>

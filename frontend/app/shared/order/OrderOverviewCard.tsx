@@ -1,4 +1,4 @@
-import { sumAmountsByUnit, type Order } from '@stammweg/domain';
+import { getDisplayStatus, sumAmountsByUnit, type Order } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -62,7 +62,7 @@ export function OrderOverviewCard({ detail }: { detail: OrderDetail }): ReactEle
         </VStack>
       </HStack>
       <HStack justify="space-between" isWrapping>
-        <StatusChip status={order.status} isContainer={order.isContainer} />
+        <StatusChip status={getDisplayStatus(order)} />
         <SyncStateMark syncState={detail.syncState} />
       </HStack>
       <StatusProgress order={order} />

@@ -1,4 +1,4 @@
-import { isEndedStatus, type OrderStatus, type SyncState } from '@stammweg/domain';
+import type { DisplayStatus, SyncState } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +6,6 @@ import {
   CORNER,
   createThemedStyles,
   SPACE,
-  SPLIT_APPEARANCE,
   STATUS_APPEARANCE,
   SYNC_STATE_APPEARANCE,
   usePalette,
@@ -38,17 +37,8 @@ export function ToneChip({ label, tone = 'grey', icon }: ToneChipProps): ReactEl
   );
 }
 
-interface StatusChipProps {
-  status: OrderStatus;
-  /** A split parent shows as "Split" until it has ended. */
-  isContainer?: boolean;
-}
-
-export function StatusChip({ status, isContainer }: StatusChipProps): ReactElement {
+export function StatusChip({ status }: { status: DisplayStatus }): ReactElement {
   const { t } = useTranslation();
-  if (isContainer && !isEndedStatus(status)) {
-    return <ToneChip label={t('common.status.split')} {...SPLIT_APPEARANCE} />;
-  }
   return <ToneChip label={t(`common.status.${status}`)} {...STATUS_APPEARANCE[status]} />;
 }
 

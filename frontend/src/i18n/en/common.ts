@@ -1,9 +1,9 @@
 import type {
   CompassPoint,
+  DisplayStatus,
   LocationKind,
   OrderAction,
   OrderFieldName,
-  OrderStatus,
   Role,
   SyncState,
   Unit,
@@ -55,7 +55,7 @@ export const common = {
     closed: 'Closed',
     cancelled: 'Cancelled',
     split: 'Split',
-  } satisfies Record<OrderStatus | 'split', string>,
+  } satisfies Record<DisplayStatus, string>,
   syncState: {
     local: 'On this device',
     queued: 'Queued',
