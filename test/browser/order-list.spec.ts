@@ -159,6 +159,20 @@ test('a new order arrives unread, and opening it marks it as read', async ({ sce
   await expect(page.getByRole('img', { name: 'Felling order', exact: true })).toBeVisible();
 });
 
+test('the order that a tablet in portrait preselects stays unread', async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.forester, { size: 'portrait' });
+  const unreadRows = getOrderRows(page).filter({ has: page.getByRole('img', { name: 'Unread' }) });
+  await openTab(page, 'Orders');
+  await scenario.createFellingOrder();
+  await getOrderOverview(page).waitFor();
+  await scenario.createFellingOrder({ locationId: scenario.locations.pickup.id });
+  await expect(unreadRows).toHaveCount(2);
+
+  await getOrderRows(page).filter({ hasText: 'Eichberg' }).click();
+
+  await expect(unreadRows).toHaveText([/Müllerschlag/]);
+});
+
 test('the table on a tablet sorts by a column in both directions', async ({ scenario, openApp }) => {
   await createThreeOrders(scenario);
   const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });

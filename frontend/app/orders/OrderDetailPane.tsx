@@ -27,18 +27,25 @@ import { useCommonActions } from './detail/use-common-actions';
 
 interface LoadedOrderPaneProps extends Pick<TitleBarProps, 'actions' | 'onBack'> {
   detail: OrderDetail;
+  marksAsRead: boolean;
   onRemoved: () => void;
 }
 
-function useMarkAsRead({ aggregate: { order }, isUnread }: OrderDetail): void {
+function useMarkAsRead({ aggregate: { order }, isUnread }: OrderDetail, isEnabled: boolean): void {
   const { markOrderRead } = useCommands();
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (isFocused && isUnread) markOrderRead(order.id).catch(showErrorToast);
-  }, [isFocused, isUnread, markOrderRead, order.id, order.version]);
+    if (isEnabled && isFocused && isUnread) markOrderRead(order.id).catch(showErrorToast);
+  }, [isEnabled, isFocused, isUnread, markOrderRead, order.id, order.version]);
 }
 
-function LoadedOrderPane({ detail, actions, onBack, onRemoved }: LoadedOrderPaneProps): ReactElement {
+function LoadedOrderPane({
+  detail,
+  marksAsRead,
+  actions,
+  onBack,
+  onRemoved,
+}: LoadedOrderPaneProps): ReactElement {
   const { order } = detail.aggregate;
   const { formatOrderType } = useFormatters();
   const [openSheet, setOpenSheet] = useState<'schedule' | 'statusUpdate' | null>(null);
@@ -50,7 +57,7 @@ function LoadedOrderPane({ detail, actions, onBack, onRemoved }: LoadedOrderPane
     onStatusUpdate: () => setOpenSheet('statusUpdate'),
     onDeleted: onRemoved,
   });
-  useMarkAsRead(detail);
+  useMarkAsRead(detail, marksAsRead);
 
   return (
     <ScreenFrame
@@ -82,6 +89,8 @@ function LoadedOrderPane({ detail, actions, onBack, onRemoved }: LoadedOrderPane
 
 interface OrderDetailPaneProps {
   orderId: string;
+  /** The screen selected the order, not the user, so it stays unread. */
+  isPreselected?: boolean;
   /** Adds a close button on a tablet, and a back button on a phone. */
   onClose?: () => void;
   /** Runs after the user deleted or declined the order. Defaults to `onClose`, or else to going back. */
@@ -90,6 +99,7 @@ interface OrderDetailPaneProps {
 
 export function OrderDetailPane({
   orderId,
+  isPreselected = false,
   onClose,
   onRemoved = onClose,
 }: OrderDetailPaneProps): ReactElement {
@@ -107,6 +117,8 @@ export function OrderDetailPane({
         <LoadedOrderPane
           key={detail.aggregate.order.id}
           detail={detail}
+          // `detail` is the previous order's until that of `orderId` has loaded.
+          marksAsRead={!isPreselected && detail.aggregate.order.id === orderId}
           onRemoved={() => leavePane?.()}
           {...titleBarProps}
         />

@@ -26,7 +26,14 @@ export function BoardPaneContent({
 
   switch (pane.kind) {
     case 'order':
-      return <OrderDetailPane orderId={pane.itemId} onClose={closeItem} onRemoved={onOrderRemoved} />;
+      return (
+        <OrderDetailPane
+          orderId={pane.itemId}
+          isPreselected={pane.isPreselected}
+          onClose={closeItem}
+          onRemoved={onOrderRemoved}
+        />
+      );
     case 'pile':
       return (
         <PilePane

@@ -17,7 +17,7 @@ import { BoardToolbar } from './BoardToolbar';
 import { QueueColumns, SingleQueue } from './QueueViews';
 import { useBoardQueues } from './use-board-queues';
 import { useBoardSelection } from './use-board-selection';
-import { useBoardView, type BoardPane } from './use-board-view';
+import { buildItemPane, useBoardView, type BoardPane } from './use-board-view';
 
 export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispatch'>): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispa
   // In portrait the pane is always visible, so the first card opens whenever nothing else is open.
   if (layoutSize === 'portrait' && isFocused && pane === null) {
     const firstItem = listedQueue.items.find(({ id }) => id !== view.removedOrderId);
-    if (firstItem) openItem(firstItem);
+    if (firstItem) updateView({ pane: buildItemPane(firstItem, { isPreselected: true }) });
   }
 
   function setPane(nextPane: BoardPane | null): void {

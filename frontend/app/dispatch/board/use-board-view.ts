@@ -5,7 +5,7 @@ import type { QueueName } from './queues';
 
 /** What is open beside or over the queues. */
 export type BoardPane =
-  | { kind: 'order'; itemId: string }
+  | { kind: 'order'; itemId: string; isPreselected?: boolean }
   | { kind: 'pile'; itemId: string; item: PileItem }
   | { kind: 'flagged' }
   | { kind: 'bulkForm'; action: BulkAction }
@@ -39,10 +39,10 @@ function createBoardView(routeParams: BoardRouteParams): BoardView {
   };
 }
 
-function toItemPane(item: BoardItem): BoardPane {
+export function buildItemPane(item: BoardItem, { isPreselected = false } = {}): BoardPane {
   return item.queue === 'readyTimber'
     ? { kind: 'pile', itemId: item.id, item }
-    : { kind: 'order', itemId: item.id };
+    : { kind: 'order', itemId: item.id, isPreselected };
 }
 
 /** New `routeParams` reset the view, so that the board shows exactly what the tile that opened it counts. */
@@ -60,7 +60,7 @@ export function useBoardView(routeParams: BoardRouteParams): BoardViewState {
   );
   // The listed queue follows the open card, so that the card is still in view after a rotation to portrait.
   const openItem = useCallback(
-    (item: BoardItem) => updateView({ queue: item.queue, pane: toItemPane(item) }),
+    (item: BoardItem) => updateView({ queue: item.queue, pane: buildItemPane(item) }),
     [updateView],
   );
 

@@ -39,7 +39,7 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
   const { rows, isLoading, isError, loadMore, refetch } = useOrderList(filter, { sort });
   const { matchCount } = useStatusCounts({ baseFilter, selection });
   const isFirstPullRunning = useIsFirstPullRunning();
-  const { selectedOrderId, selectOrder, handleOrderRemoved } = useOrderSelection(rows);
+  const { selectedOrderId, isPreselected, selectOrder, handleOrderRemoved } = useOrderSelection(rows);
   const isFiltered = presetFilter !== undefined || search !== '' || countActiveFilters(selection) > 0;
   const createButton = {
     label: t('orders.new.title'),
@@ -122,6 +122,7 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
         selectedOrderId && (
           <OrderDetailPane
             orderId={selectedOrderId}
+            isPreselected={isPreselected}
             onClose={layoutSize === 'portrait' ? undefined : () => selectOrder(null)}
             onRemoved={() => handleOrderRemoved(selectedOrderId)}
           />

@@ -5,6 +5,8 @@ import { useLayoutSize } from '../../../src/lib';
 
 interface OrderSelection {
   selectedOrderId: string | null;
+  /** True until the user selects an order. */
+  isPreselected: boolean;
   selectOrder: (orderId: string | null) => void;
   /** Deselects an order that the user deleted or declined. */
   handleOrderRemoved: (orderId: string) => void;
@@ -14,19 +16,28 @@ interface OrderSelection {
 export function useOrderSelection(rows: readonly OrderListRow[]): OrderSelection {
   const isFocused = useIsFocused();
   const isPortrait = useLayoutSize() === 'portrait';
-  const [selectedOrderId, selectOrder] = useState<string | null>(null);
+  const [selection, setSelection] = useState<{ orderId: string; isPreselected: boolean } | null>(null);
   // `rows` still holds a removed order until its query has run again.
   const [removedOrderId, setRemovedOrderId] = useState<string | null>(null);
 
-  if (isPortrait && isFocused && selectedOrderId === null) {
+  if (isPortrait && isFocused && selection === null) {
     const firstRow = rows.find(({ id }) => id !== removedOrderId);
-    if (firstRow) selectOrder(firstRow.id);
+    if (firstRow) setSelection({ orderId: firstRow.id, isPreselected: true });
   }
+
+  const selectOrder = useCallback((orderId: string | null) => {
+    setSelection(orderId === null ? null : { orderId, isPreselected: false });
+  }, []);
 
   const handleOrderRemoved = useCallback((orderId: string) => {
     setRemovedOrderId(orderId);
-    selectOrder((currentId) => (currentId === orderId ? null : currentId));
+    setSelection((current) => (current?.orderId === orderId ? null : current));
   }, []);
 
-  return { selectedOrderId, selectOrder, handleOrderRemoved };
+  return {
+    selectedOrderId: selection?.orderId ?? null,
+    isPreselected: selection?.isPreselected ?? false,
+    selectOrder,
+    handleOrderRemoved,
+  };
 }
