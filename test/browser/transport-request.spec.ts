@@ -173,6 +173,23 @@ test('a request from nothing is saved as a draft and sent later', async ({ scena
   await waitUntilSynced(page);
 });
 
+test('a saved draft keeps the chosen recipient', async ({ scenario, openApp }) => {
+  await createReadyPile(scenario);
+  const page = await openApp(scenario.users.dispatcher);
+  await startPileRequest(page);
+  await continueToRecipient(page, 'Freight exchange');
+  await pressButton(page, 'Save as a draft');
+  await waitForToast(page, 'Draft saved');
+
+  await openOrder(page, 'Müllerschlag', 'Draft');
+  await pressButton(page, 'Review and send');
+  await pressButton(page, 'Next');
+  await page.getByRole('button', { name: 'Destination:' }).waitFor();
+  await pressButton(page, 'Next');
+
+  await expect(page.getByRole('radio', { name: 'Freight exchange' })).toBeChecked();
+});
+
 test('a returned draft whose window is over cannot be sent', async ({ scenario, openApp }) => {
   const orderId = await scenario.createTransport({
     plannedStart: getDateInDays(-9),

@@ -8,6 +8,8 @@ const userSettingsSchema = z
     /** Null follows the device's language. */
     languageOverride: languageSchema.nullable().default(null),
     rememberedPlate: z.string().default(''),
+    /** What the user chose as the target of each transport draft, newest first. The form validates `choice`. */
+    draftTargets: z.array(z.object({ orderId: z.string(), choice: z.unknown() })).default([]),
   })
   .prefault({});
 

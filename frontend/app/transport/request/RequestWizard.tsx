@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -70,7 +71,7 @@ export function RequestWizard({
   function showPreviousStep(): void {
     if (previousStep) onStepChange(previousStep);
   }
-  useAndroidBack(previousStep !== undefined, showPreviousStep);
+  useAndroidBack(useIsFocused() && previousStep !== undefined, showPreviousStep);
 
   const submitStep = handleSubmit(async (request) => {
     if (step === 'timber' && !(await confirmQuantity(request))) return;

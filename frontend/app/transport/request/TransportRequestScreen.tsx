@@ -18,6 +18,7 @@ import {
   type RequestTimber,
 } from './request-values';
 import { RequestWizard } from './RequestWizard';
+import { useDraftTargets } from './use-draft-targets';
 import type { RequestEditorProps } from './use-request-submission';
 
 interface RequestFormProps extends RequestEditorProps {
@@ -34,6 +35,8 @@ function RequestForm({
   const now = useCurrentTime();
   const [step, setStep] = useState<RequestStep>('timber');
   const { base, onStored } = editorProps;
+  const { findDraftTarget } = useDraftTargets();
+  const draftTarget = base ? findDraftTarget(base.order.id) : undefined;
   const isAmendment = base !== null && base.order.status !== 'draft';
   const today = toPlainDate(now);
   // An overdue order can be amended without moving its window.
@@ -42,7 +45,7 @@ function RequestForm({
   const form = useSchemaForm(createStepSchema(isAmendment ? 'schedule' : step, earliestEnd), {
     ...timber,
     quantity: timber.quantity > 0 ? formatDecimalInput(timber.quantity) : '',
-    ...buildInitialTerms(base?.order, suggestion, now),
+    ...buildInitialTerms(base?.order, suggestion, draftTarget, now),
   });
   return (
     <FormProvider {...form}>

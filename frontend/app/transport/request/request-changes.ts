@@ -5,10 +5,11 @@ import {
   type OrderFields,
   type TransportTarget,
 } from '@stammweg/domain';
-import { buildTransportTarget } from '../target/target-choice';
+import { buildTransportTarget, type TargetChoice } from '../target/target-choice';
 import type { PickupWindow } from './pickup-windows';
 import type { ParsedRequest } from './request-schema';
 import { getPileTimber, type RequestTimber, type SourcePile } from './request-values';
+import type { DraftTarget } from './use-draft-targets';
 
 type RequestTerms = RequestTimber &
   Pick<
@@ -84,7 +85,11 @@ function buildContentChanges(request: ParsedRequest, { orderId, base }: RequestS
   return amendment ? [{ ...amendment, note: request.note }] : [];
 }
 
-function buildAddressChanges(
+function getPartChoice(choice: TargetChoice, partRecipient: string | null | undefined): TargetChoice {
+  return { ...choice, recipient: partRecipient ?? choice.recipient };
+}
+
+function buildDispatchChanges(
   request: ParsedRequest,
   { orderId, sentAt, createId }: RequestSubmission,
 ): Change[] {
@@ -99,7 +104,7 @@ function buildAddressChanges(
     id: createId(),
     quantity,
     deliveryNumber: index === 0 ? deliveryNumber : null,
-    target: sentAt && buildTransportTarget({ ...choice, recipient: recipient ?? choice.recipient }, sentAt),
+    target: sentAt && buildTransportTarget(getPartChoice(choice, recipient), sentAt),
   }));
   return [{ kind: 'splitOrder', orderId, parts }];
 }
@@ -111,6 +116,20 @@ export function buildRequestChanges(request: ParsedRequest, submission: RequestS
   return [
     ...usedLocations,
     ...buildContentChanges(request, submission),
-    ...buildAddressChanges(request, submission),
+    ...buildDispatchChanges(request, submission),
   ];
+}
+
+/** Returns the target that `request` chose for `orderId`, or for each part if `changes` split that order. */
+export function listDraftTargets(
+  { target: choice, parts }: ParsedRequest,
+  orderId: string,
+  changes: readonly Change[],
+): DraftTarget[] {
+  const split = changes.find((change) => change.kind === 'splitOrder');
+  if (!split) return [{ orderId, choice }];
+  return split.parts.map(({ id }, index) => ({
+    orderId: id,
+    choice: getPartChoice(choice, parts[index]?.recipient),
+  }));
 }

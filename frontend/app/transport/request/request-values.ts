@@ -1,7 +1,7 @@
 import type { Order, Pile, PileBalance } from '@stammweg/domain';
 import type { TransportSuggestion } from '../../../src/db/order-list';
 import type { OrderDetail } from '../../../src/services/order-detail';
-import { createTargetChoice, EXCHANGE_RECIPIENT } from '../target/target-choice';
+import { createTargetChoice, EXCHANGE_RECIPIENT, type TargetChoice } from '../target/target-choice';
 import { getDefaultWindow } from './pickup-windows';
 import type { RequestFormValues } from './request-schema';
 
@@ -50,16 +50,20 @@ export function getTransportTimber(order: Order): RequestTimber {
   return { source, locationId, articleCode, unit, quantity };
 }
 
-function getInitialRecipient(order: Order | undefined, { haulierId }: TransportSuggestion): string | null {
-  if (order && order.status !== 'draft') return order.haulierId ?? EXCHANGE_RECIPIENT;
-  const hasHadOrder = order?.formerAssignees.some(({ assigneeId }) => assigneeId === haulierId);
-  return hasHadOrder ? null : haulierId;
+/** A draft starts with `presetTarget`, unless that haulier has already declined or lost the order. */
+function getInitialTarget(order: Order | undefined, presetTarget: TargetChoice): TargetChoice {
+  if (order && order.status !== 'draft') return createTargetChoice(order.haulierId ?? EXCHANGE_RECIPIENT);
+  const isFormerAssignee = order?.formerAssignees.some(
+    ({ assigneeId }) => assigneeId === presetTarget.recipient,
+  );
+  return isFormerAssignee ? createTargetChoice() : presetTarget;
 }
 
 /** Returns every value except the timber: from `order` if the request exists, otherwise as last used. */
 export function buildInitialTerms(
   order: Order | undefined,
   suggestion: TransportSuggestion,
+  draftTarget: TargetChoice | undefined,
   now: Date,
 ): Omit<RequestFormValues, keyof RequestTimber> {
   const { plannedStart, plannedEnd } =
@@ -71,7 +75,10 @@ export function buildInitialTerms(
     destinationId: order?.destinationId ?? suggestion.destinationId,
     serviceDescription: order?.serviceDescription ?? '',
     eudrReference: order?.eudrReference ?? '',
-    target: createTargetChoice(getInitialRecipient(order, suggestion)),
+    target: getInitialTarget(
+      order,
+      draftTarget?.recipient ? draftTarget : createTargetChoice(suggestion.haulierId),
+    ),
     deliveryNumber: order?.deliveryNumber ?? null,
     note: '',
     newLocations: [],

@@ -6,8 +6,9 @@ import { confirmAction, useLeaveGuard } from '../../../src/components';
 import { useCommands } from '../../../src/hooks/use-commands';
 import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import { useFormatters } from '../../../src/lib';
-import { buildRequestChanges } from './request-changes';
+import { buildRequestChanges, listDraftTargets } from './request-changes';
 import type { ParsedRequest } from './request-schema';
+import { useDraftTargets } from './use-draft-targets';
 import { useRequestSource } from './use-request-source';
 
 export interface RequestEditorProps {
@@ -28,6 +29,7 @@ export function useRequestSubmission({ base, onStored }: RequestEditorProps): Re
   const { formatAmount } = useFormatters();
   const { createId, getCurrentTime } = useCommands();
   const submitChanges = useSubmitChanges();
+  const { saveDraftTargets, deleteDraftTarget } = useDraftTargets();
   const { available } = useRequestSource(base);
   const { allowLeaving } = useLeaveGuard(useFormState().isDirty);
   const [orderId] = useState(() => base?.order.id ?? createId());
@@ -48,7 +50,11 @@ export function useRequestSubmission({ base, onStored }: RequestEditorProps): Re
     },
     storeRequest: async (request, { isSent }) => {
       const sentAt = isSent ? getCurrentTime() : null;
-      await submitChanges(buildRequestChanges(request, { orderId, base, sentAt, createId }));
+      const changes = buildRequestChanges(request, { orderId, base, sentAt, createId });
+      await submitChanges(changes);
+      const remainsDraft = !isSent && (base === null || base.order.status === 'draft');
+      if (remainsDraft) saveDraftTargets(listDraftTargets(request, orderId, changes));
+      else deleteDraftTarget(orderId);
       allowLeaving();
       onStored(orderId);
     },
