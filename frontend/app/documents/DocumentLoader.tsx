@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyView, ErrorView, LoadingView, ScreenFrame } from '../../src/components';
+import { EmptyView, QueryStateView, ScreenFrame } from '../../src/components';
 import { useOrderDocuments } from '../../src/hooks/use-documents';
 import type { OrderDocument } from '../../src/services/document-queries';
 
@@ -25,16 +25,17 @@ export function DocumentLoader({
   if (document) return renderDocument(document);
   return (
     <ScreenFrame title={title}>
-      {query.isPending && <LoadingView />}
-      {query.isError && <ErrorView error={query.error} onRetry={() => query.refetch()} />}
-      {query.isSuccess && (
-        <EmptyView
-          icon="document-outline"
-          tone="grey"
-          title={t('documents.missingTitle')}
-          message={t('documents.missingMessage')}
-        />
-      )}
+      <QueryStateView
+        query={query}
+        emptyView={
+          <EmptyView
+            icon="document-outline"
+            tone="grey"
+            title={t('documents.missingTitle')}
+            message={t('documents.missingMessage')}
+          />
+        }
+      />
     </ScreenFrame>
   );
 }

@@ -1,11 +1,11 @@
 import type { DocumentStatus } from '@stammweg/domain';
 import { DOCUMENT_STATUS_NAMES } from '@stammweg/domain/eldat';
 import type { ReactElement } from 'react';
-import type { ColorTone, IconName } from '../../constants';
+import type { Appearance } from '../../constants';
 import { ToneChip } from '../../src/components';
 import { useLanguage } from '../../src/i18n';
 
-const APPEARANCE_BY_STATUS: Record<DocumentStatus, { tone: ColorTone; icon: IconName }> = {
+const APPEARANCE_BY_STATUS: Record<DocumentStatus, Appearance> = {
   created: { tone: 'grey', icon: 'document-outline' },
   sent: { tone: 'blue', icon: 'document-text-outline' },
   released: { tone: 'green', icon: 'lock-open-outline' },

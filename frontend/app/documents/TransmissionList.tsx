@@ -2,13 +2,13 @@ import type { DocumentTransmission } from '@stammweg/domain';
 import { DOCUMENT_KIND_NAMES, getDocumentNumber } from '@stammweg/domain/eldat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ColorTone, IconName } from '../../constants';
+import type { Appearance } from '../../constants';
 import { AppText, HStack, ListRow, RowGroup, Section, ToneChip } from '../../src/components';
 import { useLanguage } from '../../src/i18n';
 import { joinMetaParts, useFormatters } from '../../src/lib';
 import type { OrderDocument } from '../../src/services/document-queries';
 
-const APPEARANCE_BY_STATUS: Record<DocumentTransmission['status'], { tone: ColorTone; icon: IconName }> = {
+const APPEARANCE_BY_STATUS: Record<DocumentTransmission['status'], Appearance> = {
   queued: { tone: 'amber', icon: 'time-outline' },
   sent: { tone: 'green', icon: 'checkmark-outline' },
   failed: { tone: 'red', icon: 'alert-circle-outline' },

@@ -5,23 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import {
   EmptyView,
-  ErrorView,
   HStack,
   IconButton,
-  LoadingView,
   OptionPicker,
+  QueryStateView,
   ScreenFrame,
   SearchInput,
   VStack,
 } from '../../src/components';
 import { useAndroidBack, useLayoutSize } from '../../src/lib';
-import { MAX_MARKER_COUNT } from '../shared/map-list/site-markers';
+import { buildLocationMarker, MAX_MARKER_COUNT } from '../shared/map-list/site-markers';
 import { LayeredMap } from './LayeredMap';
 import { MapScreenContent } from './MapScreenContent';
 import { SiteList } from './SiteList';
 import { SitePanel } from './SitePanel';
 import { useMapSites, type MapSite } from './use-map-sites';
-import { buildLocationMarker, useSiteFeatures } from './use-site-features';
+import { useSiteFeatures } from './use-site-features';
 
 interface SitesMapProps {
   sites: readonly MapSite[];
@@ -139,15 +138,16 @@ export function MapScreen(): ReactElement {
   if (sites.length > 0) return <SiteBrowser sites={sites} />;
   return (
     <ScreenFrame title={t('common.tab.map')}>
-      {locationQuery.isPending && <LoadingView />}
-      {locationQuery.isError && <ErrorView error={locationQuery.error} onRetry={locationQuery.refetch} />}
-      {locationQuery.isSuccess && (
-        <EmptyView
-          icon="map-outline"
-          title={t('map.sites.emptyTitle')}
-          message={t('map.sites.emptyMessage')}
-        />
-      )}
+      <QueryStateView
+        query={locationQuery}
+        emptyView={
+          <EmptyView
+            icon="map-outline"
+            title={t('map.sites.emptyTitle')}
+            message={t('map.sites.emptyMessage')}
+          />
+        }
+      />
     </ScreenFrame>
   );
 }

@@ -1,6 +1,7 @@
 import type { LatLng, Location, PileInput } from '@stammweg/domain';
 import { useTranslation } from 'react-i18next';
 import type { MapMarker, MapRoute } from '../../src/device/screen-adapters';
+import { buildLocationMarker } from '../shared/map-list/site-markers';
 
 export const ROUTE_KINDS = ['approach', 'exit'] as const;
 
@@ -10,10 +11,6 @@ export interface MapFeatures {
   markers: MapMarker[];
   routes: MapRoute[];
   focusPositions: LatLng[];
-}
-
-export function buildLocationMarker({ id, kind, name, lat, lng }: Location): MapMarker {
-  return { id, kind, title: name, position: { lat, lng } };
 }
 
 /** Returns what a map shows of `site`: its marker, the routes that have been drawn, and `piles`. */

@@ -10,7 +10,7 @@ import {
   HStack,
   Icon,
   IconButton,
-  LoadingView,
+  QueryStateView,
   ScreenFrame,
   ToneChip,
   VStack,
@@ -85,22 +85,24 @@ function PhotoFacts({
 export function PhotoViewerScreen({ route, navigation }: StackScreenProps<'PhotoViewer'>): ReactElement {
   const { t } = useTranslation();
   const { photoBackdrop } = usePalette();
-  const { data: photos = [], isPending } = useOrderPhotos(route.params.orderId);
+  const photoQuery = useOrderPhotos(route.params.orderId);
+  const photos = photoQuery.data ?? [];
   const index = photos.findIndex(({ id }) => id === route.params.photoId);
   const photo = photos[index];
   if (!photo) {
     return (
       <ScreenFrame title={t('media.title')}>
-        {isPending ? (
-          <LoadingView />
-        ) : (
-          <EmptyView
-            icon="eye-off-outline"
-            tone="grey"
-            title={t('media.viewer.missingTitle')}
-            message={t('media.viewer.missingMessage')}
-          />
-        )}
+        <QueryStateView
+          query={photoQuery}
+          emptyView={
+            <EmptyView
+              icon="eye-off-outline"
+              tone="grey"
+              title={t('media.viewer.missingTitle')}
+              message={t('media.viewer.missingMessage')}
+            />
+          }
+        />
       </ScreenFrame>
     );
   }

@@ -3,8 +3,8 @@ import { showToast } from '../../src/components';
 import { useDevicePosition } from '../../src/hooks/use-device-position';
 import { usePermissionNotice } from './use-permission-notice';
 
-/** Requests the position that distances need, and explains a refusal. Resolves to whether it was found. */
-export function usePositionPrompt(): () => Promise<boolean> {
+/** Requests the position that distances need, and explains a refusal. */
+export function usePositionPrompt(): () => Promise<void> {
   const { t } = useTranslation();
   const showPermissionNotice = usePermissionNotice();
   const { requestPosition } = useDevicePosition();
@@ -12,6 +12,5 @@ export function usePositionPrompt(): () => Promise<boolean> {
     const { status } = await requestPosition();
     if (status === 'unavailable') showToast(t('media.permission.positionUnavailable'), 'info');
     if (status === 'denied') await showPermissionNotice('distance');
-    return status === 'found';
   };
 }

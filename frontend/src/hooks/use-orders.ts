@@ -19,7 +19,6 @@ interface OrderListResult {
   rows: OrderListRow[];
   isLoading: boolean;
   isError: boolean;
-  hasMore: boolean;
   loadMore: () => void;
   refetch: () => Promise<unknown>;
 }
@@ -30,7 +29,7 @@ export function useOrderList(
 ): OrderListResult {
   const { createAbortableQueries } = useServices();
   const isTabHidden = useContext(IsTabHiddenContext);
-  const { data, isLoading, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const { data, isLoading, isError, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: buildQueryKey(ORDER_TOPICS, ['orderList', filter, sort, pageSize]),
     queryFn: ({ pageParam, signal }) =>
       createAbortableQueries(signal).listOrderRows(filter, { sort, limit: pageSize, offset: pageParam }),
@@ -48,7 +47,7 @@ export function useOrderList(
     do result = await fetchNextPage({ cancelRefetch: false });
     while (result.isSuccess && result.hasNextPage && result.data.pages.length === pageCount);
   }, [fetchNextPage, pageCount]);
-  return { rows, isLoading, isError, hasMore: hasNextPage, loadMore, refetch };
+  return { rows, isLoading, isError, loadMore, refetch };
 }
 
 /** The query for a filter that has changed meanwhile is aborted, so fast typing builds no backlog. */

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NextStepButton } from '../../../src/components';
 import { useReadyTimber } from '../../../src/hooks/use-orders';
-import { joinMetaParts } from '../../../src/lib';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { MapPane } from '../../shared/map-list/MapPane';
-import { PileDetail } from '../../transport/timber/PileDetail';
+import { usePilePaneBuilder } from '../../transport/timber/use-pile-pane-builder';
 import { toPileItem, type PileItem } from './board-items';
 
 interface PilePaneProps {
@@ -17,7 +14,7 @@ interface PilePaneProps {
 /** A pile's balance, below a map of the piles of the same harvest report. */
 export function PilePane({ item, onOpenPile, onClose }: PilePaneProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const buildPilePane = usePilePaneBuilder();
   const sourceOrderId = item.readyPile.orderId;
   const { data, isPlaceholderData } = useReadyTimber({ orderId: sourceOrderId, includeExhausted: true });
   const reportPiles = data && !isPlaceholderData ? data : [item.readyPile];
@@ -39,22 +36,7 @@ export function PilePane({ item, onOpenPile, onClose }: PilePaneProps): ReactEle
       }))}
       onMarkerPress={openPile}
       onCloseDetail={onClose}
-      detail={{
-        title: item.locationName,
-        subtitle: joinMetaParts([
-          t('transport.pile.name', { number: readyPile.pile.number }),
-          item.articleName,
-        ]),
-        content: <PileDetail readyPile={readyPile} />,
-        footer: (
-          <NextStepButton
-            variant={readyPile.balance.remaining > 0 ? 'filled' : 'outline'}
-            icon="material:truck-outline"
-            label={t('transport.pile.requestTransport')}
-            onPress={() => navigation.navigate('TransportRequest', { sourceOrderId, pileId: item.id })}
-          />
-        ),
-      }}
+      detail={buildPilePane(readyPile)}
     />
   );
 }

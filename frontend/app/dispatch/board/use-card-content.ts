@@ -3,7 +3,7 @@ import { STATUS_APPEARANCE, SYNC_STATE_APPEARANCE, type Appearance } from '../..
 import type { OrderListRow } from '../../../src/db/order-list';
 import type { ReadyPile } from '../../../src/db/pile-rows';
 import { useFormatters } from '../../../src/lib';
-import { getRoadsideAge } from '../../transport/timber/roadside-age';
+import { formatRoadsideAge, getRoadsideAge } from '../../transport/timber/roadside-age';
 import { ATTENTION_APPEARANCE, listAttentionReasons } from '../attention';
 import type { BoardItem } from './board-items';
 
@@ -30,10 +30,7 @@ export function useCardContent(item: BoardItem, today: string): CardContent {
     const ageLabel: CardLabel = {
       icon: 'time-outline',
       tone: isLongStorage ? 'red' : 'grey',
-      label:
-        dayCount === 0
-          ? t('transport.pile.readyToday')
-          : t('transport.pile.roadsideDays', { count: dayCount }),
+      label: formatRoadsideAge(t, dayCount),
     };
     return {
       reference: t('transport.pile.name', { number: readyPile.pile.number }),

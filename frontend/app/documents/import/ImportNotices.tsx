@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
-import { toPlainDate, useCurrentTime, useFormatters } from '../../../src/lib';
+import { useFormatters, useToday } from '../../../src/lib';
 
 const OUTCOMES_WITHOUT_EFFECT = ['duplicate', 'outdated', 'locked', 'ignored'] as const;
 
@@ -18,7 +18,7 @@ export function ImportNotices({
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const { orgId } = useCurrentUser();
-  const today = toPlainDate(useCurrentTime());
+  const today = useToday();
   const { notices, clearanceDate, content } = plan.file;
   const outcomes = resolution.entries.map(({ outcome }) => outcome);
   const isOwnDocument = plan.partners.some(

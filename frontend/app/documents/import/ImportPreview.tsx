@@ -8,11 +8,10 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  ErrorView,
   FormLayout,
   IconButton,
-  LoadingView,
   NextStepButton,
+  QueryStateView,
   ScreenFrame,
   Section,
   useLeaveGuard,
@@ -41,14 +40,15 @@ export function ImportPreview({
   const { t } = useTranslation();
   const user = useCurrentUser();
   const submitChanges = useSubmitChanges();
-  const { data: plan, error, refetch } = useImportPlan(file);
+  const planQuery = useImportPlan(file);
+  const plan = planQuery.data;
   const [userChoices, setUserChoices] = useState<ImportChoices>({});
   const { allowLeaving } = useLeaveGuard(Object.keys(userChoices).length > 0);
   const frameProps = { title: t('documents.import.title'), subtitle: fileName };
   if (!plan) {
     return (
       <ScreenFrame {...frameProps}>
-        {error ? <ErrorView error={error} onRetry={() => refetch()} /> : <LoadingView />}
+        <QueryStateView query={planQuery} />
       </ScreenFrame>
     );
   }

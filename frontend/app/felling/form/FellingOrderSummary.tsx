@@ -18,21 +18,22 @@ import { useScreenAdapters } from '../../../src/device/screen-adapters-context';
 import { useFormatters } from '../../../src/lib';
 import { useSelectedLocation, type SelectableLocation } from '../../shared/fields/LocationField';
 import type { NewLocation } from '../../shared/fields/PinPickerSheet';
+import { buildLocationMarker } from '../../shared/map-list/site-markers';
 import { lineFormSchema, type FellingForm } from './felling-form';
 
 const EMPTY_VALUE = '–';
 
-function SiteMap({ location: { id, name, kind, lat, lng } }: { location: SelectableLocation }): ReactElement {
+function SiteMap({ location }: { location: SelectableLocation }): ReactElement {
   const { MapCanvas } = useScreenAdapters();
-  const position = { lat, lng };
+  const marker = buildLocationMarker(location);
   return (
     <ContentCard isFlush style={styles.map}>
       <MapCanvas
-        accessibilityLabel={name}
+        accessibilityLabel={location.name}
         layer="terrain"
-        markers={[{ id, kind, position, title: name }]}
+        markers={[marker]}
         routes={[]}
-        focusPositions={[position]}
+        focusPositions={[marker.position]}
         isInteractive={false}
       />
     </ContentCard>

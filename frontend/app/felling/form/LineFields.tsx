@@ -2,17 +2,9 @@ import { LIMITS, type Article } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ColumnGrid,
-  ContentCard,
-  QuantityField,
-  Section,
-  SelectField,
-  UnitField,
-} from '../../../src/components';
+import { Button, ColumnGrid, ContentCard, QuantityField, Section, UnitField } from '../../../src/components';
 import { useCommands } from '../../../src/hooks/use-commands';
-import { joinMetaParts } from '../../../src/lib';
+import { ArticleField } from '../../shared/fields/ArticleField';
 import { buildEmptyLine, type FellingForm } from './felling-form';
 
 interface LineFieldsProps {
@@ -26,12 +18,7 @@ interface LineCardProps extends LineFieldsProps {
   onRemove?: () => void;
 }
 
-function LineCard({
-  form: { control, getValues, setValue },
-  articles,
-  index,
-  onRemove,
-}: LineCardProps): ReactElement {
+function LineCard({ form: { control }, articles, index, onRemove }: LineCardProps): ReactElement {
   const { t } = useTranslation();
   const [articleCode, unit] = useWatch({
     control,
@@ -39,26 +26,13 @@ function LineCard({
   });
   const selectedArticle = articles.find(({ code }) => code === articleCode);
 
-  function adjustUnit(pickedCode: string): void {
-    const allowedUnits = articles.find(({ code }) => code === pickedCode)?.allowedUnits ?? [];
-    const [defaultUnit] = allowedUnits;
-    if (defaultUnit && !allowedUnits.includes(getValues(`lines.${index}.unit`))) {
-      setValue(`lines.${index}.unit`, defaultUnit, { shouldValidate: true });
-    }
-  }
-
   return (
     <ContentCard testID="order-line">
-      <SelectField
+      <ArticleField
         control={control}
         name={`lines.${index}.articleCode`}
-        label={t('common.term.article')}
-        options={articles.map(({ code, name, woodType }) => ({
-          value: code,
-          label: name,
-          description: joinMetaParts([woodType, code]),
-        }))}
-        onValueChange={adjustUnit}
+        unitName={`lines.${index}.unit`}
+        articles={articles}
       />
       <ColumnGrid minColumnWidth={150} maxColumns={selectedArticle ? 2 : 1}>
         <QuantityField

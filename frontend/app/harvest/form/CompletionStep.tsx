@@ -10,7 +10,7 @@ import {
   SwitchField,
   TextField,
 } from '../../../src/components';
-import { joinMetaParts, toPlainDate, useCurrentTime } from '../../../src/lib';
+import { joinMetaParts, useToday } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { PhotosSection } from '../../media/PhotosSection';
 import { EudrReferenceField } from '../../shared/fields/EudrReferenceField';
@@ -25,7 +25,7 @@ export function CompletionStep({
 }): ReactElement {
   const { t } = useTranslation();
   const isReady = useWatch({ control, name: 'readyForPickup' });
-  const today = toPlainDate(useCurrentTime());
+  const today = useToday();
   const { organisation } = detail;
   const certificate = joinMetaParts([
     organisation?.certificateType?.toUpperCase(),

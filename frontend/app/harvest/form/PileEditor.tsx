@@ -10,13 +10,12 @@ import {
   IconButton,
   IconSquare,
   QuantityField,
-  SelectField,
   TextField,
   UnitField,
   VStack,
 } from '../../../src/components';
-import { joinMetaParts } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
+import { ArticleField } from '../../shared/fields/ArticleField';
 import { PilePositionInput } from './PilePositionInput';
 import type { ReportForm } from './report-schema';
 
@@ -54,13 +53,7 @@ export function PileEditor({
   const { t } = useTranslation();
   const isLocked = isPileLocked(detail, pile);
   const title = t('transport.pile.name', { number: pile.number });
-  const listUnits = (articleCode: string): Article['allowedUnits'] =>
-    articles.find(({ code }) => code === articleCode)?.allowedUnits ?? [pile.unit];
-
-  function adjustUnit(articleCode: string): void {
-    const units = listUnits(articleCode);
-    if (units[0] && !units.includes(pile.unit)) setValue(`lines.${index}.unit`, units[0]);
-  }
+  const allowedUnits = articles.find(({ code }) => code === pile.articleCode)?.allowedUnits ?? [pile.unit];
 
   function movePile({ lat, lng }: LatLng): void {
     // A GPS fix can arrive after the user has removed a pile, so `index` may be outdated.
@@ -92,17 +85,12 @@ export function PileEditor({
         </HStack>
       </HStack>
       {isLocked && <Banner tone="grey" icon="lock-closed-outline" message={t('harvest.piles.locked')} />}
-      <SelectField
+      <ArticleField
         control={control}
         name={`lines.${index}.articleCode`}
-        label={t('common.term.article')}
-        options={articles.map((article) => ({
-          value: article.code,
-          label: article.name,
-          description: joinMetaParts([article.woodType, article.code]),
-        }))}
+        unitName={`lines.${index}.unit`}
+        articles={articles}
         isDisabled={isLocked}
-        onValueChange={adjustUnit}
       />
       <ColumnGrid minColumnWidth={150} maxColumns={2}>
         <QuantityField
@@ -114,7 +102,7 @@ export function PileEditor({
         <UnitField
           control={control}
           name={`lines.${index}.unit`}
-          units={listUnits(pile.articleCode)}
+          units={allowedUnits}
           isDisabled={isLocked}
         />
       </ColumnGrid>

@@ -129,10 +129,10 @@ function buildCompactColumns(t: TFunction, { formatAmount, formatWindow }: Forma
 function useColumns(isFullWidth: boolean): OrderColumn[] {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  return useMemo(() => {
-    const columns = isFullWidth ? buildFullColumns(t, formatters) : buildCompactColumns(t, formatters);
-    return columns.map((column) => ({ ...column, isSortable: true }));
-  }, [isFullWidth, t, formatters]);
+  return useMemo(
+    () => (isFullWidth ? buildFullColumns(t, formatters) : buildCompactColumns(t, formatters)),
+    [isFullWidth, t, formatters],
+  );
 }
 
 interface OrderTableProps extends OrderCollectionProps {

@@ -32,7 +32,6 @@ interface LocationFieldProps<Values extends FieldValues, Output> {
   newLocations: readonly NewLocation[];
   onAddLocation: (location: NewLocation) => void;
   onSelect?: (location: SelectableLocation) => void;
-  isDisabled?: boolean;
 }
 
 /** Picks a stored location or places a new map pin. The field's value is the location's id. */
@@ -44,7 +43,6 @@ export function LocationField<Values extends FieldValues, Output>({
   newLocations,
   onAddLocation,
   onSelect,
-  isDisabled,
 }: LocationFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const {
@@ -80,7 +78,6 @@ export function LocationField<Values extends FieldValues, Output>({
         ref={ref}
         label={label}
         error={fieldState.error?.message}
-        isDisabled={isDisabled}
         options={locations.map((location) => ({
           value: location.id,
           label: location.name,
@@ -94,12 +91,9 @@ export function LocationField<Values extends FieldValues, Output>({
           onPress: () => setIsPinPickerOpen(true),
         }}
       />
-      <PinPickerSheet
-        isOpen={isPinPickerOpen}
-        kinds={kinds}
-        onConfirm={addLocation}
-        onClose={() => setIsPinPickerOpen(false)}
-      />
+      {isPinPickerOpen && (
+        <PinPickerSheet kinds={kinds} onConfirm={addLocation} onClose={() => setIsPinPickerOpen(false)} />
+      )}
     </>
   );
 }

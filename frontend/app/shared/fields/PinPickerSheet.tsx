@@ -9,6 +9,7 @@ import { useCommands } from '../../../src/hooks/use-commands';
 import { useLocations } from '../../../src/hooks/use-master-data';
 import type { TextKey } from '../../../src/i18n';
 import { useSchemaForm } from '../../../src/lib';
+import { buildLocationMarker } from '../map-list/site-markers';
 import { PositionPicker } from './PositionPicker';
 
 const MAX_REFERENCE_MARKER_COUNT = 40;
@@ -23,14 +24,15 @@ const pinSchema = locationSchema.pick({ name: true, kind: true }).extend({
     .pipe(latLngSchema),
 });
 
-interface PinFormProps {
+interface PinPickerSheetProps {
   /** The first is preselected. */
   kinds: readonly LocationKind[];
   onConfirm: (location: NewLocation) => void;
   onClose: () => void;
 }
 
-function PinForm({ kinds, onConfirm, onClose }: PinFormProps): ReactElement {
+/** Asks for the name, kind and position of a new location. It is open while it is mounted. */
+export function PinPickerSheet({ kinds, onConfirm, onClose }: PinPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { createId } = useCommands();
   const { data: locations = [] } = useLocations();
@@ -44,7 +46,7 @@ function PinForm({ kinds, onConfirm, onClose }: PinFormProps): ReactElement {
   const referenceMarkers = locations
     .filter(({ kind }) => kinds.includes(kind))
     .slice(0, MAX_REFERENCE_MARKER_COUNT)
-    .map(({ id, name, kind, lat, lng }) => ({ id, kind, title: name, position: { lat, lng } }));
+    .map(buildLocationMarker);
 
   const submitForm = handleSubmit(({ name, kind, position }) => {
     const fields = { name, kind, ...position, forestDistrict: '', defaultForesterId: null };
@@ -85,14 +87,6 @@ function PinForm({ kinds, onConfirm, onClose }: PinFormProps): ReactElement {
       </ScrollView>
     </AdaptiveSheet>
   );
-}
-
-/** Asks for the name, kind and position of a new location. It starts empty each time it opens. */
-export function PinPickerSheet({
-  isOpen,
-  ...formProps
-}: PinFormProps & { isOpen: boolean }): ReactElement | null {
-  return isOpen ? <PinForm {...formProps} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -7,6 +7,9 @@ interface PlannedDateFieldsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   startName: FieldPath<Values>;
   endName: FieldPath<Values>;
+  startLabel?: string;
+  endLabel?: string;
+  minimumStartDate?: string;
 }
 
 /** The planned start and end. Picking a start moves an unset or earlier end to that day. */
@@ -14,6 +17,9 @@ export function PlannedDateFields<Values extends FieldValues, Output>({
   control,
   startName,
   endName,
+  startLabel,
+  endLabel,
+  minimumStartDate,
 }: PlannedDateFieldsProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const startDate = useWatch({ control, name: startName });
@@ -29,15 +35,14 @@ export function PlannedDateFields<Values extends FieldValues, Output>({
       <DateField
         control={control}
         name={startName}
-        label={t('common.orderField.plannedStart')}
-        placeholder={t('common.form.choose')}
+        label={startLabel ?? t('common.orderField.plannedStart')}
+        minimumDate={minimumStartDate}
         onValueChange={adjustEndDate}
       />
       <DateField
         control={control}
         name={endName}
-        label={t('common.orderField.plannedEnd')}
-        placeholder={t('common.form.choose')}
+        label={endLabel ?? t('common.orderField.plannedEnd')}
         minimumDate={startDate}
       />
     </ColumnGrid>

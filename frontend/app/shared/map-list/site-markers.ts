@@ -1,4 +1,4 @@
-import { calculateCourse, type LatLng } from '@stammweg/domain';
+import { calculateCourse, type LatLng, type Location } from '@stammweg/domain';
 import type { MapMarker } from '../../../src/device/screen-adapters';
 
 /** Native maps slow down with more custom markers than this. */
@@ -11,6 +11,13 @@ export interface MapListItem {
   siteId: string;
   siteName: string;
   position: LatLng;
+}
+
+export function buildLocationMarker(
+  location: Pick<Location, 'id' | 'kind' | 'name' | 'lat' | 'lng'>,
+): MapMarker {
+  const { id, kind, name, lat, lng } = location;
+  return { id, kind, title: name, position: { lat, lng } };
 }
 
 /** Returns a marker for each of the first sites of `items`, and always one for `selectedItem`. */

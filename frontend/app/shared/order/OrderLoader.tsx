@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyView, ErrorView, LoadingView, ScreenFrame, type TitleBarProps } from '../../../src/components';
+import { EmptyView, QueryStateView, ScreenFrame, type TitleBarProps } from '../../../src/components';
 import { useOrderDetail } from '../../../src/hooks/use-orders';
 import type { OrderDetail } from '../../../src/services/order-detail';
 
@@ -18,27 +18,21 @@ export function OrderLoader({
   ...titleBarProps
 }: OrderLoaderProps): ReactElement {
   const { t } = useTranslation();
-  const {
-    data: detail,
-    isPending,
-    isError,
-    isSuccess,
-    error,
-    refetch,
-  } = useOrderDetail(orderId, { keepPrevious });
-  if (detail) return children(detail);
+  const query = useOrderDetail(orderId, { keepPrevious });
+  if (query.data) return children(query.data);
   return (
     <ScreenFrame {...titleBarProps}>
-      {isPending && <LoadingView />}
-      {isError && <ErrorView error={error} onRetry={refetch} />}
-      {isSuccess && (
-        <EmptyView
-          icon="eye-off-outline"
-          tone="grey"
-          title={t('orders.detail.missingTitle')}
-          message={t('orders.detail.missingMessage')}
-        />
-      )}
+      <QueryStateView
+        query={query}
+        emptyView={
+          <EmptyView
+            icon="eye-off-outline"
+            tone="grey"
+            title={t('orders.detail.missingTitle')}
+            message={t('orders.detail.missingMessage')}
+          />
+        }
+      />
     </ScreenFrame>
   );
 }

@@ -9,10 +9,9 @@ import {
   ColumnGrid,
   ContentCard,
   EmptyView,
-  ErrorView,
   HStack,
   IconSquare,
-  LoadingView,
+  QueryStateView,
   ScreenFrame,
   ToneChip,
   VStack,
@@ -104,11 +103,10 @@ function PoolView({ pool }: { pool: DeliveryNumber[] }): ReactElement {
 
 export function DeliveryNumbersScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: pool, error, refetch } = useDeliveryNumbers();
-  const pendingView = error ? <ErrorView error={error} onRetry={refetch} /> : <LoadingView />;
+  const poolQuery = useDeliveryNumbers();
   return (
     <ScreenFrame title={t('common.tab.deliveryNumbers')}>
-      {pool ? <PoolView pool={pool} /> : pendingView}
+      {poolQuery.data ? <PoolView pool={poolQuery.data} /> : <QueryStateView query={poolQuery} />}
     </ScreenFrame>
   );
 }

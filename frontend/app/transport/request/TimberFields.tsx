@@ -2,9 +2,10 @@ import { estimateLoadCount, type OrderAggregate } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyValueRow, QuantityField, SelectField, UnitField } from '../../../src/components';
+import { KeyValueRow, QuantityField, UnitField } from '../../../src/components';
 import { useArticles, useStoredLocation } from '../../../src/hooks/use-master-data';
 import { joinMetaParts, readQuantityText, useFormatters } from '../../../src/lib';
+import { ArticleField } from '../../shared/fields/ArticleField';
 import type { RequestFormValues } from './request-schema';
 import { RequestLocationField } from './RequestLocationField';
 import { useRequestSource } from './use-request-source';
@@ -13,7 +14,7 @@ import { useRequestSource } from './use-request-source';
 export function TimberFields({ base }: { base: OrderAggregate | null }): ReactElement {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
-  const { control, setValue } = useFormContext<RequestFormValues>();
+  const { control } = useFormContext<RequestFormValues>();
   const [source, locationId, articleCode, quantityText, unit] = useWatch({
     control,
     name: ['source', 'locationId', 'articleCode', 'quantity', 'unit'],
@@ -29,11 +30,6 @@ export function TimberFields({ base }: { base: OrderAggregate | null }): ReactEl
     loadCount !== null && t('transport.request.loadEstimate', { count: loadCount }),
   ]);
 
-  function selectAllowedUnit(selectedCode: string): void {
-    const allowedUnits = articles.find(({ code }) => code === selectedCode)?.allowedUnits ?? [];
-    if (!allowedUnits.includes(unit)) setValue('unit', allowedUnits[0] ?? unit);
-  }
-
   return (
     <>
       {isFromPile ? (
@@ -44,17 +40,7 @@ export function TimberFields({ base }: { base: OrderAggregate | null }): ReactEl
       ) : (
         <>
           <RequestLocationField name="locationId" label={t('common.locationKind.pickup')} />
-          <SelectField
-            control={control}
-            name="articleCode"
-            label={t('common.term.article')}
-            options={articles.map(({ code, name, woodType }) => ({
-              value: code,
-              label: name,
-              description: woodType,
-            }))}
-            onValueChange={selectAllowedUnit}
-          />
+          <ArticleField control={control} name="articleCode" unitName="unit" articles={articles} />
         </>
       )}
       <QuantityField

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ErrorView, LoadingView, ScreenFrame } from '../../../src/components';
+import { QueryStateView, ScreenFrame } from '../../../src/components';
 import type { TransportSuggestion } from '../../../src/db/order-list';
 import { useTransportSuggestion } from '../../../src/hooks/use-orders';
 import { toPlainDate, useCurrentTime, useFormatters, useSchemaForm } from '../../../src/lib';
@@ -62,12 +62,13 @@ function PrefilledRequestForm(props: RequestFormProps): ReactElement {
   const { t } = useTranslation();
   // A later sync must not change what the form compares the user's edits with.
   const [{ base, timber }] = useState(props);
-  const { data: suggestion, error, refetch } = useTransportSuggestion(timber.articleCode);
+  const suggestionQuery = useTransportSuggestion(timber.articleCode);
+  const suggestion = suggestionQuery.data;
   const title = t('common.orderType.transport');
   if (!suggestion)
     return (
       <ScreenFrame title={title}>
-        {error ? <ErrorView error={error} onRetry={refetch} /> : <LoadingView />}
+        <QueryStateView query={suggestionQuery} />
       </ScreenFrame>
     );
   return (

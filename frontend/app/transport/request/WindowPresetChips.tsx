@@ -1,13 +1,14 @@
+import type { PlannedWindow } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipBar, ChoiceChip, InputFrame } from '../../../src/components';
 import { useCurrentTime } from '../../../src/lib';
-import { getPresetWindow, WINDOW_PRESETS, type PickupWindow } from './pickup-windows';
+import { getPresetWindow, WINDOW_PRESETS } from './pickup-windows';
 
 interface WindowPresetChipsProps {
   plannedStart: string | null;
   plannedEnd: string | null;
-  onSelect: (pickupWindow: PickupWindow) => void;
+  onSelect: (pickupWindow: PlannedWindow) => void;
 }
 
 export function WindowPresetChips({

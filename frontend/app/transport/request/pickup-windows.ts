@@ -1,3 +1,4 @@
+import type { PlannedWindow } from '@stammweg/domain';
 import { addDays } from 'date-fns/addDays';
 import { nextMonday } from 'date-fns/nextMonday';
 import { toPlainDate } from '../../../src/lib';
@@ -5,16 +6,11 @@ import { toPlainDate } from '../../../src/lib';
 export const WINDOW_PRESETS = ['twoDays', 'sevenDays', 'nextWeek'] as const;
 type WindowPreset = (typeof WINDOW_PRESETS)[number];
 
-export interface PickupWindow {
-  plannedStart: string;
-  plannedEnd: string;
-}
-
-function buildWindow(start: Date, dayCount: number): PickupWindow {
+function buildWindow(start: Date, dayCount: number): PlannedWindow {
   return { plannedStart: toPlainDate(start), plannedEnd: toPlainDate(addDays(start, dayCount - 1)) };
 }
 
-export function getPresetWindow(preset: WindowPreset, now: Date): PickupWindow {
+export function getPresetWindow(preset: WindowPreset, now: Date): PlannedWindow {
   switch (preset) {
     case 'sevenDays':
       return buildWindow(now, 7);
@@ -25,6 +21,6 @@ export function getPresetWindow(preset: WindowPreset, now: Date): PickupWindow {
   }
 }
 
-export function getDefaultWindow(now: Date): PickupWindow {
+export function getDefaultWindow(now: Date): PlannedWindow {
   return getPresetWindow('sevenDays', now);
 }

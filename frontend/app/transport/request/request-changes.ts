@@ -3,10 +3,10 @@ import {
   type Change,
   type OrderAggregate,
   type OrderFields,
+  type PlannedWindow,
   type TransportTarget,
 } from '@stammweg/domain';
 import { buildTransportTarget, type TargetChoice } from '../target/target-choice';
-import type { PickupWindow } from './pickup-windows';
 import type { ParsedRequest } from './request-schema';
 import { getPileTimber, type RequestTimber, type SourcePile } from './request-values';
 import type { DraftTarget } from './use-draft-targets';
@@ -57,7 +57,7 @@ function buildCreateChange(orderId: string, terms: RequestTerms, deliveryNumber?
 export function buildPileRequestChanges(
   orderId: string,
   sourcePile: SourcePile,
-  { target, ...terms }: PickupWindow & { destinationId: string; target: TransportTarget },
+  { target, ...terms }: PlannedWindow & { destinationId: string; target: TransportTarget },
 ): Change[] {
   return [
     buildCreateChange(orderId, {

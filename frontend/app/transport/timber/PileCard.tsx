@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, HStack, ProgressBar, ToneChip, VStack } from '../../../src/components';
 import type { ReadyPile } from '../../../src/db/pile-rows';
-import { joinMetaParts, toPlainDate, useCurrentTime, useFormatters } from '../../../src/lib';
+import { joinMetaParts, useFormatters, useToday } from '../../../src/lib';
 import { KeyFigure, OfferCard } from '../../shared/map-list/OfferCard';
-import { getRoadsideAge } from './roadside-age';
+import { formatRoadsideAge, getRoadsideAge } from './roadside-age';
 
 interface PileProps {
   readyPile: ReadyPile;
@@ -12,9 +12,8 @@ interface PileProps {
 
 export function RoadsideAgeChip({ readyPile }: PileProps): ReactElement {
   const { t } = useTranslation();
-  const { dayCount, isLongStorage } = getRoadsideAge(readyPile, toPlainDate(useCurrentTime()));
-  const label =
-    dayCount === 0 ? t('transport.pile.readyToday') : t('transport.pile.roadsideDays', { count: dayCount });
+  const { dayCount, isLongStorage } = getRoadsideAge(readyPile, useToday());
+  const label = formatRoadsideAge(t, dayCount);
   return <ToneChip icon="time-outline" tone={isLongStorage ? 'amber' : 'grey'} label={label} />;
 }
 

@@ -6,7 +6,6 @@ import {
   EmptyView,
   ErrorView,
   LoadingView,
-  NextStepButton,
   NoMatchView,
   PickerChip,
   SearchInput,
@@ -20,11 +19,11 @@ import type { TabScreenProps } from '../../navigation/types';
 import { MapListLayout } from '../../shared/map-list/MapListLayout';
 import type { MapListItem } from '../../shared/map-list/site-markers';
 import { PileCard } from './PileCard';
-import { PileDetail } from './PileDetail';
+import { usePilePaneBuilder } from './use-pile-pane-builder';
 
-type PileItem = ReadyPile & MapListItem;
+type PileListItem = ReadyPile & MapListItem;
 
-function toPileItem(readyPile: ReadyPile): PileItem {
+function toPileListItem(readyPile: ReadyPile): PileListItem {
   const { id, lat, lng } = readyPile.pile;
   return {
     ...readyPile,
@@ -73,6 +72,7 @@ function PileFilterBar({
 export function ReadyTimberScreen({ navigation, route }: TabScreenProps<'Timber'>): ReactElement {
   const { t } = useTranslation();
   const { formatAmounts } = useFormatters();
+  const buildPilePane = usePilePaneBuilder();
   const syncNow = useSyncNow();
   const [filter, setFilter] = useState<PileFilter>({});
   const { data: readyPiles, error, refetch } = useReadyTimber(filter);
@@ -84,7 +84,7 @@ export function ReadyTimberScreen({ navigation, route }: TabScreenProps<'Timber'
   );
   const selectedPile = [...(readyPiles ?? []), ...(sourcePiles ?? [])].find(({ pile }) => pile.id === pileId);
 
-  function requestTransport(item: PileItem): void {
+  function requestTransport(item: PileListItem): void {
     navigation.navigate('TransportRequest', { sourceOrderId: item.orderId, pileId: item.id });
   }
 
@@ -124,7 +124,7 @@ export function ReadyTimberScreen({ navigation, route }: TabScreenProps<'Timber'
         formatAmounts(totals),
       ])}
       toolbar={<PileFilterBar filter={filter} onChange={setFilter} />}
-      items={readyPiles?.map(toPileItem) ?? []}
+      items={readyPiles?.map(toPileListItem) ?? []}
       listKey={JSON.stringify(filter)}
       emptyView={renderEmptyView()}
       renderCard={(item) => (
@@ -135,20 +135,8 @@ export function ReadyTimberScreen({ navigation, route }: TabScreenProps<'Timber'
           onRequest={() => requestTransport(item)}
         />
       )}
-      selectedItem={selectedPile && toPileItem(selectedPile)}
-      getDetail={(item) => ({
-        title: item.locationName,
-        subtitle: joinMetaParts([t('transport.pile.name', { number: item.pile.number }), item.articleName]),
-        content: <PileDetail readyPile={item} />,
-        footer: (
-          <NextStepButton
-            variant={item.balance.remaining > 0 ? 'filled' : 'outline'}
-            icon="material:truck-outline"
-            label={t('transport.pile.requestTransport')}
-            onPress={() => requestTransport(item)}
-          />
-        ),
-      })}
+      selectedItem={selectedPile && toPileListItem(selectedPile)}
+      getDetail={buildPilePane}
       onSelect={(item) => navigation.setParams({ sourceOrderId: item?.orderId, pileId: item?.id })}
       onRefresh={syncNow}
     />

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
+import type { TFunction } from 'i18next';
 import type { ReadyPile } from '../../../src/db/pile-rows';
 
 /** From this age on, timber at the roadside risks bark beetle and blue stain. */
@@ -11,4 +12,10 @@ export function getRoadsideAge(
 ): { dayCount: number; isLongStorage: boolean } {
   const dayCount = Math.max(0, differenceInCalendarDays(parseISO(today), parseISO(readySince)));
   return { dayCount, isLongStorage: dayCount >= LONG_STORAGE_DAYS };
+}
+
+export function formatRoadsideAge(t: TFunction, dayCount: number): string {
+  return dayCount === 0
+    ? t('transport.pile.readyToday')
+    : t('transport.pile.roadsideDays', { count: dayCount });
 }

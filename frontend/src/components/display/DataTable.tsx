@@ -19,7 +19,6 @@ export interface TableColumn<Row, Key extends string = string> {
   minTableWidth?: number;
   /** Right-aligned, with tabular figures. */
   isNumeric?: boolean;
-  isSortable?: boolean;
   /** A row is one button, so a cell must not contain a control. */
   renderCell: (row: Row) => ReactNode;
 }
@@ -41,7 +40,6 @@ interface DataTableProps<Row, Key extends string> {
   onEndReached?: () => void;
   /** Changing it scrolls to the first row. */
   scrollKey?: string;
-  emptyView?: ReactElement;
 }
 
 function getCellStyle<Row>({ width, flex = 1, isNumeric }: TableColumn<Row>): ViewStyle {
@@ -67,12 +65,7 @@ function HeaderCell<Row, Key extends string>({
   const styles = useStyles();
   const direction = sort?.key === column.key ? sort.direction : null;
   const isAscending = direction === 'ascending';
-  const title = (
-    <AppText variant="label" color={direction ? 'primary' : 'textSecondary'} style={styles.cellText}>
-      {column.title}
-    </AppText>
-  );
-  if (!column.isSortable) return <View style={getCellStyle(column)}>{title}</View>;
+
   return (
     <TouchTarget
       aria-label={joinMetaParts([
@@ -82,7 +75,9 @@ function HeaderCell<Row, Key extends string>({
       onPress={() => onSortChange({ key: column.key, direction: isAscending ? 'descending' : 'ascending' })}
       style={getCellStyle(column)}
     >
-      {title}
+      <AppText variant="label" color={direction ? 'primary' : 'textSecondary'} style={styles.cellText}>
+        {column.title}
+      </AppText>
       {direction && <Icon name={isAscending ? 'arrow-up' : 'arrow-down'} size={14} color="primary" />}
     </TouchTarget>
   );
@@ -142,7 +137,6 @@ export function DataTable<Row, Key extends string>({
   onSortChange,
   onEndReached,
   scrollKey,
-  emptyView,
 }: DataTableProps<Row, Key>): ReactElement {
   const styles = useStyles();
   const { width, ref, onLayout } = useContainerWidth();
@@ -167,19 +161,15 @@ export function DataTable<Row, Key extends string>({
           <HeaderCell key={column.key} column={column} sort={sort} onSortChange={onSortChange} />
         ))}
       </View>
-      {rows.length === 0 ? (
-        emptyView
-      ) : (
-        <FlashList
-          ref={list}
-          data={rows}
-          keyExtractor={getRowKey}
-          renderItem={renderRow}
-          onEndReached={onEndReached}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      )}
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        onEndReached={onEndReached}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
     </ContentCard>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SPACE, usePalette, type ColorTone, type IconName } from '../../../constants';
@@ -69,6 +69,18 @@ export function ErrorView({ error, onRetry }: { error: unknown; onRetry: PressHa
       action={{ label: t('common.button.retry'), variant: 'outline', onPress: onRetry }}
     />
   );
+}
+
+interface QueryStateViewProps {
+  query: { isPending: boolean; error: unknown; refetch: () => unknown };
+  /** Shown if the query succeeded without a result. */
+  emptyView?: ReactNode;
+}
+
+/** Stands in for content that `query` has not delivered. */
+export function QueryStateView({ query, emptyView }: QueryStateViewProps): ReactNode {
+  if (query.error) return <ErrorView error={query.error} onRetry={query.refetch} />;
+  return query.isPending ? <LoadingView /> : emptyView;
 }
 
 const styles = StyleSheet.create({

@@ -92,7 +92,6 @@ export function UnitField<Values extends FieldValues, Output>({
 interface SwitchFieldProps {
   label: string;
   description?: string;
-  isDisabled?: boolean;
 }
 
 export function SwitchField<Values extends FieldValues, Output>({

@@ -12,11 +12,8 @@ interface ChoiceRowProps {
   description?: string;
   icon?: IconName;
   tone?: ColorTone;
-  /** A chip or figure before the indicator. */
-  trailing?: ReactNode;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  isDisabled?: boolean;
   /** Removes the horizontal padding, for a row inside a padded card. */
   isFlush?: boolean;
 }
@@ -28,12 +25,10 @@ function ChoiceRow({
   description,
   icon,
   tone,
-  trailing,
   isChecked,
   onChange,
-  isDisabled,
   isFlush,
-}: ChoiceRowProps & { role: 'switch' | 'checkbox' | 'radio'; indicator: ReactNode }): ReactElement {
+}: ChoiceRowProps & { role: 'switch' | 'radio'; indicator: ReactNode }): ReactElement {
   const styles = useStyles();
   const { playHapticFeedback } = useScreenAdapters();
 
@@ -48,7 +43,6 @@ function ChoiceRow({
       aria-label={label}
       accessibilityHint={description}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={handlePress}
       style={[styles.row, !isFlush && styles.padded]}
     >
@@ -57,7 +51,6 @@ function ChoiceRow({
         <AppText variant="strong">{label}</AppText>
         {description ? <AppText variant="caption">{description}</AppText> : null}
       </VStack>
-      {trailing}
       {indicator}
     </TouchTarget>
   );

@@ -112,17 +112,15 @@ interface SearchInputProps {
   value: string;
   onChangeText: (text: string) => void;
   placeholder?: string;
-  /** Announced, not shown. Defaults to "Search". */
-  label?: string;
 }
 
-export function SearchInput({ value, onChangeText, placeholder, label }: SearchInputProps): ReactElement {
+export function SearchInput({ value, onChangeText, placeholder }: SearchInputProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <TextBox
       role="searchbox"
-      aria-label={label ?? t('common.search.label')}
+      aria-label={t('common.search.label')}
       placeholder={placeholder ?? t('common.search.label')}
       value={value}
       onChangeText={onChangeText}
