@@ -6,7 +6,7 @@ import { OperatorError } from '@stammweg/backend/src/common/errors';
 import type { Environment } from '@stammweg/backend/src/common/settings';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
-export const DATABASE_URL_HINT = 'set DATABASE_URL=postgres://user:password@host:port/database in .env';
+export const DATABASE_URL_HINT = 'set DATABASE_URL=postgres://user:password@host:port in .env';
 
 /** Returns the variables of the process and of the repository's `.env`. The process wins, and an empty value is unset. */
 export function readEnvironment(): Environment {
@@ -16,7 +16,10 @@ export function readEnvironment(): Environment {
   return Object.fromEntries(entries.filter(([, value]) => value));
 }
 
-/** Returns DATABASE_URL, or else a local server. The database is `stammweg_dev` unless the URL names one of its own. */
+/**
+ * Returns the development database on the server of DATABASE_URL, or else on a local server. Its name always
+ * ends in `_dev`, so that the sample logins stay out of the database that `npm start` uses with the same URL.
+ */
 export function readDatabaseUrl(): string {
   const defaultUrl = `postgres://${encodeURIComponent(os.userInfo().username)}@127.0.0.1:5432`;
   const value = readEnvironment().DATABASE_URL ?? defaultUrl;
@@ -24,6 +27,7 @@ export function readDatabaseUrl(): string {
     throw new OperatorError(`DATABASE_URL is not a PostgreSQL URL: ${DATABASE_URL_HINT}.`);
   }
   const url = new URL(value);
-  if (['', '/', '/postgres'].includes(url.pathname)) url.pathname = '/stammweg_dev';
+  if (['', '/', '/postgres'].includes(url.pathname)) url.pathname = '/stammweg';
+  if (!url.pathname.endsWith('_dev')) url.pathname += '_dev';
   return url.href;
 }

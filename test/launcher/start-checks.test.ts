@@ -74,3 +74,9 @@ test('the local network address is neither loopback, link-local nor virtual', ()
 
   expect(lanAddress).toBe('192.168.1.20');
 });
+
+test('the development database is never the one that DATABASE_URL names for production', () => {
+  vi.stubEnv('DATABASE_URL', 'postgres://anna@127.0.0.1/timber');
+
+  expect(readDatabaseUrl()).toBe('postgres://anna@127.0.0.1/timber_dev');
+});
