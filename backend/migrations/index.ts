@@ -4,7 +4,7 @@ import * as accounts from './002-accounts';
 import * as orders from './003-orders';
 import * as sync from './004-sync';
 import * as documents from './005-documents';
-import * as notifications from './009-notifications';
+import * as notifications from './006-notifications';
 
 /** Listed statically, so that the build bundles them. Applied in this order. */
 export const MIGRATIONS: Record<string, Knex.Migration> = {
@@ -13,5 +13,5 @@ export const MIGRATIONS: Record<string, Knex.Migration> = {
   '003-orders': orders,
   '004-sync': sync,
   '005-documents': documents,
-  '009-notifications': notifications,
+  '006-notifications': notifications,
 };
