@@ -46,6 +46,36 @@ const FINAL_FELLING = 'Fell the marked mature trees by chainsaw. Spare the young
 
 export const FELLING_PLANS: FellingPlan[] = [
   {
+    siteName: 'Ahornbachl',
+    outcome: 'harvested',
+    startDay: -58,
+    description: BARK_BEETLE,
+    lines: [
+      planLine('FI-SG', 47.3, 'fm', { outcome: 'closed', driverId: 'haulier1' }),
+      planLine('FI-IS', 36, 'rm', { outcome: 'closed', driverId: 'haulier3' }),
+    ],
+  },
+  {
+    siteName: 'Kiesberg',
+    outcome: 'harvested',
+    startDay: -49,
+    description: THINNING,
+    lines: [
+      planLine('KI-PA', 24.1, 'fm', { outcome: 'closed', driverId: 'haulier2' }),
+      planLine('NH-HS', 78, 'srm', { outcome: 'closed', driverId: 'haulier3' }),
+    ],
+  },
+  {
+    siteName: 'Köhlerwiese',
+    outcome: 'harvested',
+    startDay: -41,
+    description: FINAL_FELLING,
+    lines: [
+      planLine('BU-ST', 22.7, 'fm', { outcome: 'closed', driverId: 'haulier2' }),
+      planLine('BU-IS', 21.4, 't', { outcome: 'closed', driverId: 'haulier1' }),
+    ],
+  },
+  {
     siteName: 'Glaserwald',
     outcome: 'harvested',
     startDay: -34,
