@@ -1,6 +1,7 @@
 import type { AreaRoutes } from '../navigation/types';
 import { DispatchBoardScreen } from './board/DispatchBoardScreen';
 import type { QueueName } from './board/queues';
+import { useUnassignedCount } from './board/use-unassigned-count';
 import { PlannerScreen } from './planner/PlannerScreen';
 
 export type DispatchStackParams = Record<never, never>;
@@ -20,6 +21,7 @@ export const dispatchRoutes: AreaRoutes<keyof DispatchStackParams, keyof Dispatc
       icon: 'albums-outline',
       roles: ['client', 'dispatcher'],
       sortOrder: 30,
+      useCount: useUnassignedCount,
     },
     Planner: {
       component: PlannerScreen,
