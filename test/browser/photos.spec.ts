@@ -17,6 +17,12 @@ function getPhotoTiles(page: Page, uploadState: 'Pending' | 'Uploaded') {
   return page.getByRole('button', { name: new RegExp(`^Photo by .*${uploadState}$`) });
 }
 
+/** Returns the 64 luminance values after the first DQT marker, which an encoder derives from the quality. */
+function readQuantisationTable(jpeg: Buffer) {
+  const tableOffset = jpeg.indexOf('ffdb', 0, 'hex') + 5;
+  return [...jpeg.subarray(tableOffset, tableOffset + 64)];
+}
+
 for (const { size, device } of CHECK_SIZES) {
   test(`check 8: photos taken offline are pending, and uploaded after reconnecting (${device})`, async ({
     scenario,
@@ -69,6 +75,23 @@ test('a photo reaches the hub at 1,600 px, with its time and position', async ({
   expect(await sharp(bytes).metadata()).toMatchObject({ format: 'jpeg', width: 1200, height: 1600 });
   expect(photo).toMatchObject(position);
   expect(Date.parse(photo.takenAt)).toBeGreaterThanOrEqual(startTime);
+});
+
+test('a photo within 1,600 px keeps its size and is encoded at quality 0.7', async ({
+  scenario,
+  openApp,
+}) => {
+  const orderId = await scenario.createFellingOrder();
+  const page = await openApp(scenario.users.forester);
+  await openOrder(page, SITE_NAME);
+  await takePhoto(getCameraButton(page), { width: 1599, height: 900 });
+  await getPhotoTiles(page, 'Uploaded').waitFor();
+
+  const [photo] = (await scenario.pullOrder(orderId)).photos;
+  const { bytes } = await sendRawRequest(await scenario.getSession(scenario.users.client), photo.remotePath!);
+  const expectedJpeg = await sharp(bytes).jpeg({ quality: 70 }).toBuffer();
+  expect(await sharp(bytes).metadata()).toMatchObject({ width: 1599, height: 900 });
+  expect(readQuantisationTable(bytes)).toEqual(readQuantisationTable(expectedJpeg));
 });
 
 test("the client sees the forester's photo, and again offline after a restart", async ({
