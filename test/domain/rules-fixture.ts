@@ -37,9 +37,14 @@ export function createRulesFixture() {
   const getOrder = (orderId: string) => orders.getOrder(orderId)!;
 
   /** `baseVersion` defaults to the current version, as for a device that is in sync. */
-  function submitChange(actor: Actor, change: Change, baseVersion?: number) {
+  function submitChange(
+    actor: Actor,
+    change: Change,
+    baseVersion?: number,
+    createdAt = new Date().toISOString(),
+  ) {
     const currentVersion = isOrderChange(change) ? orders.getOrder(change.orderId)?.order.version : 0;
-    const item = outboxItemSchema.parse(buildItem(change, baseVersion ?? currentVersion));
+    const item = outboxItemSchema.parse({ ...buildItem(change, baseVersion ?? currentVersion), createdAt });
     const master = buildMasterLookup(data, locations, actor);
     const batch = new HubBatch({ actor, orders, master, now: new Date().toISOString() });
     const result = batch.decideItem(item);

@@ -4,7 +4,7 @@ import { postingExpiryJob, replyDeadlineJob } from '@stammweg/backend/src/exchan
 import type { HubSession } from '@stammweg/dev/sample-data/hub-session';
 import { buildAmendChange, type ExchangeResponse } from '@stammweg/domain';
 import { describe, expect, onTestFinished } from 'vitest';
-import { buildHaulierTarget, EXCHANGE_TARGET } from '../support/change-builders';
+import { buildDeliveredLoad, buildHaulierTarget, EXCHANGE_TARGET } from '../support/change-builders';
 import { sendRawRequest } from '../support/raw-http';
 import type { Scenario } from '../support/scenario';
 import { buildHaulier, buildOrganisation, buildUser } from '../support/scenario-data';
@@ -180,4 +180,19 @@ describe('at the midnight in Berlin that ends its window, a posting', () => {
     await postingExpiryJob.run(hub.context, { orderId, dueAt: EXPIRY });
     expect(await findPosting(driverA, orderId)).toBeDefined();
   });
+});
+
+test('winning back a transport that was delivered offline closes its felling order', async ({
+  scenario,
+  dispatcher,
+  driverA,
+}) => {
+  const { source } = await scenario.createHarvestedOrder();
+  const { order } = await driverA.pullOrder(await scenario.createAcceptedTransport({ source }));
+  await dispatcher.applyChanges([{ kind: 'dispatchTransport', orderId: order.id, target: EXCHANGE_TARGET }]);
+  await driverA.submitChanges(buildDeliveredLoad(order, { isLast: true }));
+
+  await driverA.fetchBody(`/exchange/${order.id}/accept`, {});
+
+  expect((await dispatcher.pullOrder(source.orderId)).order.status).toBe('closed');
 });

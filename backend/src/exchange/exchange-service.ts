@@ -1,4 +1,5 @@
 import {
+  applyAutomaticSteps,
   buildPosting,
   canUseExchange,
   decideClaim,
@@ -41,9 +42,12 @@ export async function claimPosting(
   await assertActiveHaulier(database, actor);
   await database.transaction((transaction) =>
     writeOrders({ transaction, settings }, [orderId], (orders) => {
-      const decision = decideClaim(orders.getOrder(orderId), actor, createWriteMetadata());
+      const metadata = createWriteMetadata();
+      const decision = decideClaim(orders.getOrder(orderId), actor, metadata);
       if (decision.outcome === 'rejected') throw HubError.fromRejection(decision.rejection);
-      if (decision.outcome === 'claimed') orders.putOrder(decision.aggregate);
+      if (decision.outcome === 'alreadyOwned') return;
+      orders.putOrder(decision.aggregate);
+      applyAutomaticSteps(orders, orderId, metadata);
     }),
   );
 }

@@ -1,4 +1,4 @@
-import type { OrderAggregate } from '../model/order';
+import type { FormerAssignee, OrderAggregate } from '../model/order';
 import type { FieldRecord, HaulierScoped, StatusEvent } from '../model/order-children';
 import type { OrderAction } from '../model/status';
 import type { ActionRule } from './action-rules';
@@ -108,18 +108,26 @@ export function authoriseFieldWork(
   return { ...attributeToActor(aggregate, context), isLate };
 }
 
-/** Returns the haulier that the order had at the version that the actor acted on. */
-function findHaulierAtBaseVersion(
-  { order }: OrderAggregate,
+/** The actor's own later release can arrive first: it overtakes a photo, or comes from their other device. */
+function isReleasedAfterChange(
+  former: FormerAssignee,
+  { events }: OrderAggregate,
   { actor, metadata }: ChangeContext,
-): string | null {
+): boolean {
+  if (former.orderVersion <= metadata.version) return false;
+  if (former.releasedByUserId !== actor.id) return true;
+  return events.some((event) => event.orderVersion === former.orderVersion && event.at > metadata.createdAt);
+}
+
+/** Returns the haulier that the order had on the actor's device when they acted. */
+function findHaulierSeenByActor(aggregate: OrderAggregate, context: ChangeContext): string | null {
+  const { order } = aggregate;
   if (order.type === 'felling') return null;
-  if (actor.orgId !== order.orgId) return actor.haulierId;
-  return (
-    order.formerAssignees.find(
-      (former) => former.orderVersion > metadata.version && former.releasedByUserId !== actor.id,
-    )?.assigneeId ?? order.haulierId
+  if (context.actor.orgId !== order.orgId) return context.actor.haulierId;
+  const formerHaulier = order.formerAssignees.find((former) =>
+    isReleasedAfterChange(former, aggregate, context),
   );
+  return formerHaulier?.assigneeId ?? order.haulierId;
 }
 
 export function attributeToActor(aggregate: OrderAggregate, context: ChangeContext): FieldWorkAttribution {
@@ -127,7 +135,7 @@ export function attributeToActor(aggregate: OrderAggregate, context: ChangeConte
     orderId: aggregate.order.id,
     userId: context.actor.id,
     userName: context.actor.name,
-    haulierId: findHaulierAtBaseVersion(aggregate, context),
+    haulierId: findHaulierSeenByActor(aggregate, context),
     isLate: false,
   };
 }

@@ -3,8 +3,8 @@ import { isOrderChange } from '../changes/change';
 import { listReferencedOrderIds, listTargetOrderIds, type OutboxItem } from '../changes/outbox-item';
 import type { Location } from '../model/master-data';
 import type { OrderAggregate } from '../model/order';
-import type { DecisionContext, EventOrigin, MasterLookup } from './context';
-import { acknowledgeFellingOrder, completeOrderIfDue } from './hub-steps';
+import type { DecisionContext, MasterLookup } from './context';
+import { applyAutomaticSteps } from './hub-steps';
 import { createRejection, type Rejection } from './rejection';
 import { decideChangeOnHub } from './restore-recovery';
 import { canSeeOrder } from './visibility';
@@ -50,7 +50,7 @@ export class HubBatch {
     for (const location of decision.locations) this.changedLocations.set(location.id, location);
     for (const aggregate of decision.orders) this.storeOrder(aggregate);
     for (const { order } of decision.orders)
-      this.applyAutomaticSteps(order.id, { id: item.id, createdAt: now });
+      applyAutomaticSteps(orders, order.id, { id: item.id, createdAt: now });
 
     const order = isOrderChange(item.payload) ? orders.getOrder(item.payload.orderId)?.order : undefined;
     const version = order && canSeeOrder(order, actor) ? order.version : null;
@@ -74,17 +74,5 @@ export class HubBatch {
   private storeOrder(aggregate: OrderAggregate): void {
     this.options.orders.putOrder(aggregate);
     if (aggregate.order.deliveryNumber !== null) this.usedDeliveryNumbers.add(aggregate.order.deliveryNumber);
-  }
-
-  /** Applies the step that is due on the order, then those that it makes due on its parent and source. */
-  private applyAutomaticSteps(orderId: string | null, metadata: EventOrigin['metadata']): void {
-    const { orders } = this.options;
-    const aggregate = orderId === null ? undefined : orders.getOrder(orderId);
-    if (!aggregate) return;
-    const updated =
-      acknowledgeFellingOrder(aggregate, metadata) ?? completeOrderIfDue(aggregate, orders, metadata);
-    if (updated) orders.putOrder(updated);
-    this.applyAutomaticSteps(aggregate.order.parentOrderId, metadata);
-    this.applyAutomaticSteps(aggregate.order.sourceOrderId, metadata);
   }
 }

@@ -3,10 +3,12 @@ import type { OrderAggregate } from '../model/order';
 import { isEndedStatus, type OrderAction } from '../model/status';
 import { commitVersion, patchOrder, recordEvent, releaseAssignee } from './aggregate-updates';
 import type { EventOrigin, OrderLookup } from './context';
+import { advanceStatusToLoads } from './handlers/loads';
 import { canUseExchange, findRuleForParties } from './permissions';
 import { createRejection, type Rejection } from './rejection';
+import type { OrderWorkingSet } from './working-set';
 
-// Steps that only the hub takes. Each returns the new order, or null if the step is not due.
+// Steps that only the hub takes. A step returns the new order, or null if it is not due.
 
 type StepMetadata = EventOrigin['metadata'];
 
@@ -18,13 +20,6 @@ function applyHubAction(
   const rule = findRuleForParties(aggregate.order, action, ['hub']);
   const origin = { actor: null, metadata };
   return rule ? commitVersion(recordEvent(aggregate, rule, origin), origin) : null;
-}
-
-export function acknowledgeFellingOrder(
-  aggregate: OrderAggregate,
-  metadata: StepMetadata,
-): OrderAggregate | null {
-  return applyHubAction(aggregate, 'receive', metadata);
 }
 
 /** Posts an assignment whose reply deadline has passed at `metadata.createdAt`. */
@@ -81,7 +76,7 @@ function endContainer(
 }
 
 /** Ends a container whose children have ended, or closes a felling order whose transports are delivered. */
-export function completeOrderIfDue(
+function completeOrderIfDue(
   aggregate: OrderAggregate,
   orders: OrderLookup,
   metadata: StepMetadata,
@@ -98,6 +93,21 @@ export function completeOrderIfDue(
     ({ order }) => order.status === 'delivered' || order.status === 'closed',
   );
   return transports.length > 0 && areAllDelivered ? applyHubAction(aggregate, 'close', metadata) : null;
+}
+
+/** Applies the step that is due on the order, then those that it makes due on its parent and source. */
+export function applyAutomaticSteps(
+  orders: OrderWorkingSet,
+  orderId: string | null,
+  metadata: StepMetadata,
+): void {
+  const aggregate = orderId === null ? undefined : orders.getOrder(orderId);
+  if (!aggregate) return;
+  const updated =
+    applyHubAction(aggregate, 'receive', metadata) ?? completeOrderIfDue(aggregate, orders, metadata);
+  if (updated) orders.putOrder(updated);
+  applyAutomaticSteps(orders, aggregate.order.parentOrderId, metadata);
+  applyAutomaticSteps(orders, aggregate.order.sourceOrderId, metadata);
 }
 
 export type ClaimDecision =
@@ -126,5 +136,5 @@ export function decideClaim(
 
   const origin = { actor, metadata };
   const claimed = recordEvent(patchOrder(aggregate, { haulierId: actor.haulierId }), rule, origin);
-  return { outcome: 'claimed', aggregate: commitVersion(claimed, origin) };
+  return { outcome: 'claimed', aggregate: commitVersion(advanceStatusToLoads(claimed, origin), origin) };
 }

@@ -8,6 +8,7 @@ import { TERM_FIELD_NAMES } from '../order-fields';
 import { findActionRule } from '../permissions';
 import { ConflictError, RejectionError } from '../rejection';
 import { assertReadyToSend, assertUsableDeliveryNumber } from '../validation';
+import { advanceStatusToLoads } from './loads';
 
 export function getDispatchAction(target: TransportTarget): 'assign' | 'post' {
   return target.type === 'haulier' ? 'assign' : 'post';
@@ -72,11 +73,24 @@ export function withdrawTransport(
   return [returnToDraft(current, context, change)];
 }
 
+/** Undoes the hub's fallback for a haulier who accepted offline before it, if nothing has happened since. */
+function restoreLapsedAssignment(
+  aggregate: OrderAggregate,
+  { actor, metadata }: ChangeContext,
+): OrderAggregate {
+  const lastEvent = aggregate.events.at(-1);
+  const former = aggregate.order.formerAssignees.at(-1);
+  const precedesFallback = lastEvent?.action === 'fallBack' && metadata.createdAt < lastEvent.at;
+  const wasReleasedByHub = former?.assigneeId === actor.haulierId && former.releasedByUserId === null;
+  if (!precedesFallback || !wasReleasedByHub) return aggregate;
+  return patchOrder(aggregate, { status: 'assigned', haulierId: actor.haulierId, fallbackToExchange: true });
+}
+
 export function acceptAssignment(
   change: ChangeOfKind<'acceptAssignment'>,
   context: ChangeContext,
 ): OrderAggregate[] {
-  const current = requireOrder(change.orderId, context);
+  const current = restoreLapsedAssignment(requireOrder(change.orderId, context), context);
   const { order } = current;
   const isAcceptedByOwnFirm =
     order.status !== 'assigned' && findActionRule(order, 'recordLoad', context.actor);
@@ -89,5 +103,6 @@ export function acceptAssignment(
     event.changedFields.some((name) => TERM_FIELD_NAMES.includes(name)),
   );
   if (hasUnseenTerms) throw new ConflictError();
-  return [recordEvent(patchOrder(current, { replyDeadline: null }), rule, context, change)];
+  const accepted = recordEvent(patchOrder(current, { replyDeadline: null }), rule, context, change);
+  return [advanceStatusToLoads(accepted, context)];
 }

@@ -6,7 +6,7 @@ import type { Load, LoadStatus } from '../../model/order-children';
 import type { OrderAction } from '../../model/status';
 import { advanceStatus, flagIfLate, recordEvent, upsertById, type EventDetails } from '../aggregate-updates';
 import { authoriseFieldWork, requireOrder, type FieldWorkAttribution } from '../authorisation';
-import type { ChangeContext } from '../context';
+import type { ChangeContext, EventOrigin } from '../context';
 import { RejectionError } from '../rejection';
 import { assertUnusedId, assertWholePieces } from '../validation';
 import { appendEventNote } from './attachments';
@@ -17,11 +17,21 @@ const ACTION_BY_LOAD_STATUS: Record<LoadStatus, OrderAction> = {
   delivered: 'deliver',
 };
 
-function deriveStatusFromLoads({ order, loads }: OrderAggregate): LoadStatus {
-  const ownLoads = loads.filter((load) => load.haulierId === order.haulierId);
-  const hasLastLoad = ownLoads.some((load) => load.isLast);
-  if (hasLastLoad && ownLoads.every((load) => load.status === 'delivered')) return 'delivered';
-  return ownLoads.some((load) => load.status !== 'loading') ? 'inTransit' : 'loading';
+function deriveStatusFromLoads(loads: readonly Load[]): LoadStatus {
+  const hasLastLoad = loads.some((load) => load.isLast);
+  if (hasLastLoad && loads.every((load) => load.status === 'delivered')) return 'delivered';
+  return loads.some((load) => load.status !== 'loading') ? 'inTransit' : 'loading';
+}
+
+/** Moves the order as far as its haulier's loads have come, including those that arrived as late work. */
+export function advanceStatusToLoads(
+  aggregate: OrderAggregate,
+  origin: EventOrigin,
+  details?: EventDetails,
+): OrderAggregate {
+  const ownLoads = aggregate.loads.filter((load) => load.haulierId === aggregate.order.haulierId);
+  if (ownLoads.length === 0) return aggregate;
+  return advanceStatus(aggregate, deriveStatusFromLoads(ownLoads), origin, details);
 }
 
 function storeLoad(aggregate: OrderAggregate, load: Load, attribution: FieldWorkAttribution): OrderAggregate {
@@ -36,7 +46,7 @@ function recordLoadStep(
   context: ChangeContext,
   details: EventDetails,
 ): OrderAggregate {
-  const advanced = advanceStatus(aggregate, deriveStatusFromLoads(aggregate), context, details);
+  const advanced = advanceStatusToLoads(aggregate, context, details);
   if (advanced.order.status !== aggregate.order.status) return advanced;
   return recordEvent(aggregate, { action: ACTION_BY_LOAD_STATUS[loadStatus] }, context, details);
 }
@@ -106,5 +116,5 @@ export function correctLoad(change: ChangeOfKind<'correctLoad'>, context: Change
   const load = { ...requireLoad(current, change.loadId, attribution), quantity, plate, isLast };
   assertWholePieces(load, 'quantity');
   const stored = storeLoad(current, load, attribution);
-  return [attribution.isLate ? stored : advanceStatus(stored, deriveStatusFromLoads(stored), context)];
+  return [attribution.isLate ? stored : advanceStatusToLoads(stored, context)];
 }
