@@ -1,7 +1,12 @@
 import { startMailCatcher, type MailCatcher } from '@stammweg/dev/mail/mail-catcher';
 import type { User } from '@stammweg/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { buildHaulierTarget, buildTransportDraft, EXCHANGE_TARGET } from '../support/change-builders';
+import {
+  buildHarvestReport,
+  buildHaulierTarget,
+  buildTransportDraft,
+  EXCHANGE_TARGET,
+} from '../support/change-builders';
 import { flushMailQueue } from '../support/job-queue';
 import { createScenario, type Scenario } from '../support/scenario';
 import { startTestHub, type TestHub } from '../support/test-hub';
@@ -137,4 +142,16 @@ describe('order mail', () => {
     const mail = (await receiveMail(scenario.users.driverA)).at(-1);
     expect(mail?.text).toMatch(/no longer assigned to you:\n- T-\d+\n/);
   });
+});
+
+test('a late harvest report on a cancelled order announces no timber', async () => {
+  const orderId = await scenario.createFellingOrder();
+  const forester = await scenario.getSession(scenario.users.forester);
+  await forester.sync();
+  await scenario.applyChanges(scenario.users.client, { kind: 'cancelOrder', orderId });
+  await discardMail();
+
+  await forester.submitChanges([buildHarvestReport(orderId)]);
+
+  expect(await receiveSubjects()).toEqual({});
 });

@@ -1,4 +1,10 @@
-import type { Order, OrderAction, StatusEvent } from '@stammweg/domain';
+import {
+  listReleasedPiles,
+  type Order,
+  type OrderAction,
+  type OrderAggregate,
+  type StatusEvent,
+} from '@stammweg/domain';
 import type { OrderWrite } from '../orders/order-write';
 
 export type NotificationKind =
@@ -58,6 +64,10 @@ function listAssigneeNotifications(before: Order | undefined, after: Order): Add
   return notifications;
 }
 
+function hasReleasedTimber(aggregate: OrderAggregate | undefined): boolean {
+  return aggregate !== undefined && listReleasedPiles(aggregate).length > 0;
+}
+
 function listOwnerNotifications({ before, after }: OrderWrite, events: StatusEvent[]): AddressedKind[] {
   const { creatorId: userId, orgId: dispatcherOrgId, status } = after.order;
   const hasAction = (action: OrderAction): boolean => events.some((event) => event.action === action);
@@ -67,7 +77,7 @@ function listOwnerNotifications({ before, after }: OrderWrite, events: StatusEve
   if (hasAction('accept') || hasAction('claim')) return [{ kind: 'accepted', userId, dispatcherOrgId }];
   const wasReturnedByHub = status === 'draft' && events.at(-1)?.userId === null;
   if (wasReturnedByHub) return [{ kind: 'needsHaulier', userId, dispatcherOrgId }];
-  const wasReleased = after.report?.readyForPickup && !before?.report?.readyForPickup;
+  const wasReleased = hasReleasedTimber(after) && !hasReleasedTimber(before);
   return wasReleased ? [{ kind: 'timberReady', userId, dispatcherOrgId }] : [];
 }
 
