@@ -1,6 +1,6 @@
 import { buildAmendChange } from '@stammweg/domain';
 import { expect, test } from 'vitest';
-import { buildNote } from '../support/change-builders';
+import { buildNote, EXCHANGE_TARGET } from '../support/change-builders';
 import {
   buildDispatch,
   buildMapPin,
@@ -122,6 +122,21 @@ test('dispatching again replaces a failed dispatch', async () => {
     syncState: 'synced',
     haulier: { id: scenario.hauliers.b.id },
   });
+});
+
+test('a new dispatch is not undone by an older one that waits behind a failed dispatch', async () => {
+  const device = await startOfflineDevice(scenario.users.dispatcher);
+  const orderId = await sendTransport(device);
+  await device.submitChanges({ kind: 'dispatchTransport', orderId, target: EXCHANGE_TARGET });
+  await hub.saveMasterData({ hauliers: [{ ...scenario.hauliers.a, active: false }] });
+  await device.goOnline();
+  const [failedItem] = await device.services.queries.listFailedItems();
+
+  await device.submitChanges(buildDispatch(orderId, scenario.hauliers.b));
+  await device.services.failedItems.discardFailedItem(failedItem.id);
+  await device.waitUntilIdle();
+
+  expect((await scenario.pullOrder(orderId)).order.haulierId).toBe(scenario.hauliers.b.id);
 });
 
 test('a 4xx for a whole batch fails only the item that causes it', async () => {

@@ -100,11 +100,13 @@ export class ChangeBatch {
   }
 
   private findCorrectedEntry(change: Change, correctedItemId: string | undefined): OutboxEntry | undefined {
-    const failedEntries = this.listEntries(getSubjectId(change)).filter(({ state }) => state === 'failed');
-    return failedEntries.find(
-      ({ item }) =>
-        item.id === correctedItemId ||
-        (item.payload.kind === change.kind && SUPERSEDING_KINDS.includes(change.kind)),
+    const entries = this.listEntries(getSubjectId(change));
+    // A correction keeps the failed entry's sequence, so a later entry of its kind would overwrite it.
+    const supersededEntry = SUPERSEDING_KINDS.includes(change.kind)
+      ? entries.findLast(({ item }) => item.payload.kind === change.kind)
+      : undefined;
+    return entries.find(
+      (entry) => entry.state === 'failed' && (entry.item.id === correctedItemId || entry === supersededEntry),
     );
   }
 
