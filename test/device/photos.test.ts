@@ -86,6 +86,32 @@ test("a photo taken before the user's own cancellation is stored", async () => {
   });
 });
 
+test("a photo taken before the driver's own decline is not flagged as late", async () => {
+  const orderId = await scenario.createTransport();
+  const device = await startOfflineDevice(scenario.users.driverA);
+  await device.addPhoto(orderId, await createJpeg());
+  await device.submitChanges({ kind: 'declineOrder', orderId, note: 'The track is washed out' });
+
+  await device.goOnline();
+
+  expect(await scenario.pullOrder(orderId)).toMatchObject({
+    order: { status: 'draft' },
+    photos: [{ isLate: false }],
+  });
+});
+
+test('a photo stays pending if a captive portal answers its upload', async () => {
+  const { device, orderId } = await addPhotoOffline();
+  device.interceptRequest = async (request, sendToHub) =>
+    request.url === '/photos'
+      ? buildResponse(request, 200, '<html>Accept our terms</html>')
+      : sendToHub(request);
+
+  await device.goOnline();
+
+  expect(await listUploadStates(device, orderId)).toEqual(['pending']);
+});
+
 test('a photo whose response was lost is stored once', async () => {
   const { device, orderId } = await addPhotoOffline();
   dropNextResponse(device, '/photos');

@@ -10,7 +10,7 @@ export interface SendQueue {
 }
 
 /** Small items overtake photos, except these: after them the hub would flag the user's earlier photos as late. */
-const KINDS_AFTER_PHOTOS: readonly ChangeKind[] = ['cancelOrder', 'splitOrder'];
+const KINDS_AFTER_PHOTOS: readonly ChangeKind[] = ['cancelOrder', 'declineOrder', 'splitOrder'];
 
 export async function readSendQueue(
   sql: SqlSession,
