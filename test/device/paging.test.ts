@@ -1,6 +1,13 @@
 import { expect, test } from 'vitest';
 import type { TestDevice } from '../support/test-device';
-import { scenario, sendFellingOrder, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
+import {
+  buildResponse,
+  scenario,
+  sendFellingOrder,
+  setUpHub,
+  startDevice,
+  startOfflineDevice,
+} from './device-fixture';
 
 setUpHub();
 
@@ -29,6 +36,22 @@ test('a pull of several pages reports its progress', async () => {
     { receivedCount: 1, totalCount: 3 },
     { receivedCount: 2, totalCount: 3 },
   ]);
+});
+
+test('a timeout of a later page halves the page size', async () => {
+  const device = await startDevice(scenario.users.client);
+  const pageSizes: number[] = [];
+  device.interceptRequest = async (request, sendToHub) => {
+    pageSizes.push(JSON.parse(request.data).pageSize);
+    if (pageSizes.length > 1) return buildResponse(request, 504, '<html>Gateway timeout</html>');
+    const response = await sendToHub(request);
+    return { ...response, data: { ...JSON.parse(response.data), remainingCount: 1 } };
+  };
+
+  await device.syncNow();
+  await device.syncNow();
+
+  expect(pageSizes).toEqual([1_000, 1_000, 500]);
 });
 
 test('an acknowledged order stays visible until the page with its confirmed state has arrived', async () => {

@@ -155,14 +155,12 @@ export class SyncRun {
 
   /** Stores `firstResponse` and the pages after it. Each is fetched while its predecessor is being stored. */
   private async storePages(firstResponse: SyncResponse, storedMasterStamp: string | null): Promise<void> {
-    const { adapters, hub } = this.context;
+    const { adapters } = this.context;
     let masterStamp = storedMasterStamp;
     let response: SyncResponse | null = firstResponse;
     while (response) {
       const nextResponse: Promise<SyncResponse | null> =
-        response.remainingCount > 0
-          ? hub.syncOrders({ cursor: response.cursor, items: [] }, this.options.signal)
-          : Promise.resolve(null);
+        response.remainingCount > 0 ? this.postSyncRequest(response.cursor, []) : Promise.resolve(null);
       // Its rejection is handled below, or is irrelevant because storing failed first.
       runInBackground(nextResponse);
 
