@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { EXCHANGE_TARGET } from '../support/change-builders';
 import type { TestDevice } from '../support/test-device';
-import { recordRequests, scenario, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
+import { hub, recordRequests, scenario, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
 
 setUpHub();
 
@@ -48,6 +48,27 @@ test('an open app receives a new posting by itself', async () => {
   const postingId = await scenario.createTransport({ target: EXCHANGE_TARGET });
 
   await expect.poll(() => listPostingIds(device), WAKE_UP_TIMEOUT).toContain(postingId);
+});
+
+test('the open app of a deactivated haulier holds its long poll without a sync failure', async () => {
+  await hub.saveMasterData({ hauliers: [{ ...scenario.hauliers.a, active: false }] });
+  const device = await startDevice(scenario.users.driverA);
+  const requests = recordRequests(device);
+
+  device.foregroundState.setValue(true);
+
+  await vi.waitUntil(() => requests.some(({ url }) => url === '/changes'), WAKE_UP_TIMEOUT);
+  expect(device.getSyncStatus().lastFailure).toBeNull();
+});
+
+test('the postings leave the device of a deactivated haulier', async () => {
+  await scenario.createTransport({ target: EXCHANGE_TARGET });
+  const device = await startDevice(scenario.users.driverA);
+  await device.services.exchange.refreshPostings();
+  await hub.saveMasterData({ hauliers: [{ ...scenario.hauliers.a, active: false }] });
+
+  expect(await device.services.exchange.refreshPostings()).toEqual({ ok: false, code: 'notPermitted' });
+  expect(await listPostingIds(device)).toEqual([]);
 });
 
 test('the last list of postings is available offline', async () => {
