@@ -219,3 +219,23 @@ test('the copy of a sent order names its original on the hub', async () => {
 
   expect((await scenario.pullOrder(orderId)).order.copiedFromId).toBe(originalId);
 });
+
+test('a copy leaves out a forester who has been deactivated', async () => {
+  const originalId = await scenario.createFellingOrder();
+  await hub.saveMasterData({ users: [{ ...scenario.users.forester, active: false }] });
+  const device = await startDevice(scenario.users.client);
+
+  const { orderId } = await device.services.commands.copyOrder(originalId);
+
+  expect((await device.requireOrder(orderId)).aggregate.order.foresterId).toBeNull();
+});
+
+test('a copy leaves out a destination that has been deactivated', async () => {
+  const originalId = await scenario.createDeliveredTransport();
+  await hub.saveMasterData({ locations: [{ ...scenario.locations.mill, active: false }] });
+  const device = await startDevice(scenario.users.dispatcher);
+
+  const { orderId } = await device.services.commands.copyOrder(originalId);
+
+  expect((await device.requireOrder(orderId)).aggregate.order.destinationId).toBeNull();
+});

@@ -1,7 +1,14 @@
-import { buildCopyChange, createRejection, type Change, type Rejection } from '@stammweg/domain';
+import {
+  buildCopyChange,
+  createRejection,
+  type Change,
+  type OrderFields,
+  type Rejection,
+} from '@stammweg/domain';
 import { deleteAlert } from '../db/alerts';
 import { releaseDeliveryNumbers } from '../db/delivery-numbers';
 import { requireUser } from '../db/device-state';
+import { findRecord } from '../db/master-records';
 import { listVisibleOrders } from '../db/order-aggregates';
 import { findOrderRow } from '../db/order-list';
 import { clearUnreadMark } from '../db/order-rows';
@@ -33,10 +40,24 @@ async function deleteHeldEntries(sql: SqlSession, orderId: string): Promise<Reje
   if (!row?.isDeletable) return createRejection(row ? 'invalidStatus' : 'orderNotFound');
   const familyIds = await loadFamilyIds(sql, user.id, [orderId]);
   const headers = await listOutboxHeaders(sql, { userId: user.id, states: ['held'], subjectIds: familyIds });
-  await deleteOutboxEntries(sql, headers.map(({ id }) => id));
+  await deleteOutboxEntries(
+    sql,
+    headers.map(({ id }) => id),
+  );
   await releaseDeliveryNumbers(sql, familyIds);
   await projectOrders(sql, user, familyIds);
   return null;
+}
+
+/** The rules refuse a deactivated forester or destination, so the user chooses those of a copy anew. */
+async function clearInactiveRecipients(sql: SqlSession, fields: OrderFields): Promise<OrderFields> {
+  const forester = await findRecord(sql, 'forester', fields.foresterId);
+  const destination = await findRecord(sql, 'location', fields.destinationId);
+  return {
+    ...fields,
+    foresterId: forester?.active ? forester.id : null,
+    destinationId: destination?.active ? destination.id : null,
+  };
 }
 
 export function createOrderCommands(context: ServiceContext, requestSync: RequestSync): OrderCommands {
@@ -60,7 +81,8 @@ export function createOrderCommands(context: ServiceContext, requestSync: Reques
       const [original] = await database.read((sql) => listVisibleOrders(sql, [orderId]));
       if (!original) return { orderId, rejection: createRejection('orderNotFound') };
       const change = buildCopyChange(original, adapters.createId);
-      return { orderId: change.orderId, rejection: await submitChanges([change]) };
+      const fields = await database.read((sql) => clearInactiveRecipients(sql, change.fields));
+      return { orderId: change.orderId, rejection: await submitChanges([{ ...change, fields }]) };
     },
     deleteDraft: async (orderId) => {
       const rejection = await database.write((sql) => deleteHeldEntries(sql, orderId));
@@ -68,7 +90,8 @@ export function createOrderCommands(context: ServiceContext, requestSync: Reques
       return rejection;
     },
     markOrderRead: (orderId) => database.write((sql) => clearUnreadMark(sql, orderId)),
-    dismissAlert: (alertId) => database.write(async (sql) => deleteAlert(sql, (await requireUser(sql)).id, alertId)),
+    dismissAlert: (alertId) =>
+      database.write(async (sql) => deleteAlert(sql, (await requireUser(sql)).id, alertId)),
     createId: adapters.createId,
     getCurrentTime: adapters.getCurrentTime,
   };
