@@ -76,16 +76,12 @@ function KindSpecificDetails({ change }: { change: Change }): ReactNode {
         <>
           <KeyValueRow label={t('common.term.date')} value={formatDay(change.date)} />
           <KeyValueRow label={quantityLabel} value={formatNumber(change.quantityDone)} />
-          <KeyValueRow label={t('account.failedItems.detail.hours')} value={formatNumber(change.hours)} />
+          <KeyValueRow label={t('felling.feedback.hours')} value={formatNumber(change.hours)} />
         </>
       );
     case 'saveHarvestReport':
       return change.report.lines.map((pile) => (
-        <LineDetail
-          key={pile.id}
-          label={t('account.failedItems.detail.pile', { number: pile.number })}
-          line={pile}
-        />
+        <LineDetail key={pile.id} label={t('common.pile.name', { number: pile.number })} line={pile} />
       ));
     case 'writeOffPile':
       return <KeyValueRow label={quantityLabel} value={formatNumber(change.quantity)} />;
@@ -97,7 +93,7 @@ function KindSpecificDetails({ change }: { change: Change }): ReactNode {
             label={quantityLabel}
             value={change.kind === 'recordLoad' ? formatAmount(change) : formatNumber(change.quantity)}
           />
-          <KeyValueRow label={t('account.failedItems.detail.plate')} value={change.plate} />
+          <KeyValueRow label={t('transport.load.plate')} value={change.plate} />
         </>
       );
     case 'advanceLoad':

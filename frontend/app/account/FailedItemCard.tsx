@@ -71,7 +71,7 @@ export function FailedItemCard({ item, onOpenOrder, onCorrect }: FailedItemCardP
         {onOpenOrder && orderId !== null && (
           <Button
             variant="outline"
-            label={t('account.failedItems.openOrder')}
+            label={t('common.button.openOrder')}
             onPress={() => onOpenOrder(orderId)}
           />
         )}

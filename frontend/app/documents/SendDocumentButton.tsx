@@ -116,7 +116,7 @@ function SendDocumentSheet({
         <TextField
           control={control}
           name="email"
-          label={t('documents.send.email')}
+          label={t('account.email')}
           keyboardType="email-address"
           autoCapitalize="none"
           autoCorrect={false}
@@ -125,7 +125,7 @@ function SendDocumentSheet({
       <InputFrame label={t('documents.send.language')}>
         <SegmentedControl
           label={t('documents.send.language')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`documents.send.languageName.${value}`) }))}
+          options={LANGUAGES.map((value) => ({ value, label: t(`account.settings.languageName.${value}`) }))}
           value={language}
           onChange={(value) => setValue('language', value)}
         />

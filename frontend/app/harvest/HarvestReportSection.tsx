@@ -41,7 +41,7 @@ function ReportCard({ detail, report }: { detail: OrderDetail; report: HarvestRe
         </HStack>
         <AppText variant="caption">
           {joinMetaParts([
-            t('harvest.piles.count', { count: report.lines.length }),
+            t('common.pile.count', { count: report.lines.length }),
             t('harvest.completedDay', { date: formatShortDay(report.completedOn) }),
             report.userName,
           ])}

@@ -23,7 +23,7 @@ export function PileRow({ pile, articles, site, onPress }: PileRowProps): ReactE
       testID="pile-row"
       icon="layers-outline"
       tone={hasQuantity ? 'teal' : 'amber'}
-      title={t('transport.pile.name', { number: pile.number })}
+      title={t('common.pile.name', { number: pile.number })}
       meta={articles.find(({ code }) => code === pile.articleCode)?.name}
       trailing={
         <HStack gap="xs">

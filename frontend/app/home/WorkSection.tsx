@@ -60,7 +60,7 @@ function PilePreviewRows(): ReactElement {
           <ListRow
             key={pile.id}
             title={locationName}
-            meta={joinMetaParts([t('transport.pile.name', { number: pile.number }), articleName])}
+            meta={joinMetaParts([t('common.pile.name', { number: pile.number }), articleName])}
             trailing={
               <VStack gap="xs" align="flex-end">
                 <AppText variant="strong" color="primary" isTabular>

@@ -19,7 +19,7 @@ export function useSiteFeatures(site: Location | null, piles: readonly MapPile[]
   if (!site) return { markers: [], routes: [], focusPositions: [] };
 
   const pileMarkers = piles.map(({ id, number, lat, lng }): MapMarker => {
-    return { id, kind: 'pile', title: t('transport.pile.name', { number }), position: { lat, lng } };
+    return { id, kind: 'pile', title: t('common.pile.name', { number }), position: { lat, lng } };
   });
   const markers = [buildLocationMarker(site), ...pileMarkers];
   const routes = ROUTE_KINDS.map((kind) => ({

@@ -43,10 +43,7 @@ function NextWaypoint({ detail }: { detail: OrderDetail }): ReactElement | null 
 
   const { pileNumber, pileLat, pileLng } = detail.aggregate.order;
   const target = pileLat !== null && pileLng !== null ? { lat: pileLat, lng: pileLng } : location;
-  const name = joinMetaParts([
-    location?.name,
-    pileNumber && t('transport.pile.name', { number: pileNumber }),
-  ]);
+  const name = joinMetaParts([location?.name, pileNumber && t('common.pile.name', { number: pileNumber })]);
   return target && <WaypointCard title={t('transport.job.toPickup', { name })} target={target} />;
 }
 

@@ -21,8 +21,8 @@ export function useTransportMenuActions(
   const orderId = order.id;
   const declineJob = useDeclineJob(orderId, onDeclined);
   const consequence = haulier
-    ? t('transport.action.haulierLosesOrder', { name: haulier.name })
-    : t('transport.action.leavesExchange');
+    ? t('dispatch.move.consequence.assigneeLosesOrder', { name: haulier.name })
+    : t('dispatch.move.consequence.leavesExchange');
 
   async function postToExchange(): Promise<void> {
     if (hasWindowEnded(order.plannedEnd, toPlainDate(new Date()))) {

@@ -23,7 +23,7 @@ export const DOCUMENT_SCREENS: CatalogueScreen[] = [
       await openDocument(page, t('documents.deliveryNote'));
       await page.getByRole('button', { name: t('documents.send.action') }).click();
       await pickOption(page, t('documents.send.recipient'), t('documents.send.otherAddress'));
-      await page.getByRole('textbox', { name: t('documents.send.email') }).waitFor();
+      await page.getByRole('textbox', { name: t('account.email') }).waitFor();
     },
   },
   {

@@ -40,7 +40,7 @@ export const DOCUMENT_LABELS = {
   otherPlace: { en: 'Another place', de: 'Anderer Ort' },
   approachRoute: { en: 'Approach route', de: 'Anfahrtsweg' },
   exitRoute: { en: 'Exit route', de: 'Abfuhrweg' },
-  window: { en: 'Pickup window', de: 'Abholzeitraum' },
+  window: { en: 'Pickup window', de: 'Abfuhrzeitraum' },
   completedOn: { en: 'Harvest completed', de: 'Einschlag beendet' },
   readyForPickup: { en: 'Ready for pickup', de: 'Abfuhrbereit' },
   loadedAt: { en: 'Loaded', de: 'Geladen' },

@@ -30,7 +30,7 @@ export function PilePane({ item, onOpenPile, onClose }: PilePaneProps): ReactEle
       markers={reportPiles.map(({ pile: { id, number, lat, lng } }) => ({
         id,
         kind: 'pile',
-        title: t('transport.pile.name', { number }),
+        title: t('common.pile.name', { number }),
         position: { lat, lng },
         isSelected: id === item.id,
       }))}

@@ -33,7 +33,7 @@ export function useCardContent(item: BoardItem, today: string): CardContent {
       label: formatRoadsideAge(t, dayCount),
     };
     return {
-      reference: t('transport.pile.name', { number: readyPile.pile.number }),
+      reference: t('common.pile.name', { number: readyPile.pile.number }),
       labels: isLongStorage ? [] : [ageLabel],
       warnings: isLongStorage ? [ageLabel] : [],
     };

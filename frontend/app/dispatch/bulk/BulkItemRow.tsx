@@ -9,7 +9,7 @@ export function BulkItemRow({ item, children }: { item: BoardItem; children?: Re
   const { formatAmount } = useFormatters();
   const reference =
     item.queue === 'readyTimber'
-      ? t('transport.pile.name', { number: item.readyPile.pile.number })
+      ? t('common.pile.name', { number: item.readyPile.pile.number })
       : item.order.number;
   return (
     <ListRow

@@ -79,7 +79,7 @@ export function MoveSheet({
       onClose={onClose}
       footer={
         <ButtonRow>
-          <Button variant="outline" label={t('dispatch.move.openOrder')} onPress={onOpenOrder} />
+          <Button variant="outline" label={t('common.button.openOrder')} onPress={onOpenOrder} />
           <Button
             label={t('dispatch.move.submit')}
             isDisabled={!isChanged || !isMovePermitted(order, move, user, today)}

@@ -53,8 +53,8 @@ function ImportEntryRow({
   ]);
   const meta = joinMetaParts([
     lotNumber && t('documents.import.lot', { number: lotNumber }),
-    !isReport && pileNumber && t('documents.import.pile', { number: pileNumber }),
-    isReport && items.length > 0 && t('documents.import.pileCount', { count: items.length }),
+    !isReport && pileNumber && t('common.pile.name', { number: pileNumber }),
+    isReport && items.length > 0 && t('common.pile.count', { count: items.length }),
     items.length > 0 ? describeTotals(items, locale) : t('documents.import.noLongerListed'),
   ]);
   return (

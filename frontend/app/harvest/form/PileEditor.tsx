@@ -52,7 +52,7 @@ export function PileEditor({
 }: PileEditorProps): ReactElement {
   const { t } = useTranslation();
   const isLocked = isPileLocked(detail, pile);
-  const title = t('transport.pile.name', { number: pile.number });
+  const title = t('common.pile.name', { number: pile.number });
   const allowedUnits = articles.find(({ code }) => code === pile.articleCode)?.allowedUnits ?? [pile.unit];
 
   function movePile({ lat, lng }: LatLng): void {

@@ -58,7 +58,7 @@ export function ReviewStep({ form, detail, site }: ReviewProps & { site: Locatio
       </ContentCard>
       <PlanComparisonSection detail={detail} piles={piles} />
       {isTablet && (
-        <Section title={t('harvest.piles.count', { count: piles.length })}>
+        <Section title={t('common.pile.count', { count: piles.length })}>
           <PileList piles={piles} articles={articles} site={site} />
         </Section>
       )}

@@ -39,7 +39,7 @@ function SharedContentSummary({ detail }: { detail: OrderDetail }): ReactElement
         ) : null}
         <KeyValueRow label={t('orders.sharing.events')} value={events.length} />
         <KeyValueRow label={t('orders.notes.title')} value={notes.length} />
-        <KeyValueRow label={t('orders.sharing.photos')} value={photos.length} />
+        <KeyValueRow label={t('media.title')} value={photos.length} />
       </ContentCard>
     </Section>
   );

@@ -63,7 +63,7 @@ export function PositionPicker({
           <ChoiceChip
             role="checkbox"
             icon="layers-outline"
-            label={t('felling.pin.satellite')}
+            label={t('map.layer.satellite')}
             isSelected={isSatellite}
             onPress={() => setIsSatellite(!isSatellite)}
           />

@@ -41,7 +41,7 @@ export function OrderStatusChips({ order }: { order: OrderListRow }): ReactEleme
     <>
       <StatusChip status={getDisplayStatus(order)} />
       {isReturned && <ToneChip tone="amber" label={t(`common.event.${lastAction}`)} />}
-      {order.needsReview && <ToneChip tone="amber" icon="flag" label={t('orders.list.needsReview')} />}
+      {order.needsReview && <ToneChip tone="amber" icon="flag" label={t('dispatch.attention.flagged')} />}
     </>
   );
 }

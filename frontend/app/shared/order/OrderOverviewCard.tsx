@@ -42,7 +42,7 @@ export function OrderOverviewCard({ detail }: { detail: OrderDetail }): ReactEle
   const facts: [TextKey, string | null | undefined][] = [
     [`orders.detail.window.${order.type}`, formatWindow(order.plannedStart, order.plannedEnd)],
     ['orders.detail.district', detail.location?.forestDistrict],
-    ['orders.detail.pile', order.pileNumber],
+    ['common.term.pile', order.pileNumber],
     ['common.orderField.destinationId', detail.destination?.name],
     ['common.role.forester', detail.forester?.name],
     ['common.role.haulier', detail.haulier?.name],

@@ -47,8 +47,8 @@ export function LoadRow({ load, loadNumber, children }: LoadRowProps): ReactElem
         <Button
           variant="ghost"
           icon="document-text-outline"
-          label={t('transport.load.deliveryNote')}
-          accessibilityLabel={`${t('transport.load.deliveryNote')} ${load.noteNumber}`}
+          label={t('documents.deliveryNote')}
+          accessibilityLabel={`${t('documents.deliveryNote')} ${load.noteNumber}`}
           onPress={() => navigation.navigate('DeliveryNote', { orderId: load.orderId, loadId: load.id })}
         />
         {children}

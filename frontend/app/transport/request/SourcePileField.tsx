@@ -33,7 +33,7 @@ export function SourcePileField({ sourceOrderId }: { sourceOrderId?: string }): 
 
   const options = readyPiles.map(({ pile, balance, locationName, articleName }) => ({
     value: pile.id,
-    label: joinMetaParts([locationName, t('transport.pile.name', { number: pile.number })]),
+    label: joinMetaParts([locationName, t('common.pile.name', { number: pile.number })]),
     description: joinMetaParts([
       articleName,
       formatAmount({ quantity: Math.max(0, balance.remaining), unit: pile.unit }),
@@ -41,7 +41,7 @@ export function SourcePileField({ sourceOrderId }: { sourceOrderId?: string }): 
   }));
   return (
     <SelectInput
-      label={t('transport.request.source')}
+      label={t('common.term.pile')}
       placeholder={t('transport.request.noSource')}
       options={options}
       value={source?.pileId ?? null}

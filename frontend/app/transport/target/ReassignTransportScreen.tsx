@@ -84,7 +84,9 @@ function ReassignmentForm({ detail }: { detail: OrderDetail }): ReactElement {
         }
       >
         {detail.haulier && (
-          <Banner message={t('transport.action.haulierLosesOrder', { name: detail.haulier.name })} />
+          <Banner
+            message={t('dispatch.move.consequence.assigneeLosesOrder', { name: detail.haulier.name })}
+          />
         )}
         <TargetPicker
           value={field.value}

@@ -25,7 +25,7 @@ function PileHeading({ readyPile }: PileProps): ReactElement {
       <VStack gap="none" isFlexible>
         <AppText variant="subheading">{locationName}</AppText>
         <AppText variant="caption">
-          {joinMetaParts([t('transport.pile.name', { number: pile.number }), articleName])}
+          {joinMetaParts([t('common.pile.name', { number: pile.number }), articleName])}
         </AppText>
       </VStack>
       <RoadsideAgeChip readyPile={readyPile} />

@@ -50,7 +50,7 @@ function PileFilterBar({
         value={filter.search ?? ''}
         onChangeText={(search) => onChange({ ...filter, search })}
       />
-      <ChipBar label={t('transport.timber.filters')}>
+      <ChipBar label={t('orders.filter.title')}>
         <PickerChip
           label={t('common.term.article')}
           options={articles.map(({ code, name }) => ({ value: code, label: name }))}
@@ -120,7 +120,7 @@ export function ReadyTimberScreen({ navigation, route }: TabScreenProps<'Timber'
     <MapListLayout
       title={t('transport.timber.title')}
       subtitle={joinMetaParts([
-        t('transport.timber.pileCount', { count: readyPiles?.length ?? 0 }),
+        t('common.pile.count', { count: readyPiles?.length ?? 0 }),
         formatAmounts(totals),
       ])}
       toolbar={<PileFilterBar filter={filter} onChange={setFilter} />}

@@ -15,13 +15,13 @@ export function usePilePaneBuilder(): (readyPile: ReadyPile) => MapPaneDetail {
     const { orderId: sourceOrderId, pile, balance, locationName, articleName } = readyPile;
     return {
       title: locationName,
-      subtitle: joinMetaParts([t('transport.pile.name', { number: pile.number }), articleName]),
+      subtitle: joinMetaParts([t('common.pile.name', { number: pile.number }), articleName]),
       content: <PileDetail readyPile={readyPile} />,
       footer: (
         <NextStepButton
           variant={balance.remaining > 0 ? 'filled' : 'outline'}
           icon="material:truck-outline"
-          label={t('transport.pile.requestTransport')}
+          label={t('felling.action.requestTransport')}
           onPress={() => navigation.navigate('TransportRequest', { sourceOrderId, pileId: pile.id })}
         />
       ),

@@ -17,7 +17,7 @@ export function CollapsibleRowGroup({ children: rows }: { children: ReactElement
       {isCollapsed && (
         <Button
           variant="ghost"
-          label={t('orders.detail.showAll', { count: rows.length })}
+          label={t('common.button.showAll', { count: rows.length })}
           onPress={() => setIsExpanded(true)}
         />
       )}

@@ -3,8 +3,8 @@ import type { account as english } from '../en/account';
 export const account: typeof english = {
   brand: {
     tagline: 'Vom Bestand bis ins Werk',
-    chain: 'Einschlag, Bereitstellung und Transport an einem Ort',
-    offline: 'Arbeitet ohne Netz und sendet, sobald es zurück ist',
+    chain: 'Einschlag, Bereitstellung und Transport in einer App',
+    offline: 'Funktioniert ohne Netz und sendet später',
     privacy: 'Sie bestimmen, wer welchen Auftrag sieht',
   },
   startFailure: {
@@ -130,7 +130,6 @@ export const account: typeof english = {
       'Der Hub hat diese Änderungen nicht angenommen. Spätere Änderungen am selben Auftrag warten, bis Sie diese korrigieren, erneut senden oder verwerfen.',
     emptyTitle: 'Nichts abgewiesen',
     emptyMessage: 'Weist der Hub eine Änderung ab, bleibt sie mit dem Grund hier stehen.',
-    openOrder: 'Auftrag öffnen',
     retried: 'Wird erneut gesendet',
     discardTitle: 'Änderung verwerfen?',
     discardMessage: 'Sie wird von diesem Gerät gelöscht und nie gesendet.',
@@ -140,10 +139,7 @@ export const account: typeof english = {
     detail: {
       window: 'Zeitraum',
       description: 'Beschreibung',
-      hours: 'Stunden',
-      plate: 'Kennzeichen',
       parts: 'Teilmengen',
-      pile: 'Polter {{number}}',
     },
   },
   change: {

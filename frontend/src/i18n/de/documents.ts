@@ -26,8 +26,8 @@ export const documents: typeof english = {
   },
   preview: {
     complete: 'Vollständig. Dieses Dokument erfüllt den ELDAT-Standard.',
-    incompleteTitle: 'Das fehlt noch von Ihnen',
-    operatorTitle: 'Das fehlt vom Betreiber des Hubs',
+    incompleteTitle: 'Bitte noch ergänzen',
+    operatorTitle: 'Vom Betreiber des Hubs zu ergänzen',
     operatorHint:
       'Sie können jetzt senden. Bitten Sie den Betreiber, die Stammdaten zu ergänzen, sonst kann ein Werk die Datei ablehnen.',
     onPile: 'Polter {{number}}: {{problem}}',
@@ -35,11 +35,11 @@ export const documents: typeof english = {
   problem: {
     siteMissing: 'Wählen Sie den Ladeplatz.',
     destinationMissing: 'Wählen Sie den Lieferort.',
-    windowMissing: 'Legen Sie den Abholzeitraum fest.',
+    windowMissing: 'Legen Sie den Abfuhrzeitraum fest.',
     completionDateMissing: 'Geben Sie das Abschlussdatum an.',
     timberMissing: 'Tragen Sie das Holz ein.',
     pileNumberMissing: 'Geben Sie jedem Polter eine Nummer.',
-    pilePositionMissing: 'Setzen Sie die Position.',
+    pilePositionMissing: 'Geben Sie die Lage an.',
     articleMissing: 'Wählen Sie das Sortiment.',
     quantityMissing: 'Geben Sie die Menge ein.',
     articleCodesInvalid:
@@ -55,9 +55,7 @@ export const documents: typeof english = {
     recipient: 'Empfänger',
     otherAddress: 'Andere E-Mail-Adresse',
     otherAddressHint: 'Zum Beispiel die eines Werks',
-    email: 'E-Mail-Adresse',
     language: 'Sprache von E-Mail und PDF',
-    languageName: { en: 'English', de: 'Deutsch' },
     queued: 'Unterwegs an {{recipient}}',
     queuedOffline: 'Geht an {{recipient}}, sobald Sie online sind',
   },
@@ -85,9 +83,6 @@ export const documents: typeof english = {
     lot: 'Los {{number}}',
     readyTimber: 'Gemeldetes Holz',
     transport: 'Transport',
-    pileCount_one: '{{count}} Polter',
-    pileCount_other: '{{count}} Polter',
-    pile: 'Polter {{number}}',
     noLongerListed: 'Nicht mehr in der Datei',
     newPlace: 'Als neuen Ort anlegen',
     placeWithoutPosition: 'Die Datei nennt keine Position. Wählen Sie einen gespeicherten Ort.',
@@ -156,8 +151,8 @@ export const documents: typeof english = {
       implausiblePosition: 'Eine Position passt nicht zu ihrem Koordinatensystem ({{subject}}).',
       unsupportedUnit: 'Eine Menge steht nur in der Einheit „{{subject}}“, die Stammweg nicht verwendet.',
       unusableQuantity:
-        'Ein Polter hat die Menge {{subject}}. Sie muss über 0 und höchstens 100.000 sein, Stückzahlen ganz.',
-      noPiles: 'Die Datei nennt kein Polter.',
+        'Ein Polter hat die Menge {{subject}}. Erlaubt sind Mengen über 0 bis 100.000 und nur ganze Stückzahlen.',
+      noPiles: 'Die Datei nennt keinen Polter.',
       tooManyPiles:
         'Die Datei hat mehr als 200 Polter in einem Los oder Auftrag. Bitten Sie den Absender, sie aufzuteilen.',
     },

@@ -25,7 +25,6 @@ export const felling: typeof english = {
     kind: 'Art des Ortes',
     marker: 'Ihr Kartenpunkt',
     hint: 'Tippen Sie auf die Karte, um den Punkt zu setzen.',
-    satellite: 'Satellit',
     useMyPosition: 'Meinen Standort verwenden',
     positionRequired: 'Setzen Sie zuerst den Punkt auf der Karte.',
     confirm: 'Punkt übernehmen',

@@ -18,8 +18,6 @@ export const harvest: typeof english = {
     restore: 'Zurück zur gültigen Meldung',
   },
   piles: {
-    count_one: '{{count}} Polter',
-    count_other: '{{count}} Polter',
     feedbackHint: 'Die Mengen stammen aus den Tagesmeldungen. Ändern Sie sie, wenn Ihr Aufmaß abweicht.',
     measureHint: 'Erfassen Sie Polter für Polter, was an der Waldstraße liegt.',
     correctionHint: 'Sobald für einen Polter ein Transport angefragt ist, behält er Sortiment und Einheit.',

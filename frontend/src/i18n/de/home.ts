@@ -3,9 +3,9 @@ import type { home as english } from '../en/home';
 export const home: typeof english = {
   list: {
     jobsUnderWay: 'In Abfuhr',
-    toAnswer: 'Offene Anfragen',
-    pickupsDue: 'Fällige Abholungen',
-    laterPickups: 'Nächste Abholungen',
+    toAnswer: 'Zu beantworten',
+    pickupsDue: 'Fällige Abfuhren',
+    laterPickups: 'Nächste Abfuhren',
     postings: 'In der Börse',
     toSchedule: 'Einzuplanen',
     todaysSites: 'Heutige Einsätze',

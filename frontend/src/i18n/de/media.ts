@@ -25,7 +25,7 @@ export const media: typeof english = {
       'Der Hub hat dieses Foto nicht angenommen. Im Auftrag sehen Sie den Grund und können es erneut senden.',
     notDownloaded:
       'Dieses Foto ist noch nicht auf dem Gerät. Es wird geladen, sobald eine Verbindung besteht.',
-    missingTitle: 'Dieses Foto ist nicht mehr da',
+    missingTitle: 'Dieses Foto ist nicht mehr verfügbar',
     missingMessage: 'Es wurde verworfen, oder Sie haben keinen Zugriff mehr auf den Auftrag.',
   },
   permission: {

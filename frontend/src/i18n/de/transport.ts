@@ -3,10 +3,7 @@ import type { transport as english } from '../en/transport';
 export const transport: typeof english = {
   timber: {
     title: 'Abfuhrbereites Holz',
-    pileCount_one: '{{count}} Polter',
-    pileCount_other: '{{count}} Polter',
     search: 'Ort, Sortiment oder Nummer',
-    filters: 'Filter',
     includeExhausted: 'Mit erledigten Poltern',
     clearFilters: 'Filter zurücksetzen',
     emptyTitle: 'Kein Holz wartet auf Abfuhr',
@@ -14,7 +11,6 @@ export const transport: typeof english = {
     requestWithoutPile: 'Ohne Polter anfragen',
   },
   pile: {
-    name: 'Polter {{number}}',
     reported: 'Gemeldet',
     requested: 'Angefragt',
     hauled: 'Abgefahren',
@@ -27,7 +23,6 @@ export const transport: typeof english = {
     readySince: 'An der Waldstraße seit {{date}}',
     request: 'Anfragen',
     requestLabel: 'Anfragen: Transport für {{site}}, Polter {{number}}',
-    requestTransport: 'Transport anfragen',
     transports: 'Transporte',
     writeOff: 'Ausbuchen',
     writeOffTitle: '{{amount}} ausbuchen?',
@@ -41,22 +36,21 @@ export const transport: typeof english = {
   position: {
     own: 'Ihr Standort',
     showDistance: 'Entfernung zeigen',
-    searching: 'Standort wird gesucht …',
+    searching: 'Standort wird gesucht…',
   },
   request: {
     step: {
       timber: 'Holz',
       schedule: 'Wann und wohin',
-      recipient: 'Wer',
+      recipient: 'Vergabe',
     },
-    source: 'Polter',
     noSource: 'Kein Polter',
     available: '{{amount}} verfügbar',
     loadEstimate_one: 'etwa {{count}} Fuhre',
     loadEstimate_other: 'etwa {{count}} Fuhren',
     excessTitle: 'Mehr als vorhanden',
     excessMessage:
-      'Sie fragen {{requested}} an, laut Bereitstellungsmeldung liegen auf diesem Polter aber noch {{remaining}}.',
+      'Sie fragen {{requested}} an, laut Bereitstellungsmeldung liegen auf diesem Polter aber nur noch {{remaining}}.',
     excessConfirm: 'Trotzdem anfragen',
     window: 'Abfuhrzeitraum',
     windowStart: 'Von',
@@ -113,8 +107,6 @@ export const transport: typeof english = {
     findHaulier: 'Prüfen und senden',
     reassign: 'Neu vergeben',
     reasonHint: 'Erscheint im Verlauf. Der neue Fuhrunternehmer sieht ihn nicht.',
-    haulierLosesOrder: '{{name}} verliert diesen Auftrag.',
-    leavesExchange: 'Die Anfrage wird aus der Börse genommen.',
     post: 'In die Börse stellen',
     postTitle: 'In die Börse stellen?',
     postConfirm: 'Einstellen',
@@ -134,7 +126,7 @@ export const transport: typeof english = {
       arrive: 'Ankunft melden',
     },
     done: {
-      accept: 'Der Auftrag gehört Ihnen',
+      accept: 'Sie haben den Auftrag',
       depart: 'Abfahrt erfasst',
       arrive: 'Ankunft erfasst',
     },
@@ -160,7 +152,6 @@ export const transport: typeof english = {
     saved: 'Fuhre gespeichert',
     correct: 'Ändern',
     correctTitle: 'Fuhre korrigieren',
-    deliveryNote: 'Lieferschein',
     late: 'Nach Auftragsänderung gefahren',
     showEarlier: 'Frühere Fuhren zeigen',
     markLast: 'Das war die letzte Fuhre',

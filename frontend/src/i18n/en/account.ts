@@ -128,7 +128,6 @@ export const account = {
       'The hub did not accept these changes. Later changes to the same order wait until you correct, retry or discard them.',
     emptyTitle: 'No failed changes',
     emptyMessage: 'If the hub refuses a change, it is kept here with the reason.',
-    openOrder: 'Open order',
     retried: 'Queued again',
     discardTitle: 'Discard this change?',
     discardMessage: 'It is deleted from this device and never sent.',
@@ -138,10 +137,7 @@ export const account = {
     detail: {
       window: 'Dates',
       description: 'Description',
-      hours: 'Hours',
-      plate: 'Number plate',
       parts: 'Parts',
-      pile: 'Pile {{number}}',
     },
   },
   change: {

@@ -124,7 +124,6 @@ export const dispatch = {
     label: 'Move {{site}}',
     confirmTitle: 'Move {{site}}?',
     submit: 'Move order',
-    openOrder: 'Open order',
     firstDay: 'First day',
     window: 'Planned for {{window}}',
     notPermitted: 'This order cannot go there',

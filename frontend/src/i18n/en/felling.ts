@@ -22,7 +22,6 @@ export const felling = {
     kind: 'Kind of site',
     marker: 'Your pin',
     hint: 'Tap the map to place the pin.',
-    satellite: 'Satellite',
     useMyPosition: 'Use my position',
     positionRequired: 'Place the pin on the map first.',
     confirm: 'Use this pin',

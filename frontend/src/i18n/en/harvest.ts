@@ -16,8 +16,6 @@ export const harvest = {
     restore: 'Go back to the accepted report',
   },
   piles: {
-    count_one: '{{count}} pile',
-    count_other: '{{count}} piles',
     feedbackHint: 'The quantities come from the daily feedback. Change them if you measured something else.',
     measureHint: 'Enter what lies at the roadside, pile by pile.',
     correctionHint: 'Once transport has been requested for a pile, it keeps its article and unit.',
