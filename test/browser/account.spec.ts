@@ -2,14 +2,8 @@ import type { Page } from '@playwright/test';
 import type { MailCatcher } from '@stammweg/dev/mail/mail-catcher';
 import { runHubCommand } from '../support/hub-command';
 import { buildUser } from '../support/scenario-data';
-import {
-  getShownText,
-  openTab,
-  resizeWindow,
-  setOffline,
-  submitSignIn,
-  waitUntilSynced,
-} from './support/app-actions';
+import { openTab, resizeWindow, setOffline, submitSignIn, waitUntilSynced } from './support/app-actions';
+import { getShownText } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const NEW_PASSWORD = 'larch-and-douglas-fir';

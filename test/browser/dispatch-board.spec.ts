@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { buildPile, buildTransportDraft, EXCHANGE_TARGET, getDateInDays } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
-import { getShownText, openTab, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
+import { openTab, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
+import { getShownByTestId, getShownText, pickOption, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getOrderOverview, getShownByTestId, pickOption } from './support/order-actions';
-import { pressButton } from './support/transport-actions';
+import { listHubOrders } from './support/hub-orders';
+import { getOrderOverview } from './support/order-actions';
 
 const PAST_WINDOW = { plannedStart: getDateInDays(-9), plannedEnd: getDateInDays(-2) };
 
@@ -24,9 +25,8 @@ function buildPiles(pileCount: number) {
 }
 
 async function pullTransports(scenario: Scenario) {
-  const session = await scenario.getSession(scenario.users.dispatcher);
-  await session.sync();
-  return [...session.orders.values()].map(({ order }) => order).filter(({ type }) => type === 'transport');
+  const aggregates = await listHubOrders(scenario);
+  return aggregates.map(({ order }) => order).filter(({ type }) => type === 'transport');
 }
 
 test('the board shows all six queues with their totals (tablet landscape)', async ({ scenario, openApp }) => {

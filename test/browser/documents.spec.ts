@@ -1,18 +1,14 @@
-import type { Page } from '@playwright/test';
 import { readEldatFile } from '@stammweg/domain/eldat';
 import { editSample } from '../eldat/sample-files';
 import { buildFeedback, buildHarvestReport, buildLoad, getDateInDays } from '../support/change-builders';
-import { getShownText, openTab, pickFile, setOffline, waitUntilSynced } from './support/app-actions';
+import { openTab, setOffline, waitUntilSynced } from './support/app-actions';
+import { getButton, getShownByTestId, getShownText, pickFile, pickOption } from './support/controls';
 import { openDocument, openImport, pickSampleFile } from './support/document-actions';
 import { expect, test } from './support/fixtures';
 import { sendReport } from './support/harvest-actions';
-import { getOrderOverview, getShownByTestId, openOrder, pickOption } from './support/order-actions';
+import { getOrderOverview, openOrder } from './support/order-actions';
 
 const MILL_ADDRESS = 'purchasing@mill.example';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('a harvest report that is filed and sent on offline reaches the mill as an ELDAT file with a PDF', async ({
   scenario,

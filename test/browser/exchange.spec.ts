@@ -1,17 +1,12 @@
 import type { Page } from '@playwright/test';
 import { buildTransportDraft, EXCHANGE_TARGET, getDateInDays } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
-import { getShownText, openTab, setOffline, waitUntilStable } from './support/app-actions';
+import { openTab, setOffline, waitUntilStable } from './support/app-actions';
+import { CHECK_SIZES } from './support/app-devices';
+import { confirmDialog, getShownText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getOrderOverview } from './support/order-actions';
-import {
-  CHECK_SIZES,
-  confirmDialog,
-  continueToRecipient,
-  getPostingCards,
-  pressButton,
-  startPileRequest,
-} from './support/transport-actions';
+import { continueToRecipient, getPostingCards, startPileRequest } from './support/transport-actions';
 
 function getAcceptButtons(page: Page) {
   return getPostingCards(page).getByRole('button', { name: 'Accept' });

@@ -1,32 +1,12 @@
 import { buildAmendChange } from '@stammweg/domain';
 import { getDateInDays } from '../support/change-builders';
-import type { Scenario } from '../support/scenario';
-import {
-  getShownText,
-  openTab,
-  pickDate,
-  resizeWindow,
-  setOffline,
-  submitSignIn,
-  waitUntilSynced,
-} from './support/app-actions';
+import { openTab, resizeWindow, setOffline, submitSignIn, waitUntilSynced } from './support/app-actions';
+import { CHECK_SIZES } from './support/app-devices';
+import { getShownByTestId, getShownText, pickDate, pickOption, pressButton } from './support/controls';
 import { fillFellingOrder, fillLine, openNewFellingOrder } from './support/felling-actions';
 import { expect, test } from './support/fixtures';
-import {
-  chooseOrderAction,
-  getOrderOverview,
-  getOrderRows,
-  getShownByTestId,
-  openOrder,
-  pickOption,
-} from './support/order-actions';
-import { CHECK_SIZES, pressButton } from './support/transport-actions';
-
-async function listHubOrders(scenario: Scenario) {
-  const session = await scenario.getSession(scenario.users.dispatcher);
-  await session.sync();
-  return [...session.orders.values()];
-}
+import { listHubOrders } from './support/hub-orders';
+import { chooseOrderAction, getOrderOverview, getOrderRows, openOrder } from './support/order-actions';
 
 for (const { device, size } of CHECK_SIZES) {
   test(`check 1: a felling order sent on a ${device} is received, and the forester sees it`, async ({

@@ -1,9 +1,9 @@
 import { createDataSet } from '../benchmarks/data/data-set';
 import { SCENARIO_PASSWORD } from '../support/scenario-data';
-import { getShownText, openTab, submitSignIn } from './support/app-actions';
+import { openTab, submitSignIn } from './support/app-actions';
+import { getShownText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getOrderOverview, getOrderRows } from './support/order-actions';
-import { pressButton } from './support/transport-actions';
 
 test('the list is usable after the first page of a pull, and shows its progress', async ({
   servers,

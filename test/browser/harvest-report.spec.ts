@@ -1,17 +1,20 @@
 import type { Page } from '@playwright/test';
 import { buildFeedback, buildPile } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
-import { getShownText, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
+import { resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
+import { CHECK_SIZES } from './support/app-devices';
+import {
+  confirmDialog,
+  getShownByTestId,
+  getShownText,
+  getTextField,
+  pickOption,
+  pressButton,
+} from './support/controls';
 import { expect, test } from './support/fixtures';
 import { continueToCompletion, reviewAndSendReport, sendReport } from './support/harvest-actions';
-import {
-  chooseOrderAction,
-  getOrderOverview,
-  getShownByTestId,
-  openOrder,
-  pickOption,
-} from './support/order-actions';
-import { CHECK_SIZES, confirmDialog, getPileCards, pressButton } from './support/transport-actions';
+import { chooseOrderAction, getOrderOverview, openOrder } from './support/order-actions';
+import { getPileCards } from './support/transport-actions';
 
 const SITE_NAME = 'Müllerschlag';
 const POSITION_NEAR_SITE = { lat: 49.0421, lng: 13.2871 };
@@ -30,10 +33,6 @@ async function createOrderInProgress(scenario: Scenario) {
 async function openNewReport(page: Page) {
   await openOrder(page, SITE_NAME);
   await chooseOrderAction(page, 'File harvest report');
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name });
 }
 
 for (const { size, device } of CHECK_SIZES) {
@@ -72,8 +71,8 @@ test('a report with several piles is made offline, corrected and released', asyn
   await openNewReport(page);
 
   await test.step('a pile at the site', async () => {
-    await getField(page, 'Pile number').fill('A-009');
-    await getField(page, 'Quantity').fill('60');
+    await getTextField(page, 'Pile number').fill('A-009');
+    await getTextField(page, 'Quantity').fill('60');
   });
   await test.step('the rest of the felled timber at the position of the device', async () => {
     await pressButton(page, 'Add pile');
@@ -83,7 +82,7 @@ test('a report with several piles is made offline, corrected and released', asyn
   await test.step('an unplanned article at a map pin', async () => {
     await pressButton(page, 'Add pile');
     await pickOption(page, 'Article', 'Beech pulpwood');
-    await getField(page, 'Quantity').fill('12,5');
+    await getTextField(page, 'Quantity').fill('12,5');
     await page.getByRole('button', { name: 'Position:' }).click();
     await page
       .getByRole('dialog')
@@ -94,13 +93,13 @@ test('a report with several piles is made offline, corrected and released', asyn
   await test.step('sent without releasing the timber', async () => {
     await continueToCompletion(page);
     await page.getByRole('switch', { name: 'Ready for pickup' }).click();
-    await getField(page, 'EUDR reference').fill('25DEAB12CD3456');
+    await getTextField(page, 'EUDR reference').fill('25DEAB12CD3456');
     await reviewAndSendReport(page);
   });
   await test.step('corrected', async () => {
     await pressButton(page, 'Correct harvest report');
     await page.getByRole('button', { name: 'Pile A-009' }).click();
-    await getField(page, 'Quantity').fill('62');
+    await getTextField(page, 'Quantity').fill('62');
     await sendReport(page);
   });
   await pressButton(page, 'Release for pickup');
@@ -127,13 +126,13 @@ test('a repeated pile number is marked on its pile', async ({ scenario, openApp 
   const page = await openApp(scenario.users.forester);
   await openNewReport(page);
   await pressButton(page, 'Add pile');
-  await getField(page, 'Quantity').fill('5');
-  await getField(page, 'Pile number').fill('001');
+  await getTextField(page, 'Quantity').fill('5');
+  await getTextField(page, 'Pile number').fill('001');
   await getShownByTestId(page, 'pile-row').click();
   await pressButton(page, 'Next');
 
   await expect(getShownText(page, 'Two piles have the same number and article.')).toBeVisible();
-  await expect(getField(page, 'Quantity')).toHaveValue('5');
+  await expect(getTextField(page, 'Quantity')).toHaveValue('5');
 });
 
 test('a correction can remove a pile', async ({ scenario, openApp }) => {
@@ -156,7 +155,7 @@ test('a rejected correction reopens in the form and can be sent again', async ({
   await openOrder(page, SITE_NAME);
   await pressButton(page, 'Correct harvest report');
   await page.getByRole('radio', { name: 'pcs' }).click();
-  await getField(page, 'Quantity').fill('104');
+  await getTextField(page, 'Quantity').fill('104');
   await sendReport(page);
 
   await pressButton(page, 'Correct');
@@ -176,11 +175,11 @@ test('rotating a tablet keeps the report form and its live document', async ({ s
   await setOffline(page, true);
   await openNewReport(page);
   await pressButton(page, 'Add pile');
-  await getField(page, 'Quantity').fill('17.25');
+  await getTextField(page, 'Quantity').fill('17.25');
 
   await resizeWindow(page, 'phone');
   await resizeWindow(page, 'portrait');
 
-  await expect(getField(page, 'Quantity')).toHaveValue('17.25');
+  await expect(getTextField(page, 'Quantity')).toHaveValue('17.25');
   await expect(page.getByTestId('document-preview')).toContainText('17.25');
 });

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { buildFeedback, buildLoad, EXCHANGE_TARGET, getDateInDays } from '../support/change-builders';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getOrderRows } from './support/order-actions';
-import { pressButton } from './support/transport-actions';
 
 function getSection(page: Page, name: string) {
   return page.getByTestId(`home-section-${name}`);

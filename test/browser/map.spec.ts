@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { openTab, setOffline, waitUntilSynced } from './support/app-actions';
+import { CHECK_SIZES } from './support/app-devices';
+import { getShownByTestId, pressButton, waitForToast } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getOrderOverview, getShownByTestId, openOrder } from './support/order-actions';
-import { CHECK_SIZES, pressButton, waitForToast } from './support/transport-actions';
+import { getOrderOverview, openOrder } from './support/order-actions';
 
 const SITE_NAME = 'Müllerschlag';
 const PICKUP_NAME = 'Polterplatz Eichberg';

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { buildFeedback, buildNote, getDateInDays } from '../support/change-builders';
-import { getShownText, pickDate, setOffline, waitUntilSynced } from './support/app-actions';
+import { setOffline, waitUntilSynced } from './support/app-actions';
+import { getShownByTestId, getShownText, pickDate } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { chooseOrderAction, getOrderOverview, getShownByTestId, openOrder } from './support/order-actions';
+import { chooseOrderAction, getOrderOverview, openOrder } from './support/order-actions';
 
 async function openOrderOffline(page: Page) {
   await setOffline(page, true);

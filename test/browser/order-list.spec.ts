@@ -2,20 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import { getDateInDays } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
-import { openTab, pickDate, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
+import { openTab, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
+import { CHECK_SIZES } from './support/app-devices';
+import { pickDate, pickOption } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  chooseOrderAction,
-  getOrderOverview,
-  getOrderRows,
-  openOrder,
-  pickOption,
-} from './support/order-actions';
-
-const DEVICES = [
-  ['phone', 'phone'],
-  ['tablet', 'landscape'],
-] as const;
+import { chooseOrderAction, getOrderOverview, getOrderRows, openOrder } from './support/order-actions';
 
 /** Creates, oldest first: 100 fm and 40 rm to fell, and 75 fm to haul. Only the 40 rm are at Eichberg. */
 async function createThreeOrders(scenario: Scenario) {
@@ -51,8 +42,8 @@ async function swipeLeft(row: Locator) {
   await mouse.up();
 }
 
-for (const [device, size] of DEVICES) {
-  test(`check 11: part of a site name lists only the matching orders on a ${device}`, async ({
+for (const { size, device } of CHECK_SIZES) {
+  test(`check 11: part of a site name lists only the matching orders (${device})`, async ({
     scenario,
     openApp,
   }) => {

@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 import { LIMITS } from '@stammweg/domain';
 import sharp from 'sharp';
 import { sendRawRequest, uploadPhoto } from '../support/raw-http';
-import { getShownText, setOffline, takePhoto } from './support/app-actions';
+import { setOffline } from './support/app-actions';
+import { CHECK_SIZES } from './support/app-devices';
+import { confirmDialog, getShownText, pressButton, takePhoto } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openOrder } from './support/order-actions';
-import { CHECK_SIZES, confirmDialog, pressButton } from './support/transport-actions';
 
 const SITE_NAME = 'Müllerschlag';
 

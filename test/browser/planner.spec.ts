@@ -2,10 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 import { addDays, format, getISOWeek, nextMonday, parseISO } from 'date-fns';
 import { EXCHANGE_TARGET, getDateInDays } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
-import { openTab, pickDate } from './support/app-actions';
+import { openTab } from './support/app-actions';
+import { confirmDialog, pickDate, pickOption, pressButton, waitForToast } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { pickOption } from './support/order-actions';
-import { confirmDialog, pressButton, waitForToast } from './support/transport-actions';
 
 const NEXT_WEEK_START = nextMonday(parseISO(getDateInDays(0)));
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY] = [0, 1, 2, 3].map((dayIndex) =>

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { buildHaulierTarget } from '../support/change-builders';
-import { getShownText, openTab, setOffline, waitUntilSynced } from './support/app-actions';
+import { openTab, setOffline, waitUntilSynced } from './support/app-actions';
+import { getShownByTestId, getShownText, pickOption } from './support/controls';
 import { test as base, expect } from './support/fixtures';
-import { chooseOrderAction, getShownByTestId, openOrder, pickOption } from './support/order-actions';
+import { chooseOrderAction, openOrder } from './support/order-actions';
 import { auditScreen } from './support/screen-audit';
 
 const OFFLINE_TEXT = 'Leave the marked oaks standing.';

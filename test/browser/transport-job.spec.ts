@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { buildDeliveredLoad, buildHaulierTarget, buildLoad } from '../support/change-builders';
 import { openTab, setOffline } from './support/app-actions';
+import { confirmDialog, getShownByTestId, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getOrderOverview, getShownByTestId, openOrder } from './support/order-actions';
-import { confirmDialog, getPostingCards, pressButton } from './support/transport-actions';
+import { getOrderOverview, openOrder } from './support/order-actions';
+import { getPostingCards } from './support/transport-actions';
 
 async function saveAndDeliverLoad(page: Page) {
   await pressButton(page, 'Save load');

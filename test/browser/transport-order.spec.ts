@@ -1,13 +1,8 @@
-import { getShownText, openTab } from './support/app-actions';
+import { openTab } from './support/app-actions';
+import { CHECK_SIZES } from './support/app-devices';
+import { confirmDialog, getShownByTestId, getShownText, pressButton, waitForToast } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  chooseOrderAction,
-  getOrderOverview,
-  getOrderRows,
-  getShownByTestId,
-  openOrder,
-} from './support/order-actions';
-import { CHECK_SIZES, confirmDialog, pressButton, waitForToast } from './support/transport-actions';
+import { chooseOrderAction, getOrderOverview, getOrderRows, openOrder } from './support/order-actions';
 
 for (const { size, device } of CHECK_SIZES) {
   test(`check 4: a split is refused until its parts add up (${device})`, async ({ scenario, openApp }) => {

@@ -1,18 +1,19 @@
-import type { Page } from '@playwright/test';
 import { getDateInDays } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
-import { getShownText, openTab, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
-import { expect, test } from './support/fixtures';
-import { getOrderOverview, openOrder, pickOption } from './support/order-actions';
+import { openTab, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
+import { CHECK_SIZES } from './support/app-devices';
 import {
-  CHECK_SIZES,
   confirmDialog,
-  continueToRecipient,
-  getPileCards,
+  getShownText,
+  getTextField,
+  pickOption,
   pressButton,
-  startPileRequest,
   waitForToast,
-} from './support/transport-actions';
+} from './support/controls';
+import { expect, test } from './support/fixtures';
+import { listHubOrders } from './support/hub-orders';
+import { getOrderOverview, openOrder } from './support/order-actions';
+import { continueToRecipient, getPileCards, startPileRequest } from './support/transport-actions';
 
 /** Creates a pile of 100 fm, and an earlier transport that makes the app suggest its destination. */
 async function createReadyPile(scenario: Scenario) {
@@ -21,16 +22,10 @@ async function createReadyPile(scenario: Scenario) {
 }
 
 async function pullPileTransports(scenario: Scenario) {
-  const session = await scenario.getSession(scenario.users.dispatcher);
-  await session.sync();
-  const orders = [...session.orders.values()].map(({ order }) => order);
+  const orders = (await listHubOrders(scenario)).map(({ order }) => order);
   return orders
     .filter((order) => order.sourcePileId && !order.isContainer)
     .sort((a, b) => b.quantity - a.quantity);
-}
-
-function getQuantityField(page: Page) {
-  return page.getByRole('textbox', { name: 'Quantity' });
 }
 
 for (const { size, device } of CHECK_SIZES) {
@@ -44,7 +39,7 @@ for (const { size, device } of CHECK_SIZES) {
 
     for (const remainder of ['70 fm', '40 fm']) {
       await startPileRequest(page);
-      await getQuantityField(page).fill('30');
+      await getTextField(page, 'Quantity').fill('30');
       await continueToRecipient(page, 'Adler');
       await pressButton(page, 'Send');
       await expect(getPileCards(page)).toContainText(remainder);
@@ -119,7 +114,7 @@ test('asking for more than remains on a pile needs a confirmation', async ({ sce
   await createReadyPile(scenario);
   const page = await openApp(scenario.users.dispatcher);
   await startPileRequest(page);
-  await getQuantityField(page).fill('112,5');
+  await getTextField(page, 'Quantity').fill('112,5');
   await pressButton(page, 'Next');
 
   await expect(page.getByRole('dialog')).toContainText('112.5 fm, but by the harvest report 100 fm remain');
@@ -134,7 +129,7 @@ test('split lines go to their own recipients, and the preview shows only the pos
   await createReadyPile(scenario);
   const page = await openApp(scenario.users.dispatcher);
   await startPileRequest(page);
-  await getQuantityField(page).fill('40');
+  await getTextField(page, 'Quantity').fill('40');
   await page.getByRole('switch', { name: 'Split the quantity' }).click();
   await pressButton(page, 'Into truck loads');
   await continueToRecipient(page, 'Bauer');
@@ -157,7 +152,7 @@ test('a request from nothing is saved as a draft and sent later', async ({ scena
   await pressButton(page, 'Request without a pile');
   await pickOption(page, 'Pickup location', 'Eichberg');
   await pickOption(page, 'Article', 'Beech pulpwood');
-  await getQuantityField(page).fill('38');
+  await getTextField(page, 'Quantity').fill('38');
   await pressButton(page, 'Save as a draft');
   await expect(getOrderOverview(page)).toContainText('Draft');
 
@@ -211,7 +206,7 @@ test('tablet: rotating in the middle of a request loses nothing', async ({ scena
   const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
   const description = page.getByRole('textbox', { name: 'Service description' });
   await startPileRequest(page);
-  await getQuantityField(page).fill('42.5');
+  await getTextField(page, 'Quantity').fill('42.5');
   await pressButton(page, 'Next');
   await description.fill('Snow chains needed');
 

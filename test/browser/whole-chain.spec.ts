@@ -1,9 +1,10 @@
 import { waitUntilSynced } from './support/app-actions';
+import { pickOption, pressButton } from './support/controls';
 import { fillFellingOrder } from './support/felling-actions';
 import { expect, test } from './support/fixtures';
 import { sendReport } from './support/harvest-actions';
-import { getOrderOverview, openOrder, pickOption } from './support/order-actions';
-import { getPileCards, pressButton } from './support/transport-actions';
+import { getOrderOverview, openOrder } from './support/order-actions';
+import { getPileCards } from './support/transport-actions';
 
 const SIZES = [
   { size: 'phone', device: 'phone' },

@@ -1,5 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-import sharp from 'sharp';
+import type { Page } from '@playwright/test';
 import { WINDOW_SIZES, type WindowSizeName } from './app-devices';
 
 const SYNC_TIMEOUT_MS = 40_000;
@@ -72,30 +71,4 @@ export async function openTab(page: Page, routeName: string) {
   if (await tab.isVisible()) return tab.click();
   await page.getByTestId('tab-More').click();
   await page.getByTestId(`more-${routeName}`).click();
-}
-
-/** As `getByText`, but leaves out covered screens and panes, which stay mounted. */
-export function getShownText(page: Page, text: string | RegExp) {
-  return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)'));
-}
-
-/** Presses a date field and picks `date`, given as YYYY-MM-DD. */
-export async function pickDate(dateField: Locator, date: string) {
-  await dateField.click();
-  const picker = dateField.page().getByTestId('date-picker');
-  await picker.locator('input').fill(date);
-  await picker.getByRole('button', { name: 'OK' }).click();
-  await expect(picker).toBeHidden();
-}
-
-/** Presses a button that opens the file picker, and picks a file with this name and content. */
-export async function pickFile(button: Locator, name: string, content: Buffer | string) {
-  const [chooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()]);
-  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-}
-
-/** Presses a button that opens the camera, and takes a plain picture of the given size. */
-export async function takePhoto(button: Locator, { width = 800, height = 600, background = '#6B8E4E' } = {}) {
-  const picture = sharp({ create: { width, height, background, channels: 3 } });
-  await pickFile(button, 'photo.jpg', await picture.jpeg().toBuffer());
 }

@@ -12,6 +12,12 @@ export const WINDOW_SIZES = {
 
 export type WindowSizeName = keyof typeof WINDOW_SIZES;
 
+/** The sizes that an acceptance check runs at, each with the end of its title. */
+export const CHECK_SIZES = [
+  { size: 'phone', device: 'phone' },
+  { size: 'landscape', device: 'tablet' },
+] as const;
+
 type Permission = 'camera' | 'geolocation';
 export const ALL_PERMISSIONS: Permission[] = ['camera', 'geolocation'];
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { loadSample } from '../../eldat/sample-files';
-import { openTab, pickFile } from './app-actions';
-import { getShownByTestId } from './order-actions';
+import { openTab } from './app-actions';
+import { getShownByTestId, pickFile } from './controls';
 
 /** Opens the first document of the open order whose row contains `title`. */
 export async function openDocument(page: Page, title: string) {

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getDateInDays } from '../../support/change-builders';
-import { openTab, pickDate } from './app-actions';
-import { pickOption } from './order-actions';
-import { pressButton } from './transport-actions';
+import { openTab } from './app-actions';
+import { pickDate, pickOption, pressButton } from './controls';
 
 export async function openNewFellingOrder(page: Page) {
   await openTab(page, 'Orders');

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from './transport-actions';
+import { pressButton } from './controls';
 
 /** Goes from the harvest report's piles to its second step. */
 export async function continueToCompletion(page: Page) {

@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
 import { openTab } from './app-actions';
-
-/** As `getByTestId`, but leaves out covered screens and panes, which stay mounted. */
-export function getShownByTestId(page: Page, testId: string | RegExp) {
-  return page.getByTestId(testId).and(page.locator(':not([aria-hidden="true"] *)'));
-}
+import { getShownByTestId } from './controls';
 
 /** The rows of the order list, or of the order table in landscape. */
 export function getOrderRows(page: Page) {
@@ -32,13 +28,4 @@ export async function openOrder(page: Page, search: string, rowText: string | Re
 export async function chooseOrderAction(page: Page, name: string) {
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('dialog').getByRole('button', { name }).click();
-}
-
-/** Opens the select field `label` and picks `option`. Of several such fields it takes the last. */
-export async function pickOption(page: Page, label: string, option: string) {
-  await page
-    .getByRole('button', { name: `${label}:` })
-    .last()
-    .click();
-  await page.getByRole('dialog', { name: label }).getByRole('radio', { name: option }).click();
 }

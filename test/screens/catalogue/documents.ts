@@ -1,5 +1,6 @@
+import { getShownByTestId, pickOption } from '../../browser/support/controls';
 import { openDocument, openImport, pickSampleFile } from '../../browser/support/document-actions';
-import { getShownByTestId, openOrder, pickOption } from '../../browser/support/order-actions';
+import { openOrder } from '../../browser/support/order-actions';
 import type { CatalogueScreen } from '../catalogue-screen';
 
 const openTransport: CatalogueScreen['open'] = (page, { t }) =>

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openTab } from '../../browser/support/app-actions';
-import { openOrder, pickOption } from '../../browser/support/order-actions';
+import { pickOption } from '../../browser/support/controls';
+import { openOrder } from '../../browser/support/order-actions';
 import type { CatalogueScreen } from '../catalogue-screen';
 
 async function openNewFellingOrder(page: Page, newOrderLabel: string) {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openTab } from '../../browser/support/app-actions';
-import { getShownByTestId, openOrder } from '../../browser/support/order-actions';
-import { pressButton } from '../../browser/support/transport-actions';
+import { getShownByTestId, pressButton } from '../../browser/support/controls';
+import { openOrder } from '../../browser/support/order-actions';
 import type { CatalogueScreen } from '../catalogue-screen';
 
 const SITE_NAME = 'Windwurf Nordhang';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { getShownByTestId, openOrder } from '../../browser/support/order-actions';
-import { pressButton } from '../../browser/support/transport-actions';
+import { getShownByTestId, pressButton } from '../../browser/support/controls';
+import { openOrder } from '../../browser/support/order-actions';
 import type { CatalogueScreen, ScreenContext } from '../catalogue-screen';
 
 async function openGallery(page: Page, { t }: ScreenContext) {
