@@ -31,5 +31,5 @@ export async function startInMemoryHub(data: ScenarioData) {
     server.closeAllConnections();
     await once(server, 'close');
   }
-  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, switches, stop };
+  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, state, switches, stop };
 }
