@@ -11,7 +11,7 @@ function describeFailure({ host, port, user, database }: pg.Client, error: unkno
   if (!(error instanceof pg.DatabaseError)) {
     // pg fails in its own SASL code when the server asks for a password and the URL has none.
     return String(error).includes('SASL')
-      ? `${server} wants a password for the role "${user}": ${DATABASE_URL_HINT}.`
+      ? `${server} requires a password for the role "${user}": ${DATABASE_URL_HINT}.`
       : `${server} is not reachable (${(error as NodeJS.ErrnoException).code ?? error}): start it, or ${DATABASE_URL_HINT}.`;
   }
   switch (error.code) {

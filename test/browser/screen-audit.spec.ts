@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { SCREEN_CATALOGUE } from '../screens/catalogue';
-import { existsAtSize, STANDARD_SIZES } from '../screens/catalogue-screen';
+import { isAvailableAtSize, STANDARD_SIZES } from '../screens/catalogue-screen';
 import { startScreenNavigator, type ScreenNavigator } from '../screens/screen-navigator';
 import { resizeWindow } from './support/app-actions';
 import { auditScreen } from './support/screen-audit';
@@ -18,7 +18,7 @@ const test = base.extend<object, { navigator: ScreenNavigator }>({
 
 for (const screen of SCREEN_CATALOGUE) {
   test(`${screen.name} fits and is accessible at each size`, async ({ navigator }) => {
-    const sizes = STANDARD_SIZES.filter((size) => existsAtSize(screen, size));
+    const sizes = STANDARD_SIZES.filter((size) => isAvailableAtSize(screen, size));
     const page = await navigator.openScreen(screen, sizes[0]);
 
     const problems = [];

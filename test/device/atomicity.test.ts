@@ -16,7 +16,7 @@ import {
 setUpHub();
 
 /** Kills the app before the storage call at `callIndex` of `action`, and restarts it offline. */
-async function killDuring(device: TestDevice, callIndex: number, action: () => Promise<unknown>) {
+async function killAppDuringAction(device: TestDevice, callIndex: number, action: () => Promise<unknown>) {
   let callCount = 0;
   device.interceptStorage = () => {
     if (callCount++ === callIndex) device.killApp();
@@ -40,7 +40,7 @@ test('a device that is killed at any step of storing a page has the rows and the
 
   for (let callIndex = 0; readCursor(device) === previousCursor; callIndex++) {
     device.hasSignal = true;
-    await killDuring(device, callIndex, () => device.syncNow());
+    await killAppDuringAction(device, callIndex, () => device.syncNow());
     const orderCount = (await device.listOrderIds()).length;
     const pileCount = (await device.services.queries.listReadyPiles({})).length;
     outcomes.add(
@@ -56,7 +56,7 @@ test('a device that is killed at any step of a save has the change and its outbo
   const outcomes = new Set<string>();
 
   for (let callIndex = 0; (await device.listOrderIds()).length === 0; callIndex++) {
-    await killDuring(device, callIndex, () => sendFellingOrder(device));
+    await killAppDuringAction(device, callIndex, () => sendFellingOrder(device));
     outcomes.add(
       `${(await device.listOrderIds()).length} orders, ${device.getSyncStatus().pendingCount} items`,
     );

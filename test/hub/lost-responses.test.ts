@@ -7,7 +7,7 @@ import { createHubTest, listOutcomes, waitForBlockedQueries } from './hub-fixtur
 
 const test = createHubTest();
 
-/** Every order write raises a feed counter. */
+/** Every order write increments a feed counter. */
 async function readWriteTotals({ database }: TestHub) {
   return [await database('feedCounters').sum('position'), await database('reservedDeliveryNumbers').count()];
 }

@@ -24,6 +24,6 @@ export interface CatalogueScreen {
   open: (page: Page, context: ScreenContext) => Promise<unknown>;
 }
 
-export function existsAtSize({ sizes }: CatalogueScreen, size: WindowSizeName) {
+export function isAvailableAtSize({ sizes }: CatalogueScreen, size: WindowSizeName) {
   return sizes?.includes(size === 'narrow' ? 'phone' : size) ?? true;
 }

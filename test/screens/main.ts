@@ -5,7 +5,7 @@ import { WINDOW_SIZES, type WindowSizeName } from '../browser/support/app-device
 import { getChromiumLaunchOptions } from '../browser/support/chromium';
 import { exportWebBuild } from '../browser/support/web-build';
 import { SCREEN_CATALOGUE } from './catalogue';
-import { existsAtSize, STANDARD_SIZES, type CatalogueScreen } from './catalogue-screen';
+import { isAvailableAtSize, STANDARD_SIZES, type CatalogueScreen } from './catalogue-screen';
 import { startScreenNavigator, type ScreenNavigator } from './screen-navigator';
 
 interface CaptureOptions {
@@ -50,7 +50,7 @@ async function captureScreens(outputDirectory: string, options: CaptureOptions) 
   });
   for (const screen of screens) {
     for (const size of options.size) {
-      if (existsAtSize(screen, size)) await captureScreen(navigator, screen, size, outputDirectory);
+      if (isAvailableAtSize(screen, size)) await captureScreen(navigator, screen, size, outputDirectory);
     }
   }
   await navigator.stop();

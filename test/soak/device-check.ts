@@ -11,7 +11,10 @@ function maySeeOrder({ order }: OrderAggregate, user: User) {
   return order.orgId === user.orgId || isForester || isHaulier || order.sharedWithOrgIds.includes(user.orgId);
 }
 
-function namesOtherHaulier({ order, events, notes, photos, loads, documents }: OrderAggregate, user: User) {
+function hasOtherHaulierRecord(
+  { order, events, notes, photos, loads, documents }: OrderAggregate,
+  user: User,
+) {
   const records = [order, ...events, ...notes, ...photos, ...loads, ...documents];
   return (
     user.haulierId !== null &&
@@ -87,7 +90,7 @@ async function checkOrders({ device, user }: SimulatedUser, hubOrders: OrderAggr
     if (!shownOrder) breaches.push(`order ${id} is missing`);
     else if (!isDeepStrictEqual(shownOrder, expectedOrder))
       breaches.push(`order ${id} differs from the hub's`);
-    else if (namesOtherHaulier(shownOrder, user)) breaches.push(`order ${id} reveals another haulier`);
+    else if (hasOtherHaulierRecord(shownOrder, user)) breaches.push(`order ${id} reveals another haulier`);
     storedIds.delete(id);
     counts.addCount('order copies compared with the hub');
   }

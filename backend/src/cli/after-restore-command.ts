@@ -1,6 +1,6 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import { recoverFromRestore } from '../sync/restore-service';
-import { withDatabase } from './with-database';
+import { runWithDatabase } from './with-database';
 
 const DEFAULT_SKIP_COUNT = 100_000;
 
@@ -20,7 +20,7 @@ export function registerAfterRestoreCommand(program: Command): void {
       DEFAULT_SKIP_COUNT,
     )
     .action(async ({ skip }: { skip: number }) => {
-      const recalledCount = await withDatabase((database, settings) =>
+      const recalledCount = await runWithDatabase((database, settings) =>
         database.transaction((transaction) => recoverFromRestore({ transaction, settings }, skip)),
       );
       console.log(`Order numbers and delivery numbers skipped: ${skip} each.`);

@@ -12,7 +12,7 @@ import type { Command } from 'commander';
 import { OperatorError } from '../common/errors';
 import { createDocumentLocale } from '../documents/document-locale';
 import { exportDocuments } from '../documents/document-service';
-import { withDatabase } from './with-database';
+import { runWithDatabase } from './with-database';
 
 const NOTICE_MESSAGES: Record<ReadNotice, string> = {
   mixedSpecies: 'A pile was measured with several species, and its product names none. Check the species.',
@@ -63,7 +63,7 @@ export function registerEldatCommands(program: Command): void {
     .description('write every stored document revision as a .eldat file')
     .argument('<directory>', 'created if it does not exist')
     .action(async (outputDirectory: string) => {
-      const documentCount = await withDatabase((database) => exportDocuments(database, outputDirectory));
+      const documentCount = await runWithDatabase((database) => exportDocuments(database, outputDirectory));
       console.log(`Wrote ${documentCount} documents to ${outputDirectory}`);
     });
 }

@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 import { deleteJobs, listFailedJobs, rescheduleJobs, type FailedJob } from '../common/job-repository';
 import type { Database } from '../common/database';
 import { OperatorError } from '../common/errors';
-import { withDatabase } from './with-database';
+import { runWithDatabase } from './with-database';
 
 function describeJob({ id, name, attempts, nextAttemptAt, lastError }: FailedJob): string {
   return `${id}  ${name}  attempts: ${attempts}  next attempt: ${nextAttemptAt ?? 'none'}\n    ${lastError}`;
@@ -23,7 +23,7 @@ export function registerJobCommands(program: Command): void {
     .command('list', { isDefault: true })
     .description('list the failed jobs with their last error')
     .action(async () => {
-      const failedJobs = await withDatabase(listFailedJobs);
+      const failedJobs = await runWithDatabase(listFailedJobs);
       console.log(failedJobs.map(describeJob).join('\n') || 'No failed jobs.');
     });
 
@@ -32,7 +32,7 @@ export function registerJobCommands(program: Command): void {
     .description('run failed jobs again now')
     .argument('[ids...]', 'the jobs to retry (default: all)')
     .action((ids: string[]) =>
-      withDatabase(async (database) => {
+      runWithDatabase(async (database) => {
         const jobCount = await rescheduleJobs(database, await selectFailedJobIds(database, ids));
         console.log(`Jobs queued again: ${jobCount}.`);
       }),
@@ -43,7 +43,7 @@ export function registerJobCommands(program: Command): void {
     .description('delete failed jobs, such as mail to an address that does not exist')
     .argument('<ids...>', 'the jobs to delete')
     .action((ids: string[]) =>
-      withDatabase(async (database) => {
+      runWithDatabase(async (database) => {
         const jobCount = await deleteJobs(database, await selectFailedJobIds(database, ids));
         console.log(`Jobs discarded: ${jobCount}.`);
       }),

@@ -5,7 +5,7 @@ import { OperatorError } from '../common/errors';
 import type { RecordChange } from '../master-csv/import-plan';
 import { exportMasterCsv, importMasterCsv, type ImportReport } from '../master-csv/master-csv-service';
 import { MASTER_KINDS, type MasterKind } from '../master/master-records';
-import { withDatabase } from './with-database';
+import { runWithDatabase } from './with-database';
 import { writeOutput } from './write-output';
 
 const MAX_FILE_MEGABYTES = 20;
@@ -53,7 +53,7 @@ export function registerMasterDataCommands(program: Command): void {
     .option('--dry-run', 'show what would change, and save nothing', false)
     .action(async (kind: MasterKind, file: string, options: { dryRun: boolean }) => {
       const bytes = await readCsvFile(file);
-      const report = await withDatabase((database, settings) =>
+      const report = await runWithDatabase((database, settings) =>
         importMasterCsv({ database, settings }, kind, bytes, options),
       );
       printReport(report, kind, options.dryRun);
@@ -65,7 +65,7 @@ export function registerMasterDataCommands(program: Command): void {
     .addArgument(createKindArgument())
     .argument('[file]', 'the file to write (default: standard output)')
     .action(async (kind: MasterKind, file: string | undefined) => {
-      const csv = await withDatabase((database) => exportMasterCsv(database, kind));
+      const csv = await runWithDatabase((database) => exportMasterCsv(database, kind));
       await writeOutput(file, csv);
     });
 }

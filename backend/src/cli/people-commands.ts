@@ -8,7 +8,7 @@ import {
   reactivateUser,
 } from '../people/access-service';
 import { erasePersonalData, exportPersonalData } from '../people/personal-data-service';
-import { withDatabase } from './with-database';
+import { runWithDatabase } from './with-database';
 import { writeOutput } from './write-output';
 
 function registerAccessCommands(program: Command): void {
@@ -20,7 +20,7 @@ function registerAccessCommands(program: Command): void {
     .action(async (emails: string[], { all }: { all: boolean }) => {
       const hasEmails = emails.length > 0;
       if (all === hasEmails) throw new OperatorError('Give either e-mail addresses or --all.');
-      const invited = await withDatabase((database) =>
+      const invited = await runWithDatabase((database) =>
         all ? inviteNewUsers(database) : inviteUsers(database, emails),
       );
       for (const email of invited) console.log(email);
@@ -31,7 +31,7 @@ function registerAccessCommands(program: Command): void {
     .command('deactivate <email>')
     .description("end a user's access at their next request")
     .action(async (email: string) => {
-      await withDatabase((database) => deactivateUser(database, email));
+      await runWithDatabase((database) => deactivateUser(database, email));
       console.log(`Deactivated ${email}.`);
     });
 
@@ -39,7 +39,7 @@ function registerAccessCommands(program: Command): void {
     .command('reactivate <email>')
     .description('let a deactivated user sign in again')
     .action(async (email: string) => {
-      await withDatabase((database) => reactivateUser(database, email));
+      await runWithDatabase((database) => reactivateUser(database, email));
       console.log(`Reactivated ${email}.`);
     });
 
@@ -47,7 +47,7 @@ function registerAccessCommands(program: Command): void {
     .command('change-email <email> <new-email>')
     .description('change the address with which a user signs in')
     .action(async (email: string, newEmail: string) => {
-      await withDatabase((database) => changeEmail(database, email, newEmail));
+      await runWithDatabase((database) => changeEmail(database, email, newEmail));
       console.log(`Changed ${email} to ${newEmail}.`);
     });
 }
@@ -57,7 +57,7 @@ function registerPersonalDataCommands(program: Command): void {
     .command('export-person <email> [file]')
     .description("write a user's personal data as JSON")
     .action(async (email: string, file: string | undefined) => {
-      const data = await withDatabase((database) => exportPersonalData(database, email));
+      const data = await runWithDatabase((database) => exportPersonalData(database, email));
       await writeOutput(file, `${JSON.stringify(data, null, 2)}\n`);
     });
 
@@ -67,7 +67,7 @@ function registerPersonalDataCommands(program: Command): void {
     .option('--confirm', 'confirm that this cannot be undone', false)
     .action(async (email: string, { confirm }: { confirm: boolean }) => {
       if (!confirm) throw new OperatorError(`Erasing ${email} cannot be undone. Add --confirm to proceed.`);
-      const orderCount = await withDatabase((database, settings) =>
+      const orderCount = await runWithDatabase((database, settings) =>
         erasePersonalData({ database, settings }, email),
       );
       console.log(`Erased ${email}. Orders anonymised: ${orderCount}. Issued documents stay as they are.`);

@@ -6,7 +6,7 @@ import { readCommandSettings, type CommandSettings } from '../common/settings';
 type DatabaseCommand<Result> = (database: Database, settings: CommandSettings) => Promise<Result>;
 
 /** Runs `command` on the database at DATABASE_URL, whatever its schema version. */
-export async function withConnection<Result>(command: DatabaseCommand<Result>): Promise<Result> {
+export async function runWithConnection<Result>(command: DatabaseCommand<Result>): Promise<Result> {
   const settings = readCommandSettings(process.env);
   const database = connectDatabase(settings);
   try {
@@ -17,8 +17,8 @@ export async function withConnection<Result>(command: DatabaseCommand<Result>): 
 }
 
 /** Runs `command` on the database at DATABASE_URL, which must be fully migrated. */
-export function withDatabase<Result>(command: DatabaseCommand<Result>): Promise<Result> {
-  return withConnection(async (database, settings) => {
+export function runWithDatabase<Result>(command: DatabaseCommand<Result>): Promise<Result> {
+  return runWithConnection(async (database, settings) => {
     if (await hasPendingMigrations(database)) {
       throw new OperatorError('The database schema is missing or outdated. Run "npm run hub -- migrate".');
     }

@@ -5,7 +5,7 @@ import type { CommandSettings } from '../common/settings';
 import { processDocuments } from '../documents/document-issue-service';
 import { scheduleExchangeJobs } from '../exchange/exchange-schedule';
 import { queueOrderNotifications } from '../notifications/notification-service';
-import { raiseFeed } from '../sync/feed-repository';
+import { publishToFeed } from '../sync/feed-repository';
 import { assignNumbers } from './order-number-service';
 import { lockLocationsAndListOpenOrderIds, lockOrderFamilies } from './order-repository';
 import type { OrderWrite } from './order-write';
@@ -44,7 +44,7 @@ export async function writeOrders<Result>(
   await processDocuments(transaction, writes, orders);
   await scheduleExchangeJobs(transaction, writes, settings.timeZone);
   await queueOrderNotifications(transaction, writes);
-  await raiseFeed(transaction, writes);
+  await publishToFeed(transaction, writes);
   return result;
 }
 

@@ -21,7 +21,7 @@ export async function requireUser(database: Database, email: string): Promise<Us
 }
 
 /** Runs `update` in a transaction that holds the master clock, so that `user` cannot change meanwhile. */
-export function withLockedUser<Result>(
+export function runWithLockedUser<Result>(
   database: Database,
   email: string,
   update: (transaction: Transaction, user: UserRecord) => Promise<Result>,
@@ -51,21 +51,21 @@ export async function inviteNewUsers(database: Database): Promise<string[]> {
 
 /** Keeps the sessions, so that the user's devices are told of the deactivation and wipe their orders. */
 export function deactivateUser(database: Database, email: string): Promise<void> {
-  return withLockedUser(database, email, async (transaction, user) => {
+  return runWithLockedUser(database, email, async (transaction, user) => {
     await deleteSignInCodes(transaction, user.id);
     await saveMasterData(transaction, { users: [{ ...user, active: false }] });
   });
 }
 
 export function reactivateUser(database: Database, email: string): Promise<void> {
-  return withLockedUser(database, email, async (transaction, user) => {
+  return runWithLockedUser(database, email, async (transaction, user) => {
     await saveMasterData(transaction, { users: [{ ...user, active: true }] });
   });
 }
 
 export function changeEmail(database: Database, email: string, newEmail: string): Promise<void> {
   const address = parseEmail(newEmail);
-  return withLockedUser(database, email, async (transaction, user) => {
+  return runWithLockedUser(database, email, async (transaction, user) => {
     if (await findUserRecord(transaction, address)) throw new OperatorError(`${address} is already in use.`);
     await deleteSignInCodes(transaction, user.id);
     await saveMasterData(transaction, { users: [{ ...user, email: address }] });

@@ -6,7 +6,7 @@ import type { CommandContext } from '../common/hub-context';
 import { cancelMailTo } from '../mail/mail-service';
 import { saveMasterData } from '../master/master-save-service';
 import { updateOrders } from '../orders/order-write-service';
-import { requireUser, withLockedUser } from './access-service';
+import { requireUser, runWithLockedUser } from './access-service';
 import { anonymiseOrder } from './anonymise-order';
 import {
   listLocationsOfForester,
@@ -47,7 +47,7 @@ function buildErasedUser(user: UserRecord): UserRecord {
  * The records themselves and issued documents stay, because they are other parties' business records.
  */
 export function erasePersonalData({ database, settings }: CommandContext, email: string): Promise<number> {
-  return withLockedUser(database, email, async (transaction, user) => {
+  return runWithLockedUser(database, email, async (transaction, user) => {
     const erasedUser = buildErasedUser(user);
     const locations = await listLocationsOfForester(transaction, user.id);
     await deleteSignInCodes(transaction, user.id);

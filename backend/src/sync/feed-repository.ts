@@ -16,7 +16,7 @@ export interface FeedEntry {
  * Announces each order to those who could see it before or after its write. Call it last in a transaction:
  * a counter stays locked until the commit, which makes a channel's positions visible in ascending order.
  */
-export async function raiseFeed(transaction: Transaction, writes: readonly OrderWrite[]): Promise<void> {
+export async function publishToFeed(transaction: Transaction, writes: readonly OrderWrite[]): Promise<void> {
   const entries = writes.flatMap(({ before, after: { order } }) => {
     const channels = new Set([
       ...(before ? listOrderChannels(before.order) : []),

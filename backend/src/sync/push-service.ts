@@ -22,7 +22,7 @@ function buildRejectedResult(id: string, reason: Rejection): SyncItemResult {
 }
 
 /** Answers from the item's receipt if there is one. Otherwise decides the item and adds its receipt. */
-function answerItem(
+function resolveItemResult(
   batch: HubBatch,
   received: ReceivedItem,
   receipts: Map<string, ItemReceipt>,
@@ -64,7 +64,7 @@ function pushInOneTransaction(
     return writeBatch({ transaction, settings, restoredAt }, caller, changes, async (batch, orders) => {
       batch.blockOrders(blockedOrderIds);
       const results = items.map((received) => {
-        const result = answerItem(batch, received, receipts);
+        const result = resolveItemResult(batch, received, receipts);
         if (result.status === 'rejected') batch.blockOrders(received.targetOrderIds);
         return result;
       });

@@ -11,7 +11,7 @@ import { drawRoute } from './route-layer';
 
 function createMap(container: HTMLElement): LeafletMap {
   return new LeafletMap(container, {
-    // Leaflet adds layers only to a map that has a view. `fitWhenVisible` replaces this one.
+    // Leaflet adds layers only to a map that has a view. `fitBoundsWhenVisible` replaces this one.
     center: [0, 0],
     zoom: 3,
     attributionControl: false,
@@ -31,7 +31,7 @@ function createMap(container: HTMLElement): LeafletMap {
 }
 
 /** Fits `bounds` once the container is visible, and again when its width changes. Returns a function that stops this. */
-function fitWhenVisible(map: LeafletMap, bounds: MapBounds, topInset: number): () => void {
+function fitBoundsWhenVisible(map: LeafletMap, bounds: MapBounds, topInset: number): () => void {
   const container = map.getContainer();
   let fittedWidth = 0;
   const updateView = (): void => {
@@ -65,7 +65,7 @@ export function LeafletMapCanvas(props: MapCanvasProps): ReactElement {
     return () => void createdMap.remove();
   }, []);
 
-  useEffect(() => (map ? fitWhenVisible(map, bounds, topInset) : undefined), [map, bounds, topInset]);
+  useEffect(() => (map ? fitBoundsWhenVisible(map, bounds, topInset) : undefined), [map, bounds, topInset]);
 
   useEffect(() => {
     if (!map) return;

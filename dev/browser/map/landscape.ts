@@ -8,7 +8,7 @@ export function hashCell(column: number, row: number): number {
   return ((mixed ^ (mixed >>> 16)) >>> 0) / 2 ** 32;
 }
 
-function interpolate(from: number, to: number, fraction: number): number {
+function interpolateSmoothstep(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction * fraction * (3 - 2 * fraction);
 }
 
@@ -16,9 +16,9 @@ function interpolate(from: number, to: number, fraction: number): number {
 export function sampleNoise(x: number, y: number): number {
   const column = Math.floor(x);
   const row = Math.floor(y);
-  const top = interpolate(hashCell(column, row), hashCell(column + 1, row), x - column);
-  const bottom = interpolate(hashCell(column, row + 1), hashCell(column + 1, row + 1), x - column);
-  return interpolate(top, bottom, y - row);
+  const top = interpolateSmoothstep(hashCell(column, row), hashCell(column + 1, row), x - column);
+  const bottom = interpolateSmoothstep(hashCell(column, row + 1), hashCell(column + 1, row + 1), x - column);
+  return interpolateSmoothstep(top, bottom, y - row);
 }
 
 /** Adds three octaves, each rotated so that the noise's grid does not show. */

@@ -51,7 +51,7 @@ function findWithdrawal(
 }
 
 /** Master data revises only the main document of an order whose work is still to be done. */
-function followsMasterData({ order }: OrderAggregate, { kind, facts }: DocumentState): boolean {
+function isRevisedByMasterData({ order }: OrderAggregate, { kind, facts }: DocumentState): boolean {
   const isFinished = isEndedStatus(order.status) || order.isContainer || facts.stage === 'ended';
   return kind !== 'deliveryNote' && !isFinished;
 }
@@ -77,7 +77,7 @@ function findRevisedState(
   const isPostedAgain = state.kind === 'transportRequest' && history.findLatestMainRevision() !== previous;
   const orderFacts = { ...state.facts, approachMeters, exitMeters, masterChecksum };
   if (isPostedAgain || !isDeepEqual(orderFacts, previous.facts)) return completeState();
-  if (!followsMasterData(aggregate, state)) return null;
+  if (!isRevisedByMasterData(aggregate, state)) return null;
 
   const currentState = completeState();
   return isDeepEqual(currentState.facts, previous.facts) ? null : currentState;

@@ -7,7 +7,7 @@ import { FORWARD_STEPS } from './action-rules';
 import type { EventOrigin } from './context';
 
 // These helpers never mutate, and unchanged children keep their identity, so callers can diff by reference.
-// They leave `order.version` as it is; `commitVersion` raises it once per change.
+// They leave `order.version` as it is; `commitVersion` increments it once per change.
 
 export interface EventDetails {
   note?: string;

@@ -52,7 +52,7 @@ export function requireOrder(orderId: string, context: ChangeContext): OrderAggr
 }
 
 /** Throws a rejection unless the action became impossible through something that the actor could not know. */
-function assertActionWasOvertaken(
+function assertBlockedByUnseenChange(
   aggregate: OrderAggregate,
   action: OrderAction,
   context: ChangeContext,
@@ -76,7 +76,7 @@ export function authoriseAction(
 ): ActionRule {
   const rule = findActionRule(aggregate.order, action, context.actor);
   if (rule) return rule;
-  assertActionWasOvertaken(aggregate, action, context, listUnseenEvents(aggregate, context));
+  assertBlockedByUnseenChange(aggregate, action, context, listUnseenEvents(aggregate, context));
   throw new ConflictError();
 }
 
@@ -104,7 +104,7 @@ export function authoriseFieldWork(
   const isLate = !findActionRule(aggregate.order, action, context.actor);
   // The actor's own events count too, because they may stem from another of the actor's devices.
   if (isLate)
-    assertActionWasOvertaken(aggregate, action, context, listEventsAfterBaseVersion(aggregate, context));
+    assertBlockedByUnseenChange(aggregate, action, context, listEventsAfterBaseVersion(aggregate, context));
   return { ...attributeToActor(aggregate, context), isLate };
 }
 

@@ -2,7 +2,7 @@ import { TYPICAL_LOAD_QUANTITY, type Amount } from '../lib/quantity';
 import type { OrderAggregate } from '../model/order';
 import { calculateOutstandingQuantity } from './pile-balance';
 
-/** A driver takes a rest up to this share of a truck load along, instead of returning for it. */
+/** The fraction by which a load may exceed the usual quantity to include the remainder. */
 const TOLERATED_EXCESS = 0.15;
 
 /** Returns null for a unit without a typical load, and for no quantity. */
@@ -12,7 +12,7 @@ export function estimateLoadCount({ quantity, unit }: Amount): number | null {
   return Math.max(1, Math.ceil(quantity / loadQuantity - TOLERATED_EXCESS));
 }
 
-/** Suggests what the driver `userId` loaded last time or a typical load, or the rest if that fits the truck. */
+/** Suggests what the driver `userId` loaded last time or a typical load, or the outstanding quantity if that fits the truck. */
 export function suggestLoadQuantity(aggregate: OrderAggregate, userId: string): number {
   const { order, loads } = aggregate;
   const previousLoad = loads.filter((load) => load.userId === userId && load.unit === order.unit).at(-1);

@@ -59,7 +59,7 @@ export function canMoveToAssignee(order: Order, assigneeId: string | null, actor
   return order.destinationId !== null && findActionRule(order, 'assign', actor) !== undefined;
 }
 
-function changesWindow(order: Order, { plannedStart, plannedEnd }: PlannedWindow): boolean {
+function isWindowChanged(order: Order, { plannedStart, plannedEnd }: PlannedWindow): boolean {
   return plannedStart !== order.plannedStart || plannedEnd !== order.plannedEnd;
 }
 
@@ -67,7 +67,8 @@ function changesWindow(order: Order, { plannedStart, plannedEnd }: PlannedWindow
 export function isMovePermitted(order: Order, move: OrderMove, actor: Actor, today: string): boolean {
   if (!canMoveToAssignee(order, move.assigneeId, actor)) return false;
   return (
-    !changesWindow(order, move) || (canChangeWindow(order, actor) && !hasWindowEnded(move.plannedEnd, today))
+    !isWindowChanged(order, move) ||
+    (canChangeWindow(order, actor) && !hasWindowEnded(move.plannedEnd, today))
   );
 }
 
@@ -77,7 +78,7 @@ export function getMoveConsequence(order: Order, move: OrderMove): MoveConsequen
   if (move.assigneeId !== getAssigneeId(order))
     return order.onExchange ? 'leavesExchange' : 'assigneeLosesOrder';
   const resetsStatus = getStatusAfterAmendment(order.status, ['plannedStart']) !== order.status;
-  return resetsStatus && changesWindow(order, move) ? 'needsReconfirmation' : null;
+  return resetsStatus && isWindowChanged(order, move) ? 'needsReconfirmation' : null;
 }
 
 /** As `buildAmendChange`, for fields that need no aggregate. Returns no change if nothing differs. */
@@ -102,7 +103,7 @@ export function buildMoveChanges(order: Order, { assigneeId, ...window }: OrderM
       ? buildColumnChanges(order, { ...window, foresterId: assigneeId })
       : [...buildColumnChanges(order, window), buildHaulierChange(order, assigneeId)];
   }
-  if (changesWindow(order, window) && findActionRule(order, 'schedule', actor)) {
+  if (isWindowChanged(order, window) && findActionRule(order, 'schedule', actor)) {
     return [{ kind: 'scheduleWork', orderId: order.id, ...window }];
   }
   return buildColumnChanges(order, window);

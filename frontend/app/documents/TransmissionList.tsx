@@ -61,7 +61,7 @@ export function TransmissionList({ documents }: { documents: OrderDocument[] }):
   const { t } = useTranslation();
   const rows = documents
     .flatMap((document) => document.transmissions.map((transmission) => ({ transmission, document })))
-    .sort((a, b) => b.transmission.requestedAt.localeCompare(a.transmission.requestedAt));
+    .sort((first, second) => second.transmission.requestedAt.localeCompare(first.transmission.requestedAt));
   if (rows.length === 0) return null;
   return (
     <Section title={t('documents.transmission.title')}>

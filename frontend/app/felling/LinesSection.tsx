@@ -7,7 +7,7 @@ import type { OrderDetail } from '../../src/services/order-detail';
 import { getArticleName } from '../shared/order/article-text';
 import { LineProgressView } from './LineProgressView';
 
-/** Renders nothing where the harvest report or, for a single line without feedback, the overview says it all. */
+/** Renders nothing for an order with a report, or with one line and no feedback, which other sections cover. */
 export function LinesSection({ detail }: { detail: OrderDetail }): ReactElement | null {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();

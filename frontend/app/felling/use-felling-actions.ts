@@ -8,7 +8,7 @@ import type { OrderMenuAction } from '../shared/order/order-menu-action';
 
 interface FellingAction extends OrderMenuAction {
   id: OrderAction;
-  /** Whether the action moves the order on from where it stands. */
+  /** Whether the action can be the next step in the current status. */
   isDue?: boolean;
 }
 

@@ -3,7 +3,7 @@ import type { OrderFilter, OrderSort } from '../../src/db/order-filter';
 import type { OrderListRow } from '../../src/db/order-list';
 import { usePostingCount } from '../../src/hooks/use-exchange';
 import { useOrderPreviews, useReadyTimberTotals } from '../../src/hooks/use-orders';
-import { OLDEST_FIRST } from '../dispatch/board/queues';
+import { EARLIEST_END_FIRST } from '../dispatch/board/queues';
 import {
   buildListFilters,
   isOrderList,
@@ -48,7 +48,7 @@ export function useHomeContent({ roles }: User, today: string): HomeContentResul
     listNames.filter(isOrderList).map((name) => ({
       name,
       filter: filters[name],
-      sort: name === 'latestChanges' || name === 'drafts' ? LATEST_CHANGE_FIRST : OLDEST_FIRST,
+      sort: name === 'latestChanges' || name === 'drafts' ? LATEST_CHANGE_FIRST : EARLIEST_END_FIRST,
       limit: sectionNames.includes(name) ? PREVIEW_ROW_COUNT : 0,
     })),
   );

@@ -92,7 +92,7 @@ export function buildListFilters(today: string): Record<OrderListName, OrderFilt
     openFellings: { ...OWN_ORDERS, type: 'felling', statuses: SENT_STATUSES },
     openTransports: { ...OWN_ORDERS, type: 'transport', statuses: SENT_STATUSES },
     unread: { isUnread: true },
-    // Ended orders are left out, so that the status index spares sorting the whole archive.
+    // Ended orders are left out, so that SQLite uses the status index instead of sorting every order.
     latestChanges: { excludeContainers: true, statuses: [...SENT_STATUSES, 'harvested', 'delivered'] },
   };
 }

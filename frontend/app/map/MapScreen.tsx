@@ -38,7 +38,7 @@ function SitesMap({ sites, selectedSite, onSelect }: SitesMapProps): ReactElemen
     badgeCount: site.openOrderCount,
     isSelected: site === selectedSite,
   }));
-  // A distant mill would shrink the forest to one cluster of markers.
+  // Destinations are left out of the bounds, because a distant one would zoom the map out too far.
   const forestMarkers = markers.filter(({ kind }) => kind !== 'destination');
   const overviewPositions = (forestMarkers.length > 0 ? forestMarkers : markers).map(
     ({ position }) => position,

@@ -13,7 +13,7 @@ interface SiteListProps {
 }
 
 /** Leaves a visible row where it is, so that the list does not move under the finger. */
-function revealRow(list: FlashListRef<MapSite>, index: number): void {
+function scrollRowIntoView(list: FlashListRef<MapSite>, index: number): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
   if (index < startIndex || index > endIndex) void list.scrollToIndex({ index, viewPosition: 0.5 });
 }
@@ -24,7 +24,7 @@ export function SiteList({ sites, selectedId, onSelect }: SiteListProps): ReactE
   const selectedIndex = sites.findIndex(({ location }) => location.id === selectedId);
 
   useEffect(() => {
-    if (listRef.current && selectedIndex !== -1) revealRow(listRef.current, selectedIndex);
+    if (listRef.current && selectedIndex !== -1) scrollRowIntoView(listRef.current, selectedIndex);
   }, [selectedIndex]);
 
   if (sites.length === 0) return <NoMatchView />;

@@ -9,7 +9,7 @@ interface TakePhotoButtonProps extends Pick<ButtonProps, 'variant' | 'isLarge'> 
   detail: OrderDetail;
 }
 
-/** A full order gets an explanation instead, before a photo is taken in vain. */
+/** Shows a banner instead once the order has `LIMITS.maxPhotosPerOrder` photos. */
 export function TakePhotoButton({ detail, ...buttonProps }: TakePhotoButtonProps): ReactElement {
   const { t } = useTranslation();
   const { order, photos } = detail.aggregate;

@@ -40,7 +40,7 @@ export function MainTabs({ user }: { user: User }): ReactElement {
     );
   }
 
-  function isUnderMore(name: keyof TabParams): boolean {
+  function isOverflowTab(name: keyof TabParams): boolean {
     return isPhone && overflowTabs.some((tab) => tab.name === name);
   }
 
@@ -51,7 +51,7 @@ export function MainTabs({ user }: { user: User }): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition: barEdge }}
       screenLayout={({ route, navigation, children }) => (
         <InsetBoundary consumedEdge={barEdge}>
-          <ScreenBoundary onBack={isUnderMore(route.name) ? () => navigation.navigate('More') : null}>
+          <ScreenBoundary onBack={isOverflowTab(route.name) ? () => navigation.navigate('More') : null}>
             <TabVisibilityProvider routeKey={route.key}>{children}</TabVisibilityProvider>
           </ScreenBoundary>
         </InsetBoundary>

@@ -18,8 +18,8 @@ import type { StackScreenProps } from '../navigation/types';
 import { OrderLoader } from '../shared/order/OrderLoader';
 import { hasTransportNextStep, TransportNextStep } from '../transport/TransportNextStep';
 import { useTransportMenuActions } from '../transport/use-transport-menu-actions';
-import { FailedItemList } from './detail/FailedItemList';
 import { OrderBanners } from './detail/OrderBanners';
+import { OrderFailedItems } from './detail/OrderFailedItems';
 import { OrderMenuButton } from './detail/OrderMenuButton';
 import { OrderSections } from './detail/OrderSections';
 import { StatusUpdateSheet } from './detail/StatusUpdateSheet';
@@ -78,7 +78,7 @@ function LoadedOrderPane({
         )
       }
     >
-      <FailedItemList detail={detail} onSchedule={openSchedule} />
+      <OrderFailedItems detail={detail} onSchedule={openSchedule} />
       <OrderBanners detail={detail} />
       <OrderSections detail={detail} />
       {openSheet === 'schedule' && <ScheduleSheet order={order} onClose={closeSheet} />}

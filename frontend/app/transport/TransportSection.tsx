@@ -47,7 +47,7 @@ function NextWaypoint({ detail }: { detail: OrderDetail }): ReactElement | null 
   return target && <WaypointCard title={t('transport.job.toPickup', { name })} target={target} />;
 }
 
-/** Order detail's part on hauling: a transport's way and loads. */
+/** A transport's reply deadline, next waypoint and loads. Renders nothing for a felling order. */
 export function TransportSection({ detail }: { detail: OrderDetail }): ReactElement | null {
   const { order, loads } = detail.aggregate;
   if (order.type === 'felling') return null;

@@ -12,6 +12,7 @@ export * from './display/DataTable';
 export * from './display/HomeTile';
 export * from './display/ProgressBar';
 export * from './display/Rows';
+export * from './display/Section';
 export * from './display/StateViews';
 export * from './display/StepperHeader';
 export * from './display/Timeline';

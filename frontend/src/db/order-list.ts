@@ -41,7 +41,7 @@ export async function listOrderRows(
 ): Promise<OrderListRow[]> {
   const condition = buildOrderCondition(filter);
   const orderBy = buildOrderByClause(sort);
-  // Without a page to cut out, SQLite should choose its index for the condition instead of for the sorting.
+  // Without `limit` and `offset`, SQLite should choose its index for the condition instead of for the sorting.
   const pageOrder = limit === NO_LIMIT && offset === 0 ? '' : `ORDER BY ${orderBy}`;
   // The inner query pages on the narrow rows, so aggregates and names are read for one page only.
   const rows = await sql.selectRows<OrderDisplayColumns & { orderJson: string; isUnread: number }>(

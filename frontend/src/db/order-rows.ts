@@ -13,9 +13,18 @@ export interface VisibleOrder {
   syncState: SyncState;
 }
 
-/** Counts what others have added to the order. The hub's receipt of the user's own order is no news. */
-function countForeignRecords({ events, notes, photos, feedback, loads }: OrderAggregate, user: Actor): number {
-  const records = [...events.filter(({ action }) => action !== 'receive'), ...notes, ...photos, ...feedback, ...loads];
+/** Counts what others have added to the order. The hub's automatic `receive` event is not counted. */
+function countForeignRecords(
+  { events, notes, photos, feedback, loads }: OrderAggregate,
+  user: Actor,
+): number {
+  const records = [
+    ...events.filter(({ action }) => action !== 'receive'),
+    ...notes,
+    ...photos,
+    ...feedback,
+    ...loads,
+  ];
   return records.filter(({ userId }) => userId !== user.id).length;
 }
 
@@ -82,7 +91,9 @@ export async function saveOrderRows(
   { user, marksUnread }: { user: Actor; marksUnread: boolean },
 ): Promise<void> {
   const rows = orders.map((order) => buildOrderRow(order, user, marksUnread));
-  const overwrittenColumns = Object.keys(rows[0] ?? {}).filter((column) => column !== 'id' && column !== 'is_unread');
+  const overwrittenColumns = Object.keys(rows[0] ?? {}).filter(
+    (column) => column !== 'id' && column !== 'is_unread',
+  );
   await sql.upsertRows(
     'order_rows',
     rows,
@@ -105,7 +116,9 @@ export async function deleteOrderRows(sql: SqlSession, orderIds: readonly string
 }
 
 export async function clearUnreadMark(sql: SqlSession, orderId: string): Promise<void> {
-  const [isUnread] = await sql.selectValues<number>('SELECT is_unread FROM order_rows WHERE id = ?', [orderId]);
+  const [isUnread] = await sql.selectValues<number>('SELECT is_unread FROM order_rows WHERE id = ?', [
+    orderId,
+  ]);
   if (!isUnread) return;
   await sql.runStatement('UPDATE order_rows SET is_unread = 0 WHERE id = ?', [orderId]);
   sql.markChanged('orders');

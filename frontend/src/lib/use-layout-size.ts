@@ -1,5 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent, type View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { BREAKPOINT } from '../../constants';
 
 /** Named after the typical device, but derived from the window's width only, so split screen works too. */
@@ -9,23 +8,4 @@ export function useLayoutSize(): LayoutSize {
   const { width } = useWindowDimensions();
   if (width >= BREAKPOINT.landscape) return 'landscape';
   return width >= BREAKPOINT.portrait ? 'portrait' : 'phone';
-}
-
-interface ContainerWidth {
-  width: number;
-  ref: RefObject<View | null>;
-  onLayout: (event: LayoutChangeEvent) => void;
-}
-
-/** Measures the view that receives `ref` and `onLayout`. `width` is 0 until the first layout. */
-export function useContainerWidth(): ContainerWidth {
-  const [width, setWidth] = useState(0);
-  const ref = useRef<View>(null);
-  // `onLayout` fires only after the first frame has been shown.
-  useLayoutEffect(() => setWidth(ref.current?.offsetWidth ?? 0), []);
-  const onLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    // A hidden view reports 0, which would reflow its content for nothing.
-    if (layout.width > 0) setWidth(layout.width);
-  }, []);
-  return { width, ref, onLayout };
 }

@@ -30,7 +30,7 @@ function findLayoutProblems({
     return scrollsSideways || element.matches('.map-canvas') || isPannable(element.parentElement);
   }
 
-  function extendsSideways(element: Element, container: Element | null) {
+  function hasHorizontalOverflow(element: Element, container: Element | null) {
     const inner = element.getBoundingClientRect();
     const outer = container?.getBoundingClientRect();
     if (!inner.width || !outer?.width) return false;
@@ -40,8 +40,8 @@ function findLayoutProblems({
   const controls = [...document.querySelectorAll(controlSelector)].filter(isExposed);
   const texts = [...document.querySelectorAll('[dir="auto"]')].filter(isExposed);
   const overflowing = [
-    ...[...controls, ...texts].filter((element) => extendsSideways(element, document.documentElement)),
-    ...texts.filter((text) => extendsSideways(text, text.parentElement)),
+    ...[...controls, ...texts].filter((element) => hasHorizontalOverflow(element, document.documentElement)),
+    ...texts.filter((text) => hasHorizontalOverflow(text, text.parentElement)),
   ].filter((element) => !isPannable(element.parentElement));
 
   const problems = overflowing.map((element) => `Sideways overflow: ${describeElement(element)}`);
@@ -76,7 +76,7 @@ async function findSeriousAxeViolations(page: Page) {
     );
 }
 
-/** Describes each sideways overflow, unlabelled control, small target and serious axe violation on the page. */
+/** Describes each horizontal overflow, unlabelled control, small target and serious axe violation on the page. */
 export async function auditScreen(page: Page) {
   const limits = { controlSelector: CONTROL_SELECTOR, minimumSize: SIZE.touchTarget };
   return [...(await page.evaluate(findLayoutProblems, limits)), ...(await findSeriousAxeViolations(page))];

@@ -122,7 +122,7 @@ function locateUnit(
   return { name, district: content.site?.district ?? '', position };
 }
 
-function fitPlace(place: DocumentPlace, fallbackName: string): DocumentPlace {
+function truncatePlace(place: DocumentPlace, fallbackName: string): DocumentPlace {
   return {
     name: shortenText(place.name || fallbackName, LIMITS.maxNameLength),
     district: shortenText(place.district, LIMITS.maxNameLength),
@@ -169,7 +169,7 @@ export function planImport(file: EldatFile, context: ImportContext): ImportPlan 
   const knownSites = site ? [site] : [];
 
   function addPlace(place: DocumentPlace, locationKind: LocationKind, unit: ImportUnit): string {
-    const match = matchPlace(fitPlace(place, client.name), locationKind, unit, context);
+    const match = matchPlace(truncatePlace(place, client.name), locationKind, unit, context);
     if (!places.has(match.key)) places.set(match.key, match);
     return match.key;
   }

@@ -25,7 +25,7 @@ const dateTime = z
  * Accepts a list, a single entry or nothing, because the versions differ in which fields are lists.
  * Unlike `z.array`, it stops at the first invalid entry, so a large broken file is refused quickly.
  */
-function listOf<Entry extends z.ZodType>(entrySchema: Entry): z.ZodType<z.output<Entry>[]> {
+function createListSchema<Entry extends z.ZodType>(entrySchema: Entry): z.ZodType<z.output<Entry>[]> {
   return z
     .unknown()
     .optional()
@@ -46,22 +46,22 @@ function listOf<Entry extends z.ZodType>(entrySchema: Entry): z.ZodType<z.output
 
 const point = z.object({ longitude: z.number(), latitude: z.number() });
 const coordinate = point.extend({ crs: text });
-const route = z.object({ crs: text, route: listOf(point) });
+const route = z.object({ crs: text, route: createListSchema(point) });
 const amount = z.object({ amount_value: z.number().min(0), amount_unit: code });
-const woodIds = listOf(z.object({ wood_id_type: code, wood_id_no: text }));
+const woodIds = createListSchema(z.object({ wood_id_type: code, wood_id_no: text }));
 const quality = z.union([
   z.object({ qual_type: code, qual_rat: z.number().nullish() }),
   z.string().toLowerCase(),
 ]);
 const forestry = z.object({ district_name: text }).nullish();
-const references = listOf(z.object({ ref_type: code, ref_no: text }));
+const references = createListSchema(z.object({ ref_type: code, ref_no: text }));
 
 const woodDefinition = z.object({
   species: code,
-  quality: listOf(quality),
+  quality: createListSchema(quality),
   grade: code,
   use: code,
-  amount: listOf(amount),
+  amount: createListSchema(amount),
 });
 
 const product = woodDefinition.extend({
@@ -82,16 +82,16 @@ const measuredWood = z.object({
 
 /** `sample` lists weighed wood in a crane measurement, and plain lengths in the others. */
 const measurement = z.object({
-  estimate: listOf(measuredWood),
-  log: listOf(measuredWood),
-  sample: listOf(measuredWood.nullable().catch(null)),
+  estimate: createListSchema(measuredWood),
+  log: createListSchema(measuredWood),
+  sample: createListSchema(measuredWood.nullable().catch(null)),
 });
 
 const pile = z.object({
   wood_id: woodIds,
   species: code,
   forest_measured: z.record(z.string(), measurement.nullable().catch(null)).nullish(),
-  product_data: listOf(product).refine((products) => products.length > 0),
+  product_data: createListSchema(product).refine((products) => products.length > 0),
   all_wood_text: text,
   pile_text: text,
   coordinate: coordinate.nullish(),
@@ -101,15 +101,21 @@ const lot = z.object({
   wood_id: woodIds,
   felling_date: dateTime,
   wood_certification: z
-    .object({ wood_certificat: listOf(z.object({ wood_certificat_type: code, wood_certificat_id: text })) })
+    .object({
+      wood_certificat: createListSchema(z.object({ wood_certificat_type: code, wood_certificat_id: text })),
+    })
     .nullish(),
-  product_data: listOf(product),
-  allocated_pile: listOf(pile),
-  allocated_wood: listOf(pile),
+  product_data: createListSchema(product),
+  allocated_pile: createListSchema(pile),
+  allocated_wood: createListSchema(pile),
 });
 
-const otherContacts = listOf(
-  z.object({ other_contact_name: text, other_contact_surname: text, other_contact_telephone: listOf(text) }),
+const otherContacts = createListSchema(
+  z.object({
+    other_contact_name: text,
+    other_contact_surname: text,
+    other_contact_telephone: createListSchema(text),
+  }),
 );
 
 const businessData = z.object({
@@ -118,14 +124,16 @@ const businessData = z.object({
   postcode: text,
   city: text,
   state: text,
-  certification: listOf(z.object({ cert_type: code, cert_no: text })),
+  certification: createListSchema(z.object({ cert_type: code, cert_no: text })),
   forestry,
   process: references,
 });
 
 const party = z.object({
   business: z.object({ business_data: businessData }),
-  contact: listOf(z.object({ contact_surname: text, contact_telephone: listOf(text), contact_email: text })),
+  contact: createListSchema(
+    z.object({ contact_surname: text, contact_telephone: createListSchema(text), contact_email: text }),
+  ),
 });
 
 const locationData = z.object({
@@ -149,16 +157,19 @@ const transferAddress = z.object({
   unloading_location: transferLocation,
 });
 
-const statuses = listOf(z.object({ statusid: text, creation_datetime: dateTime }));
+const statuses = createListSchema(z.object({ statusid: text, creation_datetime: dateTime }));
 const message = z.object({ status: statuses, status_arr: statuses });
 
 const woodAllocation = message.extend({
   doc_type: code,
-  address: z.object({ supplier: party, other_address: listOf(z.object({ other_contact: otherContacts })) }),
+  address: z.object({
+    supplier: party,
+    other_address: createListSchema(z.object({ other_contact: otherContacts })),
+  }),
   delivery_inf: z
     .object({ trans_clearance_date: dateTime, route_definition: route.nullish(), del_inf_text: text })
     .nullish(),
-  wood_data: listOf(lot),
+  wood_data: createListSchema(lot),
 });
 
 const transferOrder = message.extend({
@@ -166,10 +177,10 @@ const transferOrder = message.extend({
   transfer_inf: z.object({
     validity_period: z.object({ from: dateTime, until: dateTime }).nullish(),
     trans_period_date: dateTime,
-    delivery_no_range: listOf(z.object({ delivery_no: text })),
+    delivery_no_range: createListSchema(z.object({ delivery_no: text })),
     trans_text: text,
   }),
-  pile_data: listOf(pile),
+  pile_data: createListSchema(pile),
 });
 
 const deliveryNote = message.extend({
@@ -177,9 +188,11 @@ const deliveryNote = message.extend({
   transfer: z.object({
     delivery: z.object({ delivery_no: text }),
     haulier: z.object({ haulier_name: text, haulier_surname: text }),
-    haul_means: listOf(z.object({ haul_means_no: text, amount: listOf(amount), haul_text: text })),
+    haul_means: createListSchema(
+      z.object({ haul_means_no: text, amount: createListSchema(amount), haul_text: text }),
+    ),
   }),
-  origin: listOf(z.object({ pile_data: listOf(pile) })),
+  origin: createListSchema(z.object({ pile_data: createListSchema(pile) })),
 });
 
 export const eldatDocumentSchema = z.object({

@@ -26,8 +26,8 @@ function assertFieldsEditable(
   const editableFields = listEditableFields(aggregate.order, context.actor);
   const lockedField = changedFields.find((name) => !editableFields.includes(name));
   if (!lockedField) return;
-  const wasOvertaken = listUnseenEvents(aggregate, context).some((event) => event.userId !== null);
-  throw wasOvertaken ? new ConflictError() : new RejectionError('fieldLocked', lockedField);
+  const hasConcurrentChange = listUnseenEvents(aggregate, context).some((event) => event.userId !== null);
+  throw hasConcurrentChange ? new ConflictError() : new RejectionError('fieldLocked', lockedField);
 }
 
 function assertStillMatchesPile(order: Order, context: ChangeContext): void {

@@ -25,7 +25,7 @@ export const QUEUE_APPEARANCE: Record<QueueName, Appearance> = {
 };
 
 /** The oldest window comes first, which puts overdue work at the top. */
-export const OLDEST_FIRST: OrderSort = { column: 'plannedEnd', direction: 'asc' };
+export const EARLIEST_END_FIRST: OrderSort = { column: 'plannedEnd', direction: 'asc' };
 
 export function buildQueueFilter(queues: readonly OrderQueueName[]): OrderFilter {
   const statuses = queues.flatMap((queue) => QUEUE_STATUSES[queue]);

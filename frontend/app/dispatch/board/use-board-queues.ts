@@ -13,7 +13,7 @@ import { calculateTotals } from '../totals';
 import { toPileItem, toTransportItems, type BoardItem } from './board-items';
 import {
   buildQueueFilter,
-  OLDEST_FIRST,
+  EARLIEST_END_FIRST,
   ORDER_QUEUE_NAMES,
   QUEUE_STATUSES,
   type OrderQueueName,
@@ -92,7 +92,7 @@ function useTransportQueue(name: OrderQueueName, { search, isOverdueOnly, today 
   const queueFilter = { ...buildQueueFilter([name]), search };
   const filter = isOverdueOnly ? restrictToOverdue(queueFilter, today) : queueFilter;
   const { rows, isLoading, isError, refetch, loadMore } = useOrderList(filter, {
-    sort: OLDEST_FIRST,
+    sort: EARLIEST_END_FIRST,
     pageSize: PAGE_SIZE,
   });
   const items = useMemo(() => toTransportItems(rows), [rows]);
@@ -107,7 +107,7 @@ function useTransportQueue(name: OrderQueueName, { search, isOverdueOnly, today 
     isError,
     refetch,
     loadMore,
-    loadAllItems: async () => toTransportItems(await loadOrderRows(filter, { sort: OLDEST_FIRST })),
+    loadAllItems: async () => toTransportItems(await loadOrderRows(filter, { sort: EARLIEST_END_FIRST })),
   };
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../src/components';
 import { listItemOrders, type BoardItem } from '../board/board-items';
-import { isDispatchAction, isWithHaulier, type BulkAction } from './bulk-plan';
+import { isDispatchAction, isAssignedToHaulier, type BulkAction } from './bulk-plan';
 
 interface BulkWarningsProps {
   action: BulkAction;
@@ -14,7 +14,7 @@ interface BulkWarningsProps {
   window: PlannedWindow;
 }
 
-/** Says beforehand what the action leaves out, and what it costs the hauliers who have the orders now. */
+/** Warns of the items that `action` skips, and of its effects on the current hauliers. */
 export function BulkWarnings({
   action,
   items,
@@ -23,7 +23,7 @@ export function BulkWarnings({
   window,
 }: BulkWarningsProps): ReactElement | null {
   const { t } = useTranslation();
-  const orders = listItemOrders(items.filter((item) => !isWithHaulier(item, recipient)));
+  const orders = listItemOrders(items.filter((item) => !isAssignedToHaulier(item, recipient)));
   const dispatchedOrders = isDispatchAction(action) ? orders : [];
   const rescheduledOrders = action === 'reschedule' ? orders : [];
   const warnings = [

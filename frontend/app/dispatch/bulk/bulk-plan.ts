@@ -46,14 +46,14 @@ export function lacksDestination(item: BoardItem): boolean {
   return item.queue === 'readyTimber' || item.order.destinationId === null;
 }
 
-/** A window that has ended counts as none, because nobody could keep it. */
+/** A window that ended before `today` counts as missing. */
 export function lacksWindow(item: BoardItem, today: string): boolean {
   if (item.queue === 'readyTimber') return true;
   const { plannedStart, plannedEnd } = item.order;
   return plannedStart === null || plannedEnd === null || hasWindowEnded(plannedEnd, today);
 }
 
-export function isWithHaulier(item: BoardItem, haulierId: string | null): boolean {
+export function isAssignedToHaulier(item: BoardItem, haulierId: string | null): boolean {
   return item.queue !== 'readyTimber' && haulierId !== null && item.order.haulierId === haulierId;
 }
 
@@ -72,7 +72,7 @@ export function buildItemChanges(
   }
   if (action === 'close') return [{ kind: 'closeOrder', orderId }];
   if (!target) return buildColumnChanges(item.order, window);
-  if (target.type === 'haulier' && isWithHaulier(item, target.haulierId)) return [];
+  if (target.type === 'haulier' && isAssignedToHaulier(item, target.haulierId)) return [];
 
   const missingFields = {
     ...(lacksWindow(item, today) && window),

@@ -19,7 +19,7 @@ interface DragPreviewProps {
   viewportWidth: number;
 }
 
-/** Follows the pointer, and says where the order would go. */
+/** Follows `pointer`, and shows the assignee and window of `dropTarget`. */
 export function DragPreview({ order, dropTarget, pointer, viewportWidth }: DragPreviewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

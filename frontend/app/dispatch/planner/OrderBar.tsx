@@ -15,16 +15,16 @@ import { AppText, Icon, TouchTarget } from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import { ATTENTION_APPEARANCE, listAttentionReasons } from '../attention';
-import { createDragGesture, type DragChannel } from './drag-gesture';
+import { createDragGesture, type DragController } from './drag-gesture';
 import type { DatedOrder } from './week-plan';
 
 interface OrderBarProps {
   order: DatedOrder;
-  /** The columns that the bar covers. Each makes room for one more fact. */
+  /** The number of columns that the bar spans, which is also the number of facts that it shows. */
   dayCount: number;
   today: string;
   isDragged: boolean;
-  channel: DragChannel;
+  dragController: DragController;
   onPress: (order: DatedOrder) => void;
 }
 
@@ -33,13 +33,13 @@ export const OrderBar = memo(function OrderBar({
   dayCount,
   today,
   isDragged,
-  channel,
+  dragController,
   onPress,
 }: OrderBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatWindow } = useFormatters();
   const isMovable = canChangeWindow(order, useCurrentUser());
-  const gesture = useMemo(() => createDragGesture(order.id, channel), [order.id, channel]);
+  const gesture = useMemo(() => createDragGesture(order.id, dragController), [order.id, dragController]);
 
   const [reason] = listAttentionReasons(order, today);
   const { icon, tone } = reason ? ATTENTION_APPEARANCE[reason] : STATUS_APPEARANCE[order.status];
@@ -53,7 +53,7 @@ export const OrderBar = memo(function OrderBar({
   const isUnsent = order.syncState !== 'synced';
 
   function handlePress(): void {
-    const isEndOfDrag = isMovable && channel.hasDragged.get();
+    const isEndOfDrag = isMovable && dragController.hasDragged.get();
     if (!isEndOfDrag) onPress(order);
   }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CORNER, createThemedStyles, OPACITY, SIZE, SPACE } from '../../../constants';
 import { AppText, Button, HStack } from '../../../src/components';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
-import type { DragChannel } from './drag-gesture';
+import type { DragController } from './drag-gesture';
 import { toGridWidth } from './grid-width';
 import { OrderBar } from './OrderBar';
 import type { LaneGeometry } from './use-lane-geometry';
@@ -17,7 +17,7 @@ interface BarOptions {
   weekStart: string;
   today: string;
   draggedOrderId: string | undefined;
-  channel: DragChannel;
+  dragController: DragController;
   onOrderPress: (order: DatedOrder) => void;
 }
 
@@ -39,7 +39,7 @@ function BarRow({
   weekStart,
   today,
   draggedOrderId,
-  channel,
+  dragController,
   onOrderPress,
 }: BarOptions & { orders: readonly DatedOrder[] }): ReactElement {
   const styles = useStyles();
@@ -59,7 +59,7 @@ function BarRow({
               dayCount={dayCount}
               today={today}
               isDragged={order.id === draggedOrderId}
-              channel={channel}
+              dragController={dragController}
               onPress={onOrderPress}
             />
           </View>

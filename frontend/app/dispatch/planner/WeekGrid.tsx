@@ -60,8 +60,8 @@ export function WeekGrid({ plan, today, onOrderPress }: WeekGridProps): ReactEle
   const [pinnedOrderId, setPinnedOrderId] = useState<string | null>(null);
   const listRef = useRef<FlatList>(null);
   const geometry = useLaneGeometry(listRef);
-  const { channel, draggedOrder, dropTarget } = useOrderDrag(plan, geometry);
-  const { viewportRef, pointer } = channel;
+  const { dragController, draggedOrder, dropTarget } = useOrderDrag(plan, geometry);
+  const { viewportRef, pointer } = dragController;
   const collapsedRowCount = calculateCollapsedRowCount(plan.lanes, viewportSize.height);
   if (draggedOrder && draggedOrder.id !== pinnedOrderId) setPinnedOrderId(draggedOrder.id);
 
@@ -113,7 +113,7 @@ export function WeekGrid({ plan, today, onOrderPress }: WeekGridProps): ReactEle
               pinnedOrderId={pinnedOrderId}
               weekStart={plan.weekStart}
               today={today}
-              channel={channel}
+              dragController={dragController}
               draggedOrderId={draggedOrder?.id}
               dropTarget={dropTarget?.move.assigneeId === lane.assignee.id ? dropTarget : null}
               isDimmed={

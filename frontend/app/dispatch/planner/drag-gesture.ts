@@ -3,7 +3,7 @@ import { Gesture, PointerType, type ComposedGesture, type PanGesture } from 'rea
 import { measure, type AnimatedRef, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-/** A finger that moves sooner scrolls the grid. */
+/** A touch that moves within this time scrolls the grid instead of starting a drag. */
 const HOLD_DURATION_MS = 250;
 const MOUSE_DRAG_DISTANCE = 6;
 
@@ -13,7 +13,7 @@ export interface Point {
 }
 
 /** What the bars' gestures share with the grid. Points are relative to the viewport of the lanes. */
-export interface DragChannel {
+export interface DragController {
   viewportRef: AnimatedRef<View>;
   pressPoint: SharedValue<Point>;
   pointer: SharedValue<Point>;
@@ -27,7 +27,7 @@ export interface DragChannel {
 /** A finger drags after holding still briefly, so that it can still scroll. A mouse drags at once. */
 export function createDragGesture(
   orderId: string,
-  { viewportRef, pressPoint, pointer, hasDragged, onStart, onEnd }: DragChannel,
+  { viewportRef, pressPoint, pointer, hasDragged, onStart, onEnd }: DragController,
 ): ComposedGesture {
   function toViewportPoint({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): Point {
     'worklet';

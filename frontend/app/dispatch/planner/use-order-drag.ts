@@ -7,7 +7,7 @@ import { showErrorToast, showToast } from '../../../src/components';
 import { useScreenAdapters } from '../../../src/device/screen-adapters-context';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useToday } from '../../../src/lib';
-import type { DragChannel, Point } from './drag-gesture';
+import type { DragController, Point } from './drag-gesture';
 import type { LaneGeometry } from './use-lane-geometry';
 import { useOrderMoves } from './use-order-moves';
 import type { WeekPlan } from './use-week-plan';
@@ -22,7 +22,7 @@ export interface DropTarget {
 }
 
 interface OrderDrag {
-  channel: DragChannel;
+  dragController: DragController;
   draggedOrder: DatedOrder | undefined;
   dropTarget: DropTarget | null;
 }
@@ -52,8 +52,8 @@ export function useOrderDrag({ orders, lanes }: WeekPlan, geometry: LaneGeometry
   const [dropTarget, setDropTarget] = useState<DropTarget | null>(null);
   const order = orders.find(({ id }) => id === drag?.orderId);
 
-  // The channel only sets state, so it is stable, and no gesture is rebuilt during a drag.
-  const channel = useMemo<DragChannel>(
+  // `dragController` only sets state, so it is stable, and no gesture is rebuilt during a drag.
+  const dragController = useMemo<DragController>(
     () => ({
       viewportRef,
       pressPoint,
@@ -105,5 +105,5 @@ export function useOrderDrag({ orders, lanes }: WeekPlan, geometry: LaneGeometry
   }, [drag]);
 
   const draggedOrder = drag?.dropPoint ? undefined : order;
-  return { channel, draggedOrder, dropTarget: draggedOrder ? dropTarget : null };
+  return { dragController, draggedOrder, dropTarget: draggedOrder ? dropTarget : null };
 }

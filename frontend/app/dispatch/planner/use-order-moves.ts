@@ -7,7 +7,7 @@ import { useIsOnline } from '../../../src/hooks/use-sync';
 import type { DatedOrder } from './week-plan';
 
 interface OrderMoves {
-  /** Returns what the move costs those who have the order now, or null if it costs them nothing. */
+  /** Returns the effect of `move` on the current assignee or posting, or null if it has none. */
   describeConsequence: (order: DatedOrder, move: OrderMove) => string | null;
   moveOrder: (order: DatedOrder, move: OrderMove) => Promise<void>;
   /** As `moveOrder`, but asks first if the move has a consequence. */

@@ -5,7 +5,7 @@ import type { OrderListRow } from '../../../src/db/order-list';
 import { useForesters, useHauliers } from '../../../src/hooks/use-master-data';
 import { useOrderRows } from '../../../src/hooks/use-orders';
 import { useCurrentUser } from '../../../src/hooks/use-session';
-import { OLDEST_FIRST } from '../board/queues';
+import { EARLIEST_END_FIRST } from '../board/queues';
 import {
   buildLanes,
   buildPlannedDays,
@@ -60,8 +60,8 @@ export function useWeekPlan(type: OrderType, weekStart: string): WeekPlanResult 
   const { data: foresters } = useForesters();
   const weekEnd = shiftDate(weekStart, DAYS_PER_WEEK - 1);
   const filter = { type, dateFrom: weekStart, dateTo: weekEnd, excludeContainers: true };
-  // Sorting by the window's end lets SQLite use that index instead of scanning the archive.
-  const { data: rows, error, refetch } = useOrderRows(filter, OLDEST_FIRST);
+  // Sorting by the window's end lets SQLite use that index instead of scanning every order.
+  const { data: rows, error, refetch } = useOrderRows(filter, EARLIEST_END_FIRST);
   const knownAssignees = type === 'transport' ? hauliers : foresters;
   const unassignedName = t(`dispatch.planner.unassigned.${type}`);
 

@@ -16,8 +16,11 @@ import {
 } from '../../../src/components';
 import { useScreenAdapters } from '../../../src/device/screen-adapters-context';
 import { useFormatters } from '../../../src/lib';
-import { useSelectedLocation, type SelectableLocation } from '../../shared/fields/LocationField';
-import type { NewLocation } from '../../shared/fields/PinPickerSheet';
+import {
+  useSelectedLocation,
+  type NewLocation,
+  type SelectableLocation,
+} from '../../shared/fields/use-selected-location';
 import { buildLocationMarker } from '../../shared/map-list/site-markers';
 import { lineFormSchema, type FellingForm } from './felling-form';
 

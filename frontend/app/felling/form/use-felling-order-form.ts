@@ -20,7 +20,7 @@ import { useFailedItemCommands } from '../../../src/hooks/use-sync';
 import { describeErrorCode, useFormatters, useSchemaForm } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import type { NewLocation } from '../../shared/fields/PinPickerSheet';
+import type { NewLocation } from '../../shared/fields/use-selected-location';
 import {
   buildEmptyFormInput,
   buildFormInput,
@@ -89,7 +89,7 @@ export function useFellingOrderForm(detail: OrderDetail | null): FellingOrderFor
     return changes.filter((change) => change !== null);
   }
 
-  /** The saved values include the rejected edits, which would otherwise hold back the new one. */
+  /** The saved values include the rejected edits, which would otherwise block the new edit in the outbox. */
   async function discardRejectedEdits(): Promise<void> {
     const rejectedEdits = base?.failedItems.filter(({ change }) => change.kind === 'amendOrder') ?? [];
     for (const { id } of rejectedEdits) await discardFailedItem(id);

@@ -60,14 +60,14 @@ function ReportWizard({ detail, site }: { detail: OrderDetail; site: Location })
     setStepIndex(stepIndex + 1);
   }
 
-  function revealErrors(errors: FieldErrors<ReportFormInput>): void {
+  function showFirstInvalidStep(errors: FieldErrors<ReportFormInput>): void {
     setStepIndex(REPORT_STEPS.indexOf(errors.lines ? 'piles' : 'completion'));
     if (Array.isArray(errors.lines)) setExpandedIndex(errors.lines.findIndex(Boolean));
     showInvalidFormToast();
   }
 
   // Each step validates the whole form, because the later steps start with valid values.
-  const submitStep = form.handleSubmit(completeStep, revealErrors);
+  const submitStep = form.handleSubmit(completeStep, showFirstInvalidStep);
 
   return (
     <ScreenFrame

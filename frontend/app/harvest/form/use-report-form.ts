@@ -19,7 +19,7 @@ interface ReportEditor {
   form: ReportForm;
   /** Why the hub refused the report that the form was filled from. */
   rejection: Rejection | undefined;
-  /** Replaces the form's values with the report in force. Undefined if the order has none. */
+  /** Replaces the form's values with the stored report. Undefined if the order has none. */
   restoreCurrentReport: (() => void) | undefined;
   sendReport: (values: ReportFormOutput) => Promise<void>;
 }
@@ -30,7 +30,7 @@ function findRejectedReport({ failedItems }: OrderDetail): RejectedReport | unde
     .at(-1);
 }
 
-/** Starts from a rejected report, else from the report in force, else from the daily feedback. */
+/** Starts from a rejected report, else from the stored report, else from the daily feedback. */
 export function useReportForm(detail: OrderDetail, site: LatLng): ReportEditor {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -38,7 +38,7 @@ function InterruptionBanner({ detail }: DetailProps): ReactElement | null {
 }
 
 /** Says where the user's input is: on the device, in the queue, or with its recipient until they answer. */
-function DeliveryBanner({ detail }: DetailProps): ReactElement | null {
+function SendStateBanner({ detail }: DetailProps): ReactElement | null {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
@@ -97,7 +97,7 @@ export function OrderBanners({ detail }: DetailProps): ReactElement {
     <>
       {detail.availableActions.includes('reviewLateWork') && <ReviewBanner orderId={order.id} />}
       <InterruptionBanner detail={detail} />
-      <DeliveryBanner detail={detail} />
+      <SendStateBanner detail={detail} />
       {order.isContainer && <Banner {...STATUS_APPEARANCE.split} message={t('orders.banner.split')} />}
       {isSharedReader && order.sharedWithOrgIds.length > 0 && (
         <Banner icon="eye-outline" message={t('orders.banner.shared', { name: detail.organisation?.name })} />

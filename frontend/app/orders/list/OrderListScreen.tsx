@@ -133,6 +133,6 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
 }
 
 export function OrderListScreen(props: TabScreenProps<'Orders'>): ReactElement {
-  // Another preset starts afresh, so that the list shows exactly what the tile that opened it counts.
+  // A different `filter` remounts the list, so that it shows exactly what the tile that opened it counts.
   return <OrderBrowser key={JSON.stringify(props.route.params?.filter)} {...props} />;
 }

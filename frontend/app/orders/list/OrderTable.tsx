@@ -126,7 +126,7 @@ function buildCompactColumns(t: TFunction, { formatAmount, formatWindow }: Forma
   ];
 }
 
-function useColumns(isFullWidth: boolean): OrderColumn[] {
+function useOrderColumns(isFullWidth: boolean): OrderColumn[] {
   const { t } = useTranslation();
   const formatters = useFormatters();
   return useMemo(
@@ -151,7 +151,7 @@ export const OrderTable = memo(function OrderTable({
   onEndReached,
 }: OrderTableProps): ReactElement {
   const { width, ref, onLayout } = useContainerWidth();
-  const columns = useColumns(width >= FULL_TABLE_MIN_WIDTH);
+  const columns = useOrderColumns(width >= FULL_TABLE_MIN_WIDTH);
   const selectRow = useCallback((order: OrderListRow) => onSelect(order.id), [onSelect]);
   return (
     <View ref={ref} onLayout={onLayout} style={styles.container}>

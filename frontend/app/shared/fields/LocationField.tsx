@@ -1,27 +1,17 @@
-import { LOCATION_KINDS, type Location, type LocationKind } from '@stammweg/domain';
+import { LOCATION_KINDS, type LocationKind } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SelectInput } from '../../../src/components';
-import { useLocations, useStoredLocation } from '../../../src/hooks/use-master-data';
+import { useLocations } from '../../../src/hooks/use-master-data';
 import { joinMetaParts } from '../../../src/lib';
-import { PinPickerSheet, type NewLocation } from './PinPickerSheet';
-
-/** What a stored location and a new pin have in common. */
-export type SelectableLocation = NewLocation['fields'] & Pick<Location, 'id'>;
-
-function toSelectableLocation({ locationId, fields }: NewLocation): SelectableLocation {
-  return { id: locationId, ...fields };
-}
-
-/** Returns the stored location or the new pin with `locationId`. */
-export function useSelectedLocation(
-  locationId: string | null,
-  newLocations: readonly NewLocation[],
-): SelectableLocation | null {
-  const { data: storedLocation = null } = useStoredLocation(locationId);
-  return newLocations.map(toSelectableLocation).find(({ id }) => id === locationId) ?? storedLocation;
-}
+import { PinPickerSheet } from './PinPickerSheet';
+import {
+  toSelectableLocation,
+  useSelectedLocation,
+  type NewLocation,
+  type SelectableLocation,
+} from './use-selected-location';
 
 interface LocationFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

@@ -1,4 +1,4 @@
-import { latLngSchema, locationSchema, type ChangeOfKind, type LocationKind } from '@stammweg/domain';
+import { latLngSchema, locationSchema, type LocationKind } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +11,9 @@ import type { TextKey } from '../../../src/i18n';
 import { useSchemaForm } from '../../../src/lib';
 import { buildLocationMarker } from '../map-list/site-markers';
 import { PositionPicker } from './PositionPicker';
+import type { NewLocation } from './use-selected-location';
 
 const MAX_REFERENCE_MARKER_COUNT = 40;
-
-/** A map pin that is stored together with the order that uses it. */
-export type NewLocation = ChangeOfKind<'createLocation'>;
 
 const pinSchema = locationSchema.pick({ name: true, kind: true }).extend({
   position: latLngSchema

@@ -30,7 +30,7 @@ export interface NextStepProps {
   onDeclined: () => void;
 }
 
-/** The driver's one large button. */
+/** The footer button that performs the driver's current `JobStep`. */
 export function JobNextStep({ detail, onDeclined }: NextStepProps): ReactElement {
   const { t } = useTranslation();
   const submitChanges = useSubmitChanges();

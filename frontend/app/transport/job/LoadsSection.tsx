@@ -29,7 +29,7 @@ function MarkLastLoadButton({ load }: { load: Load }): ReactElement {
   const { t } = useTranslation();
   const submitChanges = useSubmitChanges();
 
-  async function markAsLast(): Promise<void> {
+  async function markLoadAsLast(): Promise<void> {
     const isConfirmed = await confirmAction({
       icon: 'flag-outline',
       title: t('transport.load.markLastTitle'),
@@ -43,7 +43,12 @@ function MarkLastLoadButton({ load }: { load: Load }): ReactElement {
   }
 
   return (
-    <Button variant="outline" icon="flag-outline" label={t('transport.load.markLast')} onPress={markAsLast} />
+    <Button
+      variant="outline"
+      icon="flag-outline"
+      label={t('transport.load.markLast')}
+      onPress={markLoadAsLast}
+    />
   );
 }
 
@@ -53,7 +58,7 @@ function MarkArrivedButton({ load }: { load: Load }): ReactElement {
   const submitChanges = useSubmitChanges();
   const label = t('transport.load.markArrived');
 
-  async function markAsArrived(): Promise<void> {
+  async function markLoadAsArrived(): Promise<void> {
     const title = t('transport.load.markArrivedTitle', { name: load.userName });
     if (!(await confirmAction({ icon: 'flag-outline', title, confirmLabel: label }))) return;
     await submitChanges([
@@ -61,7 +66,7 @@ function MarkArrivedButton({ load }: { load: Load }): ReactElement {
     ]);
   }
 
-  return <Button variant="ghost" icon="flag-outline" label={label} onPress={markAsArrived} />;
+  return <Button variant="ghost" icon="flag-outline" label={label} onPress={markLoadAsArrived} />;
 }
 
 /** The loads of a transport, newest first, under their total. */

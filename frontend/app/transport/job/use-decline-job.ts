@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { confirmWithReason, showToast } from '../../../src/components';
 import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 
-/** Asks for the reason and declines. By `onDeclined` the haulier can no longer see the order. */
+/** Asks for the reason and declines. When `onDeclined` runs, the haulier can no longer see the order. */
 export function useDeclineJob(orderId: string, onDeclined: () => void): () => Promise<void> {
   const { t } = useTranslation();
   const submitChanges = useSubmitChanges();

@@ -9,7 +9,7 @@ import { useArticles } from '../../../src/hooks/use-master-data';
 import { readQuantityText } from '../../../src/lib';
 import { DocumentPreview } from '../../documents/DocumentPreview';
 import { PostingAmount, PostingSummary } from '../../exchange/PostingCard';
-import { useSelectedLocation } from '../../shared/fields/LocationField';
+import { useSelectedLocation } from '../../shared/fields/use-selected-location';
 import { EXCHANGE_RECIPIENT } from '../target/target-choice';
 import { draftRequestSchema, type RequestFormValues } from './request-schema';
 import { useRequestSource } from './use-request-source';

@@ -14,7 +14,7 @@ import {
   VStack,
 } from '../../../src/components';
 import { joinMetaParts, readQuantityText, useAndroidBack, useFormatters } from '../../../src/lib';
-import { useSelectedLocation } from '../../shared/fields/LocationField';
+import { useSelectedLocation } from '../../shared/fields/use-selected-location';
 import { EXCHANGE_RECIPIENT } from '../target/target-choice';
 import { useSentToast } from '../target/use-sent-toast';
 import { RecipientStep } from './RecipientStep';

@@ -23,7 +23,7 @@ export function SourcePileField({ sourceOrderId }: { sourceOrderId?: string }): 
     const timber = getPileTimber(readyPile);
     const quantity = timber.quantity > 0 ? formatDecimalInput(timber.quantity) : '';
     const values = getValues();
-    // Another article goes to another mill, which `useArticleSuggestion` fills in.
+    // A different article resets `destinationId`, so that `useArticleSuggestion` presets it again.
     const destinationId = timber.articleCode === values.articleCode ? values.destinationId : null;
     reset(
       { ...values, ...timber, quantity, destinationId, parts: [] },

@@ -13,7 +13,7 @@ import type { RequestFormValues } from './request-schema';
 interface RequestSource {
   sourceOrder: Order | undefined;
   pile: Pile | undefined;
-  /** What this request can take without overdrawing the pile. Null without a pile. */
+  /** The pile's remaining quantity plus what `base` has requested and not hauled. Null without a pile. */
   available: Amount | null;
 }
 

@@ -19,7 +19,7 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-/** Headings are large already, and long German words would no longer fit a line. */
+/** Limits font scaling where long German words would otherwise overflow a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.3,

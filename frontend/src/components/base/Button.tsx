@@ -59,7 +59,7 @@ export function Button({
   const palette = usePalette();
   const { isPending, handlePress } = useAsyncPress(onPress);
   const isBusy = isPending || isLoading;
-  // While `onPress` awaits a confirmation, the app is waiting for the user and not the reverse.
+  // While `onPress` awaits a confirmation, no work is running, so no spinner is shown.
   const showsSpinner = useDialogQueue(({ requests }) => isBusy && requests.length === 0);
   const { isCoolingDown, startCooldown } = usePressCooldown(hasInitialCooldown);
   const color = CONTENT_COLORS[variant];

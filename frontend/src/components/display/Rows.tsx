@@ -5,7 +5,7 @@ import { AppText } from '../base/AppText';
 import { Icon, IconSquare } from '../base/Icon';
 import { TouchTarget } from '../base/TouchTarget';
 import { useAsyncPress, type PressHandler } from '../base/use-async-press';
-import { HStack, VStack } from '../layout/Stacks';
+import { VStack } from '../layout/Stacks';
 
 interface ListRowProps {
   title: string;
@@ -112,32 +112,6 @@ export function KeyValueRow({ label, value, isStacked }: KeyValueRowProps): Reac
   );
 }
 
-interface SectionProps {
-  title: string;
-  subtitle?: string;
-  /** A ghost button or a chip at the right of the title. */
-  action?: ReactNode;
-  children: ReactNode;
-}
-
-export function Section({ title, subtitle, action, children }: SectionProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <VStack gap="sm">
-      <HStack>
-        <VStack gap="none" isFlexible>
-          <AppText role="heading" variant="subheading">
-            {title}
-          </AppText>
-          {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-        </VStack>
-        {action ? <View style={styles.sectionAction}>{action}</View> : null}
-      </HStack>
-      {children}
-    </VStack>
-  );
-}
-
 const useStyles = createThemedStyles((palette) => ({
   row: {
     flexDirection: 'row',
@@ -156,7 +130,5 @@ const useStyles = createThemedStyles((palette) => ({
     justifyContent: 'space-between',
     columnGap: SPACE.lg,
   },
-  // A button is higher than the title, and would otherwise push the content away from it.
-  sectionAction: { marginVertical: -SPACE.sm },
   shrinking: { flexShrink: 1 },
 }));

@@ -39,7 +39,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const [footerSize, setFooterSize] = useState({ width: 0, height: 0 });
-  // A button across a whole landscape tablet would no longer look like one.
+  // A full-width button is hard to recognise in landscape, so the footer takes half the width there.
   const isFooterTrailing = width === 'wide' && footerSize.width >= BREAKPOINT.landscape;
   const centeredStyle: ViewStyle = { width: '100%', maxWidth: MAX_WIDTHS[width], alignSelf: 'center' };
   const contentBottomInset = footer ? 0 : insets.bottom;

@@ -62,7 +62,7 @@ export class PasswordVerifier {
     return this.enqueueOperation(() => this.adapters.secureStore.removeItem(VERIFIER_KEY));
   }
 
-  /** Nobody waits for `savePassword`, so later operations must not overtake it. */
+  /** No caller awaits `savePassword`, so later operations must run after it. */
   private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = this.lastOperation.then(operation);
     this.lastOperation = result.catch(() => undefined);

@@ -9,7 +9,7 @@ export interface SendQueue {
   photoItemIds: string[];
 }
 
-/** Small items overtake photos, except these: after them the hub would flag the user's earlier photos as late. */
+/** Small items are sent before photos, except these: after them the hub would flag the user's earlier photos as late. */
 const KINDS_AFTER_PHOTOS: readonly ChangeKind[] = ['cancelOrder', 'declineOrder', 'splitOrder'];
 
 export async function readSendQueue(

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useOrderCommands } from '../../shared/order/use-order-commands';
 
 /** The order's rejected changes, each with a button to the form that corrects it if there is one. */
-export function FailedItemList({
+export function OrderFailedItems({
   detail,
   onSchedule,
 }: {
