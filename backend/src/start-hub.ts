@@ -16,6 +16,7 @@ import { HUB_JOBS } from './jobs';
 import { createMailTransport } from './mail/mail-transport';
 import { HUB_ROUTES } from './routes';
 import { ChangeListener } from './sync/change-listener';
+import { WakeUpQueue } from './sync/wake-up-queue';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 20;
@@ -69,6 +70,7 @@ export async function startHub(settings: HubSettings): Promise<RunningHub> {
     tokens: createTokenCodecs(settings.tokenSecret),
     mailTransport: createMailTransport(settings),
     changeListener,
+    wakeUpQueue: new WakeUpQueue(),
     exchangeThrottle: new ExchangeThrottle(),
     shutdownSignal: shutdown.signal,
   };

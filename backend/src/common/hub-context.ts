@@ -2,6 +2,7 @@ import type { TokenCodecs } from '../auth/tokens';
 import type { ExchangeThrottle } from '../exchange/exchange-throttle';
 import type { MailTransport } from '../mail/mail-transport';
 import type { ChangeListener } from '../sync/change-listener';
+import type { WakeUpQueue } from '../sync/wake-up-queue';
 import type { Database } from './database';
 import type { Logger } from './logger';
 import type { CommandSettings, HubSettings } from './settings';
@@ -14,6 +15,7 @@ export interface HubContext {
   tokens: TokenCodecs;
   mailTransport: MailTransport;
   changeListener: ChangeListener;
+  wakeUpQueue: WakeUpQueue;
   exchangeThrottle: ExchangeThrottle;
   /** Aborted when shutdown begins, so that long polls return. */
   shutdownSignal: AbortSignal;

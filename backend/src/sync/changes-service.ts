@@ -35,17 +35,16 @@ async function detectChanges(
 
 /** Returns at a change, the timeout, a disconnect or shutdown. Holds no database connection while it waits. */
 export async function waitForChanges(
-  { database, changeListener, exchangeThrottle, shutdownSignal }: HubContext,
+  { database, changeListener, wakeUpQueue, exchangeThrottle, shutdownSignal }: HubContext,
   caller: Caller,
   query: ChangesQuery,
-  disconnectSignal: AbortSignal,
+  disconnected: Promise<void>,
 ): Promise<ChangesResponse> {
   let hasEnded = false;
   let resume = (): void => undefined;
-  const end = (): void => {
-    hasEnded = true;
-    resume();
-  };
+  let timeout: NodeJS.Timeout | undefined;
+  const timedOut = new Promise((resolve) => (timeout = setTimeout(resolve, LIMITS.longPollTimeoutMs)));
+  const ended = Promise.race([timedOut, disconnected]).then(() => (hasEnded = true));
   const unsubscribe = changeListener.subscribe([...listReaderChannels(caller.user), MASTER_CHANNEL], () =>
     resume(),
   );
@@ -54,8 +53,6 @@ export async function waitForChanges(
     () => resume(),
   );
   let exchangeTimer: NodeJS.Timeout | undefined;
-  const timeout = setTimeout(end, LIMITS.longPollTimeoutMs);
-  disconnectSignal.addEventListener('abort', end);
 
   try {
     while (!hasEnded && !shutdownSignal.aborted) {
@@ -63,13 +60,16 @@ export async function waitForChanges(
       const resumed = new Promise<void>((resolve) => (resume = resolve));
       const { needsSync, hasExchangeChanged } = await detectChanges(database, caller, query);
       const exchangeDelayMs = hasExchangeChanged ? exchangeThrottle.reserveSlot(caller.sessionId) : null;
-      if (needsSync || exchangeDelayMs === 0) return { needsSync, hasExchangeChanged: exchangeDelayMs === 0 };
+      if (needsSync || exchangeDelayMs === 0) {
+        await Promise.race([wakeUpQueue.waitForRelease(), ended]);
+        return { needsSync, hasExchangeChanged: exchangeDelayMs === 0 };
+      }
       if (exchangeDelayMs !== null) {
         unsubscribeFromExchange();
         clearTimeout(exchangeTimer);
         exchangeTimer = setTimeout(() => resume(), exchangeDelayMs);
       }
-      await resumed;
+      await Promise.race([resumed, ended]);
     }
     return { needsSync: false, hasExchangeChanged: false };
   } finally {

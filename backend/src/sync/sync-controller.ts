@@ -17,9 +17,8 @@ export const syncRoutes: HubRoute[] = [
     path: '/changes',
     handle: ({ context, caller, request, response }) => {
       const query = parseInput(changesQuerySchema, request.query);
-      const disconnect = new AbortController();
-      response.once('close', () => disconnect.abort());
-      return waitForChanges(context, caller, query, disconnect.signal);
+      const disconnected = new Promise<void>((resolve) => response.once('close', resolve));
+      return waitForChanges(context, caller, query, disconnected);
     },
   },
 ];
