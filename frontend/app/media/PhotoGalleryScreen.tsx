@@ -14,7 +14,9 @@ import { PhotoTile } from './PhotoTile';
 import { TakePhotoButton } from './TakePhotoButton';
 import { UPLOAD_STATE_APPEARANCE, useUploadSummary } from './upload-state';
 
-const COLUMN_COUNTS: Record<LayoutSize, number> = { phone: 2, portrait: 3, landscape: 4 };
+const LARGE_TILE_COLUMN_COUNTS: Record<LayoutSize, number> = { phone: 2, portrait: 2, landscape: 3 };
+const SMALL_TILE_COLUMN_COUNTS: Record<LayoutSize, number> = { phone: 2, portrait: 3, landscape: 4 };
+const MAX_LARGE_TILE_COUNT = 6;
 
 function GalleryCell({ photo }: { photo: OrderPhoto }): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +44,9 @@ function PhotoGallery({ detail }: { detail: OrderDetail }): ReactElement {
     refetch,
   } = useOrderPhotos(detail.aggregate.order.id);
   const uploadSummary = useUploadSummary(photos);
-  const columnCount = COLUMN_COUNTS[useLayoutSize()];
+  const columnCounts =
+    photos.length > MAX_LARGE_TILE_COUNT ? SMALL_TILE_COLUMN_COUNTS : LARGE_TILE_COLUMN_COUNTS;
+  const columnCount = columnCounts[useLayoutSize()];
   return (
     <ScreenFrame
       title={t('media.title')}

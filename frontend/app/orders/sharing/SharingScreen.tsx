@@ -21,11 +21,12 @@ import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { OrderLoader } from '../../shared/order/OrderLoader';
 import { OrderOverviewCard } from '../../shared/order/OrderOverviewCard';
+import { TimelineSection } from '../../shared/order/TimelineSection';
 import { ViewerList } from './ViewerList';
 
 function SharedContentSummary({ detail }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();
-  const { order, events, notes, photos } = detail.aggregate;
+  const { order, notes, photos } = detail.aggregate;
   return (
     <Section title={t('orders.sharing.content')}>
       <OrderOverviewCard detail={detail} />
@@ -37,10 +38,10 @@ function SharedContentSummary({ detail }: { detail: OrderDetail }): ReactElement
             value={order.serviceDescription}
           />
         ) : null}
-        <KeyValueRow label={t('orders.sharing.events')} value={events.length} />
         <KeyValueRow label={t('orders.notes.title')} value={notes.length} />
         <KeyValueRow label={t('media.title')} value={photos.length} />
       </ContentCard>
+      <TimelineSection aggregate={detail.aggregate} />
     </Section>
   );
 }

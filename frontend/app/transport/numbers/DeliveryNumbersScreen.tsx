@@ -18,6 +18,7 @@ import {
 } from '../../../src/components';
 import { useDeliveryNumbers } from '../../../src/hooks/use-delivery-numbers';
 import { useCurrentTime, useFormatters } from '../../../src/lib';
+import { RecentNumbersSection } from './RecentNumbersSection';
 import { ReservationCard } from './ReservationCard';
 
 const EXPIRY_WARNING_DAYS = 5;
@@ -107,6 +108,7 @@ export function DeliveryNumbersScreen(): ReactElement {
   return (
     <ScreenFrame title={t('common.tab.deliveryNumbers')}>
       {poolQuery.data ? <PoolView pool={poolQuery.data} /> : <QueryStateView query={poolQuery} />}
+      <RecentNumbersSection />
     </ScreenFrame>
   );
 }

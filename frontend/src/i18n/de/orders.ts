@@ -127,7 +127,6 @@ export const orders: typeof english = {
     viewers: 'Wer den Auftrag sieht',
     share: 'Freigeben',
     content: 'Das sehen Partner',
-    events: 'Schritte im Verlauf',
     partners: 'Für Partner freigeben',
     explanation:
       'Ein Partner kann diesen Auftrag mit Notizen, Fotos und Dokumenten lesen, aber nicht ändern. Sie können die Freigabe jederzeit zurücknehmen.',

@@ -197,6 +197,7 @@ export const transport: typeof english = {
     expiresIn_one: 'Noch {{count}} Tag',
     expiresIn_other: 'Noch {{count}} Tage',
     expiresToday: 'Läuft heute ab',
+    recent: 'Zuletzt vergeben',
     count: 'Anzahl neuer Nummern',
     countHint: '1 bis {{maximum}} auf einmal, {{days}} Tage gültig.',
     reserve: 'Reservieren',

@@ -120,7 +120,6 @@ export const orders = {
     viewers: 'Who sees this order',
     share: 'Share',
     content: 'What partners read',
-    events: 'Timeline steps',
     partners: 'Share with partners',
     explanation:
       'A partner can read this order with its notes, photos and documents, but cannot change it. You can withdraw access at any time.',

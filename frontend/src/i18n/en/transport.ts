@@ -194,6 +194,7 @@ export const transport = {
     expiresIn_one: '{{count}} more day',
     expiresIn_other: '{{count}} more days',
     expiresToday: 'Expires today',
+    recent: 'Recently used',
     count: 'Numbers to reserve',
     countHint: '1 to {{maximum}} at a time, valid for {{days}} days.',
     reserve: 'Reserve',
