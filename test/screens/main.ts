@@ -1,12 +1,16 @@
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { Command, Option } from 'commander';
+import { waitUntilStable } from '../browser/support/app-actions';
 import { WINDOW_SIZES, type WindowSizeName } from '../browser/support/app-devices';
 import { getChromiumLaunchOptions } from '../browser/support/chromium';
 import { exportWebBuild } from '../browser/support/web-build';
 import { SCREEN_CATALOGUE } from './catalogue';
 import { isAvailableAtSize, STANDARD_SIZES, type CatalogueScreen } from './catalogue-screen';
 import { startScreenNavigator, type ScreenNavigator } from './screen-navigator';
+
+/** Half a second, so that a query or request that is still running has changed the screen. */
+const SCREENSHOT_STABLE_FRAME_COUNT = 30;
 
 interface CaptureOptions {
   screen: RegExp;
@@ -30,6 +34,7 @@ async function captureScreen(
   const outputFile = path.resolve(process.env.INIT_CWD ?? '', outputDirectory, `${size}-${screen.name}.png`);
   try {
     const page = await navigator.openScreen(screen, size);
+    await waitUntilStable(page, SCREENSHOT_STABLE_FRAME_COUNT);
     await page.screenshot({ path: outputFile, animations: 'disabled' });
     console.log(outputFile);
   } catch (error) {

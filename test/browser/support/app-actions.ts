@@ -32,7 +32,7 @@ export async function setOffline(page: Page, isOffline: boolean) {
 }
 
 /** Waits until fonts and images have loaded and the page has stopped changing, or for `MAX_FRAME_COUNT` frames. */
-export async function waitUntilStable(page: Page) {
+export async function waitUntilStable(page: Page, requiredFrameCount = STABLE_FRAME_COUNT) {
   await page.evaluate(
     async ([stableFrameCount, maxFrameCount]) => {
       let unchangedFrames = 0;
@@ -54,7 +54,7 @@ export async function waitUntilStable(page: Page) {
       }
       observer.disconnect();
     },
-    [STABLE_FRAME_COUNT, MAX_FRAME_COUNT],
+    [requiredFrameCount, MAX_FRAME_COUNT],
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { openTab } from './app-actions';
 import { getShownByTestId } from './controls';
 
@@ -16,6 +16,8 @@ export function getOrderOverview(page: Page) {
 export async function openOrder(page: Page, search: string, rowText: string | RegExp = search) {
   await openTab(page, 'Orders');
   await page.getByRole('searchbox').fill(search);
+  // The list recycles its rows, so a row pressed before the search has applied can become another order.
+  await expect(getOrderRows(page).filter({ hasNotText: search })).toHaveCount(0);
   await getOrderRows(page).filter({ hasText: search }).filter({ hasText: rowText }).first().click();
   // In portrait the pane shows the list's first order until the chosen one has loaded.
   await getShownByTestId(page, 'detail-pane')
