@@ -182,3 +182,16 @@ test("another user's change marks an order unread until it is read", async () =>
 
   expect(await device.listOrderIds({ isUnread: true })).toEqual([]);
 });
+
+test('a query that is aborted while it waits in the queue runs no SQL', async () => {
+  const device = await startDevice(scenario.users.client);
+  const operations: string[] = [];
+  device.interceptStorage = (operation) => void operations.push(operation);
+  const controller = new AbortController();
+
+  const orderCount = device.services.createAbortableQueries(controller.signal).countOrders({});
+  controller.abort();
+
+  await expect(orderCount).rejects.toThrow();
+  expect(operations.filter((operation) => operation.includes('order_rows'))).toEqual([]);
+});
