@@ -19,7 +19,7 @@ export function ColumnGrid({
   maxColumns = Infinity,
   gap = 'md',
 }: ColumnGridProps): ReactElement {
-  const { width, onLayout } = useContainerWidth();
+  const { width, ref, onLayout } = useContainerWidth();
   const { fontScale } = useWindowDimensions();
   const gapWidth = SPACE[gap];
   const fittingCount = Math.floor((width + gapWidth) / (minColumnWidth * fontScale + gapWidth));
@@ -34,6 +34,7 @@ export function ColumnGrid({
       gap={gap}
       align="stretch"
       collapsable={false}
+      ref={ref}
       onLayout={onLayout}
       style={{ opacity: width > 0 ? 1 : 0 }}
     >

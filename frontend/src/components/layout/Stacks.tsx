@@ -1,4 +1,4 @@
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { SPACE } from '../../../constants';
 
@@ -8,6 +8,7 @@ interface StackProps extends ViewProps {
   justify?: FlexStyle['justifyContent'];
   /** Takes the parent's remaining space. */
   isFlexible?: boolean;
+  ref?: Ref<View>;
 }
 
 export function VStack({
