@@ -41,15 +41,23 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-// Real SQLite in memory, behind the three methods of expo-sqlite that the app calls.
+// Real SQLite in memory, behind the methods of expo-sqlite that the app calls.
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync() {
     const { Database } = jest.requireActual('node-sqlite3-wasm');
     const database = new Database();
     return {
       execAsync: async (sql: string) => database.exec(sql),
-      runAsync: async (sql: string, parameters: unknown[]) => database.run(sql, parameters),
-      getAllAsync: async (sql: string, parameters: unknown[]) => database.all(sql, parameters),
+      async prepareAsync(sql: string) {
+        const statement = database.prepare(sql);
+        return {
+          async executeAsync(parameters: unknown[]) {
+            const rows = statement.all(parameters);
+            return { getAllAsync: async () => rows };
+          },
+          finalizeAsync: async () => statement.finalize(),
+        };
+      },
     };
   },
 }));

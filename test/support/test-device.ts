@@ -26,7 +26,7 @@ export interface TestDeviceOptions {
   isForeground?: boolean;
   /** Defaults to a database in memory, which survives `restartApp` too. */
   databasePath?: string;
-  /** Speeds up a long run. Not for benchmarks, because the app prepares each statement anew. */
+  /** Keeps statements prepared, as the app does. Worthwhile in a long run. */
   cachesStatements?: boolean;
 }
 
