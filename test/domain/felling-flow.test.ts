@@ -184,3 +184,14 @@ describe('closing a felling order', () => {
     expect(listReleasedPiles(getOrder(orderId))).toEqual([pile]);
   });
 });
+
+it('flags feedback for review if its line was amended while the forester was offline', () => {
+  const aggregate = getOrder(createFellingOrder());
+  const { id: orderId, version } = aggregate.order;
+  const line = { id: aggregate.lines[0].id, articleCode: 'BU-IS', quantity: 60, unit: 't' as const };
+  applyChanges(users.dispatcher, buildAmendChange(aggregate, { lines: [line] })!);
+
+  submitChange(users.forester, buildFeedback(orderId, line.id), version);
+
+  expect(getOrder(orderId)).toMatchObject({ order: { needsReview: true }, feedback: [{ isLate: true }] });
+});

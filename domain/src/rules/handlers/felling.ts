@@ -51,7 +51,8 @@ export function saveFeedback(change: ChangeOfKind<'saveFeedback'>, context: Chan
     orderId,
     userId,
     userName,
-    isLate: isLate || !line,
+    // After an unseen amendment, quantityDone may be in another article or unit than the line has now.
+    isLate: isLate || wereLinesAmended,
     lineId,
     date,
     quantityDone,
