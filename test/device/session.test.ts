@@ -3,6 +3,7 @@ import { buildFellingDraft } from '../support/change-builders';
 import type { TestDevice } from '../support/test-device';
 import { createJpeg } from '../support/test-jpeg';
 import {
+  buildResponse,
   dropNextResponse,
   hub,
   listHubOrderIds,
@@ -107,6 +108,22 @@ test("the next user of a device neither sees nor sends the previous user's data"
   expect(await listHubOrderIds()).toEqual([syncedId]);
 });
 
+test("a colleague on the same device gets none of the previous user's drafts, items or delivery numbers", async () => {
+  const device = await startDevice(scenario.users.client);
+  await device.services.reserveDeliveryNumbers(2);
+  device.goOffline();
+  await device.submitChanges(buildFellingDraft(scenario));
+  await sendFellingOrder(device);
+  await device.services.sessionCommands.signOut();
+  device.hasSignal = true;
+
+  await device.signIn(scenario.users.dispatcher, scenario.password);
+
+  expect(await device.listOrderIds()).toEqual([]);
+  expect(await device.services.queries.listDeliveryNumbers(new Date())).toEqual([]);
+  expect(await listHubOrderIds()).toEqual([]);
+});
+
 test('the first user resumes their unsent work after another user has used the device', async () => {
   const { device, orderId } = await startWithUnsentOrder();
   await device.addPhoto(orderId, await createJpeg());
@@ -147,6 +164,20 @@ test('a lost refresh response signs nobody out', async () => {
 
   expect(device.getSession().status).toBe('signedIn');
   expect(await listHubOrderIds()).toEqual([orderId]);
+});
+
+test("a captive portal's 401 to a refresh signs nobody out", async () => {
+  const { device } = await startWithUnsentOrder();
+  await replaceTokens(device, { accessToken: 'expired' });
+  device.interceptRequest = async (request, sendToHub) =>
+    request.url === '/auth/refresh'
+      ? buildResponse(request, 401, '<html>Proxy login</html>')
+      : sendToHub(request);
+
+  await device.syncNow();
+
+  expect(device.getSyncStatus().lastFailure).toBe('unreachable');
+  expect(device.getSession().status).toBe('signedIn');
 });
 
 test('parallel 401s refresh once', async () => {
