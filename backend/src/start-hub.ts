@@ -3,7 +3,7 @@ import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { createTokenCodecs } from './auth/tokens';
-import { connectDatabase } from './common/database';
+import { connectDatabase, REQUEST_PLANNER_OPTIONS } from './common/database';
 import { OperatorError } from './common/errors';
 import type { HubContext } from './common/hub-context';
 import { startJobRunner, type JobRunner } from './common/job-runner';
@@ -60,7 +60,7 @@ async function closeServer(server: Server): Promise<void> {
 /** Migrates the database, then starts the job runner and the HTTP server. */
 export async function startHub(settings: HubSettings): Promise<RunningHub> {
   const logger = createLogger(settings.logLevel);
-  const database = connectDatabase(settings, logger);
+  const database = connectDatabase(settings, { logger, plannerOptions: REQUEST_PLANNER_OPTIONS });
   const shutdown = new AbortController();
   const changeListener = new ChangeListener(settings.databaseUrl, logger);
   const context: HubContext = {
