@@ -127,6 +127,18 @@ describe('late field work', () => {
     });
   });
 
+  it.each([
+    [1, true],
+    [2, false],
+  ])('with %d of 2 late loads reviewed leaves needsReview %s', (seenRecordCount, expected) => {
+    const { order } = getOrder(createAcceptedTransport());
+    applyChanges(users.dispatcher, { kind: 'cancelOrder', orderId: order.id });
+    submitChange(users.driverA, buildLoad(order), order.version);
+    submitChange(users.otherDriverA, buildLoad(order), order.version);
+    applyChanges(users.dispatcher, { kind: 'reviewLateWork', orderId: order.id, seenRecordCount });
+    expect(getOrder(order.id).order.needsReview).toBe(expected);
+  });
+
   it('is refused from a haulier who never had the order', () => {
     expect(submitChange(users.driverB, buildNote(createTransport()), 0)).toMatchObject(
       buildRejectedResult('orderNotFound'),

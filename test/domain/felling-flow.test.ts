@@ -136,6 +136,16 @@ describe('harvest report', () => {
     expect(submitChange(users.dispatcher, buildTransportDraft(data, { source })).status).toBe('ok');
   });
 
+  it('can be released by a forester who replaced its author', () => {
+    const { orderId, pile } = createHarvestedOrder({ readyForPickup: false });
+    applyChanges(
+      users.dispatcher,
+      buildAmendChange(getOrder(orderId), { foresterId: users.otherForester.id })!,
+    );
+    applyChanges(users.otherForester, { kind: 'releaseTimber', orderId });
+    expect(listReleasedPiles(getOrder(orderId))).toEqual([pile]);
+  });
+
   it('passes a corrected pile position on to its transport', () => {
     const { orderId, pile, source } = createHarvestedOrder();
     const transportId = fixture.createTransport({ source });

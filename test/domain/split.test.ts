@@ -72,6 +72,18 @@ describe('splitting 100 fm', () => {
     ]);
   });
 
+  it('withdraws a partner from the parts together with the parent', () => {
+    const orderId = createTransport();
+    const orgIds = [data.organisations.partner.id];
+    applyChanges(
+      users.dispatcher,
+      { kind: 'shareOrder', orderId, addedOrgIds: orgIds, removedOrgIds: [] },
+      buildSplit(orderId, [60, 40]),
+    );
+    applyChanges(users.dispatcher, { kind: 'shareOrder', orderId, addedOrgIds: [], removedOrgIds: orgIds });
+    expect(listChildren(orderId).map((child) => child.sharedWithOrgIds)).toEqual([[], []]);
+  });
+
   it('ends the parent when its children have ended', () => {
     const orderId = fixture.createFellingOrder();
     applyChanges(users.client, buildSplit(orderId, [60, 40]));

@@ -175,7 +175,7 @@ export const ORDER_ACTION_GENERATORS: OrderActionGenerator[] = [
   { action: 'amend', weight: 2, buildChanges: buildAmendment },
   { action: 'share', weight: 2, buildChanges: buildSharing },
   { action: 'updateStatus', weight: 2, buildChanges: createEventBuilder('sendStatusUpdate') },
-  { action: 'reviewLateWork', weight: 5, buildChanges: createEventBuilder('reviewLateWork') },
+  { action: 'reviewLateWork', weight: 5, buildChanges: createEventBuilder('reviewLateWork', { seenRecordCount: 3 }) },
   { action: 'addNote', weight: 3, buildChanges: ({ order }, actor) => [buildNote(order.id, actor.createMarker())] },
   { action: 'drawRoutes', weight: 0.03, buildChanges: buildRoutes },
 ];

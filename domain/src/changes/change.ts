@@ -89,7 +89,11 @@ const orderChangeSchemas = [
   defineOrderChange('declineOrder', eventShape),
   defineOrderChange('cancelOrder', eventShape),
   defineOrderChange('closeOrder', eventShape),
-  defineOrderChange('reviewLateWork', eventShape),
+  defineOrderChange('reviewLateWork', {
+    /** `countLateRecords` as the user saw it. Late work that arrived since keeps the order flagged. */
+    seenRecordCount: z.int32().min(0),
+    ...eventShape,
+  }),
   defineOrderChange('sendStatusUpdate', { ...eventShape, note: noteTextSchema.min(1) }),
   defineOrderChange('splitOrder', { parts: splitPartsSchema }),
   defineOrderChange('shareOrder', {

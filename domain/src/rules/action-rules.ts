@@ -38,6 +38,8 @@ export const ACTION_RULES: readonly ActionRule[] = [
   { type: 'felling', action: 'cancel', from: ['inProgress', 'harvested'], to: 'cancelled', by: ['dispatcher'], requiresNote: true },
   { type: 'felling', action: 'split', from: ['draft', ...BEFORE_FELLING], by: OWNER },
   { type: 'felling', action: 'amend', from: ['draft', ...BEFORE_FELLING, 'inProgress'], by: [...OWNER, 'forester'] },
+  // Only a forester can release timber or correct a report, so one who has left must be replaceable.
+  { type: 'felling', action: 'amend', from: ['harvested'], by: ['dispatcher'] },
   { type: 'felling', action: 'requestTransport', from: [...BEFORE_FELLING, 'inProgress', 'harvested', 'closed'], by: OWNER },
   { type: 'felling', action: 'writeOff', from: ['harvested', 'closed'], by: ['dispatcher'] },
   { type: 'felling', action: 'updateStatus', from: [...BEFORE_FELLING, 'inProgress'], by: ['forester'] },

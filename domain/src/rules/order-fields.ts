@@ -77,13 +77,18 @@ export function listEditableFields(order: Order, actor: Actor): OrderFieldName[]
   const textFields: OrderFieldName[] = ['serviceDescription', 'eudrReference'];
   if (!parties.includes('client') && !parties.includes('dispatcher')) return textFields;
 
-  const unlockedFields: OrderFieldName[] = [...textFields, 'plannedStart', 'plannedEnd'];
-  const hasWorkStarted = ['inProgress', 'loading', 'inTransit'].includes(order.status);
-  if (hasWorkStarted) return unlockedFields;
-  if (order.type === 'transport') return [...unlockedFields, 'locationId', 'lines', 'destinationId'];
-
+  const fields = [...textFields];
   const canChooseForester = order.status === 'draft' || parties.includes('dispatcher');
-  return [...unlockedFields, 'locationId', 'lines', ...(canChooseForester ? ['foresterId' as const] : [])];
+  if (order.type === 'felling' && canChooseForester) fields.push('foresterId');
+  if (order.status === 'harvested') return fields;
+
+  fields.push('plannedStart', 'plannedEnd');
+  const hasWorkStarted = ['inProgress', 'loading', 'inTransit'].includes(order.status);
+  if (hasWorkStarted) return fields;
+
+  fields.push('locationId', 'lines');
+  if (order.type === 'transport') fields.push('destinationId');
+  return fields;
 }
 
 /** Builds the change for an edit of `aggregate`, or returns null if nothing differs. */

@@ -55,6 +55,9 @@ export function canUseExchange(actor: Pick<Actor, 'roles' | 'haulierId'>): boole
 
 function isActionApplicable({ order, lines, report }: OrderAggregate, action: OrderAction): boolean {
   switch (action) {
+    case 'amend':
+      // An imported harvest report has no forester to replace, and changes only through its next revision.
+      return order.status !== 'harvested' || order.foresterId !== null;
     case 'split':
       return lines.length === 1;
     case 'releaseTimber':

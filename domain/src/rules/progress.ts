@@ -32,3 +32,7 @@ export function sumLineFeedback(
 export function calculateLineProgress({ lines, feedback }: OrderAggregate): LineProgress[] {
   return lines.map((line) => sumLineFeedback(line, feedback));
 }
+
+export function countLateRecords({ notes, photos, feedback, loads, report }: OrderAggregate): number {
+  return [...notes, ...photos, ...feedback, ...loads, report].filter((record) => record?.isLate).length;
+}

@@ -101,7 +101,11 @@ export const CHANGE_MATRIX: Record<ChangeKind, ChangeCase> = {
   declineOrder: { stage: ASSIGNED, allowed: ['haulier'], build: buildStatusChange },
   cancelOrder: { stage: ASSIGNED, allowed: ['owner'], build: buildStatusChange },
   closeOrder: { stage: DELIVERED, allowed: ['owner'], build: buildStatusChange },
-  reviewLateWork: { stage: ASSIGNED, allowed: ['owner'], build: buildStatusChange },
+  reviewLateWork: {
+    stage: ASSIGNED,
+    allowed: ['owner'],
+    build: ({ orderId }) => ({ orderId, seenRecordCount: 0 }),
+  },
   sendStatusUpdate: { stage: LOADING, allowed: ['haulier'], build: buildStatusChange },
   splitOrder: {
     stage: ASSIGNED,

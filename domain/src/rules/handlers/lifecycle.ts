@@ -5,6 +5,7 @@ import type { OrderAggregate } from '../../model/order';
 import { patchOrder, recordEvent, releaseAssignee } from '../aggregate-updates';
 import { authoriseAction, authoriseStatusChange, requireOrder } from '../authorisation';
 import type { ChangeContext } from '../context';
+import { countLateRecords } from '../progress';
 import { RejectionError } from '../rejection';
 
 export function declineOrder(change: ChangeOfKind<'declineOrder'>, context: ChangeContext): OrderAggregate[] {
@@ -35,7 +36,26 @@ export function reviewLateWork(
 ): OrderAggregate[] {
   const current = requireOrder(change.orderId, context);
   const rule = authoriseAction(current, 'reviewLateWork', context);
-  return [recordEvent(patchOrder(current, { needsReview: false }), rule, context, change)];
+  const needsReview = current.order.needsReview && countLateRecords(current) > change.seenRecordCount;
+  return [recordEvent(patchOrder(current, { needsReview }), rule, context, change)];
+}
+
+/** The parts of a split order inherited its partners, so they follow a change of them too. */
+function applySharing(
+  current: OrderAggregate,
+  change: ChangeOfKind<'shareOrder'>,
+  context: ChangeContext,
+): OrderAggregate[] {
+  const allOrgIds = new Set([...current.order.sharedWithOrgIds, ...change.addedOrgIds]);
+  const sharedWithOrgIds = [...allOrgIds].filter((orgId) => !change.removedOrgIds.includes(orgId));
+  if (sharedWithOrgIds.length > LIMITS.maxSharedOrganisations) {
+    throw new RejectionError('tooManyPartners', 'addedOrgIds');
+  }
+  const changedParts = context.orders
+    .listChildOrders(current.order.id)
+    .flatMap((part) => applySharing(part, change, context));
+  if (isDeepEqual(sharedWithOrgIds, current.order.sharedWithOrgIds)) return changedParts;
+  return [patchOrder(current, { sharedWithOrgIds }), ...changedParts];
 }
 
 export function shareOrder(change: ChangeOfKind<'shareOrder'>, context: ChangeContext): OrderAggregate[] {
@@ -44,12 +64,5 @@ export function shareOrder(change: ChangeOfKind<'shareOrder'>, context: ChangeCo
   change.addedOrgIds.forEach((orgId, index) => {
     if (!context.master.isPartner(orgId)) throw new RejectionError('unknownPartner', `addedOrgIds.${index}`);
   });
-
-  const allOrgIds = new Set([...current.order.sharedWithOrgIds, ...change.addedOrgIds]);
-  const sharedWithOrgIds = [...allOrgIds].filter((orgId) => !change.removedOrgIds.includes(orgId));
-  if (sharedWithOrgIds.length > LIMITS.maxSharedOrganisations) {
-    throw new RejectionError('tooManyPartners', 'addedOrgIds');
-  }
-  if (isDeepEqual(sharedWithOrgIds, current.order.sharedWithOrgIds)) return [];
-  return [patchOrder(current, { sharedWithOrgIds })];
+  return applySharing(current, change, context);
 }

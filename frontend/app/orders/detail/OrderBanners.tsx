@@ -1,4 +1,4 @@
-import { listParties, type OrderAction, type OrderStatus } from '@stammweg/domain';
+import { countLateRecords, listParties, type OrderAction, type OrderStatus } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_APPEARANCE, SYNC_STATE_APPEARANCE } from '../../../constants';
@@ -70,7 +70,7 @@ function SendStateBanner({ detail }: DetailProps): ReactElement | null {
   );
 }
 
-function ReviewBanner({ orderId }: { orderId: string }): ReactElement {
+function ReviewBanner({ detail: { aggregate } }: DetailProps): ReactElement {
   const { t } = useTranslation();
   const submitChanges = useSubmitChanges();
   return (
@@ -83,7 +83,15 @@ function ReviewBanner({ orderId }: { orderId: string }): ReactElement {
       <Button
         variant="outline"
         label={t('orders.action.review')}
-        onPress={() => submitChanges([{ kind: 'reviewLateWork', orderId }])}
+        onPress={() =>
+          submitChanges([
+            {
+              kind: 'reviewLateWork',
+              orderId: aggregate.order.id,
+              seenRecordCount: countLateRecords(aggregate),
+            },
+          ])
+        }
       />
     </Banner>
   );
@@ -95,7 +103,7 @@ export function OrderBanners({ detail }: DetailProps): ReactElement {
   const isSharedReader = listParties(order, useCurrentUser()).length === 0;
   return (
     <>
-      {detail.availableActions.includes('reviewLateWork') && <ReviewBanner orderId={order.id} />}
+      {detail.availableActions.includes('reviewLateWork') && <ReviewBanner detail={detail} />}
       <InterruptionBanner detail={detail} />
       <SendStateBanner detail={detail} />
       {order.isContainer && <Banner {...STATUS_APPEARANCE.split} message={t('orders.banner.split')} />}
