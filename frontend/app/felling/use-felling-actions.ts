@@ -1,10 +1,11 @@
 import { calculateLineProgress, listMissingFields, type OrderAction } from '@stammweg/domain';
 import { useTranslation } from 'react-i18next';
-import { confirmAction, confirmWithReason, showToast } from '../../src/components';
+import { confirmAction, showToast } from '../../src/components';
 import { useSubmitChanges } from '../../src/hooks/use-submit-changes';
 import type { OrderDetail } from '../../src/services/order-detail';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 import type { OrderMenuAction } from '../shared/order/order-menu-action';
+import { useDeclineOrder } from '../shared/order/use-decline-order';
 
 interface FellingAction extends OrderMenuAction {
   id: OrderAction;
@@ -17,28 +18,14 @@ interface FellingActions {
   menuActions: OrderMenuAction[];
 }
 
-type FellingCommands = Record<'sendOrder' | 'declineOrder' | 'releaseTimber', () => Promise<void>>;
+type FellingCommands = Record<'sendOrder' | 'releaseTimber', () => Promise<void>>;
 
-function useFellingCommands(orderId: string, onDeclined: () => void): FellingCommands {
+function useFellingCommands(orderId: string): FellingCommands {
   const { t } = useTranslation();
   const submitChanges = useSubmitChanges();
 
   async function sendOrder(): Promise<void> {
     await submitChanges([{ kind: 'sendFellingOrder', orderId }]);
-  }
-
-  async function declineOrder(): Promise<void> {
-    const note = await confirmWithReason({
-      icon: 'arrow-undo-outline',
-      title: t('felling.decline.title'),
-      message: t('felling.decline.message'),
-      confirmLabel: t('felling.action.decline'),
-      isDestructive: true,
-    });
-    if (note === null) return;
-    await submitChanges([{ kind: 'declineOrder', orderId, note }]);
-    showToast(t('felling.decline.done'));
-    onDeclined();
   }
 
   async function releaseTimber(): Promise<void> {
@@ -53,7 +40,7 @@ function useFellingCommands(orderId: string, onDeclined: () => void): FellingCom
     showToast(t('common.event.releaseTimber'));
   }
 
-  return { sendOrder, declineOrder, releaseTimber };
+  return { sendOrder, releaseTimber };
 }
 
 /** Returns the available actions of a felling order. The first that is due becomes the next step. */
@@ -64,7 +51,8 @@ export function useFellingActions(
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id: orderId, type, status } = aggregate.order;
-  const { sendOrder, declineOrder, releaseTimber } = useFellingCommands(orderId, onDeclined);
+  const { sendOrder, releaseTimber } = useFellingCommands(orderId);
+  const declineOrder = useDeclineOrder(aggregate.order, onDeclined);
   if (type !== 'felling') return { nextStep: undefined, menuActions: [] };
 
   const isComplete = listMissingFields(aggregate.order).length === 0;

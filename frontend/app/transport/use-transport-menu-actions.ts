@@ -6,7 +6,7 @@ import { toPlainDate } from '../../src/lib';
 import type { OrderDetail } from '../../src/services/order-detail';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 import type { OrderMenuAction } from '../shared/order/order-menu-action';
-import { useDeclineJob } from './job/use-decline-job';
+import { useDeclineOrder } from '../shared/order/use-decline-order';
 import { useSentToast } from './target/use-sent-toast';
 
 /** The menu entries that change who has a sent transport. */
@@ -19,7 +19,7 @@ export function useTransportMenuActions(
   const submitChanges = useSubmitChanges();
   const showSentToast = useSentToast();
   const orderId = order.id;
-  const declineJob = useDeclineJob(orderId, onDeclined);
+  const declineJob = useDeclineOrder(order, onDeclined);
   const consequence = haulier
     ? t('dispatch.move.consequence.assigneeLosesOrder', { name: haulier.name })
     : t('dispatch.move.consequence.leavesExchange');

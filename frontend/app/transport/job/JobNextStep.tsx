@@ -14,9 +14,9 @@ import { useReadEventPosition } from '../../../src/hooks/use-device-position';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import type { OrderDetail } from '../../../src/services/order-detail';
+import { useDeclineOrder } from '../../shared/order/use-decline-order';
 import { getJobStep, type JobStep } from './job-step';
 import { LoadSheet } from './LoadSheet';
-import { useDeclineJob } from './use-decline-job';
 
 const STEP_ICONS: Record<JobStep['name'], IconName> = {
   accept: STATUS_APPEARANCE.accepted.icon,
@@ -36,7 +36,7 @@ export function JobNextStep({ detail, onDeclined }: NextStepProps): ReactElement
   const submitChanges = useSubmitChanges();
   const readEventPosition = useReadEventPosition();
   const orderId = detail.aggregate.order.id;
-  const declineJob = useDeclineJob(orderId, onDeclined);
+  const declineJob = useDeclineOrder(detail.aggregate.order, onDeclined);
   const step = getJobStep(detail, useCurrentUser().id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t(`transport.job.step.${step.name}`);
