@@ -5,6 +5,7 @@ import {
   decideClaim,
   type Actor,
   type ExchangeResponse,
+  type Posting,
 } from '@stammweg/domain';
 import type { Database } from '../common/database';
 import { HubError } from '../common/errors';
@@ -14,24 +15,30 @@ import { loadReferencedRecords } from '../orders/reference-repository';
 import { listPostedOrders, readExchangeStamp } from './exchange-repository';
 
 /** All hauliers get the same list, and every change to it advances the stamp. */
-const latestExchanges = new WeakMap<Database, ExchangeResponse>();
+const latestExchanges = new WeakMap<Database, { stamp: string; postings: Promise<Posting[]> }>();
 
 async function assertActiveHaulier(database: Database, actor: Actor): Promise<void> {
   const { hauliers } = await loadReferencedRecords(database, { hauliers: [actor.haulierId] });
   if (!canUseExchange(actor) || !hauliers[0]?.active) throw new HubError('notPermitted');
 }
 
+function loadPostingsOnce(database: Database, stamp: string): Promise<Posting[]> {
+  const latestExchange = latestExchanges.get(database);
+  if (latestExchange?.stamp === stamp) return latestExchange.postings;
+
+  const postings = listPostedOrders(database).then((orders) =>
+    orders.map((order) => buildPosting(order, order.location)),
+  );
+  latestExchanges.set(database, { stamp, postings });
+  postings.catch(() => latestExchanges.delete(database));
+  return postings;
+}
+
 export async function listPostings(database: Database, actor: Actor): Promise<ExchangeResponse> {
   await assertActiveHaulier(database, actor);
   // Read first: a stamp older than the list only causes one more refresh.
   const stamp = await readExchangeStamp(database);
-  const latestExchange = latestExchanges.get(database);
-  if (latestExchange?.stamp === stamp) return latestExchange;
-
-  const postedOrders = await listPostedOrders(database);
-  const exchange = { stamp, postings: postedOrders.map((order) => buildPosting(order, order.location)) };
-  latestExchanges.set(database, exchange);
-  return exchange;
+  return { stamp, postings: await loadPostingsOnce(database, stamp) };
 }
 
 export async function claimPosting(
