@@ -60,6 +60,23 @@ test('a corrected report shows what changed, and its earlier revision stays read
   await expect(page.getByTestId('document')).toContainText('100 fm');
 });
 
+test('a revision that arrives while its document is open shows what changed', async ({
+  scenario,
+  openApp,
+}) => {
+  const { orderId, pile } = await scenario.createHarvestedOrder();
+  const page = await openApp(scenario.users.client);
+  await openOrder(page, 'Müllerschlag');
+  await openDocument(page, 'Harvest report');
+
+  await scenario.applyChanges(
+    scenario.users.forester,
+    buildHarvestReport(orderId, { lines: [{ ...pile, quantity: 92.5 }] }),
+  );
+
+  await expect(page.getByTestId('document-changes')).toContainText(/Pile 001.*100 fm.*92\.5 fm/);
+});
+
 test('an imported freight order becomes a request that a haulier accepts', async ({ scenario, openApp }) => {
   const fileText = editSample('freight-order', ({ transfer_inf }) => {
     transfer_inf.validity_period = {

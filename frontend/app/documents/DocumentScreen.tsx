@@ -42,7 +42,7 @@ function RevisionList({ revisions, selected, onSelect }: RevisionListProps): Rea
             key={revision.sequence}
             revision={revision}
             title={t('documents.revision', { sequence: revision.sequence })}
-            isSelected={revision === selected}
+            isSelected={revision.sequence === selected.sequence}
             onPress={() => onSelect(revision.sequence)}
           />
         ))}
@@ -76,7 +76,7 @@ function DocumentRevisions({ document }: { document: OrderDocument }): ReactElem
   const [selectedSequence, setSelectedSequence] = useState<number | null>(null);
   const { orderId, revisions, latest, canSend } = document;
   const revision = revisions.find(({ sequence }) => sequence === selectedSequence) ?? latest;
-  const previous = revisions[revisions.indexOf(revision) - 1];
+  const previous = revisions.filter(({ sequence }) => sequence < revision.sequence).at(-1);
   const loadId = findDeliveryNoteLoadId(revision);
   const listProps = {
     revisions: [...revisions].reverse(),
@@ -114,7 +114,7 @@ function DocumentRevisions({ document }: { document: OrderDocument }): ReactElem
         }
       >
         {revision.isPending && <Banner icon="cloud-upload-outline" message={t('documents.pending')} />}
-        {revision !== latest && (
+        {revision.sequence !== latest.sequence && (
           <Banner tone="amber" message={t('documents.outdated')}>
             <Button
               variant="outline"

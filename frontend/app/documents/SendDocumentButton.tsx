@@ -64,7 +64,7 @@ function SendDocumentSheet({
         orderId: document.orderId,
         transmissionId: createId(),
         documentId: revision.documentId,
-        sequence: revision === document.latest ? null : revision.sequence,
+        sequence: revision.sequence === document.latest.sequence ? null : revision.sequence,
         recipientName,
         recipientEmail: values.email,
         language: values.language,

@@ -28,6 +28,7 @@ export interface OrderDocument {
   orderId: string;
   /** Oldest first. */
   revisions: ReadableRevision[];
+  /** Compare it by `sequence`: after a refetch, the query cache holds it and its entry in `revisions` as two objects. */
   latest: ReadableRevision;
   transmissions: DocumentTransmission[];
   canSend: boolean;
