@@ -1,5 +1,5 @@
 import type { OrderAggregate } from '@stammweg/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { confirmAction, useLeaveGuard } from '../../../src/components';
@@ -33,20 +33,25 @@ export function useRequestSubmission({ base, onStored }: RequestEditorProps): Re
   const { available } = useRequestSource(base);
   const { allowLeaving } = useLeaveGuard(useFormState().isDirty);
   const [orderId] = useState(() => base?.order.id ?? createId());
+  const confirmedWarning = useRef<string | null>(null);
 
   return {
     confirmQuantity: async (request) => {
       if (!available || request.quantity <= Math.max(available.quantity, base?.order.quantity ?? 0))
         return true;
-      return confirmAction({
+      const warning = t('transport.request.excessMessage', {
+        requested: formatAmount(request),
+        remaining: formatAmount(available),
+      });
+      if (warning === confirmedWarning.current) return true;
+      const isConfirmed = await confirmAction({
         icon: 'warning-outline',
         title: t('transport.request.excessTitle'),
-        message: t('transport.request.excessMessage', {
-          requested: formatAmount(request),
-          remaining: formatAmount(available),
-        }),
+        message: warning,
         confirmLabel: t('transport.request.excessConfirm'),
       });
+      if (isConfirmed) confirmedWarning.current = warning;
+      return isConfirmed;
     },
     storeRequest: async (request, { isSent }) => {
       const sentAt = isSent ? getCurrentTime() : null;
