@@ -7,6 +7,7 @@ import { useAndroidBack, useLayoutSize } from '../../lib';
 import { BackActionContext } from './back-action-context';
 import { BackSwipeEdge } from './BackSwipeEdge';
 import { InsetBoundary } from './InsetBoundary';
+import { useTabPress } from './use-tab-press';
 
 const SLIDE_IN_ANIMATION = FadeInRight.duration(120);
 
@@ -37,7 +38,9 @@ export function ListDetailLayout({
   const isFloating = isTablet && isDetailFloating;
   const hasTwoPanes = isTablet && !isFloating && Boolean(detail || placeholder);
   const isListCovered = !isTablet && Boolean(detail);
-  useAndroidBack(useIsFocused() && !hasTwoPanes && Boolean(detail), onCloseDetail);
+  const isFocused = useIsFocused();
+  useAndroidBack(isFocused && !hasTwoPanes && Boolean(detail), onCloseDetail);
+  useTabPress(isFocused && isListCovered, onCloseDetail);
 
   return (
     <View style={styles.panes}>
