@@ -16,8 +16,8 @@ const ICONS: Record<Toast['kind'], IconName> = {
   info: 'information-circle',
   error: 'alert-circle',
 };
-/** Clears the tab bar or a pinned footer. */
-const BOTTOM_OFFSET = 104;
+/** Clears the tab bar and a pinned footer above it. */
+const BOTTOM_OFFSET = 164;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
