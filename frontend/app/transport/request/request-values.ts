@@ -68,6 +68,8 @@ export function buildInitialTerms(
 ): Omit<RequestFormValues, keyof RequestTimber> {
   const { plannedStart, plannedEnd } =
     order?.plannedStart || order?.plannedEnd ? order : getDefaultWindow(now);
+  // An imported freight order can name another haulier than the one last used.
+  const suggestedHaulierId = order?.importReference ? null : suggestion.haulierId;
   return {
     parts: [],
     plannedStart,
@@ -77,7 +79,7 @@ export function buildInitialTerms(
     eudrReference: order?.eudrReference ?? '',
     target: getInitialTarget(
       order,
-      draftTarget?.recipient ? draftTarget : createTargetChoice(suggestion.haulierId),
+      draftTarget?.recipient ? draftTarget : createTargetChoice(suggestedHaulierId),
     ),
     deliveryNumber: order?.deliveryNumber ?? null,
     note: '',
