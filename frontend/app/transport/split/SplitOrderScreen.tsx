@@ -96,6 +96,7 @@ function SplitForm({ detail }: { detail: OrderDetail }): ReactElement {
           <FormProvider {...form}>
             <SplitPartsEditor
               total={order}
+              offersTruckLoads={order.type === 'transport'}
               renderPartFields={canChooseRecipients ? renderRecipientField : undefined}
             />
           </FormProvider>

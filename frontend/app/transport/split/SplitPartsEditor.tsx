@@ -47,17 +47,22 @@ function listTruckLoads({ quantity, unit }: Amount): number[] | null {
 
 interface SplitPartsEditorProps {
   total: Amount;
+  offersTruckLoads?: boolean;
   renderPartFields?: (index: number) => ReactNode;
 }
 
 /** Edits `parts` of the enclosing `FormProvider`. */
-export function SplitPartsEditor({ total, renderPartFields }: SplitPartsEditorProps): ReactElement {
+export function SplitPartsEditor({
+  total,
+  offersTruckLoads = true,
+  renderPartFields,
+}: SplitPartsEditorProps): ReactElement {
   const { t } = useTranslation();
   const { formatDecimalInput } = useFormatters();
   const { control } = useFormContext<PartsFormValues>();
   const { fields, append, remove, replace } = useFieldArray({ control, name: 'parts' });
   const quantities = useWatch({ control, name: 'parts' }).map((part) => readQuantityText(part.quantity));
-  const truckLoads = listTruckLoads(total);
+  const truckLoads = offersTruckLoads ? listTruckLoads(total) : null;
 
   function buildPart(quantity: number): PartsFormValues['parts'][number] {
     return { quantity: quantity > 0 ? formatDecimalInput(quantity) : '', recipient: null };
