@@ -66,7 +66,7 @@ function HaulierDocument({
       <DocumentPreview
         orderId={base?.order.id}
         draft={{
-          kind: haulierId ? 'freightOrder' : 'transportRequest',
+          kind: 'freightOrder',
           haulierId,
           locationId,
           destinationId,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   FormLayout,
+  hideToast,
   HStack,
   NextStepButton,
   ScreenFrame,
@@ -74,6 +75,8 @@ export function RequestWizard({
   useAndroidBack(useIsFocused() && previousStep !== undefined, showPreviousStep);
 
   const submitStep = handleSubmit(async (request) => {
+    // The toast of an earlier, invalid submission would otherwise stay on the next step.
+    hideToast();
     if (step === 'timber' && !(await confirmQuantity(request))) return;
     if (nextStep) return onStepChange(nextStep);
     await storeRequest(request, { isSent: true });
