@@ -17,7 +17,7 @@ interface District {
 
 const DISTRICTS: District[] = [
   {
-    name: 'Revier Falkenhang',
+    name: 'Falkenhang',
     orgId: ASSOCIATION_ID,
     foresterId: 'forester',
     rows: [
@@ -34,7 +34,7 @@ const DISTRICTS: District[] = [
     ],
   },
   {
-    name: 'Revier Glasberg',
+    name: 'Glasberg',
     orgId: ASSOCIATION_ID,
     foresterId: 'forester',
     rows: [
@@ -51,7 +51,7 @@ const DISTRICTS: District[] = [
     ],
   },
   {
-    name: 'Revier Silberbach',
+    name: 'Silberbach',
     orgId: ASSOCIATION_ID,
     foresterId: 'allrounder',
     rows: [

@@ -85,6 +85,24 @@ test('a driver corrects an arrived load and marks it as the last', async ({ scen
     .toMatchObject({ order: { status: 'delivered' }, loads: [{ quantity: 24, isLast: true }] });
 });
 
+test('a driver whose order is cancelled with timber on board is told to call', async ({
+  scenario,
+  openApp,
+}) => {
+  const { order } = await scenario.pullOrder(await scenario.createAcceptedTransport());
+  await scenario.applyChanges(scenario.users.driverA, buildLoad(order));
+  await scenario.applyChanges(scenario.users.dispatcher, {
+    kind: 'cancelOrder',
+    orderId: order.id,
+    note: 'Mill is full',
+  });
+  const page = await openApp(scenario.users.driverA);
+
+  await openOrder(page, 'Müllerschlag');
+
+  await expect(page.getByText('Call the sender')).toBeVisible();
+});
+
 test('a declined job with a fallback appears on the exchange', async ({ scenario, openApp }) => {
   await scenario.createTransport({
     target: buildHaulierTarget(scenario.hauliers.a, { fallbackToExchange: true }),

@@ -99,12 +99,22 @@ function ReviewBanner({ detail: { aggregate } }: DetailProps): ReactElement {
 
 export function OrderBanners({ detail }: DetailProps): ReactElement {
   const { t } = useTranslation();
-  const { order } = detail.aggregate;
-  const isSharedReader = listParties(order, useCurrentUser()).length === 0;
+  const { order, loads } = detail.aggregate;
+  const user = useCurrentUser();
+  const isSharedReader = listParties(order, user).length === 0;
+  const hasOpenLoad = loads.some(({ userId, status }) => userId === user.id && status !== 'delivered');
   return (
     <>
       {detail.availableActions.includes('reviewLateWork') && <ReviewBanner detail={detail} />}
       <InterruptionBanner detail={detail} />
+      {order.status === 'cancelled' && hasOpenLoad && (
+        <Banner
+          tone="amber"
+          icon="call-outline"
+          title={t('orders.banner.openLoadTitle')}
+          message={t('orders.banner.openLoad')}
+        />
+      )}
       <SendStateBanner detail={detail} />
       {order.isContainer && <Banner {...STATUS_APPEARANCE.split} message={t('orders.banner.split')} />}
       {isSharedReader && order.sharedWithOrgIds.length > 0 && (

@@ -71,6 +71,9 @@ export const orders: typeof english = {
     reviewTitle: 'Nachträge eingegangen',
     review:
       'Jemand hat ohne Verbindung an diesem Auftrag gearbeitet, während er storniert, aufgeteilt oder neu vergeben wurde. Prüfen Sie die markierten Einträge.',
+    openLoadTitle: 'Bitte beim Auftraggeber anrufen',
+    openLoad:
+      'Der Auftrag wurde storniert, bevor Ihre Fuhre angekommen ist. Die Fuhre ist erfasst. Fragen Sie, wohin sie gehen soll.',
     split: 'Dieser Auftrag wurde aufgeteilt. Die Arbeit läuft in den Teilaufträgen weiter.',
     shared: '{{name}} hat diesen Auftrag für Sie freigegeben. Sie können ihn lesen, aber nicht ändern.',
   },

@@ -64,6 +64,9 @@ export const orders = {
     reviewTitle: 'Work arrived late',
     review:
       'Somebody worked on this order without a connection while it was cancelled, split or reassigned. Check the marked entries.',
+    openLoadTitle: 'Call the sender',
+    openLoad:
+      'The order was cancelled before your load arrived. The load is on record. Ask where to take it.',
     split: 'This order was split. The work continues in its parts.',
     shared: '{{name}} shares this order with you. You can read it, but not change it.',
   },
