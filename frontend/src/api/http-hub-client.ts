@@ -11,7 +11,12 @@ import { z } from 'zod';
 import type { HubRequest, SendRequest } from './http-transport';
 import type { AccessTokenSource, HubClient, PublicHubClient } from './hub-client';
 import { HubResponseError } from './hub-errors';
-import { changesResponseSchema, jpegResponseSchema, masterResponseSchema, syncResponseSchema } from './response-schemas';
+import {
+  changesResponseSchema,
+  jpegResponseSchema,
+  masterResponseSchema,
+  syncResponseSchema,
+} from './response-schemas';
 
 function buildGet<Body>(url: string, responseSchema: z.ZodType<Body>): HubRequest<Body> {
   return { method: 'GET', url, responseSchema };
@@ -24,7 +29,8 @@ function buildPost<Body>(url: string, data: unknown, responseSchema: z.ZodType<B
 export function createPublicHubClient(send: SendRequest): PublicHubClient {
   return {
     signIn: (request) => send(buildPost('/auth/login', request, sessionResponseSchema)),
-    refreshSession: (refreshToken) => send(buildPost('/auth/refresh', { refreshToken }, sessionResponseSchema)),
+    refreshSession: (refreshToken) =>
+      send(buildPost('/auth/refresh', { refreshToken }, sessionResponseSchema)),
     signOut: (refreshToken) => send(buildPost('/auth/logout', { refreshToken }, z.void())),
     requestCode: (email) => send(buildPost('/auth/request-code', { email }, z.void())),
     redeemCode: (request) => send(buildPost('/auth/redeem-code', request, sessionResponseSchema)),
@@ -53,10 +59,13 @@ export function createHubClient(transport: SendRequest, tokens: AccessTokenSourc
   const send = authenticateRequests(transport, tokens);
   return {
     changePassword: (request) => send(buildPost('/account/password', request, z.void())),
-    savePreferences: (request, signal) => send({ ...buildPost('/account/preferences', request, userSchema), signal }),
-    fetchMasterData: (since, signal) => send({ ...buildGet('/master', masterResponseSchema), params: { since }, signal }),
+    savePreferences: (request, signal) =>
+      send({ ...buildPost('/account/preferences', request, userSchema), signal }),
+    fetchMasterData: (since, signal) =>
+      send({ ...buildGet('/master', masterResponseSchema), params: { since }, signal }),
     syncOrders: (request, signal) => send({ ...buildPost('/sync', request, syncResponseSchema), signal }),
-    waitForChanges: (query, signal) => send({ ...buildGet('/changes', changesResponseSchema), params: query, signal }),
+    waitForChanges: (query, signal) =>
+      send({ ...buildGet('/changes', changesResponseSchema), params: query, signal }),
     fetchExchange: () => send(buildGet('/exchange', exchangeResponseSchema)),
     acceptPosting: async (postingId) => {
       await send(buildPost(`/exchange/${postingId}/accept`, {}, claimResponseSchema));

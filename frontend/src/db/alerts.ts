@@ -10,7 +10,11 @@ export interface SyncAlert {
   createdAt: string;
 }
 
-export async function saveAlerts(sql: SqlSession, userId: string, alerts: readonly SyncAlert[]): Promise<void> {
+export async function saveAlerts(
+  sql: SqlSession,
+  userId: string,
+  alerts: readonly SyncAlert[],
+): Promise<void> {
   const rows = alerts.map((alert) => ({ id: alert.id, user_id: userId, data: JSON.stringify(alert) }));
   await sql.upsertRows('alerts', rows);
   sql.markChanged('alerts');

@@ -7,6 +7,14 @@ const CACHE_TABLES = ['confirmed_orders', 'projected_orders', 'order_rows', 'pil
 export async function deleteCachedData(sql: SqlSession): Promise<void> {
   for (const table of CACHE_TABLES) await sql.runStatement(`DELETE FROM ${table}`);
   await sql.runStatement('DELETE FROM delivery_numbers WHERE used_by_order_id IS NULL');
-  await deleteState(sql, ['cursor', 'lastSyncAt', 'masterStamp', 'partnerOrgIds', 'exchange', 'exchangeCheckedAt', 'pendingReservation']);
+  await deleteState(sql, [
+    'cursor',
+    'lastSyncAt',
+    'masterStamp',
+    'partnerOrgIds',
+    'exchange',
+    'exchangeCheckedAt',
+    'pendingReservation',
+  ]);
   sql.markChanged('orders');
 }

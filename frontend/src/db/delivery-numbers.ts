@@ -10,7 +10,10 @@ export function listUnusedDeliveryNumbers(sql: SqlSession, orgId: string): Promi
 }
 
 /** A number that is used on this device stays used, because the hub does not know of unsent orders. */
-export async function saveDeliveryNumbers(sql: SqlSession, numbers: readonly DeliveryNumber[]): Promise<void> {
+export async function saveDeliveryNumbers(
+  sql: SqlSession,
+  numbers: readonly DeliveryNumber[],
+): Promise<void> {
   if (numbers.length === 0) return;
   const rows = numbers.map((number) => ({
     org_id: number.orgId,
@@ -19,11 +22,18 @@ export async function saveDeliveryNumbers(sql: SqlSession, numbers: readonly Del
     expires_at: number.expiresAt,
     used_by_order_id: number.usedByOrderId,
   }));
-  await sql.upsertRows('delivery_numbers', rows, 'used_by_order_id = coalesce(excluded.used_by_order_id, used_by_order_id)');
+  await sql.upsertRows(
+    'delivery_numbers',
+    rows,
+    'used_by_order_id = coalesce(excluded.used_by_order_id, used_by_order_id)',
+  );
   sql.markChanged('deliveryNumbers');
 }
 
 export async function releaseDeliveryNumbers(sql: SqlSession, orderIds: readonly string[]): Promise<void> {
-  await sql.runStatement(`UPDATE delivery_numbers SET used_by_order_id = NULL WHERE used_by_order_id ${IN_LIST}`, [orderIds]);
+  await sql.runStatement(
+    `UPDATE delivery_numbers SET used_by_order_id = NULL WHERE used_by_order_id ${IN_LIST}`,
+    [orderIds],
+  );
   sql.markChanged('deliveryNumbers');
 }

@@ -1,6 +1,12 @@
 import { buildSearchText, type Pile, type PileBalance, type Unit } from '@stammweg/domain';
 import { buildMasterSubquery } from './master-records';
-import { buildCondition, buildFlagCondition, buildSearchCondition, joinConditions, type SqlCondition } from './sql-condition';
+import {
+  buildCondition,
+  buildFlagCondition,
+  buildSearchCondition,
+  joinConditions,
+  type SqlCondition,
+} from './sql-condition';
 import { IN_LIST, NO_LIMIT, type SqlSession } from './sql-session';
 
 export interface ReleasedPile {
@@ -35,7 +41,11 @@ export interface PileFilter {
 }
 
 /** Replaces the rows of `orderIds` with `piles`. */
-export async function savePileRows(sql: SqlSession, orderIds: readonly string[], piles: readonly ReleasedPile[]): Promise<void> {
+export async function savePileRows(
+  sql: SqlSession,
+  orderIds: readonly string[],
+  piles: readonly ReleasedPile[],
+): Promise<void> {
   await sql.runStatement(`DELETE FROM pile_rows WHERE order_id ${IN_LIST}`, [orderIds]);
   const rows = piles.map((released) => ({
     order_id: released.orderId,

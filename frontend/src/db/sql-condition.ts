@@ -21,7 +21,10 @@ export function buildFlagCondition(text: string, isEnabled: boolean | undefined)
   return isEnabled ? { text, parameters: [] } : null;
 }
 
-export function joinConditions(operator: 'AND' | 'OR', conditions: readonly (SqlCondition | null)[]): SqlCondition {
+export function joinConditions(
+  operator: 'AND' | 'OR',
+  conditions: readonly (SqlCondition | null)[],
+): SqlCondition {
   const operands = conditions.filter((condition) => condition !== null);
   return {
     text: operands.map(({ text }) => `(${text})`).join(` ${operator} `) || 'true',
@@ -30,7 +33,10 @@ export function joinConditions(operator: 'AND' | 'OR', conditions: readonly (Sql
 }
 
 /** Every term must occur in `r.search_text`, or in the name of a record that a column of `references` points to. */
-export function buildSearchCondition(query: string | undefined, references: Record<string, MasterKind>): SqlCondition {
+export function buildSearchCondition(
+  query: string | undefined,
+  references: Record<string, MasterKind>,
+): SqlCondition {
   const nameMatches = Object.entries(references).map(
     ([column, kind]) =>
       `${column} IN (SELECT m.id FROM master_records m WHERE m.kind = '${kind}' AND instr(m.search_text, ?))`,
@@ -38,6 +44,11 @@ export function buildSearchCondition(query: string | undefined, references: Reco
   const spellingMatch = ['instr(r.search_text, ?)', ...nameMatches].join(' OR ');
   const termConditions = parseSearchTerms(query ?? '')
     .slice(0, MAX_SEARCH_TERM_COUNT)
-    .map((spellings) => joinConditions('OR', spellings.map((spelling) => buildCondition(spellingMatch, spelling))));
+    .map((spellings) =>
+      joinConditions(
+        'OR',
+        spellings.map((spelling) => buildCondition(spellingMatch, spelling)),
+      ),
+    );
   return joinConditions('AND', termConditions);
 }

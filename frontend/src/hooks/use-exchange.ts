@@ -16,7 +16,10 @@ interface ExchangeResult extends ExchangeService, Pick<CachedExchange, 'checkedA
 }
 
 /** Keeps every listed posting at its index, and appends the new ones. */
-function mergePostings(listedPostings: readonly ListedPosting[], openPostings: readonly Posting[]): ListedPosting[] {
+function mergePostings(
+  listedPostings: readonly ListedPosting[],
+  openPostings: readonly Posting[],
+): ListedPosting[] {
   const postings = new Map(listedPostings.map((posting) => [posting.id, { ...posting, isGone: true }]));
   for (const posting of openPostings) postings.set(posting.id, { ...posting, isGone: false });
   return [...postings.values()];
@@ -25,7 +28,11 @@ function mergePostings(listedPostings: readonly ListedPosting[], openPostings: r
 /** A posting stays listed until `refreshPostings` or unmount, so that the list never shifts under a finger. */
 export function useExchange(): ExchangeResult {
   const { exchange, queries } = useServices();
-  const { data, isLoading, refetch } = useDatabaseQuery(['exchange'], ['exchange'], queries.readCachedExchange);
+  const { data, isLoading, refetch } = useDatabaseQuery(
+    ['exchange'],
+    ['exchange'],
+    queries.readCachedExchange,
+  );
   const [postings, setPostings] = useState<ListedPosting[]>([]);
   const [mergedPostings, setMergedPostings] = useState<Posting[]>();
   if (data && data.postings !== mergedPostings) {
@@ -40,10 +47,20 @@ export function useExchange(): ExchangeResult {
     return result;
   }, [exchange, refetch]);
 
-  return { postings, checkedAt: data?.checkedAt ?? null, isLoading, refreshPostings, acceptPosting: exchange.acceptPosting };
+  return {
+    postings,
+    checkedAt: data?.checkedAt ?? null,
+    isLoading,
+    refreshPostings,
+    acceptPosting: exchange.acceptPosting,
+  };
 }
 
 export function usePostingCount(): UseQueryResult<number> {
   const { queries } = useServices();
-  return useDatabaseQuery(['exchange'], ['postingCount'], async () => (await queries.readCachedExchange()).postings.length);
+  return useDatabaseQuery(
+    ['exchange'],
+    ['postingCount'],
+    async () => (await queries.readCachedExchange()).postings.length,
+  );
 }

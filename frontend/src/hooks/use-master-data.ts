@@ -15,7 +15,9 @@ export function useMapLocations(): UseQueryResult<Location[]> {
 
 export function useStoredLocation(locationId: string | null | undefined): UseQueryResult<Location | null> {
   const { queries } = useServices();
-  return useDatabaseQuery(['master'], ['location', locationId], () => queries.findLocation(locationId ?? null));
+  return useDatabaseQuery(['master'], ['location', locationId], () =>
+    queries.findLocation(locationId ?? null),
+  );
 }
 
 export function useArticles(): UseQueryResult<Article[]> {

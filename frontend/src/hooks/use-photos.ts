@@ -7,7 +7,9 @@ import { useDatabaseQuery } from './use-database-query';
 
 export function useOrderPhotos(orderId: string): UseQueryResult<OrderPhoto[]> {
   const { queries } = useServices();
-  return useDatabaseQuery(['orders', 'outbox'], ['orderPhotos', orderId], () => queries.listOrderPhotos(orderId));
+  return useDatabaseQuery(['orders', 'outbox'], ['orderPhotos', orderId], () =>
+    queries.listOrderPhotos(orderId),
+  );
 }
 
 /** Downloads the photo unless the device has it. A failed download is repeated after the next sync. */

@@ -31,7 +31,8 @@ interface OrderRecords {
   forester: Person | null;
 }
 
-export interface OrderDetail extends OrderRecords, Pick<OrderListRow, 'syncState' | 'isUnread' | 'isDeletable'> {
+export interface OrderDetail
+  extends OrderRecords, Pick<OrderListRow, 'syncState' | 'isUnread' | 'isDeletable'> {
   aggregate: OrderAggregate;
   availableActions: OrderAction[];
   failedItems: FailedItem[];
@@ -45,7 +46,11 @@ export interface OrderDetail extends OrderRecords, Pick<OrderListRow, 'syncState
 
 const OLDEST_FIRST = { sort: { column: 'createdAt', direction: 'asc' } } as const;
 
-async function loadOrderRecords(sql: SqlSession, { order, lines, report }: OrderAggregate, user: Person): Promise<OrderRecords> {
+async function loadOrderRecords(
+  sql: SqlSession,
+  { order, lines, report }: OrderAggregate,
+  user: Person,
+): Promise<OrderRecords> {
   const articleCodes = [...lines, ...(report?.lines ?? [])].map((line) => line.articleCode);
   const articles = await listRecordsById(sql, 'article', articleCodes);
   const haulier = await findRecord(sql, 'haulier', order.haulierId);
@@ -57,7 +62,9 @@ async function loadOrderRecords(sql: SqlSession, { order, lines, report }: Order
     haulierOrganisation: await findRecord(sql, 'organisation', haulier?.orgId ?? null),
     organisation: await findRecord(sql, 'organisation', order.orgId),
     creator: order.creatorId === user.id ? user : await findRecord(sql, 'person', order.creatorId),
-    forester: (await findRecord(sql, 'forester', order.foresterId)) ?? (await findRecord(sql, 'person', order.foresterId)),
+    forester:
+      (await findRecord(sql, 'forester', order.foresterId)) ??
+      (await findRecord(sql, 'person', order.foresterId)),
   };
 }
 
@@ -76,12 +83,18 @@ export async function loadOrderDetail(sql: SqlSession, orderId: string): Promise
     syncState,
     isUnread,
     isDeletable,
-    availableActions: listAvailableActions(aggregate, user).filter((action) => !(isDeletable && action === 'cancel')),
+    availableActions: listAvailableActions(aggregate, user).filter(
+      (action) => !(isDeletable && action === 'cancel'),
+    ),
     failedItems: await listFailedItems(sql, [orderId]),
     parent: await findOrderRow(sql, order.parentOrderId),
     source: await findOrderRow(sql, order.sourceOrderId),
     children: order.isContainer ? await listOrderRows(sql, { parentOrderId: orderId }, OLDEST_FIRST) : [],
-    linkedTransports: order.type === 'felling' ? await listOrderRows(sql, { sourceOrderId: orderId }, OLDEST_FIRST) : [],
-    piles: (report?.lines ?? []).map((pile) => ({ pile, balance: calculatePileBalance(aggregate, pile, transports) })),
+    linkedTransports:
+      order.type === 'felling' ? await listOrderRows(sql, { sourceOrderId: orderId }, OLDEST_FIRST) : [],
+    piles: (report?.lines ?? []).map((pile) => ({
+      pile,
+      balance: calculatePileBalance(aggregate, pile, transports),
+    })),
   };
 }

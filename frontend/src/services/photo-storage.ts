@@ -7,7 +7,10 @@ export function buildPhotoFilePath({ orderId, photoId }: PhotoKey): string {
   return `photos/${orderId}_${photoId}.jpg`;
 }
 
-export async function deletePhotoFiles({ adapters, database }: StorageContext, photos: readonly PhotoKey[]): Promise<void> {
+export async function deletePhotoFiles(
+  { adapters, database }: StorageContext,
+  photos: readonly PhotoKey[],
+): Promise<void> {
   if (photos.length === 0) return;
   // Files go first, so that an interruption leaves rows for the next pass instead of untracked files.
   for (const photo of photos) await adapters.files.deleteFile(buildPhotoFilePath(photo));

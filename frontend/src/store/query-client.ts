@@ -21,7 +21,8 @@ export function createQueryClient(): QueryClient {
 export function subscribeQueryClient(queryClient: QueryClient, services: Services): Unsubscribe {
   const unsubscribeFromDatabase = services.subscribeToChanges((changedTopics) => {
     void queryClient.invalidateQueries({
-      predicate: ({ queryKey: [topics] }) => Array.isArray(topics) && topics.some((topic) => changedTopics.has(topic)),
+      predicate: ({ queryKey: [topics] }) =>
+        Array.isArray(topics) && topics.some((topic) => changedTopics.has(topic)),
     });
   });
   const unsubscribeFromSession = services.session.store.subscribe(({ status }) => {

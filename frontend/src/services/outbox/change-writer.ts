@@ -2,7 +2,14 @@ import { listReferencedOrderIds, type Change, type OrderAggregate, type Rejectio
 import { listUnusedDeliveryNumbers, saveDeliveryNumbers } from '../../db/delivery-numbers';
 import { requireUser } from '../../db/device-state';
 import { listLinkedTransports, listVisibleOrders, readConfirmedVersions } from '../../db/order-aggregates';
-import { getSubjectId, listOutboxEntries, readLastSequence, saveOutboxEntries, UNSENT_STATES, type OutboxEntry } from '../../db/outbox';
+import {
+  getSubjectId,
+  listOutboxEntries,
+  readLastSequence,
+  saveOutboxEntries,
+  UNSENT_STATES,
+  type OutboxEntry,
+} from '../../db/outbox';
 import type { SqlSession } from '../../db/sql-session';
 import type { ServiceAdapters } from '../../device/service-adapters';
 import { ChangeBatch } from './change-batch';
@@ -19,7 +26,10 @@ function groupBySubject(entries: readonly OutboxEntry[]): Map<string, OutboxEntr
   return entriesBySubject;
 }
 
-async function loadOrders(sql: SqlSession, orderIds: readonly string[]): Promise<Map<string, OrderAggregate>> {
+async function loadOrders(
+  sql: SqlSession,
+  orderIds: readonly string[],
+): Promise<Map<string, OrderAggregate>> {
   const orders = await listVisibleOrders(sql, orderIds);
   const sourceIds = orders.filter(({ report }) => report !== null).map(({ order }) => order.id);
   const transports = await listLinkedTransports(sql, sourceIds, orderIds);
@@ -40,7 +50,10 @@ export async function writeChangeGroups(
   const changes = groups.flat();
   const subjectIds = await loadFamilyIds(sql, user.id, changes.map(getSubjectId));
   const unsentFilter = { userId: user.id, states: UNSENT_STATES };
-  const relatedChanges = [...changes, ...listChanges(await listOutboxEntries(sql, { ...unsentFilter, subjectIds }))];
+  const relatedChanges = [
+    ...changes,
+    ...listChanges(await listOutboxEntries(sql, { ...unsentFilter, subjectIds })),
+  ];
   const relatedIds = [...new Set([...subjectIds, ...relatedChanges.flatMap(listReferencedOrderIds)])];
   const storedEntries = await listOutboxEntries(sql, { ...unsentFilter, subjectIds: relatedIds });
   const orders = await loadOrders(sql, relatedIds);
@@ -69,9 +82,14 @@ export async function writeChangeGroups(
   const rejections = groups.map((group) => batch.addChanges(group, correctedEntry?.item.id));
 
   const unchangedEntries = new Set(storedEntries);
-  const changedEntries = [...batch.state.entriesBySubject.values()].flat().filter((entry) => !unchangedEntries.has(entry));
+  const changedEntries = [...batch.state.entriesBySubject.values()]
+    .flat()
+    .filter((entry) => !unchangedEntries.has(entry));
   await saveOutboxEntries(sql, user.id, changedEntries);
-  await saveDeliveryNumbers(sql, batch.state.pool.filter((number) => number.usedByOrderId !== null));
+  await saveDeliveryNumbers(
+    sql,
+    batch.state.pool.filter((number) => number.usedByOrderId !== null),
+  );
   await projectChanges(sql, user, listChanges(changedEntries));
   return rejections;
 }

@@ -1,6 +1,10 @@
 import type { Change, ChangeOfKind, Order } from '@stammweg/domain';
 
-function assignPartNumbers(change: ChangeOfKind<'splitOrder'>, parent: Order, availableValues: readonly string[]): Change {
+function assignPartNumbers(
+  change: ChangeOfKind<'splitOrder'>,
+  parent: Order,
+  availableValues: readonly string[],
+): Change {
   const chosenValues = change.parts.map((part) => part.deliveryNumber);
   const remainingValues = availableValues.filter((value) => !chosenValues.includes(value));
   const parts = change.parts.map((part, index) => {
@@ -12,8 +16,13 @@ function assignPartNumbers(change: ChangeOfKind<'splitOrder'>, parent: Order, av
 }
 
 /** Fills in numbers from `availableValues` (oldest first) where the caller chose none. `order` is the change's order. */
-export function assignDeliveryNumbers(change: Change, order: Order | undefined, availableValues: readonly string[]): Change {
-  if (change.kind === 'splitOrder' && order?.type === 'transport') return assignPartNumbers(change, order, availableValues);
+export function assignDeliveryNumbers(
+  change: Change,
+  order: Order | undefined,
+  availableValues: readonly string[],
+): Change {
+  if (change.kind === 'splitOrder' && order?.type === 'transport')
+    return assignPartNumbers(change, order, availableValues);
   const isNewTransport = change.kind === 'createOrder' && change.type === 'transport' && !change.copiedFromId;
   const isSentWithoutNumber = change.kind === 'dispatchTransport' && order?.deliveryNumber === null;
   if (!isNewTransport && !isSentWithoutNumber) return change;

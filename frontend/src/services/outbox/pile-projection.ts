@@ -1,4 +1,10 @@
-import { calculatePileBalance, listReleasedPiles, OrderWorkingSet, type Actor, type OrderAggregate } from '@stammweg/domain';
+import {
+  calculatePileBalance,
+  listReleasedPiles,
+  OrderWorkingSet,
+  type Actor,
+  type OrderAggregate,
+} from '@stammweg/domain';
 import { listLinkedTransports, listVisibleOrders } from '../../db/order-aggregates';
 import { savePileRows, type ReleasedPile } from '../../db/pile-rows';
 import type { SqlSession } from '../../db/sql-session';
@@ -32,15 +38,22 @@ export async function projectPiles(
   const sourceIds = [...new Set([...changedSourceIds, ...linkedSourceIds, ...otherSourceIds])];
   if (sourceIds.length === 0) return;
 
-  const storedSources = await listVisibleOrders(sql, sourceIds.filter((id) => !changedSourceIds.has(id)));
+  const storedSources = await listVisibleOrders(
+    sql,
+    sourceIds.filter((id) => !changedSourceIds.has(id)),
+  );
   // Only the owning organisation sees all transports of a pile.
-  const sources = [...changedSources, ...storedSources].filter(({ order, report }) => report && order.orgId === user.orgId);
+  const sources = [...changedSources, ...storedSources].filter(
+    ({ order, report }) => report && order.orgId === user.orgId,
+  );
   const storedTransports = await listLinkedTransports(
     sql,
     sources.map(({ order }) => order.id),
     changedTransports.map(({ order }) => order.id),
   );
   const transports = new OrderWorkingSet([...changedTransports, ...storedTransports]);
-  const piles = sources.flatMap((source) => buildReleasedPiles(source, transports.listLinkedTransports(source.order.id)));
+  const piles = sources.flatMap((source) =>
+    buildReleasedPiles(source, transports.listLinkedTransports(source.order.id)),
+  );
   await savePileRows(sql, sourceIds, piles);
 }

@@ -42,20 +42,35 @@ export async function projectOrders(
   if (orderIds.length === 0) return;
   const familyIds = await loadFamilyIds(sql, user.id, orderIds);
   const pulledIds = new Set(pulled.orders.map(({ order }) => order.id));
-  const storedOrders = await listConfirmedOrders(sql, familyIds.filter((id) => !pulledIds.has(id)));
+  const storedOrders = await listConfirmedOrders(
+    sql,
+    familyIds.filter((id) => !pulledIds.has(id)),
+  );
   const confirmedOrders = [...pulled.orders, ...storedOrders];
-  const entries = await listOutboxEntries(sql, { userId: user.id, states: UNCONFIRMED_STATES, subjectIds: familyIds });
+  const entries = await listOutboxEntries(sql, {
+    userId: user.id,
+    states: UNCONFIRMED_STATES,
+    subjectIds: familyIds,
+  });
   const orders =
     entries.length === 0
       ? new OrderWorkingSet(confirmedOrders)
-      : replayOrderEntries(confirmedOrders, entries, { actor: user, master: await loadMasterLookup(sql, listChanges(entries)) });
+      : replayOrderEntries(confirmedOrders, entries, {
+          actor: user,
+          master: await loadMasterLookup(sql, listChanges(entries)),
+        });
 
   // A pending decline takes the order from the user at once.
-  const visibleOrders = familyIds.flatMap((id) => orders.getOrder(id) ?? []).filter(({ order }) => canSeeOrder(order, user));
+  const visibleOrders = familyIds
+    .flatMap((id) => orders.getOrder(id) ?? [])
+    .filter(({ order }) => canSeeOrder(order, user));
   const visibleIds = new Set(visibleOrders.map(({ order }) => order.id));
   const removedIds = familyIds.filter((id) => !visibleIds.has(id));
   const syncStates = deriveSyncStates(entries);
-  const rows = visibleOrders.map((aggregate) => ({ aggregate, syncState: syncStates.get(aggregate.order.id) ?? 'synced' }));
+  const rows = visibleOrders.map((aggregate) => ({
+    aggregate,
+    syncState: syncStates.get(aggregate.order.id) ?? 'synced',
+  }));
 
   await saveProjectedOrders(sql, familyIds, orders.listChangedOrders());
   await saveOrderRows(sql, rows, { user, marksUnread: pulled.marksUnread });
@@ -64,10 +79,18 @@ export async function projectOrders(
 }
 
 /** Rewrites the locations that `changes` address. */
-export async function projectLocations(sql: SqlSession, user: Actor, changes: readonly Change[]): Promise<void> {
+export async function projectLocations(
+  sql: SqlSession,
+  user: Actor,
+  changes: readonly Change[],
+): Promise<void> {
   const locationIds = changes.flatMap((change) => (isOrderChange(change) ? [] : [change.locationId]));
   if (locationIds.length === 0) return;
-  const entries = await listOutboxEntries(sql, { userId: user.id, states: UNCONFIRMED_STATES, subjectIds: locationIds });
+  const entries = await listOutboxEntries(sql, {
+    userId: user.id,
+    states: UNCONFIRMED_STATES,
+    subjectIds: locationIds,
+  });
   const viaOrders = await listVisibleOrders(sql, listChanges(entries).flatMap(listReferencedOrderIds));
   const locations = replayLocationEntries(await listConfirmedLocations(sql, locationIds), entries, {
     actor: user,
@@ -78,7 +101,11 @@ export async function projectLocations(sql: SqlSession, user: Actor, changes: re
 }
 
 /** Rewrites the orders and locations that `changes` address. */
-export async function projectChanges(sql: SqlSession, user: Actor, changes: readonly Change[]): Promise<void> {
+export async function projectChanges(
+  sql: SqlSession,
+  user: Actor,
+  changes: readonly Change[],
+): Promise<void> {
   await projectOrders(sql, user, changes.flatMap(listTargetOrderIds));
   await projectLocations(sql, user, changes);
 }

@@ -12,7 +12,10 @@ import { indexById } from './master-lookup';
 
 // A replay only shows what the hub is expected to decide. An entry that no longer applies is skipped, and still sent.
 
-function isAlreadyIncluded({ item, acknowledgedVersion }: OutboxEntry, confirmedVersions: Map<string, number>): boolean {
+function isAlreadyIncluded(
+  { item, acknowledgedVersion }: OutboxEntry,
+  confirmedVersions: Map<string, number>,
+): boolean {
   const confirmedVersion = confirmedVersions.get(getSubjectId(item.payload)) ?? 0;
   return acknowledgedVersion !== null && confirmedVersion >= acknowledgedVersion;
 }
@@ -50,7 +53,8 @@ export function replayLocationEntries(
       if (!confirmed.has(createdRecord.id)) changed.set(createdRecord.id, createdRecord);
     } else if (state !== 'failed') {
       const decision = decideChange(item, { ...context, master });
-      if (decision.outcome !== 'rejected') decision.locations.forEach((location) => changed.set(location.id, location));
+      if (decision.outcome !== 'rejected')
+        decision.locations.forEach((location) => changed.set(location.id, location));
     }
   }
   return [...changed.values()];

@@ -11,14 +11,21 @@ export async function readPendingPreferences(sql: SqlSession): Promise<Preferenc
 export async function queuePreferences(sql: SqlSession, preferences: PreferencesRequest): Promise<void> {
   const { id } = await requireUser(sql);
   const preferencesByUser = await readState(sql, 'pendingPreferences');
-  await writeState(sql, 'pendingPreferences', { ...preferencesByUser, [id]: { ...preferencesByUser?.[id], ...preferences } });
+  await writeState(sql, 'pendingPreferences', {
+    ...preferencesByUser,
+    [id]: { ...preferencesByUser?.[id], ...preferences },
+  });
 }
 
 /** Preferences that the user changed again while `sentPreferences` were in flight stay pending. */
-export async function confirmPreferences(sql: SqlSession, sentPreferences: PreferencesRequest): Promise<void> {
+export async function confirmPreferences(
+  sql: SqlSession,
+  sentPreferences: PreferencesRequest,
+): Promise<void> {
   const user = await requireUser(sql);
   await writeState(sql, 'session', { user: { ...user, ...sentPreferences }, isSignedIn: true });
-  const { [user.id]: pendingPreferences, ...otherPreferences } = (await readState(sql, 'pendingPreferences')) ?? {};
+  const { [user.id]: pendingPreferences, ...otherPreferences } =
+    (await readState(sql, 'pendingPreferences')) ?? {};
   if (JSON.stringify(pendingPreferences) === JSON.stringify(sentPreferences)) {
     await writeState(sql, 'pendingPreferences', otherPreferences);
   }

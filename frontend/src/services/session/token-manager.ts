@@ -24,7 +24,11 @@ interface TokenSession {
 }
 
 function createUnauthenticatedError(): HubResponseError {
-  return new HubResponseError(401, { code: 'unauthenticated', message: 'The session has ended', field: null });
+  return new HubResponseError(401, {
+    code: 'unauthenticated',
+    message: 'The session has ended',
+    field: null,
+  });
 }
 
 export class TokenManager implements AccessTokenSource {
@@ -33,7 +37,11 @@ export class TokenManager implements AccessTokenSource {
   private readonly onSessionRefused: (error: HubResponseError) => void;
   private session: TokenSession | null = null;
 
-  constructor(secureStore: KeyValueStore, publicHub: PublicHubClient, onSessionRefused: (error: HubResponseError) => void) {
+  constructor(
+    secureStore: KeyValueStore,
+    publicHub: PublicHubClient,
+    onSessionRefused: (error: HubResponseError) => void,
+  ) {
     this.secureStore = secureStore;
     this.publicHub = publicHub;
     this.onSessionRefused = onSessionRefused;
@@ -90,7 +98,9 @@ export class TokenManager implements AccessTokenSource {
       runInBackground(this.saveTokens(session, response));
       return response.accessToken;
     } catch (error) {
-      const isRefused = error instanceof HubResponseError && (error.status === 401 || hasErrorCode(error, 'accountDeactivated'));
+      const isRefused =
+        error instanceof HubResponseError &&
+        (error.status === 401 || hasErrorCode(error, 'accountDeactivated'));
       if (isRefused && this.session === session) this.onSessionRefused(error);
       throw error;
     }
@@ -102,7 +112,10 @@ export class TokenManager implements AccessTokenSource {
     throw createUnauthenticatedError();
   }
 
-  private async saveTokens(session: TokenSession, { accessToken, refreshToken }: SessionResponse): Promise<void> {
+  private async saveTokens(
+    session: TokenSession,
+    { accessToken, refreshToken }: SessionResponse,
+  ): Promise<void> {
     session.tokens = { userId: session.userId, accessToken, refreshToken };
     await this.secureStore.setItem(TOKENS_KEY, JSON.stringify(session.tokens));
   }

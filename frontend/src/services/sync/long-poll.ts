@@ -25,7 +25,10 @@ async function isExchangeMissing(sql: SqlSession): Promise<boolean> {
 }
 
 /** Keeps orders, master data and the exchange current until `signal` is aborted or a request fails. */
-export async function runLongPoll(context: ServiceContext, { signal, requestSync, waitUntilIdle }: LongPollOptions): Promise<void> {
+export async function runLongPoll(
+  context: ServiceContext,
+  { signal, requestSync, waitUntilIdle }: LongPollOptions,
+): Promise<void> {
   const { adapters, database, hub } = context;
   while (!signal.aborted) {
     if (await database.read(isExchangeMissing)) await pullExchange(context);
@@ -36,12 +39,15 @@ export async function runLongPoll(context: ServiceContext, { signal, requestSync
       // The device's own write wakes the poll too, and the sync that sent it has pulled the result.
       await waitUntilIdle();
       const { cursor, masterStamp } = await database.read(readChangesQuery);
-      if (!signal.aborted && cursor === query.cursor && masterStamp === query.masterStamp) await requestSync();
+      if (!signal.aborted && cursor === query.cursor && masterStamp === query.masterStamp)
+        await requestSync();
     }
     if (signal.aborted) return;
     if (hasExchangeChanged) await pullExchange(context);
     else if (query.exchangeStamp !== undefined) {
-      await database.write((sql) => writeState(sql, 'exchangeCheckedAt', adapters.getCurrentTime().toISOString()));
+      await database.write((sql) =>
+        writeState(sql, 'exchangeCheckedAt', adapters.getCurrentTime().toISOString()),
+      );
     }
   }
 }

@@ -34,12 +34,15 @@ export function classifyFailure(error: unknown): SyncFailure {
 }
 
 function hasTransferredData(entry: SyncLogEntry): boolean {
-  return entry.sentCount + entry.photoCount + entry.receivedCount + entry.rejectedCount + entry.conflictCount > 0;
+  return (
+    entry.sentCount + entry.photoCount + entry.receivedCount + entry.rejectedCount + entry.conflictCount > 0
+  );
 }
 
 /** Of consecutive syncs that transferred nothing and ended alike, only the newest is kept. */
 export function prependLogEntry(log: readonly SyncLogEntry[], entry: SyncLogEntry): SyncLogEntry[] {
   const [newest] = log;
-  const isRepetition = newest?.failure === entry.failure && !hasTransferredData(newest) && !hasTransferredData(entry);
+  const isRepetition =
+    newest?.failure === entry.failure && !hasTransferredData(newest) && !hasTransferredData(entry);
   return [entry, ...log.slice(isRepetition ? 1 : 0)].slice(0, MAX_LOG_ENTRY_COUNT);
 }

@@ -26,7 +26,12 @@ export interface SyncStatus extends StoredSyncStatus {
   lastFailure: SyncFailure | null;
 }
 
-const EMPTY_STORED_STATUS: StoredSyncStatus = { pendingCount: 0, failedCount: 0, lastSyncAt: null, hasMasterData: false };
+const EMPTY_STORED_STATUS: StoredSyncStatus = {
+  pendingCount: 0,
+  failedCount: 0,
+  lastSyncAt: null,
+  hasMasterData: false,
+};
 
 export function createSyncStatusStore(): StoreApi<SyncStatus> {
   return createStore<SyncStatus>(() => ({
