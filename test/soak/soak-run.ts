@@ -30,6 +30,11 @@ const MAX_ACTIONS_PER_HUB_FAULT = 250;
 const IDLE_DELAY_MS = 250;
 const MAX_DRAIN_ROUND_COUNT = 20;
 
+/** An expired session ends in the background, so it can end between a status check and the next query. */
+function isSessionExpiryError(error: unknown) {
+  return error instanceof Error && error.message === 'No user is signed in';
+}
+
 /** Returns whether the user did something. */
 async function performStep(actor: SimulatedUser, allActors: readonly SimulatedUser[]) {
   actor.injectDeviceFaults();
@@ -39,8 +44,7 @@ async function performStep(actor: SimulatedUser, allActors: readonly SimulatedUs
     if (actor.random.drawBoolean(0.2)) await actor.device.syncNow();
     return hasActed;
   } catch (error) {
-    const hasSessionLapsed = error instanceof Error && error.message === 'No user is signed in';
-    if (actor.isAppKilled || hasSessionLapsed) return false;
+    if (actor.isAppKilled || isSessionExpiryError(error)) return false;
     throw error;
   }
 }
@@ -85,22 +89,31 @@ async function performActions(
   return performedCount;
 }
 
-/** The user reconnects, then deletes their drafts and discards each failed item that the app lists with a reason. */
-async function drainDevice(actor: SimulatedUser) {
-  const { device } = actor;
-  device.hasSignal = true;
-  device.foregroundState.setValue(false);
-  await actor.resumeWork();
-  await device.syncNow();
-  if (device.getSession().status !== 'signedIn' || device.getSyncStatus().lastFailure) return false;
-
-  const { commands, failedItems, queries } = device.services;
+/** Deletes the user's drafts and discards each failed item that the app lists. Returns the count of those items. */
+async function discardUnsentWork(actor: SimulatedUser) {
+  const { commands, failedItems, queries } = actor.device.services;
   const items = await queries.listFailedItems();
   for (const { id } of items) await actor.recordWithdrawals(() => failedItems.discardFailedItem(id));
   for (const { id, isDeletable } of await queries.listOrderRows({ statuses: ['draft'] })) {
     if (isDeletable) await actor.recordWithdrawals(() => commands.deleteDraft(id));
   }
-  return items.length === 0 && device.getSyncStatus().pendingCount === 0;
+  return items.length;
+}
+
+/** Reconnects and syncs the device. Returns whether it has nothing left to send. */
+async function drainDevice(actor: SimulatedUser) {
+  const { device } = actor;
+  device.hasSignal = true;
+  device.foregroundState.setValue(false);
+  try {
+    await actor.resumeWork();
+    await device.syncNow();
+    if (device.getSession().status !== 'signedIn' || device.getSyncStatus().lastFailure) return false;
+    return (await discardUnsentWork(actor)) === 0 && device.getSyncStatus().pendingCount === 0;
+  } catch (error) {
+    if (isSessionExpiryError(error)) return false;
+    throw error;
+  }
 }
 
 /** Syncs every device until a whole round changes nothing on the hub, and returns the hub's orders. */
