@@ -12,6 +12,10 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 40_000 },
   reporter: 'list',
+  projects: [
+    { name: 'flows', testIgnore: 'screen-audit.spec.ts' },
+    { name: 'audit', testMatch: 'screen-audit.spec.ts' },
+  ],
   use: {
     launchOptions: getChromiumLaunchOptions(),
     actionTimeout: 40_000,
