@@ -210,3 +210,16 @@ test('creating an order is blocked until master data has loaded', async ({
   await waitUntilSynced(page);
   await expect(page.getByTestId('new-order-felling')).toBeVisible();
 });
+
+test('a dispatcher replaces the forester of a harvested order', async ({ scenario, openApp }) => {
+  const { dispatcher, otherForester } = scenario.users;
+  const { orderId } = await scenario.createHarvestedOrder({ readyForPickup: false });
+  const page = await openApp(dispatcher);
+  await openOrder(page, 'Müllerschlag');
+
+  await chooseOrderAction(page, 'Edit order');
+  await pickOption(page, 'Forester', otherForester.name);
+  await pressButton(page, 'Save');
+
+  await expect.poll(async () => (await scenario.pullOrder(orderId)).order.foresterId).toBe(otherForester.id);
+});

@@ -49,13 +49,15 @@ function FellingOrderForm({ title, detail }: { title: string; detail: OrderDetai
     useFellingOrderForm(detail);
   const { control } = form;
   const lockedFields = FELLING_FIELD_NAMES.filter((name) => !editableFields.includes(name));
+  const canEditSite = editableFields.includes('locationId');
+  const canEditForester = editableFields.includes('foresterId');
 
   function formatFieldNames(names: readonly OrderFieldName[]): string {
     return names.map((name) => t(`common.orderField.${name}`)).join(', ');
   }
 
   function presetForester({ defaultForesterId }: SelectableLocation): void {
-    if (editableFields.includes('foresterId') && foresters.some(({ id }) => id === defaultForesterId)) {
+    if (canEditForester && foresters.some(({ id }) => id === defaultForesterId)) {
       form.setValue('foresterId', defaultForesterId, { shouldValidate: true });
     }
   }
@@ -101,19 +103,21 @@ function FellingOrderForm({ title, detail }: { title: string; detail: OrderDetai
           />
         }
       >
-        {editableFields.includes('locationId') && (
+        {(canEditSite || canEditForester) && (
           <Section title={t('felling.form.siteSection')}>
             <ContentCard>
-              <LocationField
-                control={control}
-                name="locationId"
-                label={t('common.orderField.locationId')}
-                kinds={SITE_KINDS}
-                newLocations={newLocations}
-                onAddLocation={addLocation}
-                onSelect={presetForester}
-              />
-              {editableFields.includes('foresterId') && (
+              {canEditSite && (
+                <LocationField
+                  control={control}
+                  name="locationId"
+                  label={t('common.orderField.locationId')}
+                  kinds={SITE_KINDS}
+                  newLocations={newLocations}
+                  onAddLocation={addLocation}
+                  onSelect={presetForester}
+                />
+              )}
+              {canEditForester && (
                 <SelectField
                   control={control}
                   name="foresterId"
