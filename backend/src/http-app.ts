@@ -2,13 +2,13 @@ import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import helmet from 'helmet';
-import { pinoHttp } from 'pino-http';
 import { authenticateCaller } from './auth/session-service';
-import { handleError } from './common/error-handler';
+import { createErrorHandler } from './common/error-handler';
 import { HubError } from './common/errors';
 import type { HubContext } from './common/hub-context';
 import { createJsonBodyReader } from './common/json-body';
-import { serialiseError, type Logger } from './common/logger';
+import type { Logger } from './common/logger';
+import { waitForBatchWindow } from './common/query-batching';
 import type { HubRoute } from './common/route';
 
 const CORS_PREFLIGHT_MAX_AGE_SECONDS = 7_200;
@@ -24,6 +24,7 @@ function createRouteHandler(context: HubContext, route: HubRoute): RequestHandle
   const readBody = hasJsonBody ? createJsonBodyReader(route.maxBodyBytes) : undefined;
 
   async function callRoute(request: Request, response: Response): Promise<unknown> {
+    if (route.isBackground) await waitForBatchWindow();
     if (route.isPublic) {
       await readBody?.(request, response);
       return route.handle({ context, request, response });
@@ -37,7 +38,7 @@ function createRouteHandler(context: HubContext, route: HubRoute): RequestHandle
 
   return async (request, response) => {
     response.set('Cache-Control', 'no-store');
-    const result = await callRoute(request, response);
+    const result = await context.runningRequests.trackHandler(callRoute(request, response));
     if (response.headersSent) return;
     if (result === undefined) response.status(204).end();
     else response.json(result);
@@ -46,25 +47,20 @@ function createRouteHandler(context: HubContext, route: HubRoute): RequestHandle
 
 /** Logs the route's pattern, and no URL, header or body: those can hold tokens and users' text. */
 function createRequestLogger(logger: Logger): RequestHandler {
-  const describeRequest = (request: Request, response: Response, durationMs: number): object => ({
-    method: request.method,
-    route: request.route?.path,
-    status: response.statusCode,
-    userId: response.locals.userId,
-    durationMs,
-  });
-  return pinoHttp<Request, Response>({
-    logger,
-    quietReqLogger: true,
-    quietResLogger: true,
-    wrapSerializers: false,
-    // pino-http binds the request to a child logger even when quiet, which would serialise all of it.
-    serializers: { err: serialiseError, req: () => undefined },
-    customSuccessObject: (request, response, { responseTime }) =>
-      describeRequest(request, response, responseTime),
-    customErrorObject: (request, response, _error, { responseTime }) =>
-      describeRequest(request, response, responseTime),
-  });
+  return (request, response, next) => {
+    const startTime = Date.now();
+    response.on('close', () => {
+      const fields = {
+        method: request.method,
+        route: request.route?.path,
+        status: response.statusCode,
+        userId: response.locals.userId,
+        durationMs: Date.now() - startTime,
+      };
+      logger.info(fields, response.writableEnded ? 'request completed' : 'request aborted');
+    });
+    next();
+  };
 }
 
 export function createHttpApp(context: HubContext, routes: HubRoute[]): Express {
@@ -89,6 +85,6 @@ export function createHttpApp(context: HubContext, routes: HubRoute[]): Express 
   app.use(() => {
     throw new HubError('notFound');
   });
-  app.use(handleError);
+  app.use(createErrorHandler(context.logger));
   return app;
 }

@@ -1,4 +1,6 @@
 import { sendSignInCodeJob } from './auth/sign-in-code-service';
+import type { JobContext } from './common/hub-context';
+import { startJobRunner, type JobRunner } from './common/job-runner';
 import type { JobDefinition } from './common/jobs';
 import { sendDocumentJob } from './documents/document-mail-service';
 import { postingExpiryJob, replyDeadlineJob } from './exchange/exchange-jobs';
@@ -8,7 +10,7 @@ import { bundleNotificationsJob } from './notifications/notification-service';
 import { cleanUpSyncJob } from './sync/sync-jobs';
 
 /** Every background job of the hub. */
-export const HUB_JOBS: JobDefinition[] = [
+const HUB_JOBS: JobDefinition[] = [
   sendMailJob,
   sendSignInCodeJob,
   sendDocumentJob,
@@ -18,3 +20,8 @@ export const HUB_JOBS: JobDefinition[] = [
   postingExpiryJob,
   cleanUpSyncJob,
 ];
+
+/** Runs the jobs on the calling thread. */
+export function startHubJobs(context: JobContext): JobRunner {
+  return startJobRunner(context, HUB_JOBS);
+}

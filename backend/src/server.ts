@@ -1,12 +1,9 @@
 import { readHubSettings } from './common/settings';
 import { runEntryPoint } from './entry-point';
+import { startJobThread } from './job-thread';
 import { startHub } from './start-hub';
 
 runEntryPoint(async () => {
-  const hub = await startHub(readHubSettings(process.env));
-  // graphile-worker can leave a rejection unhandled when its connection drops, which must not end the hub.
-  process.on('unhandledRejection', (error) =>
-    hub.context.logger.error({ err: error }, 'Unhandled rejection'),
-  );
+  const hub = await startHub(readHubSettings(process.env), startJobThread);
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void hub.stop());
 });

@@ -1,27 +1,20 @@
-import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { createTokenCodecs } from './auth/tokens';
-import { connectDatabase, REQUEST_PLANNER_OPTIONS } from './common/database';
 import { OperatorError } from './common/errors';
-import type { HubContext } from './common/hub-context';
-import { startJobRunner, type JobRunner } from './common/job-runner';
-import { createLogger } from './common/logger';
+import { closeJobContext, openJobContext, type HubContext, type JobContext } from './common/hub-context';
+import type { JobRunner } from './common/job-runner';
 import { migrateDatabase } from './common/migrate';
+import { RunningRequests } from './common/running-requests';
 import type { HubSettings } from './common/settings';
 import { ExchangeThrottle } from './exchange/exchange-throttle';
 import { createHttpApp } from './http-app';
-import { HUB_JOBS } from './jobs';
-import { createMailTransport } from './mail/mail-transport';
+import { closeServer, createHttpServer, startListening } from './http-server';
+import { startHubJobs } from './jobs';
 import { HUB_ROUTES } from './routes';
 import { ChangeListener } from './sync/change-listener';
+import { createPushQueue } from './sync/push-service';
 import { WakeUpQueue } from './sync/wake-up-queue';
-
-const SHUTDOWN_TIMEOUT_MS = 10_000;
-const IDLE_CHECK_INTERVAL_MS = 20;
-/** Longer than the 60 s of common proxies, which otherwise reuse a connection as the hub closes it. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface RunningHub {
   url: string;
@@ -40,58 +33,40 @@ async function prepareMediaDirectory(directory: string): Promise<void> {
   }
 }
 
-async function startListening(server: Server, { host, port }: HubSettings): Promise<void> {
-  try {
-    await once(server.listen(port, host), 'listening');
-  } catch (cause) {
-    throw new OperatorError(`Cannot listen on HOST ${host} and PORT ${port}. ${cause}`, { cause });
-  }
-}
-
-async function closeServer(server: Server): Promise<void> {
-  // `close` only ends the keep-alive connections that are idle at the time of the call.
-  const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
-  const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-  await new Promise((resolve) => server.close(resolve));
-  clearInterval(idleCheck);
-  clearTimeout(timeout);
-}
-
-/** Migrates the database, then starts the job runner and the HTTP server. */
-export async function startHub(settings: HubSettings): Promise<RunningHub> {
-  const logger = createLogger(settings.logLevel);
-  const database = connectDatabase(settings, { logger, plannerOptions: REQUEST_PLANNER_OPTIONS });
+/** Migrates the database, then starts the jobs and the HTTP server. */
+export async function startHub(
+  settings: HubSettings,
+  startJobs: (context: JobContext) => JobRunner = startHubJobs,
+): Promise<RunningHub> {
+  const jobContext = openJobContext(settings);
+  const { database, logger } = jobContext;
   const shutdown = new AbortController();
   const changeListener = new ChangeListener(settings.databaseUrl, logger);
   const context: HubContext = {
-    settings,
-    database,
-    logger,
+    ...jobContext,
     tokens: createTokenCodecs(settings.tokenSecret),
-    mailTransport: createMailTransport(settings),
+    runningRequests: new RunningRequests(),
     changeListener,
+    pushQueue: createPushQueue(jobContext),
     wakeUpQueue: new WakeUpQueue(),
     exchangeThrottle: new ExchangeThrottle(),
     shutdownSignal: shutdown.signal,
   };
-  const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createHttpApp(context, HUB_ROUTES),
-  );
+  const server = createHttpServer(createHttpApp(context, HUB_ROUTES));
   let jobRunner: JobRunner | undefined;
 
   async function releaseResources(): Promise<void> {
     shutdown.abort();
     await Promise.all([closeServer(server), jobRunner?.stop(), changeListener.stop()]);
-    context.mailTransport.close();
-    await database.destroy();
+    await context.runningRequests.waitUntilSettled();
+    await closeJobContext(context);
   }
 
   try {
     await prepareMediaDirectory(settings.mediaDirectory);
     await migrateDatabase(database, settings.databaseUrl);
     await changeListener.connect();
-    jobRunner = startJobRunner(context, HUB_JOBS);
+    jobRunner = startJobs(context);
     await startListening(server, settings);
   } catch (error) {
     await releaseResources();

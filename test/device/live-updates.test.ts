@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { EXCHANGE_TARGET } from '../support/change-builders';
+import { buildNote, EXCHANGE_TARGET } from '../support/change-builders';
 import type { TestDevice } from '../support/test-device';
 import { hub, recordRequests, scenario, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
 
@@ -27,6 +27,37 @@ test('an open app receives a new order by itself', async () => {
   const orderId = await scenario.createFellingOrder();
 
   await expect.poll(() => device.listOrderIds(), WAKE_UP_TIMEOUT).toEqual([orderId]);
+});
+
+test('a live update needs no request besides the long poll', async () => {
+  const device = await startDevice(scenario.users.forester, { isForeground: true });
+  const requests = recordRequests(device);
+  const orderId = await scenario.createFellingOrder();
+
+  await expect.poll(() => device.listOrderIds(), WAKE_UP_TIMEOUT).toEqual([orderId]);
+  expect(requests.map(({ url }) => url)).not.toContain('/sync');
+});
+
+test("a long poll's page that arrives after a later sync does not undo it", async () => {
+  const orderId = await scenario.createFellingOrder();
+  const client = await scenario.getSession(scenario.users.client);
+  const device = await startDevice(scenario.users.forester);
+  let pollCount = 0;
+  device.interceptRequest = async (request, sendToHub) => {
+    if (request.url !== '/changes') return sendToHub(request);
+    // The second poll would bring the newer state again.
+    if (++pollCount > 1) return new Promise(() => undefined);
+    await client.applyChanges([buildNote(orderId)]);
+    const outdatedResponse = await sendToHub(request);
+    await client.applyChanges([buildNote(orderId)]);
+    await device.syncNow();
+    return outdatedResponse;
+  };
+
+  device.foregroundState.setValue(true);
+  await vi.waitUntil(() => pollCount > 1, WAKE_UP_TIMEOUT);
+
+  expect((await device.services.queries.loadOrderDetail(orderId))?.aggregate.notes).toHaveLength(2);
 });
 
 test('the app syncs when it returns to the foreground', async () => {

@@ -33,13 +33,13 @@ const REQUEST: DocumentDraft = {
 
 function buildContent(draft: DocumentDraft, organisation = owner) {
   const order = { orgId: owner.id, number: 'T-00001', creatorId: data.users.client.id, foresterId: null };
-  return buildDraftContent(draft, order, {
-    listArticles: async () => Object.values(data.articles),
-    listLocations: async () => Object.values(data.locations),
-    listHauliers: async () => [],
-    listOrganisations: async () => [organisation],
-    listPeople: async () => [],
-  });
+  return buildDraftContent(draft, order, async () => ({
+    articles: Object.values(data.articles),
+    locations: Object.values(data.locations),
+    hauliers: [],
+    organisations: [organisation],
+    people: [],
+  }));
 }
 
 describe('master data checks', () => {

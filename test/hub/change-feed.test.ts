@@ -132,6 +132,25 @@ describe('a pull', () => {
     expect(pages.flatMap(listOrderIds).sort()).toEqual(orderIds.sort());
   });
 
+  test('from the beginning starts with the latest change', async ({ scenario, client, forester }) => {
+    const oldOrderId = await scenario.createFellingOrder();
+    await scenario.createFellingOrder();
+    await client.applyChanges([buildNote(oldOrderId)]);
+    expect(listOrderIds(await forester.fetchBody('/sync', { items: [], pageSize: 1 }))).toEqual([oldOrderId]);
+  });
+
+  test('from the beginning brings an order that changes between two pages', async ({
+    scenario,
+    client,
+    forester,
+  }) => {
+    const oldOrderId = await scenario.createFellingOrder();
+    await scenario.createFellingOrder();
+    forester.cursor = (await forester.fetchBody<SyncResponse>('/sync', { items: [], pageSize: 1 })).cursor;
+    await client.applyChanges([buildNote(oldOrderId)]);
+    expect((await forester.pullOrder(oldOrderId)).notes).toHaveLength(1);
+  });
+
   test('from the beginning names no order that was removed earlier', async ({
     scenario,
     dispatcher,

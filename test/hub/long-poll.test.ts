@@ -15,10 +15,10 @@ const test = createHubTest();
 async function openPolls(
   { url, context }: Pick<TestHub, 'url' | 'context'>,
   session: HubSession,
-  { pollCount = 1, ...stamps }: { pollCount?: number; exchangeStamp?: string } = {},
+  { pollCount = 1, ...parameters }: { pollCount?: number; exchangeStamp?: string; pageSize?: string } = {},
 ) {
   const { cursor, masterStamp } = await session.sync();
-  const path = `/changes?${new URLSearchParams({ cursor, masterStamp, ...stamps })}`;
+  const path = `/changes?${new URLSearchParams({ cursor, masterStamp, ...parameters })}`;
   let checkCount = 0;
   function countChecks({ rows }: { rows: unknown[] }, { sql }: { sql: string }) {
     if (sql.includes('from feed_counters')) checkCount += rows.length;
@@ -78,6 +78,40 @@ describe('a long poll returns', () => {
     const { answers } = await openPolls(secondHub, forester);
     await secondHub.stop();
     expect(await answers).toEqual([{ needsSync: false, hasExchangeChanged: false }]);
+  });
+});
+
+describe('a long poll with a page size', () => {
+  const WITH_PAGE = { pageSize: '10' };
+
+  test('brings the changed order', async ({ hub, scenario, forester }) => {
+    const { answers } = await openPolls(hub, forester, WITH_PAGE);
+    const orderId = await scenario.createFellingOrder();
+    expect(await answers).toMatchObject([{ page: { orders: [{ order: { id: orderId } }] } }]);
+  });
+
+  test('brings no page to a device that has synced since', async ({ scenario, forester }) => {
+    const { cursor } = await forester.sync();
+    await forester.pullOrder(await scenario.createFellingOrder());
+    const answer = await forester.fetchBody(`/changes?${new URLSearchParams({ cursor, ...WITH_PAGE })}`);
+    expect(answer).toEqual({ needsSync: true, hasExchangeChanged: false });
+  });
+
+  test('is refused if its session ended while it waited', async ({ hub, scenario, forester }) => {
+    const { answers } = await openPolls(hub, forester, WITH_PAGE);
+    await forester.sendRequest('/auth/logout', { refreshToken: forester.refreshToken });
+    await scenario.createFellingOrder();
+    expect(await answers).toMatchObject([{ code: 'unauthenticated' }]);
+  });
+
+  test('brings no order of a role that ended while it waited', async ({ hub, scenario, driverA }) => {
+    const { answers } = await openPolls(hub, driverA, WITH_PAGE);
+    await hub
+      .database('users')
+      .where('id', driverA.user.id)
+      .update({ roles: ['client'] });
+    await scenario.createTransport();
+    expect(await answers).toMatchObject([{ page: { reset: 'accessChanged', orders: [] } }]);
   });
 });
 

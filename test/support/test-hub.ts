@@ -69,7 +69,8 @@ export async function startTestHub(overrides: Environment = {}) {
 
 export type TestHub = Awaited<ReturnType<typeof startTestHub>>;
 
-const SOURCE_ENTRY_ARGUMENTS = ['--import', 'tsx', 'backend/src/server.ts'];
+/** Unlike `--import tsx`, this also applies to the hub's job thread. */
+const SOURCE_ENTRY_ARGUMENTS = ['--require', 'tsx/cjs', 'backend/src/server.ts'];
 
 /** Starts a hub as a child process. Several can share one `environment`. */
 export async function startHubProcess(environment: Environment, nodeArguments = SOURCE_ENTRY_ARGUMENTS) {

@@ -16,7 +16,7 @@ function calculateSessionExpiry(): Date {
   return addDays(new Date(), SESSION_LIFETIME_DAYS);
 }
 
-async function loadCaller(database: Database, sessionId: string): Promise<Caller> {
+export async function loadCaller(database: Database, sessionId: string): Promise<Caller> {
   const session = await findSession(database, sessionId);
   if (session && !session.isAccountActive) throw new HubError('accountDeactivated');
   if (!session || session.isExpired) throw new HubError('unauthenticated');

@@ -18,6 +18,8 @@ export type TokenCodecs = Record<TokenKind, TokenCodec>;
 
 const ALGORITHM = 'HS256';
 const ACCESS_TOKEN_LIFETIME = '1h';
+/** Only the signature check is cached. The expiry and the session are checked on each request. */
+const VERIFIED_TOKEN_CACHE_SIZE = 5_000;
 
 function createTokenCodec(key: string, kind: TokenKind, expiresIn?: string): TokenCodec {
   const verifyToken = createVerifier({
@@ -25,6 +27,7 @@ function createTokenCodec(key: string, kind: TokenKind, expiresIn?: string): Tok
     algorithms: [ALGORITHM],
     allowedAud: kind,
     requiredClaims: ['aud'],
+    cache: VERIFIED_TOKEN_CACHE_SIZE,
   });
   return {
     sign: createSigner({ key, algorithm: ALGORITHM, aud: kind, expiresIn, noTimestamp: true }),

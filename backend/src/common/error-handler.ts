@@ -1,7 +1,8 @@
 import { RejectionError, type ErrorResponse } from '@stammweg/domain';
-import type { NextFunction, Request, Response } from 'express';
+import type { ErrorRequestHandler } from 'express';
 import { isTransientDatabaseError } from './database';
 import { HubError } from './errors';
+import type { Logger } from './logger';
 
 /** The errors that Express and its body parser raise for a malformed request. */
 interface HttpClientError extends Error {
@@ -36,18 +37,25 @@ function convertError(error: unknown): HubError {
   return new HubError(isTransientDatabaseError(error) ? 'unavailable' : 'internalError');
 }
 
-/** Express recognises an error handler by its four parameters. */
-export function handleError(error: unknown, request: Request, response: Response, _next: NextFunction): void {
-  const { status, code, message, field, retryAfterSeconds } = convertError(error);
-  if (status >= 500) request.log.error({ err: error }, 'Request failed');
-  if (response.headersSent) {
-    response.destroy();
-    return;
-  }
-  if (status === 401) response.set('WWW-Authenticate', 'Bearer');
-  if (retryAfterSeconds !== undefined) response.set('Retry-After', String(retryAfterSeconds));
-  response
-    .status(status)
-    .type('json')
-    .json({ code, message, field } satisfies ErrorResponse);
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  // Express recognises an error handler by its four parameters.
+  return (error: unknown, request, response, _next) => {
+    const { status, code, message, field, retryAfterSeconds } = convertError(error);
+    if (status >= 500) {
+      logger.error(
+        { err: error, route: request.route?.path, userId: response.locals.userId },
+        'Request failed',
+      );
+    }
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    if (status === 401) response.set('WWW-Authenticate', 'Bearer');
+    if (retryAfterSeconds !== undefined) response.set('Retry-After', String(retryAfterSeconds));
+    response
+      .status(status)
+      .type('json')
+      .json({ code, message, field } satisfies ErrorResponse);
+  };
 }

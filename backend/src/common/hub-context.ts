@@ -1,20 +1,30 @@
+import type { SyncItemResult } from '@stammweg/domain';
 import type { TokenCodecs } from '../auth/tokens';
 import type { ExchangeThrottle } from '../exchange/exchange-throttle';
-import type { MailTransport } from '../mail/mail-transport';
+import { createMailTransport, type MailTransport } from '../mail/mail-transport';
 import type { ChangeListener } from '../sync/change-listener';
+import type { PushQueue } from '../sync/push-queue';
+import type { Push } from '../sync/push-write-service';
 import type { WakeUpQueue } from '../sync/wake-up-queue';
-import type { Database } from './database';
-import type { Logger } from './logger';
+import { connectDatabase, REQUEST_PLANNER_OPTIONS, type Database } from './database';
+import { createLogger, type Logger } from './logger';
+import type { RunningRequests } from './running-requests';
 import type { CommandSettings, HubSettings } from './settings';
 
-/** The resources of one hub process, passed to every route and job. */
-export interface HubContext {
+/** The resources of one thread of a hub process, passed to every job. */
+export interface JobContext {
   settings: HubSettings;
   database: Database;
   logger: Logger;
-  tokens: TokenCodecs;
   mailTransport: MailTransport;
+}
+
+/** The resources of the thread that serves requests, passed to every route. */
+export interface HubContext extends JobContext {
+  tokens: TokenCodecs;
+  runningRequests: RunningRequests;
   changeListener: ChangeListener;
+  pushQueue: PushQueue<Push, SyncItemResult[]>;
   wakeUpQueue: WakeUpQueue;
   exchangeThrottle: ExchangeThrottle;
   /** Aborted when shutdown begins, so that long polls return. */
@@ -25,4 +35,15 @@ export interface HubContext {
 export interface CommandContext {
   settings: CommandSettings;
   database: Database;
+}
+
+export function openJobContext(settings: HubSettings): JobContext {
+  const logger = createLogger(settings.logLevel);
+  const database = connectDatabase(settings, { logger, plannerOptions: REQUEST_PLANNER_OPTIONS });
+  return { settings, database, logger, mailTransport: createMailTransport(settings) };
+}
+
+export async function closeJobContext({ database, mailTransport }: JobContext): Promise<void> {
+  mailTransport.close();
+  await database.destroy();
 }

@@ -10,11 +10,11 @@ import {
 } from 'graphile-worker';
 import pg from 'pg';
 import { buildConnectionConfig } from './database';
-import type { HubContext } from './hub-context';
+import type { JobContext } from './hub-context';
 import { unlockWorkerPools } from './job-repository';
 import type { JobDefinition } from './jobs';
 
-const JOB_CONCURRENCY = 3;
+export const JOB_CONCURRENCY = 3;
 const RESTART_DELAY_MS = 1_000;
 
 /** graphile-worker's own messages quote error texts, so failures are logged from its events instead. */
@@ -45,7 +45,7 @@ function waitBeforeRestart(): Promise<void> {
   return delay(RESTART_DELAY_MS, undefined, { ref: false });
 }
 
-function buildRunnerOptions(context: HubContext, jobs: JobDefinition[]): RunnerOptions {
+function buildRunnerOptions(context: JobContext, jobs: JobDefinition[]): RunnerOptions {
   return {
     logger: SILENT_LOGGER,
     concurrency: JOB_CONCURRENCY,
@@ -65,7 +65,7 @@ function buildRunnerOptions(context: HubContext, jobs: JobDefinition[]): RunnerO
  * Runs `jobs` until `stop` is called. After a database failure it replaces the workers and unlocks their
  * jobs: graphile-worker may have stopped, or cached the error of its first query and so never fetch again.
  */
-export function startJobRunner(context: HubContext, jobs: JobDefinition[]): JobRunner {
+export function startJobRunner(context: JobContext, jobs: JobDefinition[]): JobRunner {
   const { database, logger, settings } = context;
   const pgPool = createQueuePool(settings.databaseUrl);
   const stopRequest = new AbortController();

@@ -1,5 +1,5 @@
 import { queryRows, type Database } from './database';
-import type { HubContext } from './hub-context';
+import type { JobContext } from './hub-context';
 
 /** A job can run more than once, and is retried with exponential backoff when `run` throws. */
 export interface JobDefinition<Payload = unknown> {
@@ -8,7 +8,7 @@ export interface JobDefinition<Payload = unknown> {
   schedule?: string;
   /** Defaults to 25, which spans about four days. */
   maxAttempts?: number;
-  run(context: HubContext, payload: Payload): Promise<void>;
+  run(context: JobContext, payload: Payload): Promise<void>;
 }
 
 interface JobRequest<Payload> {

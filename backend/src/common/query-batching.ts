@@ -1,8 +1,18 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import type { Database } from './database';
 
 /** A full page of orders becomes four queries, which PostgreSQL answers in parallel. */
 const MAX_BATCH_SIZE = 250;
+const BATCH_WINDOW_MS = 40;
+
+let batchWindowEnd: Promise<void> | undefined;
+
+/** Resolves for all callers of one window in the same turn of the event loop, so that they share queries. */
+export function waitForBatchWindow(): Promise<void> {
+  batchWindowEnd ??= delay(BATCH_WINDOW_MS).then(() => (batchWindowEnd = undefined));
+  return batchWindowEnd;
+}
 
 /**
  * Returns a query for one key. Its calls within one turn of the event loop share one call of `queryAll`,

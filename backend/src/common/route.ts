@@ -20,6 +20,8 @@ interface RouteBase {
   maxBodyBytes?: number;
   /** The handler reads the body itself. */
   isMultipart?: boolean;
+  /** No user waits for it, so it starts with the others of its batch window and shares their queries. */
+  isBackground?: boolean;
 }
 
 interface PublicRoute extends RouteBase {

@@ -9,10 +9,11 @@ import {
 } from '@stammweg/domain/eldat';
 import type { Transaction } from '../common/database';
 import { enqueueJobs } from '../common/jobs';
+import type { StatementBatch } from '../common/statement-batch';
 import { MAX_MAIL_ATTEMPTS } from '../mail/mail-service';
 import type { OrderWrite } from '../orders/order-write';
-import { saveChildren } from '../orders/order-write-repository';
-import { createMasterSource, insertDocuments, type NewDocument } from './document-repository';
+import { addChildStatements, toWritableTable } from '../orders/order-write-repository';
+import { addDocumentInserts, createMasterSource, type NewDocument } from './document-repository';
 import { TRANSMISSIONS_TABLE } from './document-tables';
 
 /** Declared here, because the job itself writes orders and so depends on this module. */
@@ -22,6 +23,16 @@ export interface SendDocumentPayload {
   orderId: string;
   transmissionId: string;
 }
+
+interface DocumentScope {
+  transaction: Transaction;
+  statements: StatementBatch;
+}
+
+const WRITABLE_TRANSMISSIONS_TABLE = toWritableTable({
+  ...TRANSMISSIONS_TABLE,
+  listRows: ({ transmissions }) => transmissions,
+});
 
 function listNewTransmissions({ before, after }: OrderWrite): SendDocumentPayload[] {
   return after.transmissions
@@ -42,9 +53,9 @@ function listStates({ before, after }: OrderWrite, orders: OrderWorkingSet): Ord
   return [{ ...after, order: { ...after.order, updatedAt: new Date().toISOString() } }];
 }
 
-/** Stores the revisions that `writes` call for, and returns the writes with them. */
+/** Adds the revisions that `writes` call for to `statements`, and returns the writes with them. */
 async function issueDocuments(
-  transaction: Transaction,
+  { transaction, statements }: DocumentScope,
   writes: readonly OrderWrite[],
   orders: OrderWorkingSet,
 ): Promise<OrderWrite[]> {
@@ -74,22 +85,18 @@ async function issueDocuments(
     });
     return { ...write, after: attachRevisions(write.after, issued) };
   });
-  await insertDocuments(transaction, documents);
+  addDocumentInserts(statements, documents);
   return completedWrites;
 }
 
 /** Makes the documents that follow from `writes`, and queues the mail for those that users send on. */
 export async function processDocuments(
-  transaction: Transaction,
+  { transaction, statements }: DocumentScope,
   writes: readonly OrderWrite[],
   orders: OrderWorkingSet,
 ): Promise<void> {
-  const completedWrites = await issueDocuments(transaction, writes, orders);
-  await saveChildren(
-    transaction,
-    { ...TRANSMISSIONS_TABLE, listRows: ({ transmissions }) => transmissions },
-    completedWrites,
-  );
+  const completedWrites = await issueDocuments({ transaction, statements }, writes, orders);
+  await addChildStatements(statements, WRITABLE_TRANSMISSIONS_TABLE, completedWrites);
   const jobRequests = writes.flatMap(listNewTransmissions).map((payload) => ({ payload }));
   await enqueueJobs(transaction, SEND_DOCUMENT_JOB, jobRequests);
 }

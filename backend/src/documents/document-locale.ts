@@ -1,7 +1,8 @@
 import { tz } from '@date-fns/tz';
 import type { Language, Unit } from '@stammweg/domain';
 import type { DocumentLocale } from '@stammweg/domain/eldat';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 const FORMATS: Record<Language, { dayPattern: string; east: string; units: Record<Unit, string> }> = {
   en: { dayPattern: 'd MMM yyyy', east: 'E', units: { fm: 'fm', rm: 'rm', srm: 'srm', t: 't', pcs: 'pcs' } },

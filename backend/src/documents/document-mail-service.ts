@@ -1,7 +1,7 @@
 import type { DocumentTransmission } from '@stammweg/domain';
 import { describeDocument, DOCUMENT_STATUS_NAMES, replaceTransactionId } from '@stammweg/domain/eldat';
 import { z } from 'zod';
-import type { HubContext } from '../common/hub-context';
+import type { JobContext } from '../common/hub-context';
 import type { JobDefinition } from '../common/jobs';
 import { sendMail, type MailMessage } from '../mail/mail-service';
 import { updateOrders } from '../orders/order-write-service';
@@ -61,7 +61,7 @@ async function composeDocumentMail(
   };
 }
 
-async function deliverMail(context: HubContext, message: MailMessage): Promise<TransmissionOutcome> {
+async function deliverMail(context: JobContext, message: MailMessage): Promise<TransmissionOutcome> {
   try {
     await sendMail(context, message);
     return { status: 'sent', sentAt: new Date().toISOString() };
@@ -72,7 +72,7 @@ async function deliverMail(context: HubContext, message: MailMessage): Promise<T
 }
 
 async function sendDocument(
-  context: HubContext,
+  context: JobContext,
   { orderId, transmissionId }: SendDocumentPayload,
 ): Promise<void> {
   const { database, settings } = context;

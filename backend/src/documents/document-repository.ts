@@ -1,8 +1,8 @@
-import type { Article, DocumentRevision, DocumentStatus, DocumentTransmission } from '@stammweg/domain';
+import type { DocumentRevision, DocumentStatus, DocumentTransmission } from '@stammweg/domain';
 import type { DocumentContent, DocumentMasterSource } from '@stammweg/domain/eldat';
 import type { Knex } from 'knex';
-import type { Database, Transaction } from '../common/database';
-import { executeForRows } from '../orders/order-write-repository';
+import type { Database } from '../common/database';
+import type { StatementBatch } from '../common/statement-batch';
 import { buildInsert } from '../orders/record-sql';
 import { loadReferencedRecords } from '../orders/reference-repository';
 import { REVISIONS_TABLE } from './document-tables';
@@ -46,24 +46,23 @@ const INSERT_FILES = buildInsert('document_files', {
 });
 
 export function createMasterSource(database: Database): DocumentMasterSource {
-  return {
-    listArticles: (codes) => database<Article>('articles').whereIn('code', codes),
-    listLocations: async (ids) => (await loadReferencedRecords(database, { locations: ids })).locations,
-    listHauliers: async (ids) => (await loadReferencedRecords(database, { hauliers: ids })).hauliers,
-    listOrganisations: async (ids) =>
-      (await loadReferencedRecords(database, { organisations: ids })).organisations,
-    listPeople: async (ids) => (await loadReferencedRecords(database, { users: ids })).users,
+  return async (keys) => {
+    const { users, ...records } = await loadReferencedRecords(database, {
+      articles: keys.articleCodes,
+      locations: keys.locationIds,
+      hauliers: keys.haulierIds,
+      organisations: keys.orgIds,
+      users: keys.userIds,
+    });
+    return { ...records, people: users };
   };
 }
 
-export async function insertDocuments(
-  transaction: Transaction,
-  documents: readonly NewDocument[],
-): Promise<void> {
+export function addDocumentInserts(statements: StatementBatch, documents: readonly NewDocument[]): void {
   const revisions = documents.map(({ content, eldatText, ...revision }) => revision);
   const files = documents.map(({ changes, ...file }) => file);
-  await executeForRows(transaction, INSERT_REVISIONS, revisions);
-  await executeForRows(transaction, INSERT_FILES, files);
+  statements.addStatement(INSERT_REVISIONS, revisions);
+  statements.addStatement(INSERT_FILES, files);
 }
 
 function selectDocuments(database: Database): Knex.QueryBuilder {

@@ -2,7 +2,7 @@ import { uuidSchema, type ClaimResponse } from '@stammweg/domain';
 import { z } from 'zod';
 import { parseInput } from '../common/errors';
 import type { HubRoute } from '../common/route';
-import { claimPosting, listPostings } from './exchange-service';
+import { claimPosting, loadExchangeJson } from './exchange-service';
 
 const parametersSchema = z.object({ id: uuidSchema });
 
@@ -10,7 +10,10 @@ export const exchangeRoutes: HubRoute[] = [
   {
     method: 'get',
     path: '/exchange',
-    handle: ({ context, caller }) => listPostings(context.database, caller.user),
+    async handle({ context, caller, response }) {
+      const json = await loadExchangeJson(context.database, caller.user);
+      response.type('json').send(json);
+    },
   },
   {
     method: 'post',

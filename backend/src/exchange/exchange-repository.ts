@@ -1,11 +1,5 @@
 import type { Posting } from '@stammweg/domain';
 import { queryRows, type Database } from '../common/database';
-import { EXCHANGE_CHANNEL } from '../sync/feed-channels';
-
-export async function readExchangeStamp(database: Database): Promise<string> {
-  const counter = await database('feedCounters').where('channel', EXCHANGE_CHANNEL).first('position');
-  return String(counter?.position ?? 0);
-}
 
 export function listPostedOrders(database: Database): Promise<Posting[]> {
   return queryRows(

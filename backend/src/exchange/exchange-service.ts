@@ -5,40 +5,47 @@ import {
   decideClaim,
   type Actor,
   type ExchangeResponse,
-  type Posting,
 } from '@stammweg/domain';
 import type { Database } from '../common/database';
 import { HubError } from '../common/errors';
 import type { HubContext } from '../common/hub-context';
 import { createWriteMetadata, writeOrders } from '../orders/order-write-service';
 import { loadReferencedRecords } from '../orders/reference-repository';
-import { listPostedOrders, readExchangeStamp } from './exchange-repository';
+import { EXCHANGE_CHANNEL } from '../sync/feed-channels';
+import { readSyncStatus } from '../sync/stream-repository';
+import { listPostedOrders } from './exchange-repository';
 
 /** All hauliers get the same list, and every change to it advances the stamp. */
-const latestExchanges = new WeakMap<Database, { stamp: string; postings: Promise<Posting[]> }>();
+const latestExchanges = new WeakMap<Database, { stamp: string; json: Promise<Buffer> }>();
 
 async function assertActiveHaulier(database: Database, actor: Actor): Promise<void> {
   const { hauliers } = await loadReferencedRecords(database, { hauliers: [actor.haulierId] });
   if (!canUseExchange(actor) || !hauliers[0]?.active) throw new HubError('notPermitted');
 }
 
-function loadPostingsOnce(database: Database, stamp: string): Promise<Posting[]> {
-  const latestExchange = latestExchanges.get(database);
-  if (latestExchange?.stamp === stamp) return latestExchange.postings;
-
-  const postings = listPostedOrders(database).then((orders) =>
-    orders.map((order) => buildPosting(order, order.location)),
-  );
-  latestExchanges.set(database, { stamp, postings });
-  postings.catch(() => latestExchanges.delete(database));
-  return postings;
+async function encodeExchange(database: Database, stamp: string): Promise<Buffer> {
+  const orders = await listPostedOrders(database);
+  const postings = orders.map((order) => buildPosting(order, order.location));
+  return Buffer.from(JSON.stringify({ stamp, postings } satisfies ExchangeResponse));
 }
 
-export async function listPostings(database: Database, actor: Actor): Promise<ExchangeResponse> {
+/** Returns an `ExchangeResponse` as JSON, which is read and encoded once per change. */
+export async function loadExchangeJson(database: Database, actor: Actor): Promise<Buffer> {
   await assertActiveHaulier(database, actor);
   // Read first: a stamp older than the list only causes one more refresh.
-  const stamp = await readExchangeStamp(database);
-  return { stamp, postings: await loadPostingsOnce(database, stamp) };
+  const { counters } = await readSyncStatus(database, {
+    streamId: null,
+    orgId: actor.orgId,
+    channels: [EXCHANGE_CHANNEL],
+  });
+  const stamp = String(counters[EXCHANGE_CHANNEL] ?? 0);
+  const latestExchange = latestExchanges.get(database);
+  if (latestExchange?.stamp === stamp) return latestExchange.json;
+
+  const json = encodeExchange(database, stamp);
+  latestExchanges.set(database, { stamp, json });
+  json.catch(() => latestExchanges.delete(database));
+  return json;
 }
 
 export async function claimPosting(

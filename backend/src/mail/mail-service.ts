@@ -1,5 +1,5 @@
 import type { Database } from '../common/database';
-import type { HubContext } from '../common/hub-context';
+import type { JobContext } from '../common/hub-context';
 import { deleteJobs, listJobIdsWithFlag } from '../common/job-repository';
 import { enqueueJobs, type JobDefinition } from '../common/jobs';
 
@@ -24,7 +24,7 @@ export interface MailMessage {
 export const MAX_MAIL_ATTEMPTS = 125;
 
 /** Sends at once, so only a job may call it. */
-export async function sendMail({ mailTransport }: HubContext, message: MailMessage): Promise<void> {
+export async function sendMail({ mailTransport }: JobContext, message: MailMessage): Promise<void> {
   await mailTransport.sendMail(message);
 }
 

@@ -1,5 +1,6 @@
 import type { Order, OrderChild, OrderLookup } from '@stammweg/domain';
-import { queryRows, toSnakeCase, type Transaction } from '../common/database';
+import { toSnakeCase } from '../common/database';
+import type { StatementBatch } from '../common/statement-batch';
 import { CHILD_TABLES, ORDER_COLUMNS, type ChildTable } from './order-tables';
 import type { OrderWrite } from './order-write';
 import { buildInputRelation, buildInsert } from './record-sql';
@@ -28,14 +29,21 @@ function buildChildDelete({ name }: ChildTable): string {
     where child.order_id = input."orderId" and child.id = input.id`;
 }
 
-export async function executeForRows(transaction: Transaction, sql: string, rows: object[]): Promise<void> {
-  if (rows.length > 0) await queryRows(transaction, sql, { rows: JSON.stringify(rows) });
+interface WritableChildTable extends ChildTable {
+  upsertSql: string;
+  deleteSql: string;
 }
 
+export function toWritableTable(table: ChildTable): WritableChildTable {
+  return { ...table, upsertSql: buildChildUpsert(table), deleteSql: buildChildDelete(table) };
+}
+
+const WRITABLE_CHILD_TABLES = Object.values(CHILD_TABLES).map(toWritableTable);
+
 /** Unchanged children keep their identity in the rules, so comparing references finds the changes. */
-export async function saveChildren(
-  transaction: Transaction,
-  table: ChildTable,
+export async function addChildStatements(
+  statements: StatementBatch,
+  table: WritableChildTable,
   writes: readonly OrderWrite[],
 ): Promise<void> {
   const changedRows: (OrderChild & { sortIndex: number })[] = [];
@@ -53,9 +61,12 @@ export async function saveChildren(
       if (row !== previousRows[sortIndex]) changedRows.push({ ...row, sortIndex });
     });
   }
-  if (removedRows.length === 0 && changedRows.length === 0) return;
-  await executeForRows(transaction, buildChildDelete(table), removedRows);
-  await executeForRows(transaction, buildChildUpsert(table), changedRows);
+  if (removedRows.length > 0) {
+    // A new row may take over a unique key from a removed one.
+    statements.addStatement(table.deleteSql, removedRows);
+    await statements.executeStatements();
+  }
+  statements.addStatement(table.upsertSql, changedRows);
 }
 
 function findFamilyId(order: Order, orders: OrderLookup): string {
@@ -64,9 +75,9 @@ function findFamilyId(order: Order, orders: OrderLookup): string {
   return ancestor ? findFamilyId(ancestor.order, orders) : order.id;
 }
 
-/** Stores `writes` with at most two statements per table. `orders` holds the families of the new orders. */
-export async function saveOrders(
-  transaction: Transaction,
+/** Adds at most two statements per table to store `writes`. `orders` holds the families of the new orders. */
+export async function addOrderStatements(
+  statements: StatementBatch,
   writes: readonly OrderWrite[],
   orders: OrderLookup,
 ): Promise<void> {
@@ -77,8 +88,9 @@ export async function saveOrders(
     .filter(({ before }) => !before)
     .map(({ after }) => ({ ...after.order, familyId: findFamilyId(after.order, orders) }));
 
-  // Updates come first, because a split moves the unique delivery number from the parent to a new child.
-  await executeForRows(transaction, UPDATE_ORDERS, updatedOrders);
-  await executeForRows(transaction, INSERT_ORDERS, newOrders);
-  for (const table of Object.values(CHILD_TABLES)) await saveChildren(transaction, table, writes);
+  statements.addStatement(UPDATE_ORDERS, updatedOrders);
+  // A split moves the unique delivery number from the parent to a new child.
+  if (updatedOrders.length > 0 && newOrders.length > 0) await statements.executeStatements();
+  statements.addStatement(INSERT_ORDERS, newOrders);
+  for (const table of WRITABLE_CHILD_TABLES) await addChildStatements(statements, table, writes);
 }

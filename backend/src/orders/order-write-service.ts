@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { OrderWorkingSet, type EventOrigin, type OrderAggregate } from '@stammweg/domain';
 import type { Transaction } from '../common/database';
 import type { CommandSettings } from '../common/settings';
+import { StatementBatch } from '../common/statement-batch';
 import { processDocuments } from '../documents/document-issue-service';
 import { scheduleExchangeJobs } from '../exchange/exchange-schedule';
 import { queueOrderNotifications } from '../notifications/notification-service';
@@ -9,7 +10,7 @@ import { publishToFeed } from '../sync/feed-repository';
 import { assignNumbers } from './order-number-service';
 import { lockLocationsAndListOpenOrderIds, lockOrderFamilies } from './order-repository';
 import type { OrderWrite } from './order-write';
-import { saveOrders } from './order-write-repository';
+import { addOrderStatements } from './order-write-repository';
 
 export interface WriteScope {
   transaction: Transaction;
@@ -24,24 +25,26 @@ function listWrites(loadedOrders: OrderAggregate[], orders: OrderWorkingSet): Or
 /**
  * The only way to write an order. Locks and loads the families of `orderIds`, runs `decide`, and stores and
  * publishes the orders that it passed to `putOrder`. Call it once per transaction, shortly before the commit.
+ * The statements that `decide` adds are executed with those of the orders.
  *
  * Lock order: the user's receipts, the master clock, locations, order families, feed counters.
  */
 export async function writeOrders<Result>(
   { transaction, settings }: WriteScope,
   orderIds: readonly string[],
-  decide: (orders: OrderWorkingSet) => Result | Promise<Result>,
+  decide: (orders: OrderWorkingSet, statements: StatementBatch) => Result | Promise<Result>,
 ): Promise<Result> {
   const loadedOrders = await lockOrderFamilies(transaction, orderIds);
   const orders = new OrderWorkingSet(loadedOrders);
-  const result = await decide(orders);
+  const statements = new StatementBatch(transaction);
+  const result = await decide(orders, statements);
   await assignNumbers(transaction, orders);
   const writes = listWrites(loadedOrders, orders);
-  if (writes.length === 0) return result;
 
-  await saveOrders(transaction, writes, orders);
+  await addOrderStatements(statements, writes, orders);
   // Whatever follows from a write belongs here, so that it commits or rolls back with the write.
-  await processDocuments(transaction, writes, orders);
+  await processDocuments({ transaction, statements }, writes, orders);
+  await statements.executeStatements();
   await scheduleExchangeJobs(transaction, writes, settings.timeZone);
   await queueOrderNotifications(transaction, writes);
   await publishToFeed(transaction, writes);

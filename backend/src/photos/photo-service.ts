@@ -12,7 +12,7 @@ import type { Caller } from '../auth/caller';
 import { HubError } from '../common/errors';
 import type { HubContext } from '../common/hub-context';
 import { listVisibleOrders } from '../orders/order-read-service';
-import { writeBatch } from '../sync/batch-service';
+import { writeBatches } from '../sync/batch-service';
 import { writeOnce } from '../sync/receipt-service';
 import { findRecentRestoreTime } from '../sync/restore-repository';
 import { assertValidJpeg } from './jpeg-validation';
@@ -46,8 +46,9 @@ export async function storePhoto(
   const content = { change, fileHash: createHash('sha256').update(jpeg).digest('hex') };
 
   return writeOnce(database, { userId: caller.user.id, id: change.photoId, content }, async (transaction) => {
-    const scope = { transaction, settings, restoredAt: await findRecentRestoreTime(transaction) };
-    return writeBatch(scope, caller, [change], async (batch, orders) => {
+    const request = { caller, changes: [change], restoredAt: await findRecentRestoreTime(transaction) };
+    const remotePath = buildPhotoPath(change.orderId, change.photoId);
+    await writeBatches({ transaction, settings }, [request], async ({ batch, orders }) => {
       // A missing order gets a positive version too, so that it is answered like an invisible one.
       const version = fields.version ?? orders.getOrder(change.orderId)?.order.version ?? 1;
       const metadata = { id: change.photoId, createdAt: change.takenAt, version };
@@ -55,10 +56,9 @@ export async function storePhoto(
       if (result.status === 'rejected') throw HubError.fromRejection(result.reason);
 
       await writePhotoFile(settings.mediaDirectory, change, jpeg);
-      const remotePath = buildPhotoPath(change.orderId, change.photoId);
       setRemotePath(orders, change, remotePath);
-      return { remotePath };
     });
+    return { remotePath };
   });
 }
 

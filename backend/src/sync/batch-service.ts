@@ -10,6 +10,7 @@ import {
 } from '@stammweg/domain';
 import type { Caller } from '../auth/caller';
 import type { Transaction } from '../common/database';
+import type { StatementBatch } from '../common/statement-batch';
 import { listUsableNumbers } from '../delivery-numbers/delivery-number-repository';
 import { lockMasterClock } from '../master/master-clock-repository';
 import { saveMasterData } from '../master/master-save-service';
@@ -18,10 +19,22 @@ import { writeOrders, type WriteScope } from '../orders/order-write-service';
 import { loadReferencedRecords, lockLocationKeys } from '../orders/reference-repository';
 import { listChangeReferences } from './change-references';
 
-interface BatchScope extends WriteScope {
+/** The changes of one user. */
+interface BatchRequest {
+  caller: Caller;
+  changes: readonly Change[];
   /** As `DecisionContext.restoredAt`. Omitted for a write that devices never resend. */
   restoredAt?: string;
 }
+
+interface OpenBatch {
+  batch: HubBatch;
+  orders: OrderWorkingSet;
+  statements: StatementBatch;
+}
+
+type RecordLookup = Omit<MasterLookup, keyof CallerLookup>;
+type CallerLookup = Pick<MasterLookup, 'isPartner' | 'canUseDeliveryNumber'>;
 
 function createGetter<Row>(rows: Row[], key: keyof Row): (value: string) => Row | undefined {
   const rowsByKey = new Map<unknown, Row>(rows.map((row) => [row[key], row]));
@@ -33,12 +46,11 @@ function listSplitOrderIds(changes: readonly Change[]): string[] {
   return changes.filter((change) => change.kind === 'splitOrder').map((change) => change.orderId);
 }
 
-async function loadMasterLookup(
+async function loadRecordLookup(
   transaction: Transaction,
-  caller: Caller,
   changes: readonly Change[],
   { locations, orders }: { locations: Location[]; orders: OrderWorkingSet },
-): Promise<MasterLookup> {
+): Promise<RecordLookup> {
   const inheritedHaulierIds = listSplitOrderIds(changes).map(
     (orderId) => orders.getOrder(orderId)?.order.haulierId ?? null,
   );
@@ -47,17 +59,21 @@ async function loadMasterLookup(
     foresters: listChangeReferences(changes, 'foresterIds'),
     hauliers: [...listChangeReferences(changes, 'haulierIds'), ...inheritedHaulierIds],
   });
-  const numbers = await listUsableNumbers(
-    transaction,
-    caller,
-    listChangeReferences(changes, 'deliveryNumbers'),
-  );
-  const getDeliveryNumber = createGetter(numbers, 'value');
   return {
     getArticle: createGetter(articles, 'code'),
     getLocation: createGetter(locations, 'id'),
     getHaulier: createGetter(hauliers, 'id'),
     getForester: createGetter(foresters, 'id'),
+  };
+}
+
+async function loadCallerLookup(
+  transaction: Transaction,
+  { caller, changes }: BatchRequest,
+): Promise<CallerLookup> {
+  const values = listChangeReferences(changes, 'deliveryNumbers');
+  const getDeliveryNumber = createGetter(await listUsableNumbers(transaction, caller, values), 'value');
+  return {
     isPartner: (orgId) => caller.partnerOrgIds.includes(orgId),
     canUseDeliveryNumber(value, usedAt) {
       const entry = getDeliveryNumber(value);
@@ -86,14 +102,14 @@ function republishAffectedOrders(orders: OrderWorkingSet, orderIds: string[], lo
   }
 }
 
-/** Locks and loads all that the caller's `changes` refer to, and stores what `decide` does with the batch. */
-export async function writeBatch<Result>(
-  scope: BatchScope,
-  caller: Caller,
-  changes: readonly Change[],
-  decide: (batch: HubBatch, orders: OrderWorkingSet) => Result | Promise<Result>,
-): Promise<Result> {
-  const { transaction, restoredAt } = scope;
+/** Locks and loads all that `requests` refer to, and stores what `decide` does with the batch of each. */
+export async function writeBatches<Request extends BatchRequest>(
+  scope: WriteScope,
+  requests: readonly Request[],
+  decide: (openBatch: OpenBatch, request: Request) => void | Promise<void>,
+): Promise<void> {
+  const { transaction } = scope;
+  const changes = requests.flatMap((request) => request.changes);
   const openOrderIds = await lockEditedLocations(transaction, changes);
   const locations = await lockLocationKeys(
     transaction,
@@ -101,15 +117,24 @@ export async function writeBatch<Result>(
     listSplitOrderIds(changes),
   );
 
-  return writeOrders(scope, [...changes.flatMap(listReferencedOrderIds), ...openOrderIds], async (orders) => {
-    const master = await loadMasterLookup(transaction, caller, changes, { locations, orders });
-    const now = new Date().toISOString();
-    const batch = new HubBatch({ actor: caller.user, master, orders, now, restoredAt });
-    const result = await decide(batch, orders);
+  const orderIds = [...changes.flatMap(listReferencedOrderIds), ...openOrderIds];
+  return writeOrders(scope, orderIds, async (orders, statements) => {
+    const records = await loadRecordLookup(transaction, changes, { locations, orders });
+    for (const request of requests) {
+      const { caller, restoredAt } = request;
+      const master = { ...records, ...(await loadCallerLookup(transaction, request)) };
+      const batch = new HubBatch({
+        actor: caller.user,
+        master,
+        orders,
+        now: new Date().toISOString(),
+        restoredAt,
+      });
+      await decide({ batch, orders, statements }, request);
 
-    const changedLocations = batch.listChangedLocations();
-    if (changedLocations.length > 0) await saveMasterData(transaction, { locations: changedLocations });
-    republishAffectedOrders(orders, openOrderIds, changedLocations);
-    return result;
+      const changedLocations = batch.listChangedLocations();
+      if (changedLocations.length > 0) await saveMasterData(transaction, { locations: changedLocations });
+      republishAffectedOrders(orders, openOrderIds, changedLocations);
+    }
   });
 }

@@ -1,10 +1,20 @@
 import { canUseExchange, LIMITS, type ChangesQuery, type ChangesResponse } from '@stammweg/domain';
 import type { Caller } from '../auth/caller';
+import { loadCaller } from '../auth/session-service';
 import type { Database } from '../common/database';
 import type { HubContext } from '../common/hub-context';
 import { decodeCursor, findResetReason } from './cursor';
 import { EXCHANGE_CHANNEL, listReaderChannels, MASTER_CHANNEL } from './feed-channels';
+import { hasPendingEntries } from './pull-service';
 import { readSyncStatus } from './stream-repository';
+import { synchroniseDevice } from './sync-service';
+
+interface DetectedChanges extends Omit<ChangesResponse, 'page'> {
+  /** False if the device has synced since it opened the poll, as it has after its own write. */
+  isCursorLatest: boolean;
+}
+
+const NO_CHANGES: DetectedChanges = { needsSync: false, hasExchangeChanged: false, isCursorLatest: true };
 
 function watchesExchange({ user }: Caller, query: ChangesQuery): boolean {
   return query.exchangeStamp !== undefined && canUseExchange(user);
@@ -14,32 +24,30 @@ async function detectChanges(
   database: Database,
   caller: Caller,
   query: ChangesQuery,
-): Promise<ChangesResponse> {
+): Promise<DetectedChanges> {
   const cursor = decodeCursor(query.cursor);
-  const channels = listReaderChannels(caller.user);
   const { counters, masterStamp, stream } = await readSyncStatus(database, {
     streamId: cursor.streamId,
     orgId: caller.user.orgId,
-    channels: [...channels, EXCHANGE_CHANNEL],
+    channels: [...listReaderChannels(caller.user), EXCHANGE_CHANNEL],
   });
-  const haveOrdersChanged = channels.some(
-    (channel, index) => (counters[channel] ?? 0) > (cursor.positions[index] ?? 0),
-  );
+  const haveOrdersChanged = hasPendingEntries(caller.user, cursor.progress, counters);
   const hasMasterChanged = query.masterStamp !== undefined && masterStamp > query.masterStamp;
   return {
     needsSync: haveOrdersChanged || hasMasterChanged || findResetReason(cursor, stream, caller) !== null,
     hasExchangeChanged:
       watchesExchange(caller, query) && String(counters[EXCHANGE_CHANNEL] ?? 0) !== query.exchangeStamp,
+    isCursorLatest: cursor.revision === stream?.revision,
   };
 }
 
 /** Returns at a change, the timeout, a disconnect or shutdown. Holds no database connection while it waits. */
-export async function waitForChanges(
+async function waitForChanges(
   { database, changeListener, wakeUpQueue, exchangeThrottle, shutdownSignal }: HubContext,
   caller: Caller,
   query: ChangesQuery,
   disconnected: Promise<void>,
-): Promise<ChangesResponse> {
+): Promise<DetectedChanges> {
   let hasEnded = false;
   let resume = (): void => undefined;
   let timeout: NodeJS.Timeout | undefined;
@@ -53,29 +61,53 @@ export async function waitForChanges(
     () => resume(),
   );
   let exchangeTimer: NodeJS.Timeout | undefined;
+  let wasQueued = false;
 
   try {
-    while (!hasEnded && !shutdownSignal.aborted) {
+    while (!shutdownSignal.aborted) {
       // Created before the query, so that a commit between the query and the wait is not missed.
       const resumed = new Promise<void>((resolve) => (resume = resolve));
-      const { needsSync, hasExchangeChanged } = await detectChanges(database, caller, query);
-      const exchangeDelayMs = hasExchangeChanged ? exchangeThrottle.reserveSlot(caller.sessionId) : null;
-      if (needsSync || exchangeDelayMs === 0) {
-        await Promise.race([wakeUpQueue.waitForRelease(), ended]);
-        return { needsSync, hasExchangeChanged: exchangeDelayMs === 0 };
-      }
-      if (exchangeDelayMs !== null) {
-        unsubscribeFromExchange();
-        clearTimeout(exchangeTimer);
-        exchangeTimer = setTimeout(() => resume(), exchangeDelayMs);
+      const changes = await detectChanges(database, caller, query);
+      // A poll that opens on pending changes queues too, or a busy device would overtake the waiting ones.
+      if (changes.needsSync && !wasQueued) resume();
+      else {
+        const delayMs = changes.hasExchangeChanged ? exchangeThrottle.reserveSlot(caller.sessionId) : null;
+        if (changes.needsSync || delayMs === 0) return { ...changes, hasExchangeChanged: delayMs === 0 };
+        if (delayMs !== null) {
+          unsubscribeFromExchange();
+          clearTimeout(exchangeTimer);
+          exchangeTimer = setTimeout(() => resume(), delayMs);
+        }
       }
       await Promise.race([resumed, ended]);
+      if (hasEnded || shutdownSignal.aborted) break;
+      await Promise.race([wakeUpQueue.waitForRelease(), ended]);
+      wasQueued = true;
     }
-    return { needsSync: false, hasExchangeChanged: false };
+    return NO_CHANGES;
   } finally {
     unsubscribe();
     unsubscribeFromExchange();
     clearTimeout(exchangeTimer);
     clearTimeout(timeout);
   }
+}
+
+/** Waits for a change, and adds the changed orders if the query asks for them and the device can use them. */
+export async function answerLongPoll(
+  context: HubContext,
+  caller: Caller,
+  query: ChangesQuery,
+  disconnected: Promise<void>,
+): Promise<ChangesResponse> {
+  const { cursor, pageSize } = query;
+  const { isCursorLatest, ...changes } = await waitForChanges(context, caller, query, disconnected);
+  if (pageSize === undefined || !changes.needsSync || !isCursorLatest) return changes;
+
+  // The session or a role may have ended while the poll waited.
+  const currentCaller = await loadCaller(context.database, caller.sessionId);
+  return {
+    ...changes,
+    page: await synchroniseDevice(context, currentCaller, { cursor, items: [], pageSize }),
+  };
 }

@@ -2,6 +2,7 @@ import { uuidSchema, type ResetReason } from '@stammweg/domain';
 import { z } from 'zod';
 import type { Caller } from '../auth/caller';
 import { HubError } from '../common/errors';
+import type { ChannelProgress } from './feed-repository';
 import { hashContent } from './receipt-repository';
 import type { SyncStream } from './stream-repository';
 
@@ -10,18 +11,29 @@ export interface Cursor {
   revision: number;
   /** A hash of all that decides what the user may see. */
   accessKey: string;
-  /** The last position pulled from each of `listReaderChannels`. */
-  positions: number[];
+  /** One element for each of `listReaderChannels`. */
+  progress: ChannelProgress[];
 }
 
 const counterSchema = z
   .string()
   .regex(/^\d{1,15}$/)
   .transform(Number);
-const cursorPartsSchema = z.tuple([uuidSchema, z.string(), counterSchema, counterSchema], counterSchema);
+const progressSchema = z
+  .string()
+  .regex(/^\d{1,15}(:\d{1,15})?$/)
+  .transform((text): ChannelProgress => {
+    const [position = 0, backlogPosition = 0] = text.split(':').map(Number);
+    return { position, backlogPosition };
+  });
+const cursorPartsSchema = z.tuple([uuidSchema, z.string(), counterSchema, progressSchema], progressSchema);
 
-export function encodeCursor({ streamId, accessKey, revision, positions }: Cursor): string {
-  return [streamId, accessKey, revision, ...positions].join('.');
+function encodeProgress({ position, backlogPosition }: ChannelProgress): string {
+  return backlogPosition > 0 ? `${position}:${backlogPosition}` : String(position);
+}
+
+export function encodeCursor({ streamId, accessKey, revision, progress }: Cursor): string {
+  return [streamId, accessKey, revision, ...progress.map(encodeProgress)].join('.');
 }
 
 export function decodeCursor(text: string): Cursor {
@@ -32,8 +44,8 @@ export function decodeCursor(text: string): Cursor {
       message: 'cursor: Expected a cursor that the hub issued',
     });
   }
-  const [streamId, accessKey, revision, ...positions] = parts;
-  return { streamId, accessKey, revision, positions };
+  const [streamId, accessKey, revision, ...progress] = parts;
+  return { streamId, accessKey, revision, progress };
 }
 
 export function buildAccessKey({ user, partnerOrgIds }: Caller): string {

@@ -1,4 +1,4 @@
-import { CHANGES_CHANNEL, queryRows, type Database, type Transaction } from '../common/database';
+import { CHANGES_CHANNEL, queryRows, type Transaction } from '../common/database';
 import { createBatchedQuery } from '../common/query-batching';
 import type { OrderWrite } from '../orders/order-write';
 import { EXCHANGE_CHANNEL, listOrderChannels } from './feed-channels';
@@ -17,6 +17,7 @@ export interface FeedEntry {
  * a counter stays locked until the commit, which makes a channel's positions visible in ascending order.
  */
 export async function publishToFeed(transaction: Transaction, writes: readonly OrderWrite[]): Promise<void> {
+  if (writes.length === 0) return;
   const entries = writes.flatMap(({ before, after: { order } }) => {
     const channels = new Set([
       ...(before ? listOrderChannels(before.order) : []),
@@ -46,41 +47,54 @@ export async function publishToFeed(transaction: Transaction, writes: readonly O
   );
 }
 
-export interface FeedRange {
+/** A device has pulled the entries above `backlogPosition`, up to and including `position`. */
+export interface ChannelProgress {
+  position: number;
+  /** Falls to 0 during a first pull, which reads backwards so that current work arrives first. */
+  backlogPosition: number;
+}
+
+interface PendingEntriesRequest extends ChannelProgress {
   channel: string;
-  afterPosition: number;
   /** Orders of this organisation are left out. */
   excludedOrgId: string | null;
+  /** Applies to `newEntries` and to `backlogEntries`. */
+  limit: number;
 }
 
-const RANGES = `rows from (json_to_recordset(:ranges) as (
-  channel text, "afterPosition" bigint, "excludedOrgId" text, "limit" integer
-)) with ordinality as ranges`;
+/** The entries of one channel that a device has not pulled, from one snapshot. */
+export interface PendingEntries {
+  counter: number;
+  /** Oldest first. */
+  newEntries: FeedEntry[];
+  /** Newest first. */
+  backlogEntries: FeedEntry[];
+  /** Includes those beyond the limit. */
+  entryCount: number;
+}
 
-const ENTRIES_IN_RANGE = `feed_entries
-  where channel = ranges.channel and position > "afterPosition" and owner_org_id is distinct from "excludedOrgId"`;
+const CHANNEL_ENTRIES = `feed_entries
+  where channel = requests.channel and owner_org_id is distinct from "excludedOrgId"`;
+const NEW_ENTRIES = `${CHANNEL_ENTRIES} and position > requests.position`;
+const BACKLOG_ENTRIES = `${CHANNEL_ENTRIES} and position <= "backlogPosition"`;
 
-export const listFeedEntries = createBatchedQuery<FeedRange & { limit: number }, FeedEntry[]>(
-  async (database, ranges) => {
-    const rows = await queryRows<{ entries: FeedEntry[] }>(
-      database,
-      `select (
-       select coalesce(json_agg(entry), '[]') from (
-         select channel, order_id as "orderId", position from ${ENTRIES_IN_RANGE} order by position limit "limit"
-       ) as entry
-     ) as entries
-     from ${RANGES} order by ordinality`,
-      { ranges: JSON.stringify(ranges) },
-    );
-    return rows.map(({ entries }) => entries);
-  },
+function buildEntriesSubquery(source: string, direction: 'asc' | 'desc'): string {
+  return `(select coalesce(json_agg(entry), '[]') from (
+    select channel, order_id as "orderId", position from ${source} order by position ${direction} limit "limit"
+  ) as entry)`;
+}
+
+const PENDING_ENTRIES_QUERY = `
+  select
+    coalesce((select position from feed_counters where channel = requests.channel), 0) as counter,
+    ${buildEntriesSubquery(NEW_ENTRIES, 'asc')} as "newEntries",
+    ${buildEntriesSubquery(BACKLOG_ENTRIES, 'desc')} as "backlogEntries",
+    (select count(*) from ${NEW_ENTRIES}) + (select count(*) from ${BACKLOG_ENTRIES}) as "entryCount"
+  from rows from (json_to_recordset(:requests) as (
+    channel text, position bigint, "backlogPosition" bigint, "excludedOrgId" text, "limit" integer
+  )) with ordinality as requests
+  order by ordinality`;
+
+export const readPendingEntries = createBatchedQuery<PendingEntriesRequest, PendingEntries>(
+  (database, requests) => queryRows(database, PENDING_ENTRIES_QUERY, { requests: JSON.stringify(requests) }),
 );
-
-export async function countFeedEntries(database: Database, range: FeedRange): Promise<number> {
-  const [row] = await queryRows<{ count: number }>(
-    database,
-    `select (select count(*) from ${ENTRIES_IN_RANGE}) from ${RANGES}`,
-    { ranges: JSON.stringify([range]) },
-  );
-  return row?.count ?? 0;
-}

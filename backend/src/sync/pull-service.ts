@@ -4,51 +4,93 @@ import { listVisibleOrders } from '../orders/order-read-service';
 import { loadOrderReferences } from '../orders/reference-service';
 import { listReaderChannels } from './feed-channels';
 import {
-  countFeedEntries,
-  listFeedEntries,
+  readPendingEntries,
+  type ChannelProgress,
   type FeedEntry,
   type FeedPositions,
-  type FeedRange,
+  type PendingEntries,
 } from './feed-repository';
 
 interface PullRequest {
-  /** As `Cursor.positions`; empty for a pull from the beginning. */
-  positions: number[];
-  counters: FeedPositions;
+  /** As `Cursor.progress`. */
+  progress: ChannelProgress[];
   initialPositions: FeedPositions;
   pageSize: number;
 }
 
-interface FeedPage {
+interface ChannelPage {
   entries: FeedEntry[];
-  positions: number[];
+  progress: ChannelProgress;
   remainingCount: number;
+}
+
+interface FeedPage extends Omit<ChannelPage, 'progress'> {
+  progress: ChannelProgress[];
 }
 
 type OrderPage = Pick<SyncResponse, 'orders' | 'references' | 'removedOrderIds'> & Omit<FeedPage, 'entries'>;
 
-function listFeedRanges(reader: Actor, positions: number[]): FeedRange[] {
-  return listReaderChannels(reader).map((channel, index) => ({
-    channel,
-    afterPosition: positions[index] ?? 0,
-    // The first channel already carries every order of the reader's own organisation.
-    excludedOrgId: index === 0 ? null : reader.orgId,
-  }));
+const NO_PROGRESS: ChannelProgress = { position: 0, backlogPosition: 0 };
+
+/** Returns the progress of a device that has pulled nothing: all entries up to `counters` are its backlog. */
+export function createInitialProgress(reader: Actor, counters: FeedPositions): ChannelProgress[] {
+  return listReaderChannels(reader).map((channel) => {
+    const counter = counters[channel] ?? 0;
+    return { position: counter, backlogPosition: counter };
+  });
+}
+
+export function hasPendingEntries(
+  reader: Actor,
+  progress: ChannelProgress[],
+  counters: FeedPositions,
+): boolean {
+  return listReaderChannels(reader).some((channel, index) => {
+    const { position, backlogPosition } = progress[index] ?? NO_PROGRESS;
+    return backlogPosition > 0 || (counters[channel] ?? 0) > position;
+  });
+}
+
+export function createEmptyPage(progress: ChannelProgress[]): OrderPage {
+  const references = { locations: [], organisations: [], hauliers: [], people: [] };
+  return { orders: [], references, removedOrderIds: [], remainingCount: 0, progress };
+}
+
+/** Takes up to `limit` of the `pending` entries, the new ones before the backlog. */
+function takeEntries(start: ChannelProgress, pending: PendingEntries, limit: number): ChannelPage {
+  const newEntries = pending.newEntries.slice(0, limit);
+  const backlogEntries = pending.backlogEntries.slice(0, limit - newEntries.length);
+  const entries = [...backlogEntries.toReversed(), ...newEntries];
+  const remainingCount = pending.entryCount - entries.length;
+  if (remainingCount === 0) {
+    const position = Math.max(start.position, pending.counter);
+    return { entries, remainingCount, progress: { position, backlogPosition: 0 } };
+  }
+  const position = newEntries.at(-1)?.position ?? start.position;
+  const oldestEntry = backlogEntries.at(-1);
+  const backlogPosition = oldestEntry ? oldestEntry.position - 1 : start.backlogPosition;
+  return { entries, remainingCount, progress: { position, backlogPosition } };
 }
 
 async function readFeedPage(database: Database, reader: Actor, request: PullRequest): Promise<FeedPage> {
-  const page: FeedPage = { entries: [], positions: [], remainingCount: 0 };
-  for (const range of listFeedRanges(reader, request.positions)) {
-    const counter = request.counters[range.channel] ?? 0;
-    const limit = request.pageSize - page.entries.length;
-    const entries = counter > range.afterPosition ? await listFeedEntries(database, { ...range, limit }) : [];
-    const lastPosition = entries.at(-1)?.position ?? range.afterPosition;
-    const isExhausted = entries.length < limit;
-    page.entries.push(...entries);
-    page.positions.push(isExhausted ? Math.max(lastPosition, counter) : lastPosition);
-    if (!isExhausted) {
-      page.remainingCount += await countFeedEntries(database, { ...range, afterPosition: lastPosition });
-    }
+  const channels = await Promise.all(
+    listReaderChannels(reader).map(async (channel, index) => {
+      const start = request.progress[index] ?? NO_PROGRESS;
+      // The first channel already carries every order of the reader's own organisation.
+      const excludedOrgId = index === 0 ? null : reader.orgId;
+      const limit = request.pageSize;
+      return {
+        start,
+        pending: await readPendingEntries(database, { ...start, channel, excludedOrgId, limit }),
+      };
+    }),
+  );
+  const page: FeedPage = { entries: [], progress: [], remainingCount: 0 };
+  for (const { start, pending } of channels) {
+    const channelPage = takeEntries(start, pending, request.pageSize - page.entries.length);
+    page.entries.push(...channelPage.entries);
+    page.progress.push(channelPage.progress);
+    page.remainingCount += channelPage.remainingCount;
   }
   return page;
 }
@@ -62,7 +104,7 @@ export async function pullOrderPage(
   reader: Actor,
   request: PullRequest,
 ): Promise<OrderPage> {
-  const { entries, ...progress } = await readFeedPage(database, reader, request);
+  const { entries, progress, remainingCount } = await readFeedPage(database, reader, request);
   const orders = await listVisibleOrders(
     database,
     reader,
@@ -74,7 +116,8 @@ export async function pullOrderPage(
     .map((entry) => entry.orderId)
     .filter((orderId) => !visibleIds.has(orderId));
   return {
-    ...progress,
+    progress,
+    remainingCount,
     orders,
     references: await loadOrderReferences(database, reader, orders),
     removedOrderIds: [...new Set(removedIds)],

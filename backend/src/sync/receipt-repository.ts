@@ -1,13 +1,25 @@
 import { createHash } from 'node:crypto';
 import { queryRows, type Database, type Transaction } from '../common/database';
+import type { StatementBatch } from '../common/statement-batch';
+import { buildInsert } from '../orders/record-sql';
 
 /** Devices resend for 30 days after a restore, and one that lost a response may stay offline for a season. */
 const RECEIPT_RETENTION_DAYS = 365;
 const USER_LOCK_NAMESPACE = 1;
+const INSERT_RECEIPTS = buildInsert('receipts', {
+  userId: 'text',
+  id: 'uuid',
+  contentHash: 'text',
+  result: 'json',
+});
+
+interface ReceiptKey {
+  userId: string;
+  id: string;
+}
 
 /** The stored answer to one idempotent write of one user. */
-export interface Receipt<Result> {
-  id: string;
+export interface Receipt<Result> extends ReceiptKey {
   contentHash: string;
   result: Result;
 }
@@ -18,34 +30,31 @@ export function hashContent(content: unknown): string {
 }
 
 /**
- * Locks all receipts of the user, present and future, and returns those with `receiptIds`.
+ * Locks all receipts of the users in `keys`, present and future, and returns those with `keys`.
  * A concurrent resend waits here for the first attempt, and then finds its receipt.
  */
 export async function lockReceipts<Result>(
   transaction: Transaction,
-  userId: string,
-  receiptIds: readonly string[],
+  keys: readonly ReceiptKey[],
 ): Promise<Receipt<Result>[]> {
-  await transaction.raw('select pg_advisory_xact_lock(?, hashtext(?))', [USER_LOCK_NAMESPACE, userId]);
+  await queryRows(
+    transaction,
+    `select pg_advisory_xact_lock(${USER_LOCK_NAMESPACE}, lock_key)
+     from (select distinct hashtext(unnest(cast(:userIds as text[]))) as lock_key order by 1) as lock_keys`,
+    { userIds: [...new Set(keys.map(({ userId }) => userId))] },
+  );
+  // Without `limit`, the planner may join by reading the whole index.
   return queryRows(
     transaction,
-    'select id, content_hash, result from receipts where user_id = :userId and id = any(:receiptIds)',
-    { userId, receiptIds },
+    `select receipt.* from json_to_recordset(:keys) as keys ("userId" text, id uuid), lateral (
+       select user_id, id, content_hash, result from receipts where user_id = "userId" and id = keys.id limit 1
+     ) as receipt`,
+    { keys: JSON.stringify(keys) },
   );
 }
 
-export async function insertReceipts(
-  transaction: Transaction,
-  userId: string,
-  receipts: readonly Receipt<unknown>[],
-): Promise<void> {
-  if (receipts.length === 0) return;
-  await queryRows(
-    transaction,
-    `insert into receipts (user_id, id, content_hash, result)
-     select :userId, * from json_to_recordset(:receipts) as input (id uuid, "contentHash" text, result json)`,
-    { userId, receipts: JSON.stringify(receipts) },
-  );
+export function addReceiptInserts(statements: StatementBatch, receipts: readonly Receipt<unknown>[]): void {
+  statements.addStatement(INSERT_RECEIPTS, receipts);
 }
 
 export async function deleteExpiredReceipts(database: Database): Promise<void> {

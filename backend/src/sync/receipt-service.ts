@@ -1,6 +1,7 @@
 import type { Database, Transaction } from '../common/database';
 import { HubError } from '../common/errors';
-import { hashContent, insertReceipts, lockReceipts } from './receipt-repository';
+import { StatementBatch } from '../common/statement-batch';
+import { addReceiptInserts, hashContent, lockReceipts } from './receipt-repository';
 
 /**
  * Runs `write` in a transaction, unless the user has sent `id` before. A resend gets the stored result,
@@ -13,12 +14,14 @@ export function writeOnce<Result>(
 ): Promise<Result> {
   const contentHash = hashContent(content);
   return database.transaction(async (transaction) => {
-    const [receipt] = await lockReceipts<Result>(transaction, userId, [id]);
+    const [receipt] = await lockReceipts<Result>(transaction, [{ userId, id }]);
     if (receipt?.contentHash === contentHash) return receipt.result;
     if (receipt) throw new HubError('idInUse', { field: 'id' });
 
     const result = await write(transaction);
-    await insertReceipts(transaction, userId, [{ id, contentHash, result }]);
+    const statements = new StatementBatch(transaction);
+    addReceiptInserts(statements, [{ userId, id, contentHash, result }]);
+    await statements.executeStatements();
     return result;
   });
 }

@@ -1,5 +1,6 @@
 import {
   createSchemaRejection,
+  isOrderChange,
   listTargetOrderIds,
   outboxItemSchema,
   uuidSchema,
@@ -33,4 +34,8 @@ export function validateItem(rawItem: { id: string }): ReceivedItem {
     rejection: createSchemaRejection(error),
     targetOrderIds: orderId ? [orderId] : [],
   };
+}
+
+export function hasLocationChange(items: readonly ReceivedItem[]): boolean {
+  return items.some(({ item }) => item !== null && !isOrderChange(item.payload));
 }

@@ -3,6 +3,10 @@ import { queryRows, type Database } from '../common/database';
 /** How long devices keep their acknowledged items, and so how long after a restore they may resend them. */
 const RECOVERY_PERIOD_DAYS = 30;
 
+export const RECENT_RESTORE_TIME = `(
+  select max(restored_at) from restores where restored_at > now() - interval '${RECOVERY_PERIOD_DAYS} days'
+)`;
+
 export async function insertRestore(
   database: Database,
   restoredAt: string,
@@ -18,11 +22,9 @@ export async function insertRestore(
 
 /** Returns the time of the last restore, if devices may still be resending because of it. */
 export async function findRecentRestoreTime(database: Database): Promise<string | undefined> {
-  const [restore] = await queryRows<{ restoredAt: string }>(
+  const [row] = await queryRows<{ restoredAt: string | null }>(
     database,
-    `select restored_at from restores where restored_at > now() - make_interval(days => :dayCount)
-     order by restored_at desc limit 1`,
-    { dayCount: RECOVERY_PERIOD_DAYS },
+    `select ${RECENT_RESTORE_TIME} as restored_at`,
   );
-  return restore?.restoredAt;
+  return row?.restoredAt ?? undefined;
 }

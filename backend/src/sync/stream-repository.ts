@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { queryRows, type Database } from '../common/database';
 import { createBatchedQuery } from '../common/query-batching';
 import type { FeedPositions } from './feed-repository';
+import { RECENT_RESTORE_TIME } from './restore-repository';
 
 const STREAM_RETENTION_DAYS = 365;
 
@@ -20,6 +21,8 @@ export interface SyncStatus {
   masterStamp: string;
   counters: FeedPositions;
   stream: SyncStream | null;
+  /** As `findRecentRestoreTime`. */
+  restoredAt: string | null;
 }
 
 interface SyncStatusRequest {
@@ -36,18 +39,24 @@ export const readSyncStatus = createBatchedQuery<SyncStatusRequest, SyncStatus>(
        greatest(
          (select shared_stamp from master_clock),
          (select max(updated_at) from locations where org_id = "orgId")
-       ) as master_stamp,
+       ) as "masterStamp",
        (select coalesce(json_object_agg(channel, position), '{}')
         from feed_counters where channel = any(channels)) as counters,
        (select json_build_object(
           'id', id, 'userId', user_id, 'revision', revision, 'initialPositions', initial_positions)
-        from sync_streams where id = "streamId") as stream
+        from sync_streams where id = "streamId") as stream,
+       ${RECENT_RESTORE_TIME} as "restoredAt"
      from rows from (json_to_recordset(:requests) as ("streamId" uuid, "orgId" text, channels text[]))
        with ordinality
      order by ordinality`,
     { requests: JSON.stringify(requests) },
   ),
 );
+
+export async function readMasterStamp(database: Database, orgId: string): Promise<string> {
+  const { masterStamp } = await readSyncStatus(database, { streamId: null, orgId, channels: [] });
+  return masterStamp;
+}
 
 export async function createStream(
   database: Database,

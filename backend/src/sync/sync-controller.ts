@@ -1,7 +1,7 @@
 import { changesQuerySchema, LIMITS, syncRequestSchema } from '@stammweg/domain';
 import { parseInput } from '../common/errors';
 import type { HubRoute } from '../common/route';
-import { waitForChanges } from './changes-service';
+import { answerLongPoll } from './changes-service';
 import { synchroniseDevice } from './sync-service';
 
 export const syncRoutes: HubRoute[] = [
@@ -15,10 +15,11 @@ export const syncRoutes: HubRoute[] = [
   {
     method: 'get',
     path: '/changes',
+    isBackground: true,
     handle: ({ context, caller, request, response }) => {
       const query = parseInput(changesQuerySchema, request.query);
       const disconnected = new Promise<void>((resolve) => response.once('close', resolve));
-      return waitForChanges(context, caller, query, disconnected);
+      return answerLongPoll(context, caller, query, disconnected);
     },
   },
 ];

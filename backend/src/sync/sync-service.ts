@@ -6,9 +6,10 @@ import { listDeliveryNumberPool } from '../delivery-numbers/delivery-number-serv
 import { omitMasterRecords } from '../orders/reference-service';
 import { buildAccessKey, decodeCursor, encodeCursor, findResetReason } from './cursor';
 import { listReaderChannels } from './feed-channels';
-import { pullOrderPage } from './pull-service';
+import { createEmptyPage, createInitialProgress, hasPendingEntries, pullOrderPage } from './pull-service';
 import { pushItems } from './push-service';
-import { advanceStream, createStream, readSyncStatus } from './stream-repository';
+import { hasLocationChange, validateItem } from './received-item';
+import { advanceStream, createStream, readMasterStamp, readSyncStatus } from './stream-repository';
 
 export async function synchroniseDevice(
   context: HubContext,
@@ -18,36 +19,40 @@ export async function synchroniseDevice(
   const { database } = context;
   const { user } = caller;
   const cursor = request.cursor === null ? null : decodeCursor(request.cursor);
-  const statusRequest = {
+  const status = await readSyncStatus(database, {
     streamId: cursor?.streamId ?? null,
     orgId: user.orgId,
     channels: listReaderChannels(user),
-  };
-  const status = await readSyncStatus(database, statusRequest);
+  });
+  const { counters } = status;
   const reset = cursor && findResetReason(cursor, status.stream, caller);
 
-  const results = reset === 'hubRestored' ? [] : await pushItems(context, caller, request.items);
-  const hasPushed = results.length > 0;
-  const { counters, masterStamp } = hasPushed ? await readSyncStatus(database, statusRequest) : status;
+  const items = reset === 'hubRestored' ? [] : request.items.map(validateItem);
+  const restoredAt = status.restoredAt ?? undefined;
+  const results = await pushItems(context, { caller, items, blockedOrderIds: [], restoredAt });
+  const masterStamp = hasLocationChange(items)
+    ? await readMasterStamp(database, user.orgId)
+    : status.masterStamp;
 
   const continuedStream = reset ? null : status.stream;
   const stream = continuedStream ?? (await createStream(database, user.id, counters));
-  const startPositions = cursor && continuedStream ? cursor.positions : [];
-  const { positions, ...page } = await pullOrderPage(database, user, {
-    positions: startPositions,
-    counters,
-    initialPositions: stream.initialPositions,
-    pageSize: request.pageSize,
-  });
-  const hasPulled = positions.some((position, index) => position !== startPositions[index]);
-  const revision = hasPushed || hasPulled ? await advanceStream(database, stream.id) : stream.revision;
+  const startProgress = cursor && continuedStream ? cursor.progress : createInitialProgress(user, counters);
+  const isIdle = items.length === 0 && !hasPendingEntries(user, startProgress, counters);
+  const { progress, ...page } = isIdle
+    ? createEmptyPage(startProgress)
+    : await pullOrderPage(database, user, {
+        progress: startProgress,
+        initialPositions: stream.initialPositions,
+        pageSize: request.pageSize,
+      });
+  const revision = isIdle ? stream.revision : await advanceStream(database, stream.id);
 
   return {
     results,
     reset,
     ...page,
     references: omitMasterRecords(page.references, user, masterStamp),
-    cursor: encodeCursor({ streamId: stream.id, accessKey: buildAccessKey(caller), revision, positions }),
+    cursor: encodeCursor({ streamId: stream.id, accessKey: buildAccessKey(caller), revision, progress }),
     masterStamp,
     deliveryNumbers: continuedStream ? null : await listDeliveryNumberPool(database, caller),
   };

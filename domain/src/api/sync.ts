@@ -10,11 +10,13 @@ import type { Rejection } from '../rules/rejection';
 /** Opaque to the device. */
 const cursorSchema = z.string().regex(/^[\w.:-]{1,200}$/, 'Expected a cursor that the hub issued');
 
+const pageSizeSchema = z.int().min(1).max(LIMITS.maxSyncPageSize);
+
 /** `POST /sync`. Items are validated one by one, so that a bad item never blocks the others. */
 export const syncRequestSchema = z.object({
   cursor: cursorSchema.nullable().default(null),
   items: z.array(z.looseObject({ id: uuidSchema })).max(LIMITS.maxSyncItems),
-  pageSize: z.int().min(1).max(LIMITS.maxSyncPageSize).default(LIMITS.maxSyncPageSize),
+  pageSize: pageSizeSchema.default(LIMITS.maxSyncPageSize),
 });
 
 export interface SyncRequest {
@@ -73,6 +75,8 @@ export const changesQuerySchema = z.object({
   cursor: cursorSchema,
   masterStamp: cursorSchema.optional(),
   exchangeStamp: cursorSchema.optional(),
+  /** Asks for up to this many changed orders with the answer, which saves the round trip of a sync. */
+  pageSize: z.coerce.number().pipe(pageSizeSchema).optional(),
 });
 export type ChangesQuery = z.infer<typeof changesQuerySchema>;
 
@@ -81,4 +85,6 @@ export interface ChangesResponse {
   needsSync: boolean;
   /** Always false if the query had no `exchangeStamp`. */
   hasExchangeChanged: boolean;
+  /** The answer to a sync with the query's cursor and no items. Absent if a later cursor has been issued. */
+  page?: SyncResponse;
 }

@@ -14,14 +14,25 @@ export interface DocumentMasterLookup {
   getPerson: (userId: string) => Person | undefined;
 }
 
-/** The hub reads these from PostgreSQL, and a device from SQLite. */
-export interface DocumentMasterSource {
-  listArticles: (codes: string[]) => Promise<Article[]>;
-  listLocations: (locationIds: string[]) => Promise<Location[]>;
-  listHauliers: (haulierIds: string[]) => Promise<Haulier[]>;
-  listOrganisations: (orgIds: string[]) => Promise<Organisation[]>;
-  listPeople: (userIds: string[]) => Promise<Person[]>;
+interface DocumentMasterKeys {
+  articleCodes: string[];
+  locationIds: string[];
+  haulierIds: string[];
+  orgIds: string[];
+  userIds: string[];
 }
+
+interface DocumentMasterRecords {
+  articles: Article[];
+  locations: Location[];
+  hauliers: Haulier[];
+  /** Includes those of `hauliers`. */
+  organisations: Organisation[];
+  people: Person[];
+}
+
+/** The hub reads the records from PostgreSQL, and a device from SQLite. */
+export type DocumentMasterSource = (keys: DocumentMasterKeys) => Promise<DocumentMasterRecords>;
 
 /** Holds ids of master records that a document of the organisation `orgId` quotes. */
 interface MasterQuotation extends HaulierScoped {
@@ -56,15 +67,18 @@ export async function loadDocumentMaster(
   const allFacts = quotations.map(({ facts }) => facts);
   const articleCodes = allFacts.flatMap(({ lines = [] }) => lines.map(({ articleCode }) => articleCode));
   const locationIds = allFacts.flatMap(({ locationId, destinationId }) => [locationId, destinationId]);
-  const hauliers = await source.listHauliers(listDistinctIds(quotations.map(({ haulierId }) => haulierId)));
-  const orgIds = [...quotations, ...hauliers].map(({ orgId }) => orgId);
+  const records = await source({
+    articleCodes: listDistinctIds(articleCodes),
+    locationIds: listDistinctIds(locationIds),
+    haulierIds: listDistinctIds(quotations.map(({ haulierId }) => haulierId)),
+    orgIds: listDistinctIds(quotations.map(({ orgId }) => orgId)),
+    userIds: listDistinctIds(allFacts.map(({ contactId }) => contactId)),
+  });
   return {
-    getArticle: indexRecords(await source.listArticles(listDistinctIds(articleCodes))),
-    getLocation: indexRecords(await source.listLocations(listDistinctIds(locationIds))),
-    getHaulier: indexRecords(hauliers),
-    getOrganisation: indexRecords(await source.listOrganisations(listDistinctIds(orgIds))),
-    getPerson: indexRecords(
-      await source.listPeople(listDistinctIds(allFacts.map(({ contactId }) => contactId))),
-    ),
+    getArticle: indexRecords(records.articles),
+    getLocation: indexRecords(records.locations),
+    getHaulier: indexRecords(records.hauliers),
+    getOrganisation: indexRecords(records.organisations),
+    getPerson: indexRecords(records.people),
   };
 }

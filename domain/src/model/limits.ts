@@ -28,4 +28,6 @@ export const LIMITS = {
   maxSyncBodyBytes: 4 * 1024 * 1024,
   requestTimeoutMs: 20_000,
   longPollTimeoutMs: 15_000,
+  /** Small enough to cross a slow link in what the long poll leaves of the request timeout. */
+  longPollPageSize: 10,
 } as const;

@@ -35,6 +35,7 @@ export const syncResponseSchema: z.ZodType<SyncResponse> = z.object({
 export const changesResponseSchema: z.ZodType<ChangesResponse> = z.object({
   needsSync: z.boolean(),
   hasExchangeChanged: z.boolean(),
+  page: syncResponseSchema.optional(),
 });
 
 /** Requires the JPEG start-of-image marker, so that a portal's page is never stored as a photo. */

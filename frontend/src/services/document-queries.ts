@@ -41,12 +41,16 @@ export interface DocumentRecipient {
 }
 
 function createMasterSource(sql: SqlSession, user: User): DocumentMasterSource {
-  return {
-    listArticles: (codes) => listRecordsById(sql, 'article', codes),
-    listLocations: (ids) => listRecordsById(sql, 'location', ids),
-    listHauliers: (ids) => listRecordsById(sql, 'haulier', ids),
-    listOrganisations: (ids) => listRecordsById(sql, 'organisation', ids),
-    listPeople: async (ids) => [...(await listRecordsById(sql, 'person', ids)), user],
+  return async ({ articleCodes, locationIds, haulierIds, orgIds, userIds }) => {
+    const hauliers = await listRecordsById(sql, 'haulier', haulierIds);
+    const haulierOrgIds = hauliers.map(({ orgId }) => orgId);
+    return {
+      articles: await listRecordsById(sql, 'article', articleCodes),
+      locations: await listRecordsById(sql, 'location', locationIds),
+      hauliers,
+      organisations: await listRecordsById(sql, 'organisation', [...orgIds, ...haulierOrgIds]),
+      people: [...(await listRecordsById(sql, 'person', userIds)), user],
+    };
   };
 }
 

@@ -1,12 +1,14 @@
-import { canUseExchange, type ChangesQuery } from '@stammweg/domain';
+import { canUseExchange, LIMITS, type ChangesQuery } from '@stammweg/domain';
 import { readState, requireUser, writeState } from '../../db/device-state';
 import type { SqlSession } from '../../db/sql-session';
 import { pullExchange } from '../exchange-service';
 import type { RequestSync, ServiceContext } from '../service-context';
+import type { PolledPage } from './polled-page';
 
 interface LongPollOptions {
   signal: AbortSignal;
   requestSync: RequestSync;
+  syncFromPage: (page: PolledPage) => Promise<void>;
   waitUntilIdle: () => Promise<void>;
 }
 
@@ -27,20 +29,24 @@ async function isExchangeMissing(sql: SqlSession): Promise<boolean> {
 /** Keeps orders, master data and the exchange current until `signal` is aborted or a request fails. */
 export async function runLongPoll(
   context: ServiceContext,
-  { signal, requestSync, waitUntilIdle }: LongPollOptions,
+  { signal, requestSync, syncFromPage, waitUntilIdle }: LongPollOptions,
 ): Promise<void> {
   const { adapters, database, hub } = context;
   while (!signal.aborted) {
     if (await database.read(isExchangeMissing)) await pullExchange(context);
     const query = await database.read(readChangesQuery);
-    const { needsSync, hasExchangeChanged } = await hub.waitForChanges(query, signal);
+    const { needsSync, hasExchangeChanged, page } = await hub.waitForChanges(
+      { ...query, pageSize: LIMITS.longPollPageSize },
+      signal,
+    );
 
     if (needsSync) {
       // The device's own write wakes the poll too, and the sync that sent it has pulled the result.
       await waitUntilIdle();
       const { cursor, masterStamp } = await database.read(readChangesQuery);
-      if (!signal.aborted && cursor === query.cursor && masterStamp === query.masterStamp)
-        await requestSync();
+      if (!signal.aborted && cursor === query.cursor && masterStamp === query.masterStamp) {
+        await (page ? syncFromPage({ cursor, response: page }) : requestSync());
+      }
     }
     if (signal.aborted) return;
     if (hasExchangeChanged) await pullExchange(context);

@@ -6,6 +6,7 @@ import type { ServiceContext } from '../service-context';
 import type { UserValueStore } from '../user-value-store';
 import { AdaptiveLimit } from './adaptive-limit';
 import { runLongPoll } from './long-poll';
+import type { PolledPage } from './polled-page';
 import { RetryTimer } from './retry-timer';
 import {
   classifyFailure,
@@ -71,7 +72,7 @@ export class SyncEngine {
       this.isRunWaiting = true;
       this.lastRun = this.lastRun.then(() => {
         this.isRunWaiting = false;
-        return this.engineController ? this.runSync(this.engineController.signal) : undefined;
+        return this.runSync();
       });
     }
     return this.lastRun;
@@ -83,6 +84,12 @@ export class SyncEngine {
   async refreshStatus(): Promise<void> {
     this.status.setState(await this.context.database.read(readStoredSyncStatus));
   }
+
+  /** Never shared with `requestSync`, whose callers expect an answer that the hub gives after their call. */
+  private readonly syncFromPage = (page: PolledPage): Promise<void> => {
+    this.lastRun = this.lastRun.then(() => this.runSync(page));
+    return this.lastRun;
+  };
 
   private handleConnectivity(isConnected: boolean): void {
     this.status.setState({ isOnline: isConnected });
@@ -100,7 +107,11 @@ export class SyncEngine {
   }
 
   /** Returns whether items were deferred. */
-  private executeWithWatchdog(signal: AbortSignal, counts: SyncCounts): Promise<boolean> {
+  private executeWithWatchdog(
+    signal: AbortSignal,
+    counts: SyncCounts,
+    polledPage?: PolledPage,
+  ): Promise<boolean> {
     const onPageStored = (pullProgress: PullProgress | null): void =>
       this.status.setState({ isOnline: true, pullProgress });
     const createTimeoutError = (): Error => new Error(`Sync made no progress for ${STALL_TIMEOUT_MS} ms`);
@@ -108,14 +119,16 @@ export class SyncEngine {
       { timeoutMs: STALL_TIMEOUT_MS, createTimeoutError, signal },
       async (control) => {
         const run = new SyncRun(this.context, { ...control, limits: this.limits, counts, onPageStored });
-        await run.executeRun();
+        await run.executeRun(polledPage);
         await this.refreshStatus();
         return run.deferredItemIds.size > 0;
       },
     );
   }
 
-  private async runSync(signal: AbortSignal): Promise<void> {
+  private async runSync(polledPage?: PolledPage): Promise<void> {
+    if (!this.engineController) return;
+    const { signal } = this.engineController;
     const counts: SyncCounts = {
       sentCount: 0,
       photoCount: 0,
@@ -125,7 +138,7 @@ export class SyncEngine {
     };
     this.status.setState({ isSyncing: true });
     try {
-      const hasDeferredItems = await this.executeWithWatchdog(signal, counts);
+      const hasDeferredItems = await this.executeWithWatchdog(signal, counts, polledPage);
       if (hasDeferredItems) this.retryTimer.scheduleRetry();
       else this.retryTimer.resetBackoff();
       this.status.setState({ lastFailure: null });
@@ -162,10 +175,12 @@ export class SyncEngine {
     if (!this.engineController || !this.isForeground || this.pollController) return;
     this.pollController = new AbortController();
     const { signal } = this.pollController;
-    const { requestSync, waitUntilIdle } = this;
-    runLongPoll(this.context, { signal, requestSync, waitUntilIdle }).catch((error: unknown) => {
-      if (!signal.aborted) this.handleFailure(error);
-    });
+    const { requestSync, syncFromPage, waitUntilIdle } = this;
+    runLongPoll(this.context, { signal, requestSync, syncFromPage, waitUntilIdle }).catch(
+      (error: unknown) => {
+        if (!signal.aborted) this.handleFailure(error);
+      },
+    );
   }
 
   private stopLongPoll(): void {

@@ -15,6 +15,7 @@ import { isCursorRejection, wasHubRestoredSince } from './cursor-checks';
 import { convertToRejection, isFinalResult, listDeferredItemIds } from './item-results';
 import { storePage } from './page-storage';
 import { uploadPhoto } from './photo-upload';
+import { canStorePolledPage, type PolledPage } from './polled-page';
 import { readSendQueue, type SendQueue } from './send-queue';
 import { classifyFailure, type SyncCounts } from './sync-log';
 import type { PullProgress } from './sync-status';
@@ -44,11 +45,12 @@ export class SyncRun {
     this.options = options;
   }
 
-  async executeRun(): Promise<void> {
+  /** `polledPage` replaces the first request, unless it is outdated. */
+  async executeRun(polledPage?: PolledPage): Promise<void> {
     const { batchSize, pageSize } = this.options.limits;
     await this.checkPreviousCursor();
+    let needsPull = !(polledPage && (await this.storePolledPage(polledPage)));
     let queue = await this.readQueue();
-    let needsPull = true;
     while (needsPull || queue.itemIds.length > 0) {
       needsPull = !(await this.sendBatch(queue.itemIds.slice(0, batchSize.value)));
       queue = await this.readQueue();
@@ -75,6 +77,14 @@ export class SyncRun {
       await requeueSentEntries(sql);
       await projectOutbox(sql, await requireUser(sql));
     });
+  }
+
+  /** Returns false if the page is outdated. */
+  private async storePolledPage(page: PolledPage): Promise<boolean> {
+    const { database } = this.context;
+    if (!(await database.read((sql) => canStorePolledPage(sql, page)))) return false;
+    await this.storePages(page.response, await database.read((sql) => readState(sql, 'masterStamp')));
+    return true;
   }
 
   private readQueue(): Promise<SendQueue> {
