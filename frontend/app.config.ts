@@ -35,6 +35,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   locales: { en: { ios: PERMISSION_TEXTS.en }, de: { ios: PERMISSION_TEXTS.de } },
   ios: {
     bundleIdentifier: applicationId,

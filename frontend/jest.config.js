@@ -26,7 +26,10 @@ function buildProject(platform) {
     // A platform's preset lacks the Babel options of the default preset, and would need a babel.config.js.
     transform: {
       ...transform,
-      [SOURCE_PATTERN]: [transformer, { ...babelOptions, caller: { ...babelOptions.caller, platform } }],
+      [SOURCE_PATTERN]: [
+        transformer,
+        { ...babelOptions, caller: { ...babelOptions.caller, platform, supportsReactCompiler: true } },
+      ],
     },
     // These packages ship ES modules only, so Babel must transform them too.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

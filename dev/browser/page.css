@@ -24,11 +24,6 @@ img {
   -webkit-user-drag: none;
 }
 
-/* A covered screen keeps its layout, but the Tab key must not reach it. */
-[data-testid='covered-screen'] {
-  visibility: hidden;
-}
-
 /* The stand-ins' own dialogs. */
 .notice::backdrop,
 .notice-backdrop {

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palette';
 
 /** Provided once at the root, so that not every text and icon subscribes to the system's colour scheme. */
@@ -22,4 +22,13 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   return function useThemedStyles() {
     return useIsDarkMode() ? darkStyles : lightStyles;
   };
+}
+
+/** Builds a static style for each entry of `values`, which unlike an inline style is resolved only once. */
+export function createVariantStyles<Name extends string, Value, Style extends TextStyle | ViewStyle>(
+  values: Record<Name, Value>,
+  buildStyle: (value: Value) => Style,
+): Record<Name, Style> {
+  const entries = Object.entries<Value>(values).map(([name, value]) => [name, buildStyle(value)]);
+  return StyleSheet.create(Object.fromEntries(entries));
 }

@@ -146,7 +146,8 @@ test('a split parent is counted as split, not under its stored status', async ()
   const { device, orderId } = await saveDraft();
   await device.submitChanges(buildSplit(orderId));
 
-  expect(await device.services.queries.countOrdersByFacet('displayStatus', {})).toEqual({
+  const { counts } = await device.services.queries.searchOrders({}, {});
+  expect(counts.countsByStatus).toEqual({
     draft: 2,
     split: 1,
   });

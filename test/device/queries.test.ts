@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { buildNote, buildPile, getDateInDays } from '../support/change-builders';
+import { buildFellingDraft, buildNote, buildPile, getDateInDays } from '../support/change-builders';
 import {
   hub,
   scenario,
@@ -42,6 +42,25 @@ test('SQL wildcards and quotes in a search are plain text', async () => {
 
   for (const search of ['%', '_', "' OR 1 --", '?'])
     expect(await device.listOrderIds({ search }), search).toEqual([]);
+});
+
+test('a search counts its matches by status, whichever statuses are listed', async () => {
+  await scenario.createFellingOrder();
+  await scenario.createTransport();
+  await scenario.createFellingOrder({ locationId: scenario.locations.pickup.id });
+  const device = await startDevice(scenario.users.client);
+
+  const filter = { search: 'müller', displayStatuses: ['assigned' as const] };
+  const { counts } = await device.services.queries.searchOrders(filter, {});
+  expect(counts).toEqual({ countsByStatus: { received: 1, assigned: 1 }, matchCount: 1, unreadCount: 0 });
+});
+
+test('a search with more than 1,000 matches counts them all', async () => {
+  const device = await startOfflineDevice(scenario.users.client);
+  await device.submitChanges(...Array.from({ length: 1_002 }, () => buildFellingDraft(scenario)));
+
+  const { counts } = await device.services.queries.searchOrders({ search: 'müller' }, { limit: 1 });
+  expect(counts.matchCount).toBe(1_002);
 });
 
 test('the search follows a renamed site', async () => {

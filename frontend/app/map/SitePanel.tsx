@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants';
 import { AppText, ContentCard, Divider, HStack } from '../../src/components';
-import { useOrderList } from '../../src/hooks/use-orders';
+import { useOrderList } from '../../src/hooks/use-order-list';
 import { useCurrentUser } from '../../src/hooks/use-session';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 import { OrderListItem } from '../shared/order/OrderListItem';

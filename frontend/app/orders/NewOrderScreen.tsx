@@ -12,7 +12,7 @@ import {
   Section,
   VStack,
 } from '../../src/components';
-import { useOrderList } from '../../src/hooks/use-orders';
+import { useOrderList } from '../../src/hooks/use-order-list';
 import { useLayoutSize } from '../../src/lib';
 import type { StackScreenProps } from '../navigation/types';
 import { MasterDataGuard } from '../shared/order/MasterDataGuard';

@@ -17,4 +17,5 @@ export async function deleteCachedData(sql: SqlSession): Promise<void> {
     'pendingReservation',
   ]);
   sql.markChanged('orders');
+  sql.markChanged('master');
 }

@@ -44,9 +44,11 @@ export async function readState<Key extends StateKey>(
   sql: SqlSession,
   key: Key,
 ): Promise<DeviceState[Key] | null> {
-  const [value] = await sql.selectJson<DeviceState[Key]>('SELECT data FROM device_state WHERE key = ?', [
-    key,
-  ]);
+  const [value] = await sql.selectCachedJson<DeviceState[Key]>(
+    TOPIC_BY_KEY[key],
+    'SELECT data FROM device_state WHERE key = ?',
+    [key],
+  );
   return value ?? null;
 }
 

@@ -1,5 +1,6 @@
 import type { SqlConnection, Unsubscribe } from '../device/service-adapters';
 import { MIGRATIONS } from './migrations';
+import { ReadCache } from './read-cache';
 import { SqlSession, type ChangeTopic } from './sql-session';
 
 type DatabaseTask<Result> = (sql: SqlSession) => Promise<Result>;
@@ -41,6 +42,7 @@ async function migrateSchema(connection: SqlConnection): Promise<void> {
 export class LocalDatabase {
   private readonly openConnection: () => Promise<SqlConnection>;
   private readonly listeners = new Set<ChangeListener>();
+  private readonly cache = new ReadCache();
   private connection: SqlConnection | null = null;
   private lastTask: Promise<unknown> = Promise.resolve();
 
@@ -50,14 +52,18 @@ export class LocalDatabase {
 
   /** `task` must not call `read` or `write`, which would wait for it. */
   read<Result>(task: DatabaseTask<Result>): Promise<Result> {
-    return this.enqueueTask((connection) => task(new SqlSession(connection)));
+    return this.enqueueTask((connection) => task(new SqlSession(connection, this.cache)));
   }
 
   /** Runs `task` in a transaction, and notifies the listeners after the commit. */
   write<Result>(task: DatabaseTask<Result>): Promise<Result> {
     return this.enqueueTask(async (connection) => {
-      const sql = new SqlSession(connection);
-      const result = await runInTransaction(connection, () => task(sql));
+      const sql = new SqlSession(connection, this.cache);
+      const result = await runInTransaction(connection, () => task(sql)).catch((error: unknown) => {
+        // The cache may hold what the transaction wrote before it was rolled back.
+        this.cache.invalidateAll();
+        throw error;
+      });
       for (const listener of this.listeners) listener(sql.changedTopics);
       return result;
     });

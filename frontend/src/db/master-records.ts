@@ -116,15 +116,17 @@ export function listConfirmedLocations(sql: SqlSession, locationIds: readonly st
   );
 }
 
-export function listRecordsById<Kind extends MasterKind>(
+export async function listRecordsById<Kind extends MasterKind>(
   sql: SqlSession,
   kind: Kind,
   ids: readonly string[],
 ): Promise<RecordByKind[Kind][]> {
-  return sql.selectJson(`${SELECT_RECORDS} WHERE kind = ? AND id ${IN_LIST} ORDER BY search_text`, [
-    kind,
-    ids,
-  ]);
+  if (ids.length === 0) return [];
+  return sql.selectCachedJson(
+    'master',
+    `${SELECT_RECORDS} WHERE kind = ? AND id ${IN_LIST} ORDER BY search_text`,
+    [kind, ids],
+  );
 }
 
 export async function findRecord<Kind extends MasterKind>(
@@ -142,7 +144,7 @@ export function listAllRecords<Kind extends MasterKind>(
   sql: SqlSession,
   kind: Kind,
 ): Promise<RecordByKind[Kind][]> {
-  return sql.selectJson(`${SELECT_RECORDS} WHERE kind = ? ORDER BY search_text`, [kind]);
+  return sql.selectCachedJson('master', `${SELECT_RECORDS} WHERE kind = ? ORDER BY search_text`, [kind]);
 }
 
 /** Returns the active records of the user's own master data. */

@@ -85,7 +85,8 @@ export function listOutboxHeaders(sql: SqlSession, filter: OutboxFilter): Promis
 }
 
 /** Returns the items in the sequence of `itemIds`. */
-export function listOutboxItems(sql: SqlSession, itemIds: readonly string[]): Promise<OutboxItem[]> {
+export async function listOutboxItems(sql: SqlSession, itemIds: readonly string[]): Promise<OutboxItem[]> {
+  if (itemIds.length === 0) return [];
   return sql.selectJson(
     'SELECT item FROM json_each(?) requested CROSS JOIN outbox ON outbox.id = requested.value ORDER BY requested.key',
     [itemIds],

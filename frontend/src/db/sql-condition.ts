@@ -37,10 +37,11 @@ export function buildSearchCondition(
   query: string | undefined,
   references: Record<string, MasterKind>,
 ): SqlCondition {
-  const nameMatches = Object.entries(references).map(
-    ([column, kind]) =>
-      `${column} IN (SELECT m.id FROM master_records m WHERE m.kind = '${kind}' AND instr(m.search_text, ?))`,
-  );
+  const nameMatches = Object.entries(references).map(([column, kind]) => {
+    const matchingIds = `(SELECT m.id FROM master_records m WHERE m.kind = '${kind}' AND instr(m.search_text, ?))`;
+    // SQLite evaluates `EXISTS` once, and then skips the lookup for every row if no name matches.
+    return `(EXISTS ${matchingIds} AND ${column} IN ${matchingIds})`;
+  });
   const spellingMatch = ['instr(r.search_text, ?)', ...nameMatches].join(' OR ');
   const termConditions = parseSearchTerms(query ?? '')
     .slice(0, MAX_SEARCH_TERM_COUNT)

@@ -1,4 +1,5 @@
 import type { SqlConnection, SqlValue } from '../device/service-adapters';
+import { ReadCache } from './read-cache';
 
 /** What a transaction changed, so that only the queries that depend on it run again. */
 export type ChangeTopic =
@@ -21,13 +22,17 @@ function bindParameters(parameters: readonly SqlParameter[]): SqlValue[] {
 export class SqlSession {
   readonly changedTopics = new Set<ChangeTopic>();
   private readonly connection: SqlConnection;
+  private readonly cache: ReadCache;
 
-  constructor(connection: SqlConnection) {
+  constructor(connection: SqlConnection, cache = new ReadCache()) {
     this.connection = connection;
+    this.cache = cache;
   }
 
+  /** Call it directly after the statement, so that no cached result outlives the change. */
   markChanged(topic: ChangeTopic): void {
     this.changedTopics.add(topic);
+    this.cache.invalidateTopic(topic);
   }
 
   /** Marks `topic` only if the last statement changed a row. */
@@ -56,6 +61,17 @@ export class SqlSession {
   /** Returns the parsed values of a query that has one JSON column. */
   async selectJson<Value>(query: string, parameters: readonly SqlParameter[] = []): Promise<Value[]> {
     const texts = await this.selectValues<string>(query, parameters);
+    return texts.map((text) => JSON.parse(text) as Value);
+  }
+
+  /** As `selectJson`, for a query whose result changes only with `topic`. */
+  async selectCachedJson<Value>(
+    topic: ChangeTopic,
+    query: string,
+    parameters: readonly SqlParameter[],
+  ): Promise<Value[]> {
+    const key = query + JSON.stringify(parameters);
+    const texts = await this.cache.readValues(topic, key, () => this.selectValues(query, parameters));
     return texts.map((text) => JSON.parse(text) as Value);
   }
 

@@ -1,7 +1,8 @@
-import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useContext, useMemo } from 'react';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useContext } from 'react';
+import type { OrderFacet, OrderTotal } from '../db/order-counts';
 import type { OrderFilter, OrderSort } from '../db/order-filter';
-import type { OrderFacet, OrderListRow, OrderPage, OrderTotal, TransportSuggestion } from '../db/order-list';
+import type { OrderListRow, OrderPage, TransportSuggestion } from '../db/order-list';
 import type { PileFilter, PileTotal, ReadyPile } from '../db/pile-rows';
 import type { ChangeTopic } from '../db/sql-session';
 import type { OrderDetail } from '../services/order-detail';
@@ -12,43 +13,7 @@ import { IsTabHiddenContext } from '../store/tab-visibility-context';
 import { useDatabaseQuery, type DatabaseQueryOptions } from './use-database-query';
 
 /** Rows show, and searches match, the names of master records. */
-const ORDER_TOPICS: readonly ChangeTopic[] = ['orders', 'master'];
-const DEFAULT_PAGE_SIZE = 30;
-
-interface OrderListResult {
-  rows: OrderListRow[];
-  isLoading: boolean;
-  isError: boolean;
-  loadMore: () => void;
-  refetch: () => Promise<unknown>;
-}
-
-export function useOrderList(
-  filter: OrderFilter,
-  { sort, pageSize = DEFAULT_PAGE_SIZE }: { sort?: OrderSort; pageSize?: number } = {},
-): OrderListResult {
-  const { createAbortableQueries } = useServices();
-  const isTabHidden = useContext(IsTabHiddenContext);
-  const { data, isLoading, isError, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: buildQueryKey(ORDER_TOPICS, ['orderList', filter, sort, pageSize]),
-    queryFn: ({ pageParam, signal }) =>
-      createAbortableQueries(signal).listOrderRows(filter, { sort, limit: pageSize, offset: pageParam }),
-    enabled: !isTabHidden,
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, _pages, lastOffset) =>
-      lastPage.length === pageSize ? lastOffset + pageSize : undefined,
-    placeholderData: keepPreviousData,
-  });
-  const rows = useMemo(() => data?.pages.flat() ?? [], [data]);
-  const pageCount = data?.pages.length ?? 0;
-  const loadMore = useCallback(async () => {
-    // A refresh of the loaded pages takes precedence over the next page, which is then requested again.
-    let result;
-    do result = await fetchNextPage({ cancelRefetch: false });
-    while (result.isSuccess && result.hasNextPage && result.data.pages.length === pageCount);
-  }, [fetchNextPage, pageCount]);
-  return { rows, isLoading, isError, loadMore, refetch };
-}
+export const ORDER_TOPICS: readonly ChangeTopic[] = ['orders', 'master'];
 
 /** The query for a filter that has changed meanwhile is aborted, so fast typing builds no backlog. */
 function useFilteredQuery<Data>(
@@ -116,7 +81,7 @@ export function useOrderCountsByLocation(filter: OrderFilter): UseQueryResult<Re
   );
 }
 
-/** By status, type or article code. A value without orders has no entry. */
+/** By type or article code. A value without orders has no entry. */
 export function useOrderFacetCounts(
   facet: OrderFacet,
   filter: OrderFilter,

@@ -6,15 +6,10 @@ import { readState, requireUser } from '../db/device-state';
 import type { LocalDatabase } from '../db/local-database';
 import { findRecord, listAllRecords, listRecordsById, listSelectableRecords } from '../db/master-records';
 import { listVisibleOrders } from '../db/order-aggregates';
+import { countOrders, countOrdersByColumn, countOrdersByFacet, listOrderTotals } from '../db/order-counts';
 import type { OrderFilter } from '../db/order-filter';
-import {
-  countOrders,
-  countOrdersByColumn,
-  countOrdersByFacet,
-  findTransportSuggestion,
-  listOrderRows,
-  listOrderTotals,
-} from '../db/order-list';
+import { findTransportSuggestion, listOrderRows } from '../db/order-list';
+import { searchOrders } from '../db/order-search';
 import { listPileTotals, listReadyPiles } from '../db/pile-rows';
 import type { SqlSession } from '../db/sql-session';
 import {
@@ -32,6 +27,7 @@ const OPEN_JOB_STATUSES: readonly OrderStatus[] = ['assigned', 'accepted', 'load
 
 const QUERY_FUNCTIONS = {
   listOrderRows,
+  searchOrders,
   listVisibleOrders,
   countOrders,
   countOrdersByFacet,

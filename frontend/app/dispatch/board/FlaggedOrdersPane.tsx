@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '../../../src/components';
-import { useOrderList } from '../../../src/hooks/use-orders';
+import { useOrderList } from '../../../src/hooks/use-order-list';
 import { OrderListItem } from '../../shared/order/OrderListItem';
 import { FLAGGED_ORDERS } from '../attention';
 import { PaneFrame } from '../PaneFrame';

@@ -1,13 +1,9 @@
 import { UNFINISHED_STATUSES, type Amount } from '@stammweg/domain';
 import { useMemo } from 'react';
 import type { OrderFilter } from '../../../src/db/order-filter';
-import type { OrderTotal } from '../../../src/db/order-list';
-import {
-  useLoadOrderRows,
-  useOrderList,
-  useOrderTotals,
-  useReadyTimber,
-} from '../../../src/hooks/use-orders';
+import type { OrderTotal } from '../../../src/db/order-counts';
+import { useOrderList } from '../../../src/hooks/use-order-list';
+import { useLoadOrderRows, useOrderTotals, useReadyTimber } from '../../../src/hooks/use-orders';
 import { getRoadsideAge } from '../../transport/timber/roadside-age';
 import { calculateTotals } from '../totals';
 import { toPileItem, toTransportItems, type BoardItem } from './board-items';

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { SIZE } from '../../../constants';
 import { useAsyncPress } from '../../../src/components';
 import type { OrderListRow } from '../../../src/db/order-list';
 import { useSyncNow } from '../../../src/hooks/use-sync';
@@ -9,7 +10,7 @@ export interface OrderCollectionProps {
   rows: OrderListRow[];
   selectedOrderId: string | null;
   /** Changing it scrolls to the first row. */
-  scrollKey: string;
+  scrollKey: string | undefined;
   onSelect: (orderId: string) => void;
   onEndReached: () => void;
 }
@@ -42,6 +43,7 @@ export const OrderCardList = memo(function OrderCardList({
       data={rows}
       keyExtractor={(order) => order.id}
       renderItem={renderRow}
+      drawDistance={SIZE.listDrawDistance}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       refreshing={isRefreshing}

@@ -14,7 +14,7 @@ import {
   SelectInput,
 } from '../../../src/components';
 import { useArticles } from '../../../src/hooks/use-master-data';
-import { useOrderCount, useOrderFacetCounts } from '../../../src/hooks/use-orders';
+import { useOrderFacetCounts } from '../../../src/hooks/use-orders';
 import { applySelection, type FilterControlProps } from './filter-selection';
 import { StatusChips } from './StatusChips';
 
@@ -95,8 +95,8 @@ export function OrderFilterSheet({
   ...controlProps
 }: FilterControlProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { baseFilter, selection, onChange } = controlProps;
-  const { data: matchCount = 0 } = useOrderCount(applySelection(baseFilter, selection));
+  const { baseFilter, counts, onChange } = controlProps;
+  const matchCount = counts?.matchCount ?? 0;
   return (
     <AdaptiveSheet
       isOpen

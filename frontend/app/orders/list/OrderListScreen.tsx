@@ -12,7 +12,7 @@ import {
   ScreenFrame,
 } from '../../../src/components';
 import type { OrderSort } from '../../../src/db/order-filter';
-import { useOrderList } from '../../../src/hooks/use-orders';
+import { useOrderList } from '../../../src/hooks/use-order-list';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useIsFirstPullRunning } from '../../../src/hooks/use-sync';
 import { useLayoutSize } from '../../../src/lib';
@@ -23,7 +23,6 @@ import { OrderCardList } from './OrderCardList';
 import { OrderListToolbar } from './OrderListToolbar';
 import { OrderTable } from './OrderTable';
 import { useOrderSelection } from './use-order-selection';
-import { useStatusCounts } from './use-status-counts';
 
 function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactElement {
   const { t } = useTranslation();
@@ -36,8 +35,10 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
 
   const baseFilter = { ...presetFilter, search };
   const filter = applySelection(baseFilter, selection);
-  const { rows, isLoading, isError, loadMore, refetch } = useOrderList(filter, { sort });
-  const { matchCount } = useStatusCounts({ baseFilter, selection });
+  const { rows, counts, resultKey, isLoading, isError, loadMore, refetch } = useOrderList(filter, {
+    sort,
+    includesCounts: true,
+  });
   const isFirstPullRunning = useIsFirstPullRunning();
   const { selectedOrderId, isPreselected, selectOrder, handleOrderRemoved } = useOrderSelection(rows);
   const isFiltered = presetFilter !== undefined || search !== '' || countActiveFilters(selection) > 0;
@@ -79,11 +80,10 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
         />
       );
     }
-    const scrollKey = JSON.stringify([filter, sort]);
     const collectionProps = {
       rows,
       selectedOrderId,
-      scrollKey,
+      scrollKey: resultKey,
       onSelect: selectOrder,
       onEndReached: loadMore,
     };
@@ -100,7 +100,7 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
       list={
         <ScreenFrame
           title={t('common.tab.orders')}
-          subtitle={matchCount === undefined ? undefined : t('orders.list.count', { count: matchCount })}
+          subtitle={counts && t('orders.list.count', { count: counts.matchCount })}
           isScrollable={false}
           actions={canCreate && <CreateButton variant="filled" {...createButton} />}
           toolbar={
@@ -111,6 +111,7 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
               onRemovePreset={removePreset}
               baseFilter={baseFilter}
               selection={selection}
+              counts={counts}
               onChange={setSelection}
             />
           }

@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipBar, ChoiceChip, HStack, IconButton, SearchInput, VStack } from '../../../src/components';
 import { useArticles } from '../../../src/hooks/use-master-data';
-import { useOrderCount } from '../../../src/hooks/use-orders';
 import { useFormatters } from '../../../src/lib';
 import { PullProgressBar } from '../../account/PullProgressBar';
-import { applySelection, countActiveFilters, type FilterControlProps } from './filter-selection';
+import { countActiveFilters, type FilterControlProps } from './filter-selection';
 import { OrderFilterSheet } from './OrderFilterSheet';
 import { StatusChips } from './StatusChips';
 
@@ -46,11 +45,11 @@ function SheetFilterChips({ selection, onChange }: FilterControlProps): ReactEle
   );
 }
 
-function UnreadChip({ baseFilter, selection, onChange }: FilterControlProps): ReactElement | null {
+function UnreadChip({ counts, selection, onChange }: FilterControlProps): ReactElement | null {
   const { t } = useTranslation();
   const { isUnread = false, ...otherFilters } = selection;
   const unreadSelection = { ...selection, isUnread: true };
-  const { data: unreadCount = 0 } = useOrderCount(applySelection(baseFilter, unreadSelection));
+  const unreadCount = counts?.unreadCount ?? 0;
   if (unreadCount === 0 && !isUnread) return null;
   return (
     <ChoiceChip

@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChip } from '../../../src/components';
 import type { FilterControlProps } from './filter-selection';
-import { useStatusCounts } from './use-status-counts';
 
 /** One counted chip for each status that is selected or has matching orders. */
-export function StatusChips({ baseFilter, selection, onChange }: FilterControlProps): ReactElement {
+export function StatusChips({ counts, selection, onChange }: FilterControlProps): ReactElement {
   const { t } = useTranslation();
   const { displayStatuses: selectedStatuses = [] } = selection;
-  const { countsByStatus } = useStatusCounts({ baseFilter, selection });
+  const countsByStatus = counts?.countsByStatus ?? {};
 
   function toggleStatus(status: DisplayStatus): void {
     const statuses = selectedStatuses.includes(status)

@@ -1,6 +1,15 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import { findActionRule, type User } from '@stammweg/domain';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -58,6 +67,47 @@ interface SwipeableOrderRowProps {
   onDeleted: (orderId: string) => void;
 }
 
+interface RowParts {
+  content: ReactNode;
+  buttons: ReactNode;
+}
+
+/** Passes a row's parts around its `Swipeable`, which is costly to render again when the list recycles the row. */
+const RowPartsContext = createContext<RowParts>({ content: null, buttons: null });
+
+function RowPart({ name }: { name: keyof RowParts }): ReactNode {
+  return useContext(RowPartsContext)[name];
+}
+
+interface SwipeFrameProps {
+  ref: RefObject<SwipeableMethods | null>;
+  buttonCount: number;
+  onRevealChange: (isRevealed: boolean) => void;
+}
+
+function SwipeFrame({ ref, buttonCount, onRevealChange }: SwipeFrameProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Swipeable
+      ref={ref}
+      enabled={buttonCount > 0}
+      overshootRight={false}
+      // The width is measured when a drag starts, which is before the buttons are mounted.
+      renderRightActions={() => (
+        <View style={[styles.actions, { width: buttonCount * ACTION_WIDTH }]}>
+          <RowPart name="buttons" />
+        </View>
+      )}
+      onSwipeableOpenStartDrag={() => onRevealChange(true)}
+      onSwipeableWillOpen={() => onRevealChange(true)}
+      onSwipeableClose={() => onRevealChange(false)}
+      childrenContainerStyle={styles.foreground}
+    >
+      <RowPart name="content" />
+    </Swipeable>
+  );
+}
+
 /** A swipe or a long press reveals Copy and Cancel. The order's actions sheet has both too. */
 export const SwipeableOrderRow = memo(function SwipeableOrderRow({
   order,
@@ -67,51 +117,43 @@ export const SwipeableOrderRow = memo(function SwipeableOrderRow({
 }: SwipeableOrderRowProps): ReactElement {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isRevealed, setIsRevealed] = useRecyclingState(false, [order.id]);
+  const [renderedOrderId, setRenderedOrderId] = useState(order.id);
+  const [isRevealed, setIsRevealed] = useState(false);
   const actionNames = listSwipeActions(order, useCurrentUser());
-  const hasActions = actionNames.length > 0;
 
   // The list recycles this row for other orders.
+  if (renderedOrderId !== order.id) {
+    setRenderedOrderId(order.id);
+    setIsRevealed(false);
+  }
   useEffect(() => swipeable.current?.reset(), [order.id]);
 
-  function renderActions(): ReactElement {
-    // The width is measured when a drag starts, which is before the buttons are mounted.
-    return (
-      <View style={[styles.actions, { width: actionNames.length * ACTION_WIDTH }]}>
-        {isRevealed &&
-          actionNames.map((name) => (
-            <SwipeButton
-              key={name}
-              name={name}
-              order={order}
-              onDeleted={onDeleted}
-              onStart={() => swipeable.current?.close()}
-            />
-          ))}
-      </View>
-    );
-  }
+  const content = (
+    <OrderListItem
+      order={order}
+      isSelected={isSelected}
+      onPress={(orderId) => !isRevealed && onSelect(orderId)}
+      onLongPress={actionNames.length > 0 ? () => swipeable.current?.openRight() : undefined}
+    />
+  );
+  const buttons =
+    isRevealed &&
+    actionNames.map((name) => (
+      <SwipeButton
+        key={name}
+        name={name}
+        order={order}
+        onDeleted={onDeleted}
+        onStart={() => swipeable.current?.close()}
+      />
+    ));
 
   return (
-    <ContentCard isFlush isSelected={isSelected} style={styles.card}>
-      <Swipeable
-        ref={swipeable}
-        enabled={hasActions}
-        overshootRight={false}
-        renderRightActions={renderActions}
-        onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-        onSwipeableWillOpen={() => setIsRevealed(true)}
-        onSwipeableClose={() => setIsRevealed(false)}
-        childrenContainerStyle={styles.foreground}
-      >
-        <OrderListItem
-          order={order}
-          isSelected={isSelected}
-          onPress={(orderId) => !isRevealed && onSelect(orderId)}
-          onLongPress={hasActions ? () => swipeable.current?.openRight() : undefined}
-        />
-      </Swipeable>
-    </ContentCard>
+    <RowPartsContext value={{ content, buttons }}>
+      <ContentCard isFlush isSelected={isSelected} style={styles.card}>
+        <SwipeFrame ref={swipeable} buttonCount={actionNames.length} onRevealChange={setIsRevealed} />
+      </ContentCard>
+    </RowPartsContext>
   );
 });
 

@@ -1,4 +1,5 @@
 import type { OrderFilter } from '../../../src/db/order-filter';
+import type { OrderCounts } from '../../../src/db/order-search';
 
 /** The filters that the user has set. A filter that is not set is undefined. */
 export type FilterSelection = Pick<
@@ -10,6 +11,8 @@ export interface FilterControlProps {
   /** The search, and the filter that the list was opened with. */
   baseFilter: OrderFilter;
   selection: FilterSelection;
+  /** Undefined until the list has loaded. */
+  counts: OrderCounts | undefined;
   onChange: (selection: FilterSelection) => void;
 }
 

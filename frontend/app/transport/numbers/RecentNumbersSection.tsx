@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColumnGrid, ContentCard, ListRow, Section } from '../../../src/components';
 import type { OrderFilter } from '../../../src/db/order-filter';
-import { useOrderList } from '../../../src/hooks/use-orders';
+import { useOrderList } from '../../../src/hooks/use-order-list';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 

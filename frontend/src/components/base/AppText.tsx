@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
+  createThemedStyles,
+  createVariantStyles,
   TEXT_STYLES,
-  usePalette,
   type ColorName,
   type ColorTone,
   type TextVariant,
@@ -29,23 +30,36 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 
 export function AppText({
   variant = 'body',
-  color = variant === 'caption' ? 'textSecondary' : 'text',
+  color,
   tone,
   align,
   isTabular,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const palette = usePalette();
-  const textColor = tone ? palette.tones[tone].foreground : palette[color];
+  const colorStyles = useColorStyles();
+  const toneStyles = useToneStyles();
+  const defaultColor = variant === 'caption' ? 'textSecondary' : 'text';
+  const colorStyle = tone ? toneStyles[tone] : colorStyles[color ?? defaultColor];
   return (
     <Text
       android_hyphenationFrequency="normal"
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[styles[variant], { color: textColor, textAlign: align }, isTabular && styles.tabular, style]}
+      style={[styles[variant], colorStyle, align && styles[align], isTabular && styles.tabular, style]}
       {...textProps}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...TEXT_STYLES, tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  tabular: { fontVariant: ['tabular-nums'] },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useColorStyles = createThemedStyles(({ tones, ...colors }) =>
+  createVariantStyles(colors, (color) => ({ color })),
+);
+const useToneStyles = createThemedStyles(({ tones }) =>
+  createVariantStyles(tones, ({ foreground }) => ({ color: foreground })),
+);

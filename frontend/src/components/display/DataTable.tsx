@@ -166,6 +166,7 @@ export function DataTable<Row, Key extends string>({
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
+        drawDistance={SIZE.listDrawDistance}
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,11 +1,11 @@
 import { Children, isValidElement, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
-import { SPACE } from '../../../constants';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { createVariantStyles, SPACE } from '../../../constants';
 
 interface StackProps extends ViewProps {
-  gap?: keyof typeof SPACE | 'none';
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  gap?: keyof typeof gapStyles;
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the parent's remaining space. */
   isFlexible?: boolean;
   ref?: Ref<View>;
@@ -19,7 +19,7 @@ export function VStack({
   style,
   ...viewProps
 }: StackProps): ReactElement {
-  const layoutStyle = { gap: gap === 'none' ? 0 : SPACE[gap], alignItems: align, justifyContent: justify };
+  const layoutStyle = [gapStyles[gap], align && alignStyles[align], justify && justifyStyles[justify]];
   return <View style={[layoutStyle, isFlexible && styles.flexible, style]} {...viewProps} />;
 }
 
@@ -53,6 +53,22 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
     </HStack>
   );
 }
+
+const gapStyles = createVariantStyles({ ...SPACE, none: 0 }, (gap) => ({ gap }));
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  'flex-start': { justifyContent: 'flex-start' },
+  center: { justifyContent: 'center' },
+  'space-between': { justifyContent: 'space-between' },
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteExecuteAsyncResult, type SQLiteStatement } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '../service-adapters';
 
 const DATABASE_FILE_NAME = 'stammweg.db';
@@ -17,13 +17,16 @@ export async function openSqliteConnection(): Promise<SqlConnection> {
     await Promise.allSettled(statements.map((statement) => statement.finalizeAsync()));
   }
 
-  async function executeStatement<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
+  async function executeStatement<Row, Result>(
+    sql: string,
+    parameters: SqlValue[],
+    readResult: (result: SQLiteExecuteAsyncResult<Row>) => Promise<Result>,
+  ): Promise<Result> {
     if (statementsBySql.size >= MAX_STATEMENT_COUNT) await finalizeStatements();
     const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
     statementsBySql.set(sql, statement);
     try {
-      const result = await statement.executeAsync<Row>(parameters);
-      return await result.getAllAsync();
+      return await readResult(await statement.executeAsync<Row>(parameters));
     } catch (error) {
       await finalizeStatements();
       throw error;
@@ -32,9 +35,9 @@ export async function openSqliteConnection(): Promise<SqlConnection> {
 
   return {
     executeScript: (sql) => database.execAsync(sql),
-    runStatement: async (sql, parameters) => {
-      await executeStatement(sql, parameters);
-    },
-    selectRows: executeStatement,
+    // A statement without rows is complete after `executeAsync`, and reading would cost two more native calls.
+    runStatement: (sql, parameters) => executeStatement(sql, parameters, async () => undefined),
+    selectRows: <Row>(sql: string, parameters: SqlValue[]) =>
+      executeStatement<Row, Row[]>(sql, parameters, (result) => result.getAllAsync()),
   };
 }
