@@ -32,6 +32,8 @@ function createRouteHandler(context: HubContext, route: HubRoute): RequestHandle
     // Authenticating first keeps anonymous clients from making the hub parse large bodies.
     const caller = await authenticateCaller(context, readBearerToken(request));
     response.locals.userId = caller.user.id;
+    // The client has disconnected, and a body parser would wait forever for the stream's events.
+    if (request.destroyed) return undefined;
     await readBody?.(request, response);
     return route.handle({ context, request, response, caller });
   }

@@ -33,7 +33,10 @@ async function prepareMediaDirectory(directory: string): Promise<void> {
   }
 }
 
-/** Migrates the database, then starts the jobs and the HTTP server. */
+/**
+ * Migrates the database, then starts the jobs and the HTTP server. By default the jobs share the calling thread,
+ * which suits a hub inside another program. `server.ts` gives them their own.
+ */
 export async function startHub(
   settings: HubSettings,
   startJobs: (context: JobContext) => JobRunner = startHubJobs,

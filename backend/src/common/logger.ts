@@ -6,7 +6,7 @@ export type { Logger };
  * Keeps only what cannot hold users' data. A PostgreSQL error quotes values in `detail` and `where`, and
  * a data exception (SQLSTATE class 22) also in its message.
  */
-export function serialiseError(error: unknown): Record<string, unknown> {
+function serialiseError(error: unknown): Record<string, unknown> {
   if (!(error instanceof Error)) return { type: typeof error };
   const code = 'code' in error ? String(error.code) : undefined;
   return {

@@ -1,3 +1,7 @@
+import { waitAtMost } from './wait-at-most';
+
+const SETTLE_TIMEOUT_MS = 2_000;
+
 /** Tracks route handlers, which outlive their connection when a client disconnects. */
 export class RunningRequests {
   private readonly handlers = new Set<Promise<unknown>>();
@@ -7,7 +11,7 @@ export class RunningRequests {
     return handler.finally(() => this.handlers.delete(handler));
   }
 
-  async waitUntilSettled(): Promise<void> {
-    await Promise.allSettled(this.handlers);
+  waitUntilSettled(): Promise<void> {
+    return waitAtMost(Promise.allSettled(this.handlers), SETTLE_TIMEOUT_MS);
   }
 }

@@ -33,18 +33,19 @@ async function executeCombined(transaction: Transaction, statements: readonly Ro
  * cannot read what another in its batch changes, but may insert a foreign key to an earlier one's rows.
  */
 export class StatementBatch {
-  private readonly statements: RowStatement[] = [];
+  private readonly rowsBySql = new Map<string, readonly object[]>();
 
   constructor(private readonly transaction: Transaction) {}
 
-  /** `sql` has one binding, `:rows`, which receives `rows` as JSON. It is skipped if `rows` is empty. */
+  /** `sql` has one binding, `:rows`, which receives `rows` as JSON. Calls with the same `sql` share one statement. */
   addStatement(sql: string, rows: readonly object[]): void {
-    if (rows.length > 0) this.statements.push({ sql, rows });
+    if (rows.length > 0) this.rowsBySql.set(sql, [...(this.rowsBySql.get(sql) ?? []), ...rows]);
   }
 
   /** Executes the statements that were added since the last call. */
   async executeStatements(): Promise<void> {
-    const statements = this.statements.splice(0);
+    const statements = [...this.rowsBySql].map(([sql, rows]) => ({ sql, rows }));
+    this.rowsBySql.clear();
     if (statements.length > 0) await executeCombined(this.transaction, statements);
   }
 }

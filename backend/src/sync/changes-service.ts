@@ -63,26 +63,31 @@ async function waitForChanges(
   let exchangeTimer: NodeJS.Timeout | undefined;
   let wasQueued = false;
 
+  async function waitInQueue(): Promise<void> {
+    await Promise.race([wakeUpQueue.waitForRelease(), ended]);
+    wasQueued = true;
+  }
+
   try {
     while (!shutdownSignal.aborted) {
       // Created before the query, so that a commit between the query and the wait is not missed.
       const resumed = new Promise<void>((resolve) => (resume = resolve));
       const changes = await detectChanges(database, caller, query);
-      // A poll that opens on pending changes queues too, or a busy device would overtake the waiting ones.
-      if (changes.needsSync && !wasQueued) resume();
-      else {
-        const delayMs = changes.hasExchangeChanged ? exchangeThrottle.reserveSlot(caller.sessionId) : null;
-        if (changes.needsSync || delayMs === 0) return { ...changes, hasExchangeChanged: delayMs === 0 };
-        if (delayMs !== null) {
-          unsubscribeFromExchange();
-          clearTimeout(exchangeTimer);
-          exchangeTimer = setTimeout(() => resume(), delayMs);
-        }
+      if (changes.needsSync && !wasQueued) {
+        // A poll that opens on pending changes queues too, or it would overtake the waiting ones.
+        await waitInQueue();
+        continue;
+      }
+      const delayMs = changes.hasExchangeChanged ? exchangeThrottle.reserveSlot(caller.sessionId) : null;
+      if (changes.needsSync || delayMs === 0) return { ...changes, hasExchangeChanged: delayMs === 0 };
+      if (delayMs !== null) {
+        unsubscribeFromExchange();
+        clearTimeout(exchangeTimer);
+        exchangeTimer = setTimeout(() => resume(), delayMs);
       }
       await Promise.race([resumed, ended]);
       if (hasEnded || shutdownSignal.aborted) break;
-      await Promise.race([wakeUpQueue.waitForRelease(), ended]);
-      wasQueued = true;
+      await waitInQueue();
     }
     return NO_CHANGES;
   } finally {

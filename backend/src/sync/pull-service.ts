@@ -80,16 +80,20 @@ async function readFeedPage(database: Database, reader: Actor, request: PullRequ
       const excludedOrgId = index === 0 ? null : reader.orgId;
       const limit = request.pageSize;
       return {
+        index,
         start,
         pending: await readPendingEntries(database, { ...start, channel, excludedOrgId, limit }),
       };
     }),
   );
   const page: FeedPage = { entries: [], progress: [], remainingCount: 0 };
-  for (const { start, pending } of channels) {
-    const channelPage = takeEntries(start, pending, request.pageSize - page.entries.length);
+  // Each channel gets an equal share of the page. The smallest go first, and leave the others what they do not need.
+  const sortedChannels = channels.toSorted((a, b) => a.pending.entryCount - b.pending.entryCount);
+  for (const [takenCount, { index, start, pending }] of sortedChannels.entries()) {
+    const share = Math.ceil((request.pageSize - page.entries.length) / (channels.length - takenCount));
+    const channelPage = takeEntries(start, pending, share);
     page.entries.push(...channelPage.entries);
-    page.progress.push(channelPage.progress);
+    page.progress[index] = channelPage.progress;
     page.remainingCount += channelPage.remainingCount;
   }
   return page;

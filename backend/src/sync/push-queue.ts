@@ -1,3 +1,5 @@
+import { waitAtMost } from '../common/wait-at-most';
+
 /** A group that takes longer is probably waiting for a lock, and must not hold up the next. */
 const STALL_TIMEOUT_MS = 200;
 const MAX_GROUP_SIZE = 50;
@@ -5,7 +7,8 @@ const MAX_GROUP_SIZE = 50;
 interface QueueEntry<Push, Result> {
   push: Push;
   keys: readonly string[];
-  resolve: (result: Promise<Result>) => void;
+  resolve: (result: Result | undefined) => void;
+  reject: (error: unknown) => void;
 }
 
 /**
@@ -13,18 +16,19 @@ interface QueueEntry<Push, Result> {
  * at once, and a busy one spends fewer statements on each.
  */
 export class PushQueue<Push, Result> {
-  private waitingEntries: QueueEntry<Push, Result>[] = [];
+  private readonly waitingEntries: QueueEntry<Push, Result>[] = [];
+  private readonly runningKeys = new Set<string>();
   private isDraining = false;
 
-  /** `writeGroup` returns a function that gives the result of each of its pushes. */
-  constructor(
-    private readonly writeGroup: (pushes: Push[]) => Promise<(push: Push) => Result | Promise<Result>>,
-  ) {}
+  constructor(private readonly writePushes: (pushes: Push[]) => Promise<Map<Push, Result>>) {}
 
-  /** Pushes that have one of their `keys` in common never share a group. */
-  enqueuePush(push: Push, keys: readonly string[]): Promise<Result> {
-    return new Promise((resolve) => {
-      this.waitingEntries.push({ push, keys, resolve });
+  /**
+   * Pushes that have one of their `keys` in common never share a group. Resolves to undefined if no group
+   * has stored the push, which the caller must then write separately.
+   */
+  enqueuePush(push: Push, keys: readonly string[]): Promise<Result | undefined> {
+    return new Promise((resolve, reject) => {
+      this.waitingEntries.push({ push, keys, resolve, reject });
       if (!this.isDraining) void this.drainQueue();
     });
   }
@@ -32,28 +36,37 @@ export class PushQueue<Push, Result> {
   private async drainQueue(): Promise<void> {
     this.isDraining = true;
     while (this.waitingEntries.length > 0) {
-      const entries = this.takeGroup();
-      const written = this.writeGroup(entries.map(({ push }) => push));
-      for (const { push, resolve } of entries) resolve(written.then((getResult) => getResult(push)));
-
-      let timeout: NodeJS.Timeout | undefined;
-      const stalled = new Promise((resolve) => (timeout = setTimeout(resolve, STALL_TIMEOUT_MS)));
-      await Promise.race([Promise.allSettled([written]), stalled]);
-      clearTimeout(timeout);
+      const group = this.takeGroup();
+      if (group.length > 0) await waitAtMost(this.writeGroup(group), STALL_TIMEOUT_MS);
     }
     this.isDraining = false;
   }
 
+  private async writeGroup(group: QueueEntry<Push, Result>[]): Promise<void> {
+    const keys = group.flatMap((entry) => entry.keys);
+    for (const key of keys) this.runningKeys.add(key);
+    try {
+      const resultsByPush = await this.writePushes(group.map(({ push }) => push));
+      for (const { push, resolve } of group) resolve(resultsByPush.get(push));
+    } catch (error) {
+      for (const { reject } of group) reject(error);
+    }
+    for (const key of keys) this.runningKeys.delete(key);
+  }
+
   private takeGroup(): QueueEntry<Push, Result>[] {
     const group: QueueEntry<Push, Result>[] = [];
-    const usedKeys = new Set<string>();
-    for (const entry of this.waitingEntries) {
-      if (group.length === MAX_GROUP_SIZE) break;
-      if (!entry.keys.some((key) => usedKeys.has(key))) group.push(entry);
-      // The keys of a skipped entry count too, so that a later entry cannot overtake it.
-      for (const key of entry.keys) usedKeys.add(key);
+    const earlierKeys = new Set<string>();
+    for (const entry of this.waitingEntries.splice(0)) {
+      // It would wait for the locks of a stalled group, and so stall this one too.
+      if (entry.keys.some((key) => this.runningKeys.has(key))) {
+        entry.resolve(undefined);
+        continue;
+      }
+      const fitsGroup = group.length < MAX_GROUP_SIZE && !entry.keys.some((key) => earlierKeys.has(key));
+      (fitsGroup ? group : this.waitingEntries).push(entry);
+      for (const key of entry.keys) earlierKeys.add(key);
     }
-    this.waitingEntries = this.waitingEntries.filter((entry) => !group.includes(entry));
     return group;
   }
 }

@@ -46,12 +46,8 @@ async function pushSeparately(context: JobContext, push: Push): Promise<SyncItem
   return (await attemptPushes(context, [push])).get(push) ?? bisectPush(context, push);
 }
 
-/** If a group cannot be stored, each of its pushes is tried again in a transaction of its own. */
 export function createPushQueue(context: JobContext): HubContext['pushQueue'] {
-  return new PushQueue(async (pushes) => {
-    const resultsByPush = await attemptPushes(context, pushes);
-    return (push) => resultsByPush.get(push) ?? pushSeparately(context, push);
-  });
+  return new PushQueue((pushes) => attemptPushes(context, pushes));
 }
 
 /** Applies a device's outbox items in sequence, and returns one result for each. */
@@ -63,5 +59,6 @@ export async function pushItems(context: HubContext, push: Push): Promise<SyncIt
 
   // Mail is derived from an order's states before and after a transaction, which assumes one actor.
   const orderIds = items.flatMap(({ item }) => (item ? listReferencedOrderIds(item.payload) : []));
-  return context.pushQueue.enqueuePush(push, [caller.user.id, ...orderIds]);
+  const results = await context.pushQueue.enqueuePush(push, [caller.user.id, ...orderIds]);
+  return results ?? pushSeparately(context, push);
 }

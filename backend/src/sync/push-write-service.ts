@@ -88,10 +88,13 @@ export function writePushes(
       { transaction, settings },
       requests,
       ({ batch, orders, statements }, { push, receipts }) => {
-        const storedCount = receipts.size;
+        const storedIds = new Set(receipts.keys());
         resultsByPush.set(push, decideItems(batch, push, receipts));
         if (push.restoredAt) recallResentPostings(orders, push.restoredAt);
-        addReceiptInserts(statements, [...receipts.values()].slice(storedCount));
+        addReceiptInserts(
+          statements,
+          [...receipts.values()].filter(({ id }) => !storedIds.has(id)),
+        );
       },
     );
     return resultsByPush;

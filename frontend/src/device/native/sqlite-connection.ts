@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteExecuteAsyncResult, type SQLiteStatement } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '../service-adapters';
 
 const DATABASE_FILE_NAME = 'stammweg.db';
@@ -17,16 +17,13 @@ export async function openSqliteConnection(): Promise<SqlConnection> {
     await Promise.allSettled(statements.map((statement) => statement.finalizeAsync()));
   }
 
-  async function executeStatement<Row, Result>(
-    sql: string,
-    parameters: SqlValue[],
-    readResult: (result: SQLiteExecuteAsyncResult<Row>) => Promise<Result>,
-  ): Promise<Result> {
+  async function executeStatement<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
     if (statementsBySql.size >= MAX_STATEMENT_COUNT) await finalizeStatements();
     const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
     statementsBySql.set(sql, statement);
     try {
-      return await readResult(await statement.executeAsync<Row>(parameters));
+      const result = await statement.executeAsync<Row>(parameters);
+      return await result.getAllAsync();
     } catch (error) {
       await finalizeStatements();
       throw error;
@@ -35,9 +32,9 @@ export async function openSqliteConnection(): Promise<SqlConnection> {
 
   return {
     executeScript: (sql) => database.execAsync(sql),
-    // A statement without rows is complete after `executeAsync`, and reading would cost two more native calls.
-    runStatement: (sql, parameters) => executeStatement(sql, parameters, async () => undefined),
-    selectRows: <Row>(sql: string, parameters: SqlValue[]) =>
-      executeStatement<Row, Row[]>(sql, parameters, (result) => result.getAllAsync()),
+    runStatement: async (sql, parameters) => {
+      await executeStatement(sql, parameters);
+    },
+    selectRows: executeStatement,
   };
 }
