@@ -1,3 +1,4 @@
+import { createRejection } from '@stammweg/domain';
 import { expect, test } from 'vitest';
 import { buildNote } from '../support/change-builders';
 import type { TestDevice } from '../support/test-device';
@@ -158,4 +159,19 @@ test("a captive portal's page is not stored as a photo", async () => {
 
   await expect(viewer.services.photos.loadPhotoUri(photo)).rejects.toThrow("not the hub's");
   expect(viewer.listDocumentUris()).toEqual([]);
+});
+
+test('a photo that waits for its order after a restore is sent with the next live update', async () => {
+  const orderId = await scenario.createFellingOrder();
+  const device = await startDevice(scenario.users.client, { isForeground: true });
+  const refusal = createRejection('blockedByEarlierItem');
+  device.interceptRequest = async (request, sendToHub) =>
+    request.url === '/photos' ? buildResponse(request, 409, refusal) : sendToHub(request);
+  await device.addPhoto(orderId, await createJpeg());
+  await device.waitUntilIdle();
+  device.interceptRequest = null;
+
+  await scenario.createFellingOrder();
+
+  await expect.poll(() => listUploadStates(device, orderId), { timeout: 12_000 }).toEqual(['uploaded']);
 });

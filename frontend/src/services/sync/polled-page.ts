@@ -9,7 +9,10 @@ export interface PolledPage {
   response: SyncResponse;
 }
 
-/** The hub may have read the page before an item that it has acknowledged since, which storing would confirm. */
+/**
+ * Storing the last page of a pull ends the replay of acknowledged items, because the page includes them.
+ * A polled page may be older than such an item, so it is unusable while there is one.
+ */
 export async function canStorePolledPage(sql: SqlSession, page: PolledPage): Promise<boolean> {
   if ((await readState(sql, 'cursor')) !== page.cursor) return false;
   const user = await requireUser(sql);

@@ -51,7 +51,7 @@ export class SyncRun {
     await this.checkPreviousCursor();
     let needsPull = !(polledPage && (await this.storePolledPage(polledPage)));
     let queue = await this.readQueue();
-    while (needsPull || queue.itemIds.length > 0) {
+    while (needsPull || queue.itemIds.length > 0 || queue.photoItemIds.length > 0) {
       needsPull = !(await this.sendBatch(queue.itemIds.slice(0, batchSize.value)));
       queue = await this.readQueue();
       // The queue is read again after each photo, so that a new small item never waits for more than one.
