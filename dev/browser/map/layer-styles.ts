@@ -1,6 +1,8 @@
 import type { MapLayer } from '@stammweg/frontend/src/device/screen-adapters';
 import { LINE_SURFACES, type Surface } from './landscape';
 
+export const TILE_PIXELS = 256;
+
 export type Rgb = readonly [number, number, number];
 
 export interface LayerStyle {

@@ -46,7 +46,9 @@ export async function waitUntilStable(page: Page, requiredFrameCount = STABLE_FR
       for (let frame = 0; frame < maxFrameCount && unchangedFrames < stableFrameCount; frame++) {
         await new Promise(requestAnimationFrame);
         const isLoading =
-          document.fonts.status === 'loading' || [...document.images].some(({ complete }) => !complete);
+          document.fonts.status === 'loading' ||
+          document.querySelector('.leaflet-tile:not(.leaflet-tile-loaded)') !== null ||
+          [...document.images].some(({ complete }) => !complete);
         const isAnimating = document
           .getAnimations()
           .some(({ playState, effect }) => playState === 'running' && effect?.getTiming().iterations === 1);
