@@ -56,6 +56,15 @@ for (const { size, device } of CHECK_SIZES) {
   });
 }
 
+test('a GPS point far from the site needs a confirmation', async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.dispatcher, { geolocation: { lat: 48.137, lng: 11.575 } });
+  await selectSite(page, PICKUP_NAME);
+  await pressButton(page, 'Draw routes');
+  await pressButton(page, 'GPS point');
+
+  await expect(page.getByText(/^You are 1\d\d km from this site$/)).toBeVisible();
+});
+
 test('a route that an outside forester draws offline reaches the haulier', async ({ scenario, openApp }) => {
   await scenario.createFellingOrder();
   await scenario.createAcceptedTransport();

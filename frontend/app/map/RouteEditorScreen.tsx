@@ -98,7 +98,7 @@ function RouteEditor({
           onMapPress={addPoint}
           onMarkerPress={({ position }) => addPoint(position)}
         />
-        <RouteTools draft={draft} onAddPoint={addPoint} />
+        <RouteTools site={site} draft={draft} onAddPoint={addPoint} />
       </MapScreenContent>
     </ScreenFrame>
   );

@@ -1,4 +1,4 @@
-import type { LatLng } from '@stammweg/domain';
+import { calculateCourse, type LatLng } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -6,6 +6,7 @@ import { CORNER, createThemedStyles, SPACE, usePalette, type IconName } from '..
 import {
   AppText,
   ColumnGrid,
+  confirmAction,
   HStack,
   Icon,
   SegmentedControl,
@@ -13,8 +14,12 @@ import {
   useAsyncPress,
   type ButtonProps,
 } from '../../src/components';
+import { useFormatters } from '../../src/lib';
 import { useLocateDevice } from '../permissions/use-locate-device';
 import type { RouteDraft } from './use-route-draft';
+
+/** A device that is further from the site is probably in an office, and not on the route. */
+const MAX_PLAUSIBLE_DISTANCE_METERS = 20_000;
 
 interface ToolButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'isDisabled'> {
   icon: IconName;
@@ -46,17 +51,29 @@ function ToolButton({ label, icon, onPress, isDisabled }: ToolButtonProps): Reac
 }
 
 interface RouteToolsProps {
+  site: LatLng;
   draft: RouteDraft;
   onAddPoint: (position: LatLng) => void;
 }
 
-export function RouteTools({ draft, onAddPoint }: RouteToolsProps): ReactElement {
+export function RouteTools({ site, draft, onAddPoint }: RouteToolsProps): ReactElement {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
   const locateDevice = useLocateDevice('pin');
+
+  async function confirmDistance(position: LatLng): Promise<boolean> {
+    const { distanceMeters } = calculateCourse(site, position);
+    if (distanceMeters <= MAX_PLAUSIBLE_DISTANCE_METERS) return true;
+    return confirmAction({
+      title: t('map.editor.distantTitle', { distance: formatDistance(distanceMeters) }),
+      message: t('map.editor.distantMessage'),
+      confirmLabel: t('map.editor.addAnyway'),
+    });
+  }
 
   async function addDevicePosition(): Promise<void> {
     const position = await locateDevice();
-    if (position) onAddPoint(position);
+    if (position && (await confirmDistance(position))) onAddPoint(position);
   }
 
   return (

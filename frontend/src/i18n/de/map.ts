@@ -39,6 +39,9 @@ export const map: typeof english = {
     saved: 'Wege gespeichert',
     tooFewPoints:
       'Ein Weg braucht mindestens zwei Punkte. Setzen Sie einen weiteren oder löschen Sie den Weg.',
+    distantTitle: 'Sie sind {{distance}} von diesem Ort entfernt',
+    distantMessage: 'Der Weg würde über Ihren jetzigen Standort führen.',
+    addAnyway: 'Punkt setzen',
     tooManyPoints: 'Ein Weg kann höchstens {{limit}} Punkte haben.',
   },
 };

@@ -36,6 +36,9 @@ export const map = {
     save: 'Save routes',
     saved: 'Routes saved',
     tooFewPoints: 'A route needs at least two points. Add one, or clear the route.',
+    distantTitle: 'You are {{distance}} from this site',
+    distantMessage: 'The route would run through where you are now.',
+    addAnyway: 'Add point',
     tooManyPoints: 'A route can have at most {{limit}} points.',
   },
 };
