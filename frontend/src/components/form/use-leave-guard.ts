@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { i18n } from '../../i18n';
-import { confirmAction } from '../overlays/dialog-store';
+import { confirmAction, dismissAllDialogs } from '../overlays/dialog-store';
 
 /** Resolves to true if the user agrees to lose what they entered. */
 export function confirmDiscard(): Promise<boolean> {
@@ -18,13 +18,20 @@ export function confirmDiscard(): Promise<boolean> {
 export function useLeaveGuard(hasUnsavedChanges: boolean): { allowLeaving: () => void } {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
+  const isAsking = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isLeavingAllowed.current) return navigation.dispatch(data.action);
+    isAsking.current = true;
+    const isConfirmed = await confirmDiscard();
+    isAsking.current = false;
+    if (isConfirmed) navigation.dispatch(data.action);
   });
 
   const allowLeaving = useCallback(() => {
     isLeavingAllowed.current = true;
+    // The user may have pressed Back while the save was running.
+    if (isAsking.current) dismissAllDialogs();
   }, []);
   return { allowLeaving };
 }
