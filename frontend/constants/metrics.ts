@@ -4,13 +4,13 @@ export const CORNER = { sm: 6, md: 10, lg: 16, xl: 24, xxl: 32, full: 999 } as c
 
 export const SIZE = {
   /** The smallest control, in both directions. Users wear gloves. */
-  /** How far a list renders beyond its edges. Each row in it is rendered again for a search. */
-  listDrawDistance: 150,
   touchTarget: 48,
   nextStepButton: 64,
   rail: 96,
   sidebar: 260,
   dialogMaxWidth: 480,
+  /** How far a list renders beyond its edges. Each row in it is rendered again for a search. */
+  listDrawDistance: 150,
   /** One readable column of fields or text. */
   columnMaxWidth: 680,
   contentMaxWidth: 1180,

@@ -9,8 +9,9 @@ test('the list is usable after the first page of a pull, and shows its progress'
   servers,
   openDevice,
 }) => {
-  const { association, growArchive } = await createDataSet(servers.hub, 1, 'bare');
+  const { association, generator, growArchive } = await createDataSet(servers.hub, 1, 'bare');
   await growArchive(1_100);
+  const latestNumber = String(generator.lastNumber).padStart(5, '0');
   const page = await openDevice();
   let releaseSecondPage!: () => void;
   const secondPageRelease = new Promise<void>((resolve) => (releaseSecondPage = resolve));
@@ -25,8 +26,8 @@ test('the list is usable after the first page of a pull, and shows its progress'
   await openTab(page, 'Orders');
   await expect(getShownText(page, '1,000 orders')).toBeVisible();
   await expect(progressBar).toBeVisible();
-  await page.getByRole('searchbox').fill('F-00002');
-  await getOrderRows(page).filter({ hasText: 'F-00002' }).click();
+  await page.getByRole('searchbox').fill(latestNumber);
+  await getOrderRows(page).filter({ hasText: latestNumber }).click();
   await expect(getOrderOverview(page)).toBeVisible();
   await pressButton(page, 'Back');
   await page.getByRole('searchbox').clear();

@@ -12,7 +12,7 @@ import {
   VStack,
 } from '../../src/components';
 import { useFailedItemCommands } from '../../src/hooks/use-sync';
-import { describeErrorCode, joinMetaParts, useFormatters } from '../../src/lib';
+import { getErrorTextKey, joinMetaParts, useFormatters } from '../../src/lib';
 import type { FailedItem } from '../../src/services/failed-items';
 import { ChangeDetails } from './ChangeDetails';
 
@@ -64,7 +64,7 @@ export function FailedItemCard({ item, onOpenOrder, onCorrect }: FailedItemCardP
           {joinMetaParts([item.orderNumber, item.locationName, formatInstant(item.createdAt)])}
         </AppText>
       </VStack>
-      <Banner tone="red" message={describeErrorCode(item.rejection.code)} />
+      <Banner tone="red" message={t(getErrorTextKey(item.rejection.code))} />
       <ChangeDetails change={change} />
       <ButtonRow>
         <Button variant="dangerOutline" label={t('common.button.discard')} onPress={confirmDiscardItem} />

@@ -4,6 +4,7 @@ export * from './formatters';
 export * from './use-android-back';
 export * from './use-container-width';
 export * from './use-current-time';
+export * from './use-form-values';
 export * from './use-layout-size';
 export * from './use-schema-form';
 export * from './use-today';

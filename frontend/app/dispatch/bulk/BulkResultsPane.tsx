@@ -16,7 +16,7 @@ import {
 import type { OrderListRow } from '../../../src/db/order-list';
 import { useOrderRows } from '../../../src/hooks/use-orders';
 import { useFailedItems, useIsOnline } from '../../../src/hooks/use-sync';
-import { describeErrorCode, joinMetaParts, useFormatters } from '../../../src/lib';
+import { getErrorTextKey, joinMetaParts, useFormatters } from '../../../src/lib';
 import { IconLabel } from '../IconLabel';
 import { PaneFrame } from '../PaneFrame';
 import type { BulkAction, BulkResult } from './bulk-plan';
@@ -74,7 +74,7 @@ function ResultRow({ result: { item, order, outcome, rejection } }: { result: Cu
         </>
       )}
       {rejection && (
-        <IconLabel icon="alert-circle-outline" tone="red" label={describeErrorCode(rejection.code)} />
+        <IconLabel icon="alert-circle-outline" tone="red" label={t(getErrorTextKey(rejection.code))} />
       )}
       {(outcome === 'notApplicable' || outcome === 'unchanged') && (
         <IconLabel icon="remove-circle-outline" tone="amber" label={t(`dispatch.bulk.result.${outcome}`)} />

@@ -16,7 +16,7 @@ import {
 import { useCommands } from '../../../src/hooks/use-commands';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
-import { joinMetaParts, toPlainDate, useFormatters, useSchemaForm } from '../../../src/lib';
+import { joinMetaParts, useFormatters, useSchemaForm, useToday } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
@@ -43,12 +43,12 @@ function DailyFeedbackForm({
   const formatters = useFormatters();
   const navigation = useAppNavigation();
   const user = useCurrentUser();
-  const { createId, getCurrentTime } = useCommands();
+  const { createId } = useCommands();
   const submitChanges = useSubmitChanges();
   const { aggregate } = detail;
   // Fixed on opening, because the fields are bound to the lines by index.
   const [lines] = useState(aggregate.lines);
-  const today = toPlainDate(getCurrentTime());
+  const today = useToday();
 
   function findSavedEntry(lineId: string, date: string): DailyFeedback | undefined {
     return findFeedbackEntry(aggregate, { lineId, userId: user.id, date });

@@ -13,7 +13,7 @@ import {
   showInvalidFormToast,
   StepperHeader,
 } from '../../../src/components';
-import { describeErrorCode, joinMetaParts, useAndroidBack, useFormatters } from '../../../src/lib';
+import { getErrorTextKey, joinMetaParts, useAndroidBack, useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
 import { OrderLoader } from '../../shared/order/OrderLoader';
@@ -98,7 +98,7 @@ function ReportWizard({ detail, site }: { detail: OrderDetail; site: Location })
         showsSummaryOnPhone={step === 'review'}
       >
         {rejection && step === 'piles' && (
-          <Banner tone="red" title={t('harvest.form.rejected')} message={describeErrorCode(rejection.code)}>
+          <Banner tone="red" title={t('harvest.form.rejected')} message={t(getErrorTextKey(rejection.code))}>
             {restoreCurrentReport && (
               <Button variant="outline" label={t('harvest.form.restore')} onPress={restoreCurrentReport} />
             )}

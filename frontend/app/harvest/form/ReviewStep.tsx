@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ContentCard, ListRow, Section } from '../../../src/components';
-import { useLayoutSize } from '../../../src/lib';
+import { useFormValues, useLayoutSize } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { DocumentPreview } from '../../documents/DocumentPreview';
 import { MapSnippet } from '../../map/MapSnippet';
 import { useSiteFeatures } from '../../map/use-site-features';
 import { PileList } from '../PileRow';
 import { PlanComparisonSection } from './PlanComparisonSection';
-import { readPileInputs, type ReportForm, type ReportFormInput } from './report-schema';
+import { readPileInputs, type ReportForm } from './report-schema';
 import { usePileArticles } from './use-pile-articles';
 
 interface ReviewProps {
@@ -21,10 +21,7 @@ interface ReviewProps {
 /** The document that the form's current values make. */
 export function ReportDocument({ form: { control }, detail }: ReviewProps): ReactElement {
   const { t } = useTranslation();
-  const { lines, note, ...values } = useWatch({
-    control,
-    compute: (formValues: ReportFormInput) => formValues,
-  });
+  const { lines, note, ...values } = useFormValues(control);
   const { id: orderId, locationId } = detail.aggregate.order;
   return (
     <Section title={t('harvest.form.documentTitle')}>
@@ -39,7 +36,7 @@ export function ReportDocument({ form: { control }, detail }: ReviewProps): Reac
 /** What the document does not show: where the piles lie, what sending causes, and the deviation from the plan. */
 export function ReviewStep({ form, detail, site }: ReviewProps & { site: Location }): ReactElement {
   const { t } = useTranslation();
-  const { lines, readyForPickup } = form.getValues();
+  const [lines, readyForPickup] = useWatch({ control: form.control, name: ['lines', 'readyForPickup'] });
   const piles = readPileInputs(lines);
   const articles = usePileArticles(detail);
   // On a phone the list would push the document, which names the piles too, further down.

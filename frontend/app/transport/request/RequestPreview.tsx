@@ -1,12 +1,11 @@
 import { buildPosting, type OrderAggregate } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ContentCard, Section } from '../../../src/components';
 import { useCommands } from '../../../src/hooks/use-commands';
 import { useDeliveryNumbers } from '../../../src/hooks/use-delivery-numbers';
 import { useArticles } from '../../../src/hooks/use-master-data';
-import { readQuantityText } from '../../../src/lib';
+import { readQuantityText, useFormValues } from '../../../src/lib';
 import { DocumentPreview } from '../../documents/DocumentPreview';
 import { PostingAmount, PostingSummary } from '../../exchange/PostingCard';
 import { useSelectedLocation } from '../../shared/fields/use-selected-location';
@@ -86,7 +85,7 @@ function HaulierDocument({
 
 /** What the recipient of the enclosing form's request will see. */
 export function RequestPreview({ base }: { base: OrderAggregate | null }): ReactElement {
-  const values = useWatch({ compute: (formValues: RequestFormValues) => formValues });
+  const values = useFormValues<RequestFormValues>();
   return (
     <>
       <PostingPreviews values={values} />

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SPACE, usePalette, type ColorTone, type IconName } from '../../../constants';
-import { describeError } from '../../lib';
+import { getErrorCode, getErrorTextKey } from '../../lib';
 import { AppText } from '../base/AppText';
 import { Button, type ButtonProps } from '../base/Button';
 import { IconSquare } from '../base/Icon';
@@ -65,7 +65,7 @@ export function ErrorView({ error, onRetry }: { error: unknown; onRetry: PressHa
       icon="alert-circle-outline"
       tone="red"
       title={t('common.state.errorTitle')}
-      message={describeError(error)}
+      message={t(getErrorTextKey(getErrorCode(error)))}
       action={{ label: t('common.button.retry'), variant: 'outline', onPress: onRetry }}
     />
   );
