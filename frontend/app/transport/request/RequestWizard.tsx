@@ -60,7 +60,7 @@ export function RequestWizard({
   onStepChange,
 }: RequestWizardProps): ReactElement {
   const { t } = useTranslation();
-  const { getValues, handleSubmit, trigger } = useFormContext<RequestFormValues, unknown, ParsedRequest>();
+  const { getValues, handleSubmit } = useFormContext<RequestFormValues, unknown, ParsedRequest>();
   const { confirmQuantity, storeRequest } = useRequestSubmission({ base, onStored });
   const timberSummary = useTimberSummary();
   const showSentToast = useSentToast();
@@ -85,10 +85,8 @@ export function RequestWizard({
 
   async function saveDraft(): Promise<void> {
     const { data: request } = draftRequestSchema.safeParse(getValues());
-    if (!request) {
-      await trigger();
-      return showInvalidFormToast();
-    }
+    // Every step's schema rejects an invalid draft. Unlike `trigger`, a submission revalidates later edits.
+    if (!request) return submitStep();
     if (step === 'timber' && !(await confirmQuantity(request))) return;
     await storeRequest(request, { isSent: false });
     showToast(t('transport.request.draftSaved'));
