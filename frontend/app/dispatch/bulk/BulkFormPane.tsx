@@ -2,7 +2,15 @@ import { type PlannedWindow } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText, ContentCard, NextStepButton, RowGroup, Section, showToast } from '../../../src/components';
+import {
+  AppText,
+  ContentCard,
+  hideToast,
+  NextStepButton,
+  RowGroup,
+  Section,
+  showToast,
+} from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useFormatters, useSchemaForm, useToday } from '../../../src/lib';
 import { PlannedDateFields } from '../../shared/fields/PlannedDateFields';
@@ -95,6 +103,8 @@ export function BulkFormPane({ action, items, onSubmitted, onClose }: BulkFormPa
   }
 
   const submitForm = handleSubmit(async ({ target, destinationIds }) => {
+    // The toast of an earlier, invalid submission would otherwise stay beside the results.
+    hideToast();
     const terms = { action, window, destinationIds, target: buildTransportTarget(target, new Date()) };
     onSubmitted(await submitItems(items, terms));
   }, showFirstError);

@@ -12,7 +12,7 @@ import {
 import { useEffect, useState } from 'react';
 import type { FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showInvalidFormToast, showToast, useLeaveGuard } from '../../../src/components';
+import { hideToast, showInvalidFormToast, showToast, useLeaveGuard } from '../../../src/components';
 import { useCommands } from '../../../src/hooks/use-commands';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { throwIfRejected } from '../../../src/hooks/use-submit-changes';
@@ -96,6 +96,8 @@ export function useFellingOrderForm(detail: OrderDetail | null): FellingOrderFor
   }
 
   const submitForm = handleSubmit(async ({ isSending, ...fields }) => {
+    // The toast of an earlier, invalid submission would otherwise stay on the order's screen.
+    hideToast();
     const rejection = await submitChanges(buildChanges(fields, isSending));
     if (rejection) setRejectionError(setError, rejection);
     throwIfRejected(rejection);
