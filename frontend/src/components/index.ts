@@ -19,6 +19,7 @@ export * from './display/Timeline';
 export * from './form/ChoiceFields';
 export * from './form/StepperField';
 export * from './form/TextFields';
+export * from './form/use-error-revalidation';
 export * from './form/use-leave-guard';
 export * from './inputs/ChoiceChips';
 export * from './inputs/ChoiceRows';

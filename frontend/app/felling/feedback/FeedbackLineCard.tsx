@@ -2,7 +2,14 @@ import { sumLineFeedback, type DailyFeedback, type OrderLine } from '@stammweg/d
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, ColumnGrid, ContentCard, QuantityField, TextField } from '../../../src/components';
+import {
+  Banner,
+  ColumnGrid,
+  ContentCard,
+  QuantityField,
+  TextField,
+  useErrorRevalidation,
+} from '../../../src/components';
 import { useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { getArticleName } from '../../shared/order/article-text';
@@ -30,6 +37,12 @@ export function FeedbackLineCard({
   const { formatShortDay } = useFormatters();
   const formatEntry = useEntryFormatter();
   const input = useWatch({ control, name: `entries.${index}` });
+  const isFormEmpty = useWatch({
+    control,
+    name: 'entries',
+    compute: (entries) => entries.every(({ quantityDone, hours, note }) => !quantityDone && !hours && !note),
+  });
+  useErrorRevalidation({ control, name: `entries.${index}.quantityDone` }, isFormEmpty);
   const typedEntry = {
     lineId: line.id,
     quantityDone: quantityDoneSchema.safeParse(input.quantityDone).data ?? 0,

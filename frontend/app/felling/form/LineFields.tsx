@@ -2,7 +2,15 @@ import { LIMITS, type Article } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ColumnGrid, ContentCard, QuantityField, Section, UnitField } from '../../../src/components';
+import {
+  Button,
+  ColumnGrid,
+  ContentCard,
+  QuantityField,
+  Section,
+  UnitField,
+  useErrorRevalidation,
+} from '../../../src/components';
 import { useCommands } from '../../../src/hooks/use-commands';
 import { ArticleField } from '../../shared/fields/ArticleField';
 import { buildEmptyLine, type FellingForm } from './felling-form';
@@ -25,6 +33,7 @@ function LineCard({ form: { control }, articles, index, onRemove }: LineCardProp
     name: [`lines.${index}.articleCode`, `lines.${index}.unit`],
   });
   const selectedArticle = articles.find(({ code }) => code === articleCode);
+  useErrorRevalidation({ control, name: `lines.${index}.quantity` }, unit);
 
   return (
     <ContentCard testID="order-line">

@@ -12,6 +12,7 @@ import {
   QuantityField,
   TextField,
   UnitField,
+  useErrorRevalidation,
   VStack,
 } from '../../../src/components';
 import type { OrderDetail } from '../../../src/services/order-detail';
@@ -54,6 +55,8 @@ export function PileEditor({
   const isLocked = isPileLocked(detail, pile);
   const title = t('common.pile.name', { number: pile.number });
   const allowedUnits = articles.find(({ code }) => code === pile.articleCode)?.allowedUnits ?? [pile.unit];
+  useErrorRevalidation({ control, name: `lines.${index}.quantity` }, pile.unit);
+  useErrorRevalidation({ control, name: `lines.${index}.number` }, pile.articleCode);
 
   function movePile({ lat, lng }: LatLng): void {
     // A GPS fix can arrive after the user has removed a pile, so `index` may be outdated.

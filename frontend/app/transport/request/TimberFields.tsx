@@ -2,7 +2,7 @@ import { estimateLoadCount, type OrderAggregate } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyValueRow, QuantityField, UnitField } from '../../../src/components';
+import { KeyValueRow, QuantityField, UnitField, useErrorRevalidation } from '../../../src/components';
 import { useArticles, useStoredLocation } from '../../../src/hooks/use-master-data';
 import { joinMetaParts, readQuantityText, useFormatters } from '../../../src/lib';
 import { ArticleField } from '../../shared/fields/ArticleField';
@@ -19,6 +19,7 @@ export function TimberFields({ base }: { base: OrderAggregate | null }): ReactEl
     control,
     name: ['source', 'locationId', 'articleCode', 'quantity', 'unit'],
   });
+  useErrorRevalidation({ control, name: 'quantity' }, unit);
   const { available } = useRequestSource(base);
   const { data: location } = useStoredLocation(locationId);
   const { data: articles = [] } = useArticles();
