@@ -8,6 +8,7 @@ import {
   Banner,
   Button,
   FormLayout,
+  hideToast,
   NextStepButton,
   ScreenFrame,
   showInvalidFormToast,
@@ -55,6 +56,8 @@ function ReportWizard({ detail, site }: { detail: OrderDetail; site: Location })
   useAndroidBack(useIsFocused() && stepIndex > 0, showPreviousStep);
 
   async function completeStep(values: ReportFormOutput): Promise<void> {
+    // The toast of an earlier, invalid submission would otherwise stay on the next step.
+    hideToast();
     if (step === 'review') return sendReport(values);
     Keyboard.dismiss();
     setStepIndex(stepIndex + 1);
