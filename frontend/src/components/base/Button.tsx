@@ -59,9 +59,11 @@ export function Button({
   const palette = usePalette();
   const { isPending, handlePress } = useAsyncPress(onPress);
   const isBusy = isPending || isLoading;
-  // While `onPress` awaits a confirmation, no work is running, so no spinner is shown.
-  const showsSpinner = useDialogQueue(({ requests }) => isBusy && requests.length === 0);
   const { isCoolingDown, startCooldown } = usePressCooldown(hasInitialCooldown);
+  // Work that ends within the cooldown would only flash the spinner.
+  const isSlow = isLoading || (isPending && !isCoolingDown);
+  // While `onPress` awaits a confirmation, no work is running, so no spinner is shown.
+  const showsSpinner = useDialogQueue(({ requests }) => isSlow && requests.length === 0);
   const color = CONTENT_COLORS[variant];
   return (
     <TouchTarget
