@@ -1,3 +1,6 @@
+import { deleteJobs } from '@stammweg/backend/src/common/job-repository';
+import { enqueueJobs } from '@stammweg/backend/src/common/jobs';
+import { bundleNotificationsJob } from '@stammweg/backend/src/notifications/notification-service';
 import { startMailCatcher, type MailCatcher } from '@stammweg/dev/mail/mail-catcher';
 import type { User } from '@stammweg/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
@@ -154,4 +157,13 @@ test('a late harvest report on a cancelled order announces no timber', async () 
   await forester.submitChanges([buildHarvestReport(orderId)]);
 
   expect(await receiveSubjects()).toEqual({});
+});
+
+test('a job that release 1.0.0 stored mails its one user', async () => {
+  const { driverA } = scenario.users;
+  await scenario.createTransport();
+  await deleteJobs(hub.database, await hub.database('graphileWorker.jobs').pluck('id'));
+  await enqueueJobs(hub.database, bundleNotificationsJob, [{ payload: { userId: driverA.id } }]);
+
+  expect(Object.keys(await receiveSubjects())).toEqual(['driverA']);
 });

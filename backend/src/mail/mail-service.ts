@@ -34,9 +34,10 @@ export const sendMailJob: JobDefinition<MailMessage> = {
   run: sendMail,
 };
 
-/** Queues `message` in the caller's transaction. It is retried until the SMTP server accepts it. */
-export function enqueueMail(transaction: Database, message: MailMessage): Promise<void> {
-  return enqueueJobs(transaction, sendMailJob, [{ payload: message, flags: [message.to] }]);
+/** Queues `messages` in the caller's transaction. Each is retried until the SMTP server accepts it. */
+export function enqueueMail(transaction: Database, ...messages: MailMessage[]): Promise<void> {
+  const requests = messages.map((message) => ({ payload: message, flags: [message.to] }));
+  return enqueueJobs(transaction, sendMailJob, requests);
 }
 
 /** Deletes the queued mail to `address`. A mail job has its recipient as a flag. */

@@ -2,9 +2,12 @@ import type { Order, OrderAudience, User } from '@stammweg/domain';
 import { queryRows, type Transaction } from '../common/database';
 import type { NotificationKind, OrderNotification } from './order-notifications';
 
-/** A notification with the current state of its order. */
+export const BUNDLE_JOB_NAME = 'bundleNotifications';
+
+/** A notification with the current state of its recipient and its order. */
 export interface PendingNotification
   extends OrderAudience, Pick<Order, 'quantity' | 'unit' | 'plannedStart' | 'plannedEnd'> {
+  recipient: Recipient;
   kind: NotificationKind;
   number: string;
   locationName: string;
@@ -12,60 +15,69 @@ export interface PendingNotification
 
 export type Recipient = Pick<User, 'id' | 'email' | 'name' | 'language' | 'orgId' | 'roles' | 'haulierId'>;
 
-/** Stores a row for each recipient who has mail switched on, and returns the distinct user ids. */
+/** Stores a row for each recipient who has mail switched on, and a job that bundles their rows at `bundleAt`. */
 export async function insertNotifications(
   transaction: Transaction,
   notifications: OrderNotification[],
-): Promise<string[]> {
-  const rows = await queryRows<{ userId: string }>(
+  bundleAt: Date,
+): Promise<void> {
+  await queryRows(
     transaction,
-    `insert into pending_notifications (user_id, order_id, kind)
-     select users.id, given."orderId", given.kind
-     from json_to_recordset(:notifications) as given (
-       kind text, "orderId" uuid, "actorId" text, "userId" text, "haulierId" text, "dispatcherOrgId" text
+    `with inserted as (
+       insert into pending_notifications (user_id, order_id, kind)
+       select users.id, given."orderId", given.kind
+       from json_to_recordset(:notifications) as given (
+         kind text, "orderId" uuid, "actorId" text, "userId" text, "haulierId" text, "dispatcherOrgId" text
+       )
+       cross join lateral (
+         select given."userId" as id
+         union
+         select id from users where org_id = given."dispatcherOrgId" and 'dispatcher' = any(roles)
+         union
+         select users.id from hauliers join users using (org_id)
+         where hauliers.id = given."haulierId" and 'haulier' = any(roles)
+       ) as audience
+       join users on users.id = audience.id
+       where users.email_notifications and users.id is distinct from given."actorId"
+       returning user_id
      )
-     cross join lateral (
-       select given."userId" as id
-       union
-       select id from users where org_id = given."dispatcherOrgId" and 'dispatcher' = any(roles)
-       union
-       select users.id from hauliers join users using (org_id)
-       where hauliers.id = given."haulierId" and 'haulier' = any(roles)
-     ) as audience
-     join users on users.id = audience.id
-     where users.email_notifications and users.id is distinct from given."actorId"
-     returning user_id`,
-    { notifications: JSON.stringify(notifications) },
+     select graphile_worker.add_job(
+       :jobName, json_build_object('userIds', json_agg(distinct user_id)), run_at => :bundleAt
+     ) from inserted having count(*) > 0`,
+    { notifications: JSON.stringify(notifications), jobName: BUNDLE_JOB_NAME, bundleAt },
   );
-  return [...new Set(rows.map(({ userId }) => userId))];
 }
 
-/** Deletes the user's notifications, and returns the newest one of each order. */
-export function takeNotifications(transaction: Transaction, userId: string): Promise<PendingNotification[]> {
+/**
+ * Deletes the notifications of `userIds`, and returns each user's newest one of each order. Returns none for a
+ * user who is deactivated or has switched mail off.
+ */
+export function takeNotifications(
+  transaction: Transaction,
+  userIds: string[],
+): Promise<PendingNotification[]> {
   return queryRows(
     transaction,
-    `with taken as (delete from pending_notifications where user_id = :userId returning *)
-     select distinct on (number)
+    `with taken as (
+       delete from pending_notifications where id = any(array(
+         select id from pending_notifications where user_id = any(:userIds) order by id for update
+       )) returning *
+     )
+     select distinct on (users.id, number)
+            json_build_object(
+              'id', users.id, 'email', email, 'name', users.name, 'language', language,
+              'orgId', users.org_id, 'roles', roles, 'haulierId', hauliers.id
+            ) as recipient,
             taken.kind, number, orders.org_id, status, forester_id, haulier_id, shared_with_org_ids,
             quantity, unit, planned_start, planned_end, locations.name as location_name
      from taken
      join orders on orders.id = taken.order_id
      join locations on locations.id = orders.location_id
-     order by number, taken.id desc`,
-    { userId },
+     join users on users.id = taken.user_id
+     join organisations on organisations.id = users.org_id
+     left join hauliers on hauliers.org_id = users.org_id
+     where users.active and organisations.active and users.email_notifications
+     order by users.id, number, taken.id desc`,
+    { userIds },
   );
-}
-
-/** Returns undefined if the user is deactivated or has switched mail off. */
-export function findRecipient(transaction: Transaction, userId: string): Promise<Recipient | undefined> {
-  return transaction('users')
-    .join('organisations', 'organisations.id', 'users.orgId')
-    .leftJoin('hauliers', 'hauliers.orgId', 'users.orgId')
-    .where({
-      'users.id': userId,
-      'users.active': true,
-      'organisations.active': true,
-      emailNotifications: true,
-    })
-    .first('users.id', 'email', 'users.name', 'language', 'users.orgId', 'roles', 'hauliers.id as haulierId');
 }

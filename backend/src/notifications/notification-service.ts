@@ -1,28 +1,40 @@
 import { canSeeOrder } from '@stammweg/domain';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Transaction } from '../common/database';
-import { enqueueJobs, type JobDefinition } from '../common/jobs';
+import type { JobDefinition } from '../common/jobs';
 import { enqueueMail } from '../mail/mail-service';
 import type { OrderWrite } from '../orders/order-write';
 import { composeNotificationMail } from './notification-mail';
-import { findRecipient, insertNotifications, takeNotifications } from './notification-repository';
+import {
+  BUNDLE_JOB_NAME,
+  insertNotifications,
+  takeNotifications,
+  type PendingNotification,
+} from './notification-repository';
 import { listOrderNotifications } from './order-notifications';
 
 /** Long enough for the several syncs of one bulk action to end up in one mail. */
 const BUNDLE_DELAY_SECONDS = 10;
 
-export const bundleNotificationsJob: JobDefinition<{ userId: string }> = {
-  name: 'bundleNotifications',
-  run: ({ database }, { userId }) =>
+/** A job that release 1.0.0 stored has one `userId`. */
+type BundlePayload = { userIds: string[] } | { userId: string };
+
+/** Access can end during the delay. A withdrawal names only the number, which the recipient has seen. */
+function isReadable(notification: PendingNotification): boolean {
+  return notification.kind === 'withdrawn' || canSeeOrder(notification, notification.recipient);
+}
+
+export const bundleNotificationsJob: JobDefinition<BundlePayload> = {
+  name: BUNDLE_JOB_NAME,
+  run: ({ database }, payload) =>
     database.transaction(async (transaction) => {
-      const pending = await takeNotifications(transaction, userId);
-      const recipient = await findRecipient(transaction, userId);
-      if (!recipient) return;
-      // Access can end during the delay. A withdrawal names only the number, which the recipient has seen.
-      const readable = pending.filter(
-        (notification) => notification.kind === 'withdrawn' || canSeeOrder(notification, recipient),
-      );
-      if (readable.length > 0) await enqueueMail(transaction, composeNotificationMail(recipient, readable));
+      const userIds = 'userIds' in payload ? payload.userIds : [payload.userId];
+      const notifications = (await takeNotifications(transaction, userIds)).filter(isReadable);
+      const messages = userIds.flatMap((userId) => {
+        const bundle = notifications.filter(({ recipient }) => recipient.id === userId);
+        return bundle[0] ? composeNotificationMail(bundle[0].recipient, bundle) : [];
+      });
+      await enqueueMail(transaction, ...messages);
     }),
 };
 
@@ -33,8 +45,5 @@ export async function queueOrderNotifications(
 ): Promise<void> {
   const notifications = writes.flatMap(listOrderNotifications);
   if (notifications.length === 0) return;
-  const userIds = await insertNotifications(transaction, notifications);
-  const runAt = addSeconds(new Date(), BUNDLE_DELAY_SECONDS);
-  const requests = userIds.map((userId) => ({ payload: { userId }, runAt }));
-  await enqueueJobs(transaction, bundleNotificationsJob, requests);
+  await insertNotifications(transaction, notifications, addSeconds(new Date(), BUNDLE_DELAY_SECONDS));
 }
