@@ -38,8 +38,14 @@ export function toSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
-function toCamelCase(name: string): string {
-  return name.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+const propertiesByColumn = new Map<string, string>();
+
+function toCamelCase(column: string): string {
+  const property =
+    propertiesByColumn.get(column) ??
+    column.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+  propertiesByColumn.set(column, property);
+  return property;
 }
 
 type Row = Record<string, unknown>;
@@ -90,6 +96,7 @@ export function connectDatabase(
       // Compiling a query takes longer than running it.
       options: `-c jit=off ${plannerOptions}`,
       types: typeParsers,
+      pipeline: true,
     } as Knex.PgConnectionConfig,
     pool: { min: 0, max: settings.databasePoolSize },
     acquireConnectionTimeout: ACQUIRE_TIMEOUT_MS,
@@ -122,6 +129,17 @@ export async function queryRows<Result>(
     .raw<{ rows: Result[] }>(sql, bindings as Knex.ValueDict)
     .options({ name: getStatementName(sql) });
   return result.rows;
+}
+
+/**
+ * Waits for queries that were started together in one transaction, and so took one round trip. PostgreSQL runs
+ * them in the sequence of their start. Throws the earliest error, because all later queries fail only through it.
+ */
+export async function awaitPipeline<Queries extends readonly Promise<unknown>[] | []>(
+  queries: Queries,
+): Promise<{ -readonly [Index in keyof Queries]: Awaited<Queries[Index]> }> {
+  await Promise.allSettled(queries);
+  return Promise.all(queries);
 }
 
 /** Runs `read` in a read-only transaction whose queries all see the same snapshot. */

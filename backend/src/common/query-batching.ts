@@ -24,8 +24,10 @@ export function createBatchedQuery<Key, Value>(
   queryAll: (database: Database, keys: readonly Key[]) => Promise<Value[]>,
 ): (database: Database, key: Key) => Promise<Value> {
   const loaders = new WeakMap<Database, DataLoader<Key, Value>>();
-  const options = { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate };
   return (database, key) => {
+    // No other request can join a transaction's query, so it does not wait for the end of the turn.
+    const batchScheduleFn = database.isTransaction ? queueMicrotask : setImmediate;
+    const options = { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn };
     const loader = loaders.get(database) ?? new DataLoader((keys) => queryAll(database, keys), options);
     loaders.set(database, loader);
     return loader.load(key);

@@ -1,4 +1,4 @@
-import { queryRows, type Transaction } from './database';
+import { awaitPipeline, queryRows, type Transaction } from './database';
 
 /** Each combination stays prepared on every connection, and the tables can be combined in hundreds of ways. */
 const MAX_COMBINATION_COUNT = 60;
@@ -24,16 +24,17 @@ async function executeCombined(transaction: Transaction, statements: readonly Ro
     const bindings = statements.map(({ rows }, index) => [`rows${index}`, JSON.stringify(rows)]);
     await queryRows(transaction, sql, Object.fromEntries(bindings));
   } else {
-    for (const statement of statements) await executeCombined(transaction, [statement]);
+    await awaitPipeline(statements.map((statement) => executeCombined(transaction, [statement])));
   }
 }
 
 /**
- * Collects inserts, updates and deletes, so that they take one round trip. A statement
- * cannot read what another in its batch changes, but may insert a foreign key to an earlier one's rows.
+ * Collects inserts, updates and deletes, and sends them as one query. A statement cannot read what
+ * another in its query changes, but may insert a foreign key to an earlier one's rows.
  */
 export class StatementBatch {
   private readonly rowsBySql = new Map<string, readonly object[]>();
+  private readonly sentQueries: Promise<void>[] = [];
 
   constructor(private readonly transaction: Transaction) {}
 
@@ -42,10 +43,19 @@ export class StatementBatch {
     if (rows.length > 0) this.rowsBySql.set(sql, [...(this.rowsBySql.get(sql) ?? []), ...rows]);
   }
 
-  /** Executes the statements that were added since the last call. */
-  async executeStatements(): Promise<void> {
+  /** Sends the statements that were added since the last call. `executeStatements` reports their errors. */
+  sendStatements(): void {
     const statements = [...this.rowsBySql].map(([sql, rows]) => ({ sql, rows }));
     this.rowsBySql.clear();
-    if (statements.length > 0) await executeCombined(this.transaction, statements);
+    if (statements.length === 0) return;
+    const query = executeCombined(this.transaction, statements);
+    query.catch(() => undefined);
+    this.sentQueries.push(query);
+  }
+
+  /** Sends the remaining statements, and waits for all. */
+  async executeStatements(): Promise<void> {
+    this.sendStatements();
+    await awaitPipeline(this.sentQueries.splice(0));
   }
 }

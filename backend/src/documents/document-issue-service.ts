@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { OrderAggregate, OrderWorkingSet } from '@stammweg/domain';
 import {
   attachRevisions,
@@ -6,6 +7,7 @@ import {
   listMasterQuotations,
   loadDocumentMaster,
   writeEldatFile,
+  type DocumentMasterLookup,
 } from '@stammweg/domain/eldat';
 import type { Transaction } from '../common/database';
 import { enqueueJobs } from '../common/jobs';
@@ -13,7 +15,7 @@ import type { StatementBatch } from '../common/statement-batch';
 import { MAX_MAIL_ATTEMPTS } from '../mail/mail-service';
 import type { OrderWrite } from '../orders/order-write';
 import { addChildStatements, toWritableTable } from '../orders/order-write-repository';
-import { addDocumentInserts, createMasterSource, type NewDocument } from './document-repository';
+import { addDocumentInserts, createMasterSource } from './document-repository';
 import { TRANSMISSIONS_TABLE } from './document-tables';
 
 /** Declared here, because the job itself writes orders and so depends on this module. */
@@ -24,10 +26,15 @@ export interface SendDocumentPayload {
   transmissionId: string;
 }
 
-interface DocumentScope {
-  transaction: Transaction;
-  statements: StatementBatch;
+interface DocumentInputs {
+  /** Holds only the writes that may need a revision. */
+  statesByWrite: Map<OrderWrite, OrderAggregate[]>;
+  orders: OrderWorkingSet;
+  master: DocumentMasterLookup;
 }
+
+/** In a large write, PostgreSQL stores one chunk while the next is made, and other requests run in between. */
+const ORDERS_PER_CHUNK = 50;
 
 const WRITABLE_TRANSMISSIONS_TABLE = toWritableTable({
   ...TRANSMISSIONS_TABLE,
@@ -53,50 +60,53 @@ function listStates({ before, after }: OrderWrite, orders: OrderWorkingSet): Ord
   return [{ ...after, order: { ...after.order, updatedAt: new Date().toISOString() } }];
 }
 
-/** Adds the revisions that `writes` call for to `statements`, and returns the writes with them. */
-async function issueDocuments(
-  { transaction, statements }: DocumentScope,
+export async function loadDocumentInputs(
+  transaction: Transaction,
   writes: readonly OrderWrite[],
   orders: OrderWorkingSet,
-): Promise<OrderWrite[]> {
-  const dueWrites = new Set(writes.filter((write) => mayNeedRevision(write, orders)));
-  if (dueWrites.size === 0) return [...writes];
-  const states = [...dueWrites].flatMap((write) => listStates(write, orders));
-  const master = await loadDocumentMaster(
-    states.flatMap(listMasterQuotations),
-    createMasterSource(transaction),
-  );
-
-  const documents: NewDocument[] = [];
-  const completedWrites = writes.map((write) => {
-    if (!dueWrites.has(write)) return write;
-    const orderId = write.after.order.id;
-    const issued = issueRevisions(listStates(write, orders), { orders, master });
-    issued.forEach(({ revision, status, content, envelope }, index) => {
-      const sortIndex = write.after.documents.length + index;
-      documents.push({
-        ...revision,
-        orderId,
-        sortIndex,
-        status,
-        content,
-        eldatText: writeEldatFile(content, envelope),
-      });
-    });
-    return { ...write, after: attachRevisions(write.after, issued) };
-  });
-  addDocumentInserts(statements, documents);
-  return completedWrites;
+): Promise<DocumentInputs> {
+  const dueWrites = writes.filter((write) => mayNeedRevision(write, orders));
+  const statesByWrite = new Map(dueWrites.map((write) => [write, listStates(write, orders)]));
+  const quotations = [...statesByWrite.values()].flat().flatMap(listMasterQuotations);
+  const master = await loadDocumentMaster(quotations, createMasterSource(transaction));
+  return { statesByWrite, orders, master };
 }
 
-/** Makes the documents that follow from `writes`, and queues the mail for those that users send on. */
-export async function processDocuments(
-  { transaction, statements }: DocumentScope,
+/** Adds the revisions that `write` calls for to `statements`, and returns the write with them. */
+function issueDocuments(statements: StatementBatch, write: OrderWrite, inputs: DocumentInputs): OrderWrite {
+  const states = inputs.statesByWrite.get(write);
+  if (!states) return write;
+  const { before, after } = write;
+  const issued = issueRevisions(states, inputs);
+  const documents = issued.map(({ revision, status, content, envelope }, index) => ({
+    orderId: after.order.id,
+    sortIndex: after.documents.length + index,
+    revision,
+    status,
+    content,
+    eldatText: writeEldatFile(content, envelope),
+  }));
+  addDocumentInserts(statements, documents);
+  return { before, after: attachRevisions(after, issued) };
+}
+
+/** Adds the documents that follow from `writes`, and the transmissions of those that users send on. */
+export async function addDocumentStatements(
+  statements: StatementBatch,
   writes: readonly OrderWrite[],
-  orders: OrderWorkingSet,
+  inputs: DocumentInputs,
 ): Promise<void> {
-  const completedWrites = await issueDocuments({ transaction, statements }, writes, orders);
-  await addChildStatements(statements, WRITABLE_TRANSMISSIONS_TABLE, completedWrites);
+  const completedWrites: OrderWrite[] = [];
+  for (const write of writes) {
+    completedWrites.push(issueDocuments(statements, write, inputs));
+    if (completedWrites.length % ORDERS_PER_CHUNK > 0) continue;
+    statements.sendStatements();
+    await yieldToEventLoop();
+  }
+  addChildStatements(statements, WRITABLE_TRANSMISSIONS_TABLE, completedWrites);
+}
+
+export function queueDocumentMail(transaction: Transaction, writes: readonly OrderWrite[]): Promise<void> {
   const jobRequests = writes.flatMap(listNewTransmissions).map((payload) => ({ payload }));
-  await enqueueJobs(transaction, SEND_DOCUMENT_JOB, jobRequests);
+  return enqueueJobs(transaction, SEND_DOCUMENT_JOB, jobRequests);
 }

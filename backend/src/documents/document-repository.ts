@@ -21,7 +21,10 @@ export interface StoredDocument extends RevisionKey {
   eldatText: string;
 }
 
-export type NewDocument = StoredDocument & DocumentRevision & { sortIndex: number };
+interface NewDocument extends Omit<StoredDocument, keyof DocumentRevision> {
+  revision: DocumentRevision;
+  sortIndex: number;
+}
 
 export interface TransmissionWithSender extends DocumentTransmission {
   sequence: number;
@@ -59,8 +62,16 @@ export function createMasterSource(database: Database): DocumentMasterSource {
 }
 
 export function addDocumentInserts(statements: StatementBatch, documents: readonly NewDocument[]): void {
-  const revisions = documents.map(({ content, eldatText, ...revision }) => revision);
-  const files = documents.map(({ changes, ...file }) => file);
+  const revisions = documents.map(({ orderId, sortIndex, revision }) => ({
+    orderId,
+    sortIndex,
+    ...revision,
+  }));
+  const files = documents.map(({ revision: { documentId, sequence }, ...file }) => ({
+    documentId,
+    sequence,
+    ...file,
+  }));
   statements.addStatement(INSERT_REVISIONS, revisions);
   statements.addStatement(INSERT_FILES, files);
 }

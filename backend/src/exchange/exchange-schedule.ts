@@ -2,7 +2,7 @@ import { tz } from '@date-fns/tz';
 import type { Order } from '@stammweg/domain';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
-import type { Transaction } from '../common/database';
+import { awaitPipeline, type Transaction } from '../common/database';
 import { enqueueJobs } from '../common/jobs';
 import type { OrderWrite } from '../orders/order-write';
 
@@ -45,8 +45,10 @@ export async function scheduleExchangeJobs(
   writes: readonly OrderWrite[],
   timeZone: string,
 ): Promise<void> {
-  await enqueueWhereDueTimeChanged(transaction, REPLY_DEADLINE_JOB_NAME, writes, getReplyDeadline);
-  await enqueueWhereDueTimeChanged(transaction, POSTING_EXPIRY_JOB_NAME, writes, (order) =>
-    getPostingExpiry(order, timeZone),
-  );
+  await awaitPipeline([
+    enqueueWhereDueTimeChanged(transaction, REPLY_DEADLINE_JOB_NAME, writes, getReplyDeadline),
+    enqueueWhereDueTimeChanged(transaction, POSTING_EXPIRY_JOB_NAME, writes, (order) =>
+      getPostingExpiry(order, timeZone),
+    ),
+  ]);
 }

@@ -1,11 +1,12 @@
 import type { HarvestReport, OrderAggregate, Pile } from '@stammweg/domain';
-import { queryRows, type Database, type Transaction } from '../common/database';
+import { awaitPipeline, queryRows, type Database, type Transaction } from '../common/database';
 import { createBatchedQuery } from '../common/query-batching';
 import { REVISIONS_TABLE, TRANSMISSIONS_TABLE } from '../documents/document-tables';
 import { CHILD_TABLES, ORDER_COLUMNS } from './order-tables';
 import { buildChildrenSubquery, buildSelectList } from './record-sql';
 
 interface AggregateRow extends Omit<OrderAggregate, 'report'> {
+  familyId: string;
   reports: Omit<HarvestReport, 'lines'>[];
   piles: Pile[];
 }
@@ -17,30 +18,25 @@ const CHILD_SUBQUERIES = Object.entries(CHILD_TABLES).map(
 /** One statement has one snapshot, so an order and its children always match. */
 const AGGREGATE_QUERY = `
   select
+    family_id as "familyId",
     (select to_json(header) from (select ${buildSelectList(ORDER_COLUMNS)}) as header) as "order",
     ${CHILD_SUBQUERIES.join(', ')},
     ${buildChildrenSubquery(REVISIONS_TABLE)} as documents,
     ${buildChildrenSubquery(TRANSMISSIONS_TABLE)} as transmissions
   from orders`;
 
-async function listAggregates(
-  database: Database,
-  column: 'id' | 'family_id',
-  ids: readonly string[],
-): Promise<OrderAggregate[]> {
-  if (ids.length === 0) return [];
-  const rows = await queryRows<AggregateRow>(database, `${AGGREGATE_QUERY} where ${column} = any(:ids)`, {
-    ids,
-  });
-  return rows.map(({ reports: [report], piles, ...aggregate }) => ({
-    ...aggregate,
-    report: report ? { ...report, lines: piles } : null,
-  }));
+const FAMILY_IDS = 'array(select family_id from orders where id = any(:orderIds))';
+const ORDERS_QUERY = `${AGGREGATE_QUERY} where id = any(:orderIds)`;
+const FAMILIES_QUERY = `${AGGREGATE_QUERY} where family_id = any(${FAMILY_IDS})`;
+const LOCK_FAMILIES = `select id from orders where id = any(${FAMILY_IDS}) order by id for no key update`;
+
+function toAggregate({ familyId, reports: [report], piles, ...children }: AggregateRow): OrderAggregate {
+  return Object.assign(children, { report: report ? { ...report, lines: piles } : null });
 }
 
 const findOrder = createBatchedQuery<string, OrderAggregate | undefined>(async (database, orderIds) => {
-  const aggregates = await listAggregates(database, 'id', orderIds);
-  const aggregatesById = new Map(aggregates.map((aggregate) => [aggregate.order.id, aggregate]));
+  const rows = await queryRows<AggregateRow>(database, ORDERS_QUERY, { orderIds });
+  const aggregatesById = new Map(rows.map((row) => [row.order.id, toAggregate(row)]));
   return orderIds.map((orderId) => aggregatesById.get(orderId));
 });
 
@@ -55,15 +51,14 @@ export async function lockOrderFamilies(
   transaction: Transaction,
   orderIds: readonly string[],
 ): Promise<OrderAggregate[]> {
-  const rows = await queryRows<{ id: string }>(
-    transaction,
-    `select id from orders where id in (select family_id from orders where id = any(:orderIds))
-     order by id for no key update`,
-    { orderIds },
-  );
-  // A separate statement, so that it sees what the previous holder of a lock committed.
-  const familyIds = rows.map((row) => row.id);
-  return listAggregates(transaction, 'family_id', familyIds);
+  const [lockedFamilies, rows] = await awaitPipeline([
+    queryRows<{ id: string }>(transaction, LOCK_FAMILIES, { orderIds }),
+    // A separate statement, so that it sees what the previous holder of a lock committed.
+    queryRows<AggregateRow>(transaction, FAMILIES_QUERY, { orderIds }),
+  ]);
+  // A family that was committed between the two statements is not locked.
+  const lockedIds = new Set(lockedFamilies.map(({ id }) => id));
+  return rows.filter(({ familyId }) => lockedIds.has(familyId)).map(toAggregate);
 }
 
 /**

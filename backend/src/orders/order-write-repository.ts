@@ -41,11 +41,11 @@ export function toWritableTable(table: ChildTable): WritableChildTable {
 const WRITABLE_CHILD_TABLES = Object.values(CHILD_TABLES).map(toWritableTable);
 
 /** Unchanged children keep their identity in the rules, so comparing references finds the changes. */
-export async function addChildStatements(
+export function addChildStatements(
   statements: StatementBatch,
   table: WritableChildTable,
   writes: readonly OrderWrite[],
-): Promise<void> {
+): void {
   const changedRows: (OrderChild & { sortIndex: number })[] = [];
   const removedRows: OrderChild[] = [];
   for (const { before, after } of writes) {
@@ -64,7 +64,7 @@ export async function addChildStatements(
   if (removedRows.length > 0) {
     // A new row may take over a unique key from a removed one.
     statements.addStatement(table.deleteSql, removedRows);
-    await statements.executeStatements();
+    statements.sendStatements();
   }
   statements.addStatement(table.upsertSql, changedRows);
 }
@@ -76,11 +76,11 @@ function findFamilyId(order: Order, orders: OrderLookup): string {
 }
 
 /** Adds at most two statements per table to store `writes`. `orders` holds the families of the new orders. */
-export async function addOrderStatements(
+export function addOrderStatements(
   statements: StatementBatch,
   writes: readonly OrderWrite[],
   orders: OrderLookup,
-): Promise<void> {
+): void {
   const updatedOrders = writes
     .filter(({ before, after }) => before && before.order !== after.order)
     .map(({ after }) => after.order);
@@ -90,7 +90,7 @@ export async function addOrderStatements(
 
   statements.addStatement(UPDATE_ORDERS, updatedOrders);
   // A split moves the unique delivery number from the parent to a new child.
-  if (updatedOrders.length > 0 && newOrders.length > 0) await statements.executeStatements();
+  if (updatedOrders.length > 0 && newOrders.length > 0) statements.sendStatements();
   statements.addStatement(INSERT_ORDERS, newOrders);
-  for (const table of WRITABLE_CHILD_TABLES) await addChildStatements(statements, table, writes);
+  for (const table of WRITABLE_CHILD_TABLES) addChildStatements(statements, table, writes);
 }

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { OrderWorkingSet, type EventOrigin, type OrderAggregate } from '@stammweg/domain';
-import type { Transaction } from '../common/database';
+import { awaitPipeline, type Transaction } from '../common/database';
 import type { CommandSettings } from '../common/settings';
 import { StatementBatch } from '../common/statement-batch';
-import { processDocuments } from '../documents/document-issue-service';
+import {
+  addDocumentStatements,
+  loadDocumentInputs,
+  queueDocumentMail,
+} from '../documents/document-issue-service';
 import { scheduleExchangeJobs } from '../exchange/exchange-schedule';
 import { queueOrderNotifications } from '../notifications/notification-service';
 import { publishToFeed } from '../sync/feed-repository';
@@ -40,14 +44,18 @@ export async function writeOrders<Result>(
   const result = await decide(orders, statements);
   await assignNumbers(transaction, orders);
   const writes = listWrites(loadedOrders, orders);
+  const documentInputs = await loadDocumentInputs(transaction, writes, orders);
 
-  await addOrderStatements(statements, writes, orders);
+  addOrderStatements(statements, writes, orders);
   // Whatever follows from a write belongs here, so that it commits or rolls back with the write.
-  await processDocuments({ transaction, statements }, writes, orders);
-  await statements.executeStatements();
-  await scheduleExchangeJobs(transaction, writes, settings.timeZone);
-  await queueOrderNotifications(transaction, writes);
-  await publishToFeed(transaction, writes);
+  await addDocumentStatements(statements, writes, documentInputs);
+  await awaitPipeline([
+    statements.executeStatements(),
+    queueDocumentMail(transaction, writes),
+    scheduleExchangeJobs(transaction, writes, settings.timeZone),
+    queueOrderNotifications(transaction, writes),
+    publishToFeed(transaction, writes),
+  ]);
   return result;
 }
 

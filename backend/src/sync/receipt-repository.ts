@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { queryRows, type Database, type Transaction } from '../common/database';
+import { awaitPipeline, queryRows, type Database, type Transaction } from '../common/database';
 import type { StatementBatch } from '../common/statement-batch';
 import { buildInsert } from '../orders/record-sql';
 
@@ -37,20 +37,22 @@ export async function lockReceipts<Result>(
   transaction: Transaction,
   keys: readonly ReceiptKey[],
 ): Promise<Receipt<Result>[]> {
-  await queryRows(
+  const lockQuery = queryRows(
     transaction,
     `select pg_advisory_xact_lock(${USER_LOCK_NAMESPACE}, lock_key)
      from (select distinct hashtext(unnest(cast(:userIds as text[]))) as lock_key order by 1) as lock_keys`,
     { userIds: [...new Set(keys.map(({ userId }) => userId))] },
   );
   // Without `limit`, the planner may join by reading the whole index.
-  return queryRows(
+  const receiptQuery = queryRows<Receipt<Result>>(
     transaction,
     `select receipt.* from json_to_recordset(:keys) as keys ("userId" text, id uuid), lateral (
        select user_id, id, content_hash, result from receipts where user_id = "userId" and id = keys.id limit 1
      ) as receipt`,
     { keys: JSON.stringify(keys) },
   );
+  const [, receipts] = await awaitPipeline([lockQuery, receiptQuery]);
+  return receipts;
 }
 
 export function addReceiptInserts(statements: StatementBatch, receipts: readonly Receipt<unknown>[]): void {
