@@ -7,6 +7,7 @@ import { createErrorHandler } from './common/error-handler';
 import { HubError } from './common/errors';
 import type { HubContext } from './common/hub-context';
 import { createJsonBodyReader } from './common/json-body';
+import { JsonResponse } from './common/json-response';
 import type { Logger } from './common/logger';
 import { waitForBatchWindow } from './common/query-batching';
 import type { HubRoute } from './common/route';
@@ -42,8 +43,8 @@ function createRouteHandler(context: HubContext, route: HubRoute): RequestHandle
     response.set('Cache-Control', 'no-store');
     const result = await context.runningRequests.trackHandler(callRoute(request, response));
     if (response.headersSent) return;
-    if (result === undefined) response.status(204).end();
-    else response.json(result);
+    if (result === undefined) return void response.status(204).end();
+    await (result instanceof JsonResponse ? result : new JsonResponse(result)).sendTo(request, response);
   };
 }
 

@@ -2,7 +2,7 @@ import { uuidSchema, type ClaimResponse } from '@stammweg/domain';
 import { z } from 'zod';
 import { parseInput } from '../common/errors';
 import type { HubRoute } from '../common/route';
-import { claimPosting, loadExchangeJson } from './exchange-service';
+import { claimPosting, loadExchange } from './exchange-service';
 
 const parametersSchema = z.object({ id: uuidSchema });
 
@@ -10,10 +10,7 @@ export const exchangeRoutes: HubRoute[] = [
   {
     method: 'get',
     path: '/exchange',
-    async handle({ context, caller, response }) {
-      const json = await loadExchangeJson(context.database, caller.user);
-      response.type('json').send(json);
-    },
+    handle: ({ context, caller }) => loadExchange(context.database, caller.user),
   },
   {
     method: 'post',

@@ -9,6 +9,7 @@ import {
 import type { Database } from '../common/database';
 import { HubError } from '../common/errors';
 import type { HubContext } from '../common/hub-context';
+import { JsonResponse } from '../common/json-response';
 import { createWriteMetadata, writeOrders } from '../orders/order-write-service';
 import { loadReferencedRecords } from '../orders/reference-repository';
 import { EXCHANGE_CHANNEL } from '../sync/feed-channels';
@@ -16,36 +17,34 @@ import { readSyncStatus } from '../sync/stream-repository';
 import { listPostedOrders } from './exchange-repository';
 
 /** All hauliers get the same list, and every change to it advances the stamp. */
-const latestExchanges = new WeakMap<Database, { stamp: string; json: Promise<Buffer> }>();
+const latestExchanges = new WeakMap<Database, { stamp: string; response: Promise<JsonResponse> }>();
 
 async function assertActiveHaulier(database: Database, actor: Actor): Promise<void> {
   const { hauliers } = await loadReferencedRecords(database, { hauliers: [actor.haulierId] });
   if (!canUseExchange(actor) || !hauliers[0]?.active) throw new HubError('notPermitted');
 }
 
-async function encodeExchange(database: Database, stamp: string): Promise<Buffer> {
+async function encodeExchange(database: Database, stamp: string): Promise<JsonResponse> {
   const orders = await listPostedOrders(database);
   const postings = orders.map((order) => buildPosting(order, order.location));
-  return Buffer.from(JSON.stringify({ stamp, postings } satisfies ExchangeResponse));
+  return new JsonResponse({ stamp, postings } satisfies ExchangeResponse);
 }
 
-/** Returns an `ExchangeResponse` as JSON, which is read and encoded once per change. */
-export async function loadExchangeJson(database: Database, actor: Actor): Promise<Buffer> {
-  await assertActiveHaulier(database, actor);
-  // Read first: a stamp older than the list only causes one more refresh.
-  const { counters } = await readSyncStatus(database, {
-    streamId: null,
-    orgId: actor.orgId,
-    channels: [EXCHANGE_CHANNEL],
-  });
+/** Returns an `ExchangeResponse`, which is read, encoded and compressed once per change. */
+export async function loadExchange(database: Database, actor: Actor): Promise<JsonResponse> {
+  // The stamp is read before the list: one that is older than the list only causes one more refresh.
+  const [{ counters }] = await Promise.all([
+    readSyncStatus(database, { streamId: null, orgId: actor.orgId, channels: [EXCHANGE_CHANNEL] }),
+    assertActiveHaulier(database, actor),
+  ]);
   const stamp = String(counters[EXCHANGE_CHANNEL] ?? 0);
   const latestExchange = latestExchanges.get(database);
-  if (latestExchange?.stamp === stamp) return latestExchange.json;
+  if (latestExchange?.stamp === stamp) return latestExchange.response;
 
-  const json = encodeExchange(database, stamp);
-  latestExchanges.set(database, { stamp, json });
-  json.catch(() => latestExchanges.delete(database));
-  return json;
+  const response = encodeExchange(database, stamp);
+  latestExchanges.set(database, { stamp, response });
+  response.catch(() => latestExchanges.delete(database));
+  return response;
 }
 
 export async function claimPosting(

@@ -1,4 +1,3 @@
-import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import { buildConnectionConfig, CHANGES_CHANNEL } from '../common/database';
 import type { Logger } from '../common/logger';
@@ -7,7 +6,8 @@ const RECONNECT_DELAY_MS = 500;
 
 /** The process's one LISTEN connection, shared by all long polls. */
 export class ChangeListener {
-  private readonly emitter = new EventEmitter().setMaxListeners(0);
+  /** Every poll subscribes to the master channel, so an `EventEmitter` would search a long array to remove one. */
+  private readonly subscribersByChannel = new Map<string, Set<() => void>>();
   private client: pg.Client | undefined;
   private reconnectTimer: NodeJS.Timeout | undefined;
   private isStopped = false;
@@ -23,7 +23,7 @@ export class ChangeListener {
     this.client = client;
     const handleFailure = (error: unknown): void => this.scheduleReconnect(client, error);
     client.on('error', handleFailure);
-    client.on('notification', ({ payload = '' }) => this.emitter.emit(payload));
+    client.on('notification', ({ payload = '' }) => this.notifySubscribers(payload));
     try {
       await client.connect();
       await client.query(`listen ${CHANGES_CHANNEL}`);
@@ -36,9 +36,12 @@ export class ChangeListener {
 
   /** Calls `onChange` whenever one of `channels` may have changed. Returns the function that unsubscribes. */
   subscribe(channels: string[], onChange: () => void): () => void {
-    for (const channel of channels) this.emitter.on(channel, onChange);
+    for (const channel of channels) {
+      const subscribers = this.subscribersByChannel.get(channel) ?? new Set();
+      this.subscribersByChannel.set(channel, subscribers.add(onChange));
+    }
     return () => {
-      for (const channel of channels) this.emitter.off(channel, onChange);
+      for (const channel of channels) this.subscribersByChannel.get(channel)?.delete(onChange);
     };
   }
 
@@ -50,8 +53,12 @@ export class ChangeListener {
     await this.client?.end();
   }
 
+  private notifySubscribers(channel: string): void {
+    for (const onChange of this.subscribersByChannel.get(channel) ?? []) onChange();
+  }
+
   private notifyAllSubscribers(): void {
-    for (const channel of this.emitter.eventNames()) this.emitter.emit(channel);
+    for (const channel of this.subscribersByChannel.keys()) this.notifySubscribers(channel);
   }
 
   private scheduleReconnect(failedClient: pg.Client, error: unknown): void {
