@@ -13,7 +13,9 @@ import { closeServer, createHttpServer, startListening } from './http-server';
 import { startHubJobs } from './jobs';
 import { HUB_ROUTES } from './routes';
 import { ChangeListener } from './sync/change-listener';
+import { pullOrderPage } from './sync/pull-service';
 import { createPushQueue } from './sync/push-service';
+import { ReadAhead } from './sync/read-ahead';
 import { WakeUpQueue } from './sync/wake-up-queue';
 
 export interface RunningHub {
@@ -51,6 +53,7 @@ export async function startHub(
     runningRequests: new RunningRequests(),
     changeListener,
     pushQueue: createPushQueue(jobContext),
+    readAhead: new ReadAhead((request) => pullOrderPage(database, request)),
     wakeUpQueue: new WakeUpQueue(),
     exchangeThrottle: new ExchangeThrottle(),
     shutdownSignal: shutdown.signal,

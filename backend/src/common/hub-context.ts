@@ -3,8 +3,10 @@ import type { TokenCodecs } from '../auth/tokens';
 import type { ExchangeThrottle } from '../exchange/exchange-throttle';
 import { createMailTransport, type MailTransport } from '../mail/mail-transport';
 import type { ChangeListener } from '../sync/change-listener';
+import type { OrderPage, PullRequest } from '../sync/pull-service';
 import type { PushQueue } from '../sync/push-queue';
 import type { Push } from '../sync/push-write-service';
+import type { ReadAhead } from '../sync/read-ahead';
 import type { WakeUpQueue } from '../sync/wake-up-queue';
 import { connectDatabase, REQUEST_PLANNER_OPTIONS, type Database } from './database';
 import { createLogger, type Logger } from './logger';
@@ -25,6 +27,7 @@ export interface HubContext extends JobContext {
   runningRequests: RunningRequests;
   changeListener: ChangeListener;
   pushQueue: PushQueue<Push, SyncItemResult[]>;
+  readAhead: ReadAhead<PullRequest, OrderPage>;
   wakeUpQueue: WakeUpQueue;
   exchangeThrottle: ExchangeThrottle;
   /** Aborted when shutdown begins, so that long polls return. */

@@ -10,12 +10,16 @@ import {
   type FeedPositions,
   type PendingEntries,
 } from './feed-repository';
+import type { SyncStatus } from './stream-repository';
 
-interface PullRequest {
+export interface PullRequest {
+  reader: Actor;
   /** As `Cursor.progress`. */
   progress: ChannelProgress[];
   initialPositions: FeedPositions;
   pageSize: number;
+  /** Read before the page. While they are unchanged, so is the page, which lets `ReadAhead` hold it. */
+  versions: Pick<SyncStatus, 'counters' | 'masterStamp'>;
 }
 
 interface ChannelPage {
@@ -28,7 +32,8 @@ interface FeedPage extends Omit<ChannelPage, 'progress'> {
   progress: ChannelProgress[];
 }
 
-type OrderPage = Pick<SyncResponse, 'orders' | 'references' | 'removedOrderIds'> & Omit<FeedPage, 'entries'>;
+export type OrderPage = Pick<SyncResponse, 'orders' | 'references' | 'removedOrderIds'> &
+  Omit<FeedPage, 'entries'>;
 
 const NO_PROGRESS: ChannelProgress = { position: 0, backlogPosition: 0 };
 
@@ -72,7 +77,8 @@ function takeEntries(start: ChannelProgress, pending: PendingEntries, limit: num
   return { entries, remainingCount, progress: { position, backlogPosition } };
 }
 
-async function readFeedPage(database: Database, reader: Actor, request: PullRequest): Promise<FeedPage> {
+async function readFeedPage(database: Database, request: PullRequest): Promise<FeedPage> {
+  const { reader } = request;
   const channels = await Promise.all(
     listReaderChannels(reader).map(async (channel, index) => {
       const start = request.progress[index] ?? NO_PROGRESS;
@@ -103,12 +109,9 @@ async function readFeedPage(database: Database, reader: Actor, request: PullRequ
  * Needs no common snapshot: an order read after its feed entry can only be newer than the entry,
  * and the newer state has a later entry of its own.
  */
-export async function pullOrderPage(
-  database: Database,
-  reader: Actor,
-  request: PullRequest,
-): Promise<OrderPage> {
-  const { entries, progress, remainingCount } = await readFeedPage(database, reader, request);
+export async function pullOrderPage(database: Database, request: PullRequest): Promise<OrderPage> {
+  const { reader } = request;
+  const { entries, progress, remainingCount } = await readFeedPage(database, request);
   const orders = await listVisibleOrders(
     database,
     reader,

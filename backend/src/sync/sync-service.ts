@@ -6,10 +6,30 @@ import { listDeliveryNumberPool } from '../delivery-numbers/delivery-number-serv
 import { omitMasterRecords } from '../orders/reference-service';
 import { buildAccessKey, decodeCursor, encodeCursor, findResetReason } from './cursor';
 import { listReaderChannels } from './feed-channels';
-import { createEmptyPage, createInitialProgress, hasPendingEntries, pullOrderPage } from './pull-service';
+import {
+  createEmptyPage,
+  createInitialProgress,
+  hasPendingEntries,
+  pullOrderPage,
+  type OrderPage,
+  type PullRequest,
+} from './pull-service';
 import { pushItems } from './push-service';
 import { hasLocationChange, validateItem } from './received-item';
 import { advanceStream, createStream, readMasterStamp, readSyncStatus } from './stream-repository';
+
+async function readPage(
+  { database, readAhead }: HubContext,
+  streamId: string,
+  request: PullRequest,
+  hasPushed: boolean,
+): Promise<OrderPage> {
+  // `request.versions` were read before the push, so they cannot tell that it has outdated a held page.
+  if (hasPushed) return pullOrderPage(database, request);
+  const page = await readAhead.readPage(streamId, request);
+  if (page.remainingCount > 0) readAhead.prefetchPage(streamId, { ...request, progress: page.progress });
+  return page;
+}
 
 export async function synchroniseDevice(
   context: HubContext,
@@ -38,13 +58,16 @@ export async function synchroniseDevice(
   const stream = continuedStream ?? (await createStream(database, user.id, counters));
   const startProgress = cursor && continuedStream ? cursor.progress : createInitialProgress(user, counters);
   const isIdle = items.length === 0 && !hasPendingEntries(user, startProgress, counters);
+  const pullRequest = {
+    reader: user,
+    progress: startProgress,
+    initialPositions: stream.initialPositions,
+    pageSize: request.pageSize,
+    versions: { counters, masterStamp },
+  };
   const { progress, ...page } = isIdle
     ? createEmptyPage(startProgress)
-    : await pullOrderPage(database, user, {
-        progress: startProgress,
-        initialPositions: stream.initialPositions,
-        pageSize: request.pageSize,
-      });
+    : await readPage(context, stream.id, pullRequest, items.length > 0);
   const revision = isIdle ? stream.revision : await advanceStream(database, stream.id);
 
   return {

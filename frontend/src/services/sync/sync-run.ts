@@ -1,4 +1,4 @@
-import type { MasterResponse, OutboxItem, SyncItemResult, SyncResponse } from '@stammweg/domain';
+import type { OutboxItem, SyncItemResult, SyncResponse } from '@stammweg/domain';
 import { getErrorMessage, hasErrorCode, isContentRejection } from '../../api/hub-errors';
 import { assertNotAborted, type TaskControl } from '../../api/idle-timeout';
 import { deleteCachedData } from '../../db/cached-data';
@@ -13,6 +13,7 @@ import { confirmPreferences, readPendingPreferences } from '../session/preferenc
 import type { AdaptiveLimit } from './adaptive-limit';
 import { isCursorRejection, wasHubRestoredSince } from './cursor-checks';
 import { convertToRejection, isFinalResult, listDeferredItemIds } from './item-results';
+import { MasterPull } from './master-pull';
 import { storePage } from './page-storage';
 import { uploadPhoto } from './photo-upload';
 import { canStorePolledPage, type PolledPage } from './polled-page';
@@ -81,9 +82,10 @@ export class SyncRun {
 
   /** Returns false if the page is outdated. */
   private async storePolledPage(page: PolledPage): Promise<boolean> {
-    const { database } = this.context;
+    const { database, hub } = this.context;
     if (!(await database.read((sql) => canStorePolledPage(sql, page)))) return false;
-    await this.storePages(page.response, await database.read((sql) => readState(sql, 'masterStamp')));
+    const masterStamp = await database.read((sql) => readState(sql, 'masterStamp'));
+    await this.storePages(page.response, new MasterPull(hub, masterStamp, this.options.signal));
     return true;
   }
 
@@ -107,6 +109,7 @@ export class SyncRun {
       cursor: await readState(sql, 'cursor'),
       items: await listOutboxItems(sql, itemIds),
     }));
+    const masterPull = new MasterPull(this.context.hub, masterStamp, this.options.signal);
     let response: SyncResponse;
     try {
       response = await this.postSyncRequest(cursor, items);
@@ -115,7 +118,7 @@ export class SyncRun {
       return false;
     }
     for (const itemId of listDeferredItemIds(response.results)) this.deferredItemIds.add(itemId);
-    await this.storePages(response, masterStamp);
+    await this.storePages(response, masterPull);
     return true;
   }
 
@@ -164,9 +167,8 @@ export class SyncRun {
   }
 
   /** Stores `firstResponse` and the pages after it. Each is fetched while its predecessor is being stored. */
-  private async storePages(firstResponse: SyncResponse, storedMasterStamp: string | null): Promise<void> {
+  private async storePages(firstResponse: SyncResponse, masterPull: MasterPull): Promise<void> {
     const { adapters } = this.context;
-    let masterStamp = storedMasterStamp;
     let response: SyncResponse | null = firstResponse;
     while (response) {
       const nextResponse: Promise<SyncResponse | null> =
@@ -174,22 +176,12 @@ export class SyncRun {
       // Its rejection is handled below, or is irrelevant because storing failed first.
       runInBackground(nextResponse);
 
-      const master = await this.fetchMasterIfStale(response, masterStamp);
+      const master = await masterPull.fetchForPage(response);
       const page = { response, master, now: adapters.getCurrentTime().toISOString() };
       await this.writeUnlessAborted((sql) => storePage(sql, page));
       this.reportPage(response);
-      masterStamp = master?.stamp ?? masterStamp;
       response = await nextResponse;
     }
-  }
-
-  private async fetchMasterIfStale(
-    response: SyncResponse,
-    masterStamp: string | null,
-  ): Promise<MasterResponse | null> {
-    const since = response.reset ? null : masterStamp;
-    if (since !== null && response.masterStamp <= since) return null;
-    return this.context.hub.fetchMasterData(since, this.options.signal);
   }
 
   private reportPage({ results, orders, removedOrderIds, remainingCount }: SyncResponse): void {
