@@ -1,30 +1,44 @@
 import type { OrderStatus, Unit } from '@stammweg/domain';
 import { buildOrderCondition, type OrderFilter } from './order-filter';
-import type { SqlSession } from './sql-session';
+import type { JsonQuery, SqlSession } from './sql-session';
+
+export function buildCountQuery(filter: OrderFilter): JsonQuery<number> {
+  const { text, parameters } = buildOrderCondition(filter);
+  // SQLite would prefer the index of a status, and then read every closed order.
+  const index = filter.isUnread ? 'INDEXED BY order_rows_unread' : '';
+  return { text: `SELECT count(*) FROM order_rows r ${index} WHERE ${text}`, parameters, decode: Number };
+}
 
 export async function countOrders(sql: SqlSession, filter: OrderFilter): Promise<number> {
-  const { text, parameters } = buildOrderCondition(filter);
-  const [orderCount = 0] = await sql.selectValues<number>(
-    `SELECT count(*) FROM order_rows r WHERE ${text}`,
-    parameters,
-  );
+  const [orderCount] = await sql.selectAll(buildCountQuery(filter));
   return orderCount;
+}
+
+type GroupColumn = 'haulier_id' | 'location_id' | 'status' | 'type' | 'article_code';
+
+export function buildGroupCountQuery(
+  column: GroupColumn,
+  filter: OrderFilter,
+): JsonQuery<Record<string, number>> {
+  const { text, parameters } = buildOrderCondition(filter);
+  // A unary plus makes SQLite choose its index for the condition instead of for the grouping.
+  const groupKey = parameters.length > 0 ? `+${column}` : column;
+  return {
+    text: `SELECT json_group_object(id, orderCount) FROM (
+      SELECT ${column} AS id, count(*) AS orderCount FROM order_rows r
+      WHERE ${column} IS NOT NULL AND ${text} GROUP BY ${groupKey})`,
+    parameters,
+    decode: (counts: Record<string, number>) => counts,
+  };
 }
 
 export async function countOrdersByColumn(
   sql: SqlSession,
-  column: 'haulier_id' | 'location_id' | 'status' | 'type' | 'article_code',
+  column: GroupColumn,
   filter: OrderFilter,
 ): Promise<Record<string, number>> {
-  const { text, parameters } = buildOrderCondition(filter);
-  // A unary plus makes SQLite choose its index for the condition instead of for the grouping.
-  const groupKey = parameters.length > 0 ? `+${column}` : column;
-  const rows = await sql.selectRows<{ id: string; orderCount: number }>(
-    `SELECT ${column} AS id, count(*) AS orderCount FROM order_rows r
-     WHERE ${column} IS NOT NULL AND ${text} GROUP BY ${groupKey}`,
-    parameters,
-  );
-  return Object.fromEntries(rows.map(({ id, orderCount }) => [id, orderCount]));
+  const [counts] = await sql.selectAll(buildGroupCountQuery(column, filter));
+  return counts;
 }
 
 /** An order counts for each article among its lines and piles. */
@@ -39,23 +53,6 @@ async function countOrdersByArticle(sql: SqlSession, filter: OrderFilter): Promi
   );
   for (const { code, orderCount } of rows) counts[code] = (counts[code] ?? 0) + orderCount;
   return counts;
-}
-
-/**
- * Ignores `filter.displayStatuses`. Counts by stored status, which an index covers, and then moves the few
- * open split parents to `split`.
- */
-export async function countOrdersByDisplayStatus(
-  sql: SqlSession,
-  filter: OrderFilter,
-): Promise<Record<string, number>> {
-  const counts = await countOrdersByColumn(sql, 'status', { ...filter, displayStatuses: [] });
-  const splitCounts = await countOrdersByColumn(sql, 'status', { ...filter, displayStatuses: ['split'] });
-  for (const [status, splitCount] of Object.entries(splitCounts)) {
-    counts[status] = (counts[status] ?? 0) - splitCount;
-    counts.split = (counts.split ?? 0) + splitCount;
-  }
-  return Object.fromEntries(Object.entries(counts).filter(([, orderCount]) => orderCount > 0));
 }
 
 export type OrderFacet = 'type' | 'article';

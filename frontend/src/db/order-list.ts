@@ -2,7 +2,7 @@ import type { Order, OrderAction, SyncState } from '@stammweg/domain';
 import { buildMasterSubquery } from './master-records';
 import { VISIBLE_AGGREGATE } from './order-aggregates';
 import { buildOrderByClause, buildOrderCondition, type OrderFilter, type OrderSort } from './order-filter';
-import { NO_LIMIT, type SqlSession } from './sql-session';
+import { NO_LIMIT, type JsonQuery, type SqlSession } from './sql-session';
 
 interface OrderDisplayColumns {
   locationName: string;
@@ -19,8 +19,7 @@ interface OrderDisplayColumns {
 }
 
 interface StoredRow extends OrderDisplayColumns {
-  /** The order and its last action, as a JSON array. */
-  header: string;
+  header: [order: Order, lastAction: OrderAction | null];
   isUnread: number;
 }
 
@@ -40,42 +39,52 @@ export interface OrderPage {
 
 const NEWEST_FIRST: OrderSort = { column: 'createdAt', direction: 'desc' };
 
-export async function listOrderRows(
-  sql: SqlSession,
+const ROW_JSON = `json_object(
+  'header', json(header),
+  'locationName', coalesce(${buildMasterSubquery('location', 'r.location_id')}, ''),
+  'destinationName', ${buildMasterSubquery('location', 'r.destination_id')},
+  'haulierName', ${buildMasterSubquery('haulier', 'r.haulier_id')},
+  'foresterName', coalesce(
+    ${buildMasterSubquery('forester', 'r.forester_id')}, ${buildMasterSubquery('person', 'r.forester_id')}),
+  'organisationName', coalesce(${buildMasterSubquery('organisation', "header ->> '$[0].orgId'")}, ''),
+  'articleName', coalesce(${buildMasterSubquery('article', 'r.article_code')}, r.article_code),
+  'woodType', coalesce(${buildMasterSubquery('article', 'r.article_code', "confirmed_data ->> 'woodType'")}, ''),
+  'otherArticleCount', coalesce(json_array_length(r.other_article_codes), 0),
+  'hauledQuantity', r.hauled_quantity, 'syncState', r.sync_state, 'isUnread', r.is_unread)`;
+
+function decodeRow({ header: [order, lastAction], isUnread, ...columns }: StoredRow): OrderListRow {
+  const isDeletable = columns.syncState === 'local' && order.parentOrderId === null;
+  return Object.assign(order, columns, { lastAction, isUnread: isUnread === 1, isDeletable });
+}
+
+export function buildRowQuery(
   filter: OrderFilter,
-  { sort = NEWEST_FIRST, limit = NO_LIMIT, offset = 0 }: OrderPage = {},
-): Promise<OrderListRow[]> {
+  { sort = NEWEST_FIRST, limit = NO_LIMIT, offset = 0 }: OrderPage,
+): JsonQuery<OrderListRow[]> {
   const condition = buildOrderCondition(filter);
   const orderBy = buildOrderByClause(sort);
   // Without `limit` and `offset`, SQLite should choose its index for the condition instead of for the sorting.
   const pageOrder = limit === NO_LIMIT && offset === 0 ? '' : `ORDER BY ${orderBy}`;
-  // The innermost query pages on the narrow rows, so each aggregate of that page is read once, and no other.
-  const rows = await sql.selectRows<StoredRow>(
-    `WITH page AS MATERIALIZED (
+  return {
+    // The innermost query pages on the narrow rows, so each aggregate of that page is read once, and no other.
+    text: `WITH page AS MATERIALIZED (
        SELECT r.rowid AS row_id, json_extract(${VISIBLE_AGGREGATE}, '$.order', '$.events[#-1].action') AS header
        FROM order_rows r
        WHERE r.rowid IN (SELECT r.rowid FROM order_rows r WHERE ${condition.text} ${pageOrder} LIMIT ? OFFSET ?))
-     SELECT header,
-       coalesce(${buildMasterSubquery('location', 'r.location_id')}, '') AS locationName,
-       ${buildMasterSubquery('location', 'r.destination_id')} AS destinationName,
-       ${buildMasterSubquery('haulier', 'r.haulier_id')} AS haulierName,
-       coalesce(
-         ${buildMasterSubquery('forester', 'r.forester_id')},
-         ${buildMasterSubquery('person', 'r.forester_id')}) AS foresterName,
-       coalesce(${buildMasterSubquery('organisation', "header ->> '$[0].orgId'")}, '') AS organisationName,
-       coalesce(${buildMasterSubquery('article', 'r.article_code')}, r.article_code) AS articleName,
-       coalesce(${buildMasterSubquery('article', 'r.article_code', "confirmed_data ->> 'woodType'")}, '') AS woodType,
-       coalesce(json_array_length(r.other_article_codes), 0) AS otherArticleCount,
-       r.hauled_quantity AS hauledQuantity, r.sync_state AS syncState, r.is_unread AS isUnread
-     FROM page CROSS JOIN order_rows r ON r.rowid = page.row_id
-     ORDER BY ${orderBy}`,
-    [...condition.parameters, limit, offset],
-  );
-  return rows.map(({ header, isUnread, ...columns }) => {
-    const [order, lastAction] = JSON.parse(header) as [Order, OrderAction | null];
-    const isDeletable = columns.syncState === 'local' && order.parentOrderId === null;
-    return { ...order, ...columns, lastAction, isUnread: isUnread === 1, isDeletable };
-  });
+     SELECT json_group_array(${ROW_JSON} ORDER BY ${orderBy})
+     FROM page CROSS JOIN order_rows r ON r.rowid = page.row_id`,
+    parameters: [...condition.parameters, limit, offset],
+    decode: (rows: StoredRow[]) => rows.map(decodeRow),
+  };
+}
+
+export async function listOrderRows(
+  sql: SqlSession,
+  filter: OrderFilter,
+  page: OrderPage = {},
+): Promise<OrderListRow[]> {
+  const [rows] = await sql.selectAll(buildRowQuery(filter, page));
+  return rows;
 }
 
 export async function findOrderRow(sql: SqlSession, orderId: string | null): Promise<OrderListRow | null> {

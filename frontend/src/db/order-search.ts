@@ -1,6 +1,6 @@
-import { countOrders, countOrdersByDisplayStatus } from './order-counts';
+import { buildCountQuery, buildGroupCountQuery } from './order-counts';
 import { buildOrderCondition, type OrderFilter } from './order-filter';
-import { listOrderRows, type OrderListRow, type OrderPage } from './order-list';
+import { buildRowQuery, type OrderListRow, type OrderPage } from './order-list';
 import type { SqlSession } from './sql-session';
 
 /** With more matches than this, a scan fills a page early, and looking them up would save nothing. */
@@ -25,6 +25,19 @@ async function resolveSearch(sql: SqlSession, filter: OrderFilter): Promise<Orde
   return rowIds.length > MAX_RESOLVED_MATCH_COUNT ? filter : { ...otherFilters, rowIds };
 }
 
+/** Orders are counted by stored status, which an index covers. The few open split parents then move to `split`. */
+function applySplitCounts(
+  storedCounts: Record<string, number>,
+  splitCounts: Record<string, number>,
+): Record<string, number> {
+  const counts = { ...storedCounts };
+  for (const [status, splitCount] of Object.entries(splitCounts)) {
+    counts[status] = (counts[status] ?? 0) - splitCount;
+    counts.split = (counts.split ?? 0) + splitCount;
+  }
+  return Object.fromEntries(Object.entries(counts).filter(([, orderCount]) => orderCount > 0));
+}
+
 /** Returns a page of the orders that match `filter`, and the counts of all of them. */
 export async function searchOrders(
   sql: SqlSession,
@@ -32,14 +45,16 @@ export async function searchOrders(
   page: OrderPage,
 ): Promise<{ rows: OrderListRow[]; counts: OrderCounts }> {
   const resolvedFilter = await resolveSearch(sql, filter);
-  const countsByStatus = await countOrdersByDisplayStatus(sql, resolvedFilter);
+  const [rows, storedCounts, splitCounts, unreadCount] = await sql.selectAll(
+    buildRowQuery(resolvedFilter, page),
+    buildGroupCountQuery('status', { ...resolvedFilter, displayStatuses: [] }),
+    buildGroupCountQuery('status', { ...resolvedFilter, displayStatuses: ['split'] }),
+    buildCountQuery({ ...resolvedFilter, isUnread: true }),
+  );
+  const countsByStatus = applySplitCounts(storedCounts, splitCounts);
   const listedStatuses = filter.displayStatuses?.length
     ? filter.displayStatuses
     : Object.keys(countsByStatus);
   const matchCount = listedStatuses.reduce((sum, status) => sum + (countsByStatus[status] ?? 0), 0);
-  if (matchCount === 0) return { rows: [], counts: { countsByStatus, matchCount, unreadCount: 0 } };
-
-  const unreadCount = await countOrders(sql, { ...resolvedFilter, isUnread: true });
-  const rows = await listOrderRows(sql, resolvedFilter, page);
   return { rows, counts: { countsByStatus, matchCount, unreadCount } };
 }

@@ -1,11 +1,8 @@
 import { parseSearchTerms } from '@stammweg/domain';
 import type { MasterKind } from './master-records';
-import type { SqlParameter } from './sql-session';
+import type { SqlFragment, SqlParameter } from './sql-session';
 
-export interface SqlCondition {
-  text: string;
-  parameters: SqlParameter[];
-}
+export type SqlCondition = SqlFragment;
 
 /** Keeps a pasted paragraph within SQLite's limit on expression depth. */
 const MAX_SEARCH_TERM_COUNT = 20;

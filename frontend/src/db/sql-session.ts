@@ -9,6 +9,16 @@ export type ChangeTopic =
 export type SqlParameter = SqlValue | readonly unknown[];
 export type SqlRow = Record<string, SqlValue | boolean>;
 
+export interface SqlFragment {
+  text: string;
+  parameters: SqlParameter[];
+}
+
+/** A query that selects exactly one JSON value. */
+export interface JsonQuery<Result> extends SqlFragment {
+  decode: (value: never) => Result;
+}
+
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 export const NO_LIMIT = -1;
 
@@ -62,6 +72,17 @@ export class SqlSession {
   async selectJson<Value>(query: string, parameters: readonly SqlParameter[] = []): Promise<Value[]> {
     const texts = await this.selectValues<string>(query, parameters);
     return texts.map((text) => JSON.parse(text) as Value);
+  }
+
+  /** Runs all `queries` as one statement, because each statement takes three calls to a native thread. */
+  async selectAll<Results extends unknown[]>(
+    ...queries: { [Index in keyof Results]: JsonQuery<Results[Index]> }
+  ): Promise<Results> {
+    const values = await this.selectJson<never>(
+      `SELECT ${queries.map(({ text }, index) => `(${text}) AS value${index}`).join(', ')}`,
+      queries.flatMap(({ parameters }) => parameters),
+    );
+    return queries.map(({ decode }, index) => decode(values[index] as never)) as Results;
   }
 
   /** As `selectJson`, for a query whose result changes only with `topic`. */

@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import type { ChangeTopic } from '../db/sql-session';
 import type { Unsubscribe } from '../device/service-adapters';
 import type { Services } from '../services/create-services';
@@ -9,6 +9,8 @@ export function buildQueryKey(topics: readonly ChangeTopic[], key: QueryKey): Qu
 }
 
 export function createQueryClient(): QueryClient {
+  // The default is a timer, which on a phone waits for the next frame.
+  notifyManager.setScheduler(queueMicrotask);
   return new QueryClient({
     defaultOptions: {
       // SQLite is the cache. An unobserved result is dropped, so a form never starts from outdated data.
@@ -18,13 +20,20 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function subscribeQueryClient(queryClient: QueryClient, services: Services): Unsubscribe {
-  const unsubscribeFromDatabase = services.subscribeToChanges((changedTopics) => {
-    void queryClient.invalidateQueries({
-      predicate: ({ queryKey: [topics] }) =>
-        Array.isArray(topics) && topics.some((topic) => changedTopics.has(topic)),
-    });
+/** The database answers in sequence, so the queries with `meta.isUrgent` are started first. */
+function invalidateTopics(queryClient: QueryClient, changedTopics: ReadonlySet<ChangeTopic>): void {
+  const isStale = ({ queryKey: [topics] }: Query): boolean =>
+    Array.isArray(topics) && topics.some((topic) => changedTopics.has(topic));
+  void queryClient.invalidateQueries({
+    predicate: (query) => isStale(query) && Boolean(query.meta?.isUrgent),
   });
+  void queryClient.invalidateQueries({ predicate: (query) => isStale(query) && !query.meta?.isUrgent });
+}
+
+export function subscribeQueryClient(queryClient: QueryClient, services: Services): Unsubscribe {
+  const unsubscribeFromDatabase = services.subscribeToChanges((topics) =>
+    invalidateTopics(queryClient, topics),
+  );
   const unsubscribeFromSession = services.session.store.subscribe(({ status }) => {
     if (status === 'signedOut') queryClient.clear();
   });

@@ -4,7 +4,7 @@ import { SIZE } from '../../../constants';
 import { useAsyncPress } from '../../../src/components';
 import type { OrderListRow } from '../../../src/db/order-list';
 import { useSyncNow } from '../../../src/hooks/use-sync';
-import { SwipeableOrderRow } from './SwipeableOrderRow';
+import { SwipeableOrderRow, type SwipeableRef } from './SwipeableOrderRow';
 
 export interface OrderCollectionProps {
   rows: OrderListRow[];
@@ -26,6 +26,11 @@ export const OrderCardList = memo(function OrderCardList({
   const list = useRef<FlashListRef<OrderListRow>>(null);
   const { isPending: isRefreshing, handlePress: refresh } = useAsyncPress(useSyncNow());
   useEffect(() => list.current?.scrollToTop(), [scrollKey]);
+  const revealedRow = useRef<SwipeableRef>(null);
+  const closePreviousRow = useCallback((row: SwipeableRef) => {
+    if (revealedRow.current !== row) revealedRow.current?.current?.close();
+    revealedRow.current = row;
+  }, []);
   const renderRow = useCallback<ListRenderItem<OrderListRow>>(
     ({ item: order }) => (
       <SwipeableOrderRow
@@ -33,9 +38,10 @@ export const OrderCardList = memo(function OrderCardList({
         isSelected={order.id === selectedOrderId}
         onSelect={onSelect}
         onDeleted={onDeleted}
+        onReveal={closePreviousRow}
       />
     ),
-    [selectedOrderId, onSelect, onDeleted],
+    [selectedOrderId, onSelect, onDeleted, closePreviousRow],
   );
   return (
     <FlashList

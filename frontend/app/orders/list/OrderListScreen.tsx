@@ -1,5 +1,5 @@
 import { canCreateOrders } from '@stammweg/domain';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -33,7 +33,7 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
   const [selection, setSelection] = useState<FilterSelection>({});
   const [sort, setSort] = useState<OrderSort>();
 
-  const baseFilter = { ...presetFilter, search };
+  const baseFilter = useMemo(() => ({ ...presetFilter, search }), [presetFilter, search]);
   const filter = applySelection(baseFilter, selection);
   const { rows, counts, resultKey, isLoading, isError, loadMore, refetch } = useOrderList(filter, {
     sort,

@@ -60,11 +60,14 @@ function SwipeButton({ name, order, onDeleted, onStart }: SwipeButtonProps): Rea
   );
 }
 
+export type SwipeableRef = RefObject<SwipeableMethods | null>;
+
 interface SwipeableOrderRowProps {
   order: OrderListRow;
   isSelected: boolean;
   onSelect: (orderId: string) => void;
   onDeleted: (orderId: string) => void;
+  onReveal: (row: SwipeableRef) => void;
 }
 
 interface RowParts {
@@ -80,24 +83,19 @@ function RowPart({ name }: { name: keyof RowParts }): ReactNode {
 }
 
 interface SwipeFrameProps {
-  ref: RefObject<SwipeableMethods | null>;
-  buttonCount: number;
+  ref: SwipeableRef;
+  isEnabled: boolean;
   onRevealChange: (isRevealed: boolean) => void;
 }
 
-function SwipeFrame({ ref, buttonCount, onRevealChange }: SwipeFrameProps): ReactElement {
+function SwipeFrame({ ref, isEnabled, onRevealChange }: SwipeFrameProps): ReactElement {
   const styles = useStyles();
   return (
     <Swipeable
       ref={ref}
-      enabled={buttonCount > 0}
+      enabled={isEnabled}
       overshootRight={false}
-      // The width is measured when a drag starts, which is before the buttons are mounted.
-      renderRightActions={() => (
-        <View style={[styles.actions, { width: buttonCount * ACTION_WIDTH }]}>
-          <RowPart name="buttons" />
-        </View>
-      )}
+      renderRightActions={() => <RowPart name="buttons" />}
       onSwipeableOpenStartDrag={() => onRevealChange(true)}
       onSwipeableWillOpen={() => onRevealChange(true)}
       onSwipeableClose={() => onRevealChange(false)}
@@ -114,12 +112,14 @@ export const SwipeableOrderRow = memo(function SwipeableOrderRow({
   isSelected,
   onSelect,
   onDeleted,
+  onReveal,
 }: SwipeableOrderRowProps): ReactElement {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
   const [renderedOrderId, setRenderedOrderId] = useState(order.id);
   const [isRevealed, setIsRevealed] = useState(false);
   const actionNames = listSwipeActions(order, useCurrentUser());
+  const hasActions = actionNames.length > 0;
 
   // The list recycles this row for other orders.
   if (renderedOrderId !== order.id) {
@@ -128,30 +128,39 @@ export const SwipeableOrderRow = memo(function SwipeableOrderRow({
   }
   useEffect(() => swipeable.current?.reset(), [order.id]);
 
+  function handleRevealChange(isNowRevealed: boolean): void {
+    setIsRevealed(isNowRevealed);
+    if (isNowRevealed) onReveal(swipeable);
+  }
+
   const content = (
     <OrderListItem
       order={order}
       isSelected={isSelected}
       onPress={(orderId) => !isRevealed && onSelect(orderId)}
-      onLongPress={actionNames.length > 0 ? () => swipeable.current?.openRight() : undefined}
+      onLongPress={hasActions ? () => swipeable.current?.openRight() : undefined}
     />
   );
-  const buttons =
-    isRevealed &&
-    actionNames.map((name) => (
-      <SwipeButton
-        key={name}
-        name={name}
-        order={order}
-        onDeleted={onDeleted}
-        onStart={() => swipeable.current?.close()}
-      />
-    ));
+  // The width is measured when a drag starts, which is before the buttons are mounted.
+  const buttons = (
+    <View style={[styles.actions, { width: actionNames.length * ACTION_WIDTH }]}>
+      {isRevealed &&
+        actionNames.map((name) => (
+          <SwipeButton
+            key={name}
+            name={name}
+            order={order}
+            onDeleted={onDeleted}
+            onStart={() => swipeable.current?.close()}
+          />
+        ))}
+    </View>
+  );
 
   return (
     <RowPartsContext value={{ content, buttons }}>
       <ContentCard isFlush isSelected={isSelected} style={styles.card}>
-        <SwipeFrame ref={swipeable} buttonCount={actionNames.length} onRevealChange={setIsRevealed} />
+        <SwipeFrame ref={swipeable} isEnabled={hasActions} onRevealChange={handleRevealChange} />
       </ContentCard>
     </RowPartsContext>
   );

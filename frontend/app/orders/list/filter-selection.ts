@@ -1,3 +1,4 @@
+import type { Dispatch, SetStateAction } from 'react';
 import type { OrderFilter } from '../../../src/db/order-filter';
 import type { OrderCounts } from '../../../src/db/order-search';
 
@@ -13,7 +14,7 @@ export interface FilterControlProps {
   selection: FilterSelection;
   /** Undefined until the list has loaded. */
   counts: OrderCounts | undefined;
-  onChange: (selection: FilterSelection) => void;
+  onChange: Dispatch<SetStateAction<FilterSelection>>;
 }
 
 function listActiveEntries(selection: FilterSelection): [string, unknown][] {

@@ -46,6 +46,17 @@ export function OrderStatusChips({ order }: { order: OrderListRow }): ReactEleme
   );
 }
 
+/** One text is cheaper to lay out than one for each line. */
+function formatDetailLines(order: OrderListRow): string {
+  const { number, destinationName, haulierName } = order;
+  const lines = [
+    joinMetaParts([number, formatRowArticle(order)]),
+    destinationName && `→ ${destinationName}`,
+    haulierName,
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
 interface OrderListItemProps {
   order: OrderListRow;
   onPress: (orderId: string) => unknown;
@@ -78,9 +89,7 @@ export function OrderListItem({ order, onPress, onLongPress, isSelected }: Order
               {formatAmount(order)}
             </AppText>
           </HStack>
-          <AppText variant="caption">{joinMetaParts([order.number, formatRowArticle(order)])}</AppText>
-          {order.destinationName ? <AppText variant="caption">{`→ ${order.destinationName}`}</AppText> : null}
-          {order.haulierName ? <AppText variant="caption">{order.haulierName}</AppText> : null}
+          <AppText variant="caption">{formatDetailLines(order)}</AppText>
         </VStack>
       </HStack>
       <HStack isWrapping>

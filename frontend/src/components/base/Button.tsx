@@ -107,7 +107,7 @@ export function IconButton({
   icon,
   onPress,
   variant = 'ghost',
-  color = variant === 'ghost' ? 'text' : CONTENT_COLORS[variant],
+  color,
   isDisabled,
   isLoading,
   style,
@@ -117,6 +117,7 @@ export function IconButton({
   const palette = usePalette();
   const { isPending, handlePress } = useAsyncPress(onPress);
   const isBusy = isPending || isLoading;
+  const iconColor = color ?? (variant === 'ghost' ? 'text' : CONTENT_COLORS[variant]);
   return (
     <TouchTarget
       aria-label={label}
@@ -127,9 +128,9 @@ export function IconButton({
       testID={testID}
     >
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={palette[color]} />
+        <ActivityIndicator aria-hidden color={palette[iconColor]} />
       ) : (
-        <Icon name={icon} size={24} color={color} />
+        <Icon name={icon} size={24} color={iconColor} />
       )}
     </TouchTarget>
   );

@@ -50,12 +50,13 @@ export async function writeChangeGroups(
   const changes = groups.flat();
   const subjectIds = await loadFamilyIds(sql, user.id, changes.map(getSubjectId));
   const unsentFilter = { userId: user.id, states: UNSENT_STATES };
-  const relatedChanges = [
-    ...changes,
-    ...listChanges(await listOutboxEntries(sql, { ...unsentFilter, subjectIds })),
-  ];
+  const subjectEntries = await listOutboxEntries(sql, { ...unsentFilter, subjectIds });
+  const relatedChanges = [...changes, ...listChanges(subjectEntries)];
   const relatedIds = [...new Set([...subjectIds, ...relatedChanges.flatMap(listReferencedOrderIds)])];
-  const storedEntries = await listOutboxEntries(sql, { ...unsentFilter, subjectIds: relatedIds });
+  const storedEntries =
+    relatedIds.length === subjectIds.length
+      ? subjectEntries
+      : await listOutboxEntries(sql, { ...unsentFilter, subjectIds: relatedIds });
   const orders = await loadOrders(sql, relatedIds);
   const master = await loadMasterLookup(sql, relatedChanges);
 
