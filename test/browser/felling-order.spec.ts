@@ -126,6 +126,31 @@ test('rotating a tablet in the middle of the form loses nothing', async ({ scena
   ]);
 });
 
+test("a tablet keeps the form's summary in view while the fields scroll", async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.client, { size: 'landscape' });
+  await fillFellingOrder(page);
+  await page.getByRole('button', { name: /^Site/ }).scrollIntoViewIfNeeded();
+  const summaryBox = await page.getByTestId('order-summary').boundingBox();
+
+  await page.getByRole('textbox', { name: /EUDR/ }).scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('button', { name: /^Site/ })).not.toBeInViewport();
+  expect(await page.getByTestId('order-summary').boundingBox()).toEqual(summaryBox);
+});
+
+test('an article with one unit offers no choice of unit', async ({ servers, scenario, openApp }) => {
+  await servers.hub.saveMasterData({
+    articles: [{ ...scenario.articles.beech, code: 'OAK', name: 'Oak posts', allowedUnits: ['pcs'] }],
+  });
+  const page = await openApp(scenario.users.client);
+  await openNewFellingOrder(page);
+
+  await pickOption(page, 'Article', 'Oak posts');
+
+  await expect(getShownText(page, 'Pieces')).toBeVisible();
+  await expect(page.getByRole('radiogroup', { name: 'Unit' })).toBeHidden();
+});
+
 test('an edit that a pulled change has overtaken becomes a conflict note and an alert', async ({
   scenario,
   openApp,

@@ -11,6 +11,7 @@ import {
 } from './support/controls';
 import { fillLine, openNewFellingOrder } from './support/felling-actions';
 import { expect, test } from './support/fixtures';
+import { continueToCompletion } from './support/harvest-actions';
 import { chooseOrderAction, getOrderOverview, openOrder } from './support/order-actions';
 
 async function openNewTransportRequest(page: Page) {
@@ -132,6 +133,20 @@ test.describe('a valid submission hides the toast of the invalid one', () => {
     await pressButton(page, 'Send');
 
     await getOrderOverview(page).waitFor();
+    expect(await page.getByTestId('toast').count()).toBe(0);
+  });
+
+  test("of a harvest report's step", async ({ scenario, openApp }) => {
+    await scenario.createHarvestedOrder();
+    const page = await openApp(scenario.users.forester);
+    await openReportCorrection(page);
+    await getTextField(page, 'Quantity').clear();
+    await pressButton(page, 'Next');
+    await waitForToast(page, 'Check the marked fields.');
+
+    await getTextField(page, 'Quantity').fill('100');
+    await continueToCompletion(page);
+
     expect(await page.getByTestId('toast').count()).toBe(0);
   });
 

@@ -137,6 +137,19 @@ test('a swipe copies an order to a draft, which can be deleted again', async ({ 
   await expectRowsFromTop(page, [/Received/]);
 });
 
+test('swiping a row closes the row that was open', async ({ scenario, openApp }) => {
+  await createThreeOrders(scenario);
+  const page = await openApp(scenario.users.dispatcher);
+  await openTab(page, 'Orders');
+  const firstRow = getOrderRows(page).filter({ hasText: '100 fm' });
+  await swipeLeft(firstRow);
+  await expect(firstRow).not.toBeInViewport({ ratio: 0.9 });
+
+  await swipeLeft(getOrderRows(page).filter({ hasText: '40 rm' }));
+
+  await expect(firstRow).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a new order arrives unread, and opening it marks it as read', async ({ scenario, openApp }) => {
   const page = await openApp(scenario.users.forester);
   await openTab(page, 'Orders');

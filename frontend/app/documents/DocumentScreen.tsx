@@ -7,7 +7,6 @@ import {
   Button,
   ChipBar,
   ChoiceChip,
-  FormLayout,
   IconButton,
   RowGroup,
   ScreenFrame,
@@ -103,31 +102,28 @@ function DocumentRevisions({ document }: { document: OrderDocument }): ReactElem
       }
       toolbar={isPhone && revisions.length > 1 && <RevisionBar {...listProps} />}
       footer={canSend && <SendDocumentButton document={document} revision={revision} isLarge />}
+      showsSummaryOnPhone
+      summary={
+        <>
+          <RevisionList {...listProps} />
+          <TransmissionList documents={[document]} />
+        </>
+      }
     >
-      <FormLayout
-        showsSummaryOnPhone
-        summary={
-          <>
-            <RevisionList {...listProps} />
-            <TransmissionList documents={[document]} />
-          </>
-        }
-      >
-        {revision.isPending && <Banner icon="cloud-upload-outline" message={t('documents.pending')} />}
-        {revision.sequence !== latest.sequence && (
-          <Banner tone="amber" message={t('documents.outdated')}>
-            <Button
-              variant="outline"
-              label={t('documents.showLatest')}
-              onPress={() => setSelectedSequence(null)}
-            />
-          </Banner>
-        )}
-        {previous && <RevisionChanges previous={previous} current={revision} />}
-        <DocumentCard content={revision.content}>
-          <RevisionChips revision={revision} />
-        </DocumentCard>
-      </FormLayout>
+      {revision.isPending && <Banner icon="cloud-upload-outline" message={t('documents.pending')} />}
+      {revision.sequence !== latest.sequence && (
+        <Banner tone="amber" message={t('documents.outdated')}>
+          <Button
+            variant="outline"
+            label={t('documents.showLatest')}
+            onPress={() => setSelectedSequence(null)}
+          />
+        </Banner>
+      )}
+      {previous && <RevisionChanges previous={previous} current={revision} />}
+      <DocumentCard content={revision.content}>
+        <RevisionChips revision={revision} />
+      </DocumentCard>
     </ScreenFrame>
   );
 }

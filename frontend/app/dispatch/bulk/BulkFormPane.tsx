@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   ContentCard,
-  hideToast,
+  createSubmitHandler,
   NextStepButton,
   RowGroup,
   Section,
@@ -102,12 +102,14 @@ export function BulkFormPane({ action, items, onSubmitted, onClose }: BulkFormPa
     setValue('plannedEnd', preset.plannedEnd, { shouldValidate: true });
   }
 
-  const submitForm = handleSubmit(async ({ target, destinationIds }) => {
-    // The toast of an earlier, invalid submission would otherwise stay beside the results.
-    hideToast();
-    const terms = { action, window, destinationIds, target: buildTransportTarget(target, new Date()) };
-    onSubmitted(await submitItems(items, terms));
-  }, showFirstError);
+  const submitForm = createSubmitHandler(
+    handleSubmit,
+    async ({ target, destinationIds }) => {
+      const terms = { action, window, destinationIds, target: buildTransportTarget(target, new Date()) };
+      onSubmitted(await submitItems(items, terms));
+    },
+    showFirstError,
+  );
 
   return (
     <PaneFrame

@@ -8,7 +8,6 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  FormLayout,
   IconButton,
   NextStepButton,
   QueryStateView,
@@ -96,25 +95,19 @@ export function ImportPreview({
           />
         )
       }
+      showsSummaryOnPhone
+      summary={<DocumentCard content={file.content} caption={t('documents.import.asInFile')} />}
     >
-      <FormLayout
-        showsSummaryOnPhone
-        summary={<DocumentCard content={file.content} caption={t('documents.import.asInFile')} />}
-      >
-        <ImportNotices plan={plan} resolution={resolution} />
-        <Section title={t('documents.import.resultTitle')}>
-          <ImportEntryList file={file} entries={entries} plan={plan} />
-        </Section>
-        <ArticleMatches
-          matches={plan.articles.filter(({ key }) => requiredKeys.includes(key))}
-          {...choiceProps}
-        />
-        <PlaceMatches
-          matches={plan.places.filter(({ key }) => requiredKeys.includes(key))}
-          {...choiceProps}
-        />
-        <PartnerMatches matches={plan.partners} />
-      </FormLayout>
+      <ImportNotices plan={plan} resolution={resolution} />
+      <Section title={t('documents.import.resultTitle')}>
+        <ImportEntryList file={file} entries={entries} plan={plan} />
+      </Section>
+      <ArticleMatches
+        matches={plan.articles.filter(({ key }) => requiredKeys.includes(key))}
+        {...choiceProps}
+      />
+      <PlaceMatches matches={plan.places.filter(({ key }) => requiredKeys.includes(key))} {...choiceProps} />
+      <PartnerMatches matches={plan.partners} />
     </ScreenFrame>
   );
 }

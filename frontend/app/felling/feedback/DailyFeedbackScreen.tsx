@@ -4,12 +4,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   ContentCard,
+  createSubmitHandler,
   DateInput,
-  FormLayout,
   NextStepButton,
   ScreenFrame,
   Section,
-  showInvalidFormToast,
   showToast,
   useLeaveGuard,
 } from '../../../src/components';
@@ -77,7 +76,7 @@ function DailyFeedbackForm({
     setValue('date', date);
   }
 
-  const submitForm = handleSubmit(async ({ date, entries }) => {
+  const submitForm = createSubmitHandler(handleSubmit, async ({ date, entries }) => {
     const changes = entries
       .filter((entry) => !hasSameValues(entry, findSavedEntry(entry.lineId, date) ?? EMPTY_ENTRY))
       .map(({ unit, ...entry }): Change => ({
@@ -98,45 +97,42 @@ function DailyFeedbackForm({
     showToast(t('felling.feedback.done'));
     allowLeaving();
     navigation.goBack();
-  }, showInvalidFormToast);
+  });
 
   return (
     <ScreenFrame
       title={t('felling.feedback.title')}
       subtitle={joinMetaParts([detail.location?.name, aggregate.order.number])}
       footer={<NextStepButton label={t('common.button.save')} onPress={submitForm} />}
+      summary={
+        <>
+          <OrderOverviewCard detail={detail} />
+          {aggregate.feedback.length > 0 && (
+            <Section title={t('felling.feedback.earlier')}>
+              <FeedbackDayList detail={detail} onEditDay={changeDate} />
+            </Section>
+          )}
+        </>
+      }
     >
-      <FormLayout
-        summary={
-          <>
-            <OrderOverviewCard detail={detail} />
-            {aggregate.feedback.length > 0 && (
-              <Section title={t('felling.feedback.earlier')}>
-                <FeedbackDayList detail={detail} onEditDay={changeDate} />
-              </Section>
-            )}
-          </>
-        }
-      >
-        <ContentCard>
-          <DateInput
-            label={t('common.term.date')}
-            value={selectedDate}
-            maximumDate={today}
-            onChange={changeDate}
-          />
-        </ContentCard>
-        {lines.map((line, index) => (
-          <FeedbackLineCard
-            key={line.id}
-            control={control}
-            index={index}
-            detail={detail}
-            line={line}
-            savedEntry={findSavedEntry(line.id, selectedDate)}
-          />
-        ))}
-      </FormLayout>
+      <ContentCard>
+        <DateInput
+          label={t('common.term.date')}
+          value={selectedDate}
+          maximumDate={today}
+          onChange={changeDate}
+        />
+      </ContentCard>
+      {lines.map((line, index) => (
+        <FeedbackLineCard
+          key={line.id}
+          control={control}
+          index={index}
+          detail={detail}
+          line={line}
+          savedEntry={findSavedEntry(line.id, selectedDate)}
+        />
+      ))}
     </ScreenFrame>
   );
 }

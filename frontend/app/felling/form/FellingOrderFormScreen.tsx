@@ -5,7 +5,6 @@ import {
   Banner,
   ButtonRow,
   ContentCard,
-  FormLayout,
   NextStepButton,
   ScreenFrame,
   Section,
@@ -78,6 +77,14 @@ function FellingOrderForm({ title, detail }: { title: string; detail: OrderDetai
           )}
         </ButtonRow>
       }
+      summary={
+        <FellingOrderSummary
+          control={control}
+          articles={articles}
+          foresters={foresters}
+          newLocations={newLocations}
+        />
+      }
     >
       {outdatedFields.length > 0 && (
         <Banner
@@ -93,59 +100,48 @@ function FellingOrderForm({ title, detail }: { title: string; detail: OrderDetai
           message={t('felling.form.locked', { fields: formatFieldNames(lockedFields) })}
         />
       )}
-      <FormLayout
-        summary={
-          <FellingOrderSummary
-            control={control}
-            articles={articles}
-            foresters={foresters}
-            newLocations={newLocations}
-          />
-        }
-      >
-        {(canEditSite || canEditForester) && (
-          <Section title={t('felling.form.siteSection')}>
-            <ContentCard>
-              {canEditSite && (
-                <LocationField
-                  control={control}
-                  name="locationId"
-                  label={t('common.orderField.locationId')}
-                  kinds={SITE_KINDS}
-                  newLocations={newLocations}
-                  onAddLocation={addLocation}
-                  onSelect={presetForester}
-                />
-              )}
-              {canEditForester && (
-                <SelectField
-                  control={control}
-                  name="foresterId"
-                  label={t('common.orderField.foresterId')}
-                  options={foresters.map(({ id, name }) => ({ value: id, label: name }))}
-                />
-              )}
-            </ContentCard>
-          </Section>
-        )}
-        {editableFields.includes('lines') && <LineFields form={form} articles={articles} />}
-        <Section title={t('felling.form.workSection')}>
+      {(canEditSite || canEditForester) && (
+        <Section title={t('felling.form.siteSection')}>
           <ContentCard>
-            {editableFields.includes('plannedStart') && (
-              <PlannedDateFields control={control} startName="plannedStart" endName="plannedEnd" />
+            {canEditSite && (
+              <LocationField
+                control={control}
+                name="locationId"
+                label={t('common.orderField.locationId')}
+                kinds={SITE_KINDS}
+                newLocations={newLocations}
+                onAddLocation={addLocation}
+                onSelect={presetForester}
+              />
             )}
-            <TextField
-              control={control}
-              name="serviceDescription"
-              label={t('common.orderField.serviceDescription')}
-              hint={t('felling.form.descriptionHint')}
-              isOptional
-              multiline
-            />
-            <EudrReferenceField control={control} name="eudrReference" />
+            {canEditForester && (
+              <SelectField
+                control={control}
+                name="foresterId"
+                label={t('common.orderField.foresterId')}
+                options={foresters.map(({ id, name }) => ({ value: id, label: name }))}
+              />
+            )}
           </ContentCard>
         </Section>
-      </FormLayout>
+      )}
+      {editableFields.includes('lines') && <LineFields form={form} articles={articles} />}
+      <Section title={t('felling.form.workSection')}>
+        <ContentCard>
+          {editableFields.includes('plannedStart') && (
+            <PlannedDateFields control={control} startName="plannedStart" endName="plannedEnd" />
+          )}
+          <TextField
+            control={control}
+            name="serviceDescription"
+            label={t('common.orderField.serviceDescription')}
+            hint={t('felling.form.descriptionHint')}
+            isOptional
+            multiline
+          />
+          <EudrReferenceField control={control} name="eudrReference" />
+        </ContentCard>
+      </Section>
     </ScreenFrame>
   );
 }

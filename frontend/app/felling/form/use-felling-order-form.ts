@@ -12,7 +12,7 @@ import {
 import { useEffect, useState } from 'react';
 import type { FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { hideToast, showInvalidFormToast, showToast, useLeaveGuard } from '../../../src/components';
+import { createSubmitHandler, showToast, useLeaveGuard } from '../../../src/components';
 import { useCommands } from '../../../src/hooks/use-commands';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { throwIfRejected } from '../../../src/hooks/use-submit-changes';
@@ -95,9 +95,7 @@ export function useFellingOrderForm(detail: OrderDetail | null): FellingOrderFor
     for (const { id } of rejectedEdits) await discardFailedItem(id);
   }
 
-  const submitForm = handleSubmit(async ({ isSending, ...fields }) => {
-    // The toast of an earlier, invalid submission would otherwise stay on the order's screen.
-    hideToast();
+  const submitForm = createSubmitHandler(handleSubmit, async ({ isSending, ...fields }) => {
     const rejection = await submitChanges(buildChanges(fields, isSending));
     if (rejection) setRejectionError(setError, rejection);
     throwIfRejected(rejection);
@@ -107,7 +105,7 @@ export function useFellingOrderForm(detail: OrderDetail | null): FellingOrderFor
     allowLeaving();
     if (base) navigation.goBack();
     else navigation.replace('OrderDetail', { orderId });
-  }, showInvalidFormToast);
+  });
 
   function submitOrder({ isSending }: { isSending: boolean }): Promise<void> {
     setValue('isSending', isSending);

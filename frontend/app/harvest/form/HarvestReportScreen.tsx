@@ -7,8 +7,7 @@ import { Keyboard } from 'react-native';
 import {
   Banner,
   Button,
-  FormLayout,
-  hideToast,
+  createSubmitHandler,
   NextStepButton,
   ScreenFrame,
   showInvalidFormToast,
@@ -56,8 +55,6 @@ function ReportWizard({ detail, site }: { detail: OrderDetail; site: Location })
   useAndroidBack(useIsFocused() && stepIndex > 0, showPreviousStep);
 
   async function completeStep(values: ReportFormOutput): Promise<void> {
-    // The toast of an earlier, invalid submission would otherwise stay on the next step.
-    hideToast();
     if (step === 'review') return sendReport(values);
     Keyboard.dismiss();
     setStepIndex(stepIndex + 1);
@@ -70,7 +67,7 @@ function ReportWizard({ detail, site }: { detail: OrderDetail; site: Location })
   }
 
   // Each step validates the whole form, because the later steps start with valid values.
-  const submitStep = form.handleSubmit(completeStep, showFirstInvalidStep);
+  const submitStep = createSubmitHandler(form.handleSubmit, completeStep, showFirstInvalidStep);
 
   return (
     <ScreenFrame
@@ -95,30 +92,27 @@ function ReportWizard({ detail, site }: { detail: OrderDetail; site: Location })
           <NextStepButton label={t('common.button.next')} onPress={submitStep} />
         )
       }
+      summary={<ReportDocument form={form} detail={detail} />}
+      showsSummaryOnPhone={step === 'review'}
     >
-      <FormLayout
-        summary={<ReportDocument form={form} detail={detail} />}
-        showsSummaryOnPhone={step === 'review'}
-      >
-        {rejection && step === 'piles' && (
-          <Banner tone="red" title={t('harvest.form.rejected')} message={t(getErrorTextKey(rejection.code))}>
-            {restoreCurrentReport && (
-              <Button variant="outline" label={t('harvest.form.restore')} onPress={restoreCurrentReport} />
-            )}
-          </Banner>
-        )}
-        {step === 'piles' && (
-          <PilesStep
-            form={form}
-            detail={detail}
-            site={site}
-            expandedIndex={expandedIndex}
-            onExpand={setExpandedIndex}
-          />
-        )}
-        {step === 'completion' && <CompletionStep form={form} detail={detail} />}
-        {step === 'review' && <ReviewStep form={form} detail={detail} site={site} />}
-      </FormLayout>
+      {rejection && step === 'piles' && (
+        <Banner tone="red" title={t('harvest.form.rejected')} message={t(getErrorTextKey(rejection.code))}>
+          {restoreCurrentReport && (
+            <Button variant="outline" label={t('harvest.form.restore')} onPress={restoreCurrentReport} />
+          )}
+        </Banner>
+      )}
+      {step === 'piles' && (
+        <PilesStep
+          form={form}
+          detail={detail}
+          site={site}
+          expandedIndex={expandedIndex}
+          onExpand={setExpandedIndex}
+        />
+      )}
+      {step === 'completion' && <CompletionStep form={form} detail={detail} />}
+      {step === 'review' && <ReviewStep form={form} detail={detail} site={site} />}
     </ScreenFrame>
   );
 }

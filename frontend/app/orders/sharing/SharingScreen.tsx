@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   ContentCard,
-  FormLayout,
   KeyValueRow,
   NextStepButton,
   RowGroup,
@@ -81,29 +80,28 @@ function SharingForm({ detail }: { detail: OrderDetail }): ReactElement {
       footer={
         <NextStepButton label={t('common.button.save')} isDisabled={!hasChanges} onPress={saveSharing} />
       }
+      summary={<SharedContentSummary detail={detail} />}
     >
-      <FormLayout summary={<SharedContentSummary detail={detail} />}>
-        <Banner icon="lock-closed-outline" tone="teal" message={t('orders.sharing.explanation')} />
-        <Section title={t('orders.sharing.partners')}>
-          {partners?.length === 0 && <Banner tone="grey" message={t('orders.sharing.noPartners')} />}
-          {candidates.length > 0 && (
-            <RowGroup>
-              {candidates.map(({ id, name, city }) => (
-                <SwitchRow
-                  key={id}
-                  label={name}
-                  description={city}
-                  isChecked={hasAccess(id)}
-                  onChange={(isChecked) => setAccessByOrgId({ ...accessByOrgId, [id]: isChecked })}
-                />
-              ))}
-            </RowGroup>
-          )}
-        </Section>
-        <Section title={t('orders.sharing.viewers')}>
-          <ViewerList detail={detail} sharedOrgIds={selectedOrgIds} />
-        </Section>
-      </FormLayout>
+      <Banner icon="lock-closed-outline" tone="teal" message={t('orders.sharing.explanation')} />
+      <Section title={t('orders.sharing.partners')}>
+        {partners?.length === 0 && <Banner tone="grey" message={t('orders.sharing.noPartners')} />}
+        {candidates.length > 0 && (
+          <RowGroup>
+            {candidates.map(({ id, name, city }) => (
+              <SwitchRow
+                key={id}
+                label={name}
+                description={city}
+                isChecked={hasAccess(id)}
+                onChange={(isChecked) => setAccessByOrgId({ ...accessByOrgId, [id]: isChecked })}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </Section>
+      <Section title={t('orders.sharing.viewers')}>
+        <ViewerList detail={detail} sharedOrgIds={selectedOrgIds} />
+      </Section>
     </ScreenFrame>
   );
 }

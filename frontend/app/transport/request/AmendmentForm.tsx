@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   ContentCard,
-  FormLayout,
+  createSubmitHandler,
   NextStepButton,
   ScreenFrame,
-  showInvalidFormToast,
   showToast,
   TextField,
 } from '../../../src/components';
@@ -30,40 +29,39 @@ export function AmendmentForm({
   const editableFields = listEditableFields(base.order, useCurrentUser());
   const isTimberEditable = editableFields.includes('lines');
 
-  const submitForm = handleSubmit(async (request) => {
+  const submitForm = createSubmitHandler(handleSubmit, async (request) => {
     if (!(await confirmQuantity(request))) return;
     await storeRequest(request, { isSent: false });
     showToast(t('transport.amend.saved'));
-  }, showInvalidFormToast);
+  });
 
   return (
     <ScreenFrame
       title={t('transport.amend.title')}
       subtitle={base.order.number ?? undefined}
       footer={<NextStepButton label={t('transport.amend.save')} onPress={submitForm} />}
+      summary={<RequestPreview base={base} />}
     >
-      <FormLayout summary={<RequestPreview base={base} />}>
-        {base.order.status === 'accepted' && (
-          <Banner tone="amber" message={t('transport.amend.reconfirmation')} />
-        )}
-        {isTimberEditable ? (
-          <ContentCard>
-            <TimberFields base={base} />
-          </ContentCard>
-        ) : (
-          <Banner message={t('transport.amend.locked')} />
-        )}
-        <ScheduleStep isDestinationLocked={!editableFields.includes('destinationId')} />
+      {base.order.status === 'accepted' && (
+        <Banner tone="amber" message={t('transport.amend.reconfirmation')} />
+      )}
+      {isTimberEditable ? (
         <ContentCard>
-          <TextField
-            control={control}
-            name="note"
-            label={t('common.term.reason')}
-            hint={t('transport.amend.reasonHint')}
-            isOptional
-          />
+          <TimberFields base={base} />
         </ContentCard>
-      </FormLayout>
+      ) : (
+        <Banner message={t('transport.amend.locked')} />
+      )}
+      <ScheduleStep isDestinationLocked={!editableFields.includes('destinationId')} />
+      <ContentCard>
+        <TextField
+          control={control}
+          name="note"
+          label={t('common.term.reason')}
+          hint={t('transport.amend.reasonHint')}
+          isOptional
+        />
+      </ContentCard>
     </ScreenFrame>
   );
 }

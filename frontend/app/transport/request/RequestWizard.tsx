@@ -4,12 +4,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  FormLayout,
-  hideToast,
+  createSubmitHandler,
   HStack,
   NextStepButton,
   ScreenFrame,
-  showInvalidFormToast,
   showToast,
   StepperHeader,
   VStack,
@@ -74,14 +72,12 @@ export function RequestWizard({
   }
   useAndroidBack(useIsFocused() && previousStep !== undefined, showPreviousStep);
 
-  const submitStep = handleSubmit(async (request) => {
-    // The toast of an earlier, invalid submission would otherwise stay on the next step.
-    hideToast();
+  const submitStep = createSubmitHandler(handleSubmit, async (request) => {
     if (step === 'timber' && !(await confirmQuantity(request))) return;
     if (nextStep) return onStepChange(nextStep);
     await storeRequest(request, { isSent: true });
     showSentToast(request.target.recipient === EXCHANGE_RECIPIENT ? 'exchange' : 'haulier');
-  }, showInvalidFormToast);
+  });
 
   async function saveDraft(): Promise<void> {
     const { data: request } = draftRequestSchema.safeParse(getValues());
@@ -123,12 +119,12 @@ export function RequestWizard({
           </VStack>
         </HStack>
       }
+      summary={<RequestPreview base={base} />}
+      showsSummaryOnPhone={step === 'recipient'}
     >
-      <FormLayout summary={<RequestPreview base={base} />} showsSummaryOnPhone={step === 'recipient'}>
-        {step === 'timber' && <TimberStep base={base} sourceOrderId={sourceOrderId} />}
-        {step === 'schedule' && <ScheduleStep />}
-        {step === 'recipient' && <RecipientStep base={base} />}
-      </FormLayout>
+      {step === 'timber' && <TimberStep base={base} sourceOrderId={sourceOrderId} />}
+      {step === 'schedule' && <ScheduleStep />}
+      {step === 'recipient' && <RecipientStep base={base} />}
     </ScreenFrame>
   );
 }

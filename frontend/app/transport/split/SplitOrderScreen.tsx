@@ -7,11 +7,10 @@ import {
   AppText,
   Banner,
   ContentCard,
+  createSubmitHandler,
   Divider,
-  FormLayout,
   NextStepButton,
   ScreenFrame,
-  showInvalidFormToast,
   showToast,
   useLeaveGuard,
 } from '../../../src/components';
@@ -49,7 +48,7 @@ function SplitForm({ detail }: { detail: OrderDetail }): ReactElement {
   const { allowLeaving } = useLeaveGuard(form.formState.isDirty);
   const canChooseRecipients = order.status !== 'draft' && detail.availableActions.includes('assign');
 
-  const submitForm = form.handleSubmit(async (values) => {
+  const submitForm = createSubmitHandler(form.handleSubmit, async (values) => {
     const parts = values.parts.map(({ quantity, recipient }) => ({
       id: createId(),
       quantity,
@@ -60,7 +59,7 @@ function SplitForm({ detail }: { detail: OrderDetail }): ReactElement {
     showToast(t('transport.split.done', { count: parts.length }));
     allowLeaving();
     navigation.goBack();
-  }, showInvalidFormToast);
+  });
 
   function renderRecipientField(index: number): ReactElement {
     return (
@@ -82,27 +81,24 @@ function SplitForm({ detail }: { detail: OrderDetail }): ReactElement {
       footer={
         <NextStepButton icon="git-branch-outline" label={t('common.button.save')} onPress={submitForm} />
       }
+      summary={
+        <>
+          <OrderOverviewCard detail={detail} />
+          <TimelineSection aggregate={detail.aggregate} />
+        </>
+      }
     >
-      <FormLayout
-        summary={
-          <>
-            <OrderOverviewCard detail={detail} />
-            <TimelineSection aggregate={detail.aggregate} />
-          </>
-        }
-      >
-        {order.status === 'accepted' && <Banner tone="amber" message={t('transport.split.reconfirmation')} />}
-        <ContentCard>
-          <FormProvider {...form}>
-            <SplitPartsEditor
-              total={order}
-              offersTruckLoads={order.type === 'transport'}
-              renderPartFields={canChooseRecipients ? renderRecipientField : undefined}
-            />
-          </FormProvider>
-        </ContentCard>
-        <AppText variant="caption">{t(`transport.split.explanation.${order.type}`)}</AppText>
-      </FormLayout>
+      {order.status === 'accepted' && <Banner tone="amber" message={t('transport.split.reconfirmation')} />}
+      <ContentCard>
+        <FormProvider {...form}>
+          <SplitPartsEditor
+            total={order}
+            offersTruckLoads={order.type === 'transport'}
+            renderPartFields={canChooseRecipients ? renderRecipientField : undefined}
+          />
+        </FormProvider>
+      </ContentCard>
+      <AppText variant="caption">{t(`transport.split.explanation.${order.type}`)}</AppText>
     </ScreenFrame>
   );
 }

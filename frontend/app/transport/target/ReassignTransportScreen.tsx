@@ -6,7 +6,7 @@ import { z } from 'zod';
 import {
   Banner,
   ContentCard,
-  FormLayout,
+  createSubmitHandler,
   NextStepButton,
   ScreenFrame,
   showInvalidFormToast,
@@ -50,7 +50,7 @@ function ReassignmentForm({ detail }: { detail: OrderDetail }): ReactElement {
     showInvalidFormToast();
   }
 
-  const submitForm = handleSubmit(async (values) => {
+  const submitForm = createSubmitHandler(handleSubmit, async (values) => {
     const now = new Date();
     const target = buildTransportTarget(values.target, now);
     if (!target) return rejectTarget(t('transport.target.required'));
@@ -61,7 +61,7 @@ function ReassignmentForm({ detail }: { detail: OrderDetail }): ReactElement {
     showSentToast(target.type);
     allowLeaving();
     navigation.goBack();
-  }, showInvalidFormToast);
+  });
 
   return (
     <ScreenFrame
@@ -74,37 +74,32 @@ function ReassignmentForm({ detail }: { detail: OrderDetail }): ReactElement {
           onPress={submitForm}
         />
       }
+      summary={
+        <>
+          <OrderOverviewCard detail={detail} />
+          <TimelineSection aggregate={detail.aggregate} />
+        </>
+      }
     >
-      <FormLayout
-        summary={
-          <>
-            <OrderOverviewCard detail={detail} />
-            <TimelineSection aggregate={detail.aggregate} />
-          </>
-        }
-      >
-        {detail.haulier && (
-          <Banner
-            message={t('dispatch.move.consequence.assigneeLosesOrder', { name: detail.haulier.name })}
-          />
-        )}
-        <TargetPicker
-          value={field.value}
-          onChange={field.onChange}
-          excludedRecipient={order.onExchange ? EXCHANGE_RECIPIENT : order.haulierId}
-          error={fieldState.error?.message}
+      {detail.haulier && (
+        <Banner message={t('dispatch.move.consequence.assigneeLosesOrder', { name: detail.haulier.name })} />
+      )}
+      <TargetPicker
+        value={field.value}
+        onChange={field.onChange}
+        excludedRecipient={order.onExchange ? EXCHANGE_RECIPIENT : order.haulierId}
+        error={fieldState.error?.message}
+      />
+      <ContentCard>
+        <TextField
+          control={control}
+          name="note"
+          label={t('common.term.reason')}
+          hint={t('transport.action.reasonHint')}
+          isOptional
+          multiline
         />
-        <ContentCard>
-          <TextField
-            control={control}
-            name="note"
-            label={t('common.term.reason')}
-            hint={t('transport.action.reasonHint')}
-            isOptional
-            multiline
-          />
-        </ContentCard>
-      </FormLayout>
+      </ContentCard>
     </ScreenFrame>
   );
 }

@@ -2,10 +2,14 @@ import { UNITS, type Unit } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues, type RefCallBack } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SIZE } from '../../../constants';
+import { AppText } from '../base/AppText';
 import { SwitchRow } from '../inputs/ChoiceRows';
 import { InputFrame } from '../inputs/InputFrame';
 import { DateInput, SelectInput, type DateInputProps, type SelectInputProps } from '../inputs/PickerInputs';
 import { SegmentedControl } from '../inputs/SegmentedControl';
+import { VStack } from '../layout/Stacks';
 import type { FieldBinding } from './field-binding';
 
 interface PickerBinding<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
@@ -72,12 +76,19 @@ export function UnitField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const selectedUnit = units.find((unit) => unit === field.value);
   const label = t('common.term.unit');
+  const unitName = selectedUnit && t(`common.unitName.${selectedUnit}`);
+  const error = fieldState.error?.message;
+  if (unitName && units.length === 1) {
+    return (
+      <InputFrame label={label} error={error}>
+        <VStack justify="center" style={styles.fixedUnit}>
+          <AppText>{unitName}</AppText>
+        </VStack>
+      </InputFrame>
+    );
+  }
   return (
-    <InputFrame
-      label={label}
-      hint={selectedUnit && t(`common.unitName.${selectedUnit}`)}
-      error={fieldState.error?.message}
-    >
+    <InputFrame label={label} hint={unitName} error={error}>
       <SegmentedControl
         label={label}
         options={units.map((unit) => ({ value: unit, label: t(`common.unit.${unit}`) }))}
@@ -102,3 +113,5 @@ export function SwitchField<Values extends FieldValues, Output>({
   const { field } = useController({ control, name });
   return <SwitchRow {...rowProps} isFlush isChecked={field.value} onChange={field.onChange} />;
 }
+
+const styles = StyleSheet.create({ fixedUnit: { minHeight: SIZE.touchTarget } });

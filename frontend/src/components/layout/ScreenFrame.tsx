@@ -1,26 +1,22 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BREAKPOINT, createThemedStyles, SIZE, SPACE } from '../../../constants';
 import { Button, type ButtonProps } from '../base/Button';
+import { ScrollingContent, type ScrollingContentProps } from './ScrollingContent';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 const MAX_WIDTHS = { column: SIZE.columnMaxWidth, wide: SIZE.contentMaxWidth, full: '100%' } as const;
-/** Keeps the focused field's lower edge and its error text above the keyboard and the footer. */
-const FOCUSED_FIELD_MARGIN = 56;
 
-interface ScreenFrameProps extends TitleBarProps {
-  children: ReactNode;
+interface ScreenFrameProps extends TitleBarProps, ScrollingContentProps {
   /** Pinned below the title: a search field, filter chips or a stepper. */
   toolbar?: ReactNode;
   /** Pinned at the bottom, and above the keyboard while it is open. */
   footer?: ReactNode;
   /** False for content that scrolls by itself or fills the screen. It then gets no padding. */
   isScrollable?: boolean;
-  /** Changing it remounts the content at the top, for example on a form's next step. */
-  scrollKey?: string | number;
   /** Defaults to `wide`, or to `full` if the frame is not scrollable. */
   width?: keyof typeof MAX_WIDTHS;
 }
@@ -32,6 +28,8 @@ export function ScreenFrame({
   footer,
   isScrollable = true,
   scrollKey,
+  summary,
+  showsSummaryOnPhone,
   width = isScrollable ? 'wide' : 'full',
   ...titleBarProps
 }: ScreenFrameProps): ReactElement {
@@ -53,17 +51,16 @@ export function ScreenFrame({
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       </View>
       {isScrollable ? (
-        <KeyboardAwareScrollView
-          key={scrollKey}
-          bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerSize.height : 0)}
-          keyboardShouldPersistTaps="handled"
-          style={styles.fill}
-          contentContainerStyle={styles.scrollContainer}
+        <ScrollingContent
+          scrollKey={scrollKey}
+          summary={summary}
+          showsSummaryOnPhone={showsSummaryOnPhone}
+          centeredStyle={centeredStyle}
+          footerHeight={footer ? footerSize.height : 0}
+          bottomInset={contentBottomInset}
         >
-          <View style={[centeredStyle, styles.content, { paddingBottom: SPACE.xl + contentBottomInset }]}>
-            {children}
-          </View>
-        </KeyboardAwareScrollView>
+          {children}
+        </ScrollingContent>
       ) : (
         <View style={[styles.fill, centeredStyle, { paddingBottom: contentBottomInset }]}>{children}</View>
       )}
@@ -91,8 +88,6 @@ const useStyles = createThemedStyles((palette) => ({
   frame: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
   toolbar: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.sm },
-  scrollContainer: { flexGrow: 1 },
-  content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, gap: SPACE.lg },
   footer: { backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.line },
   footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
   trailingFooterContent: { width: '50%', alignSelf: 'flex-end' },

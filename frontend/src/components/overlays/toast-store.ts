@@ -18,7 +18,6 @@ export function showErrorToast(error: unknown): void {
   showToast(describeError(error), 'error');
 }
 
-/** The second argument of `handleSubmit` in a form whose invalid field may be off screen. */
 export function showInvalidFormToast(): void {
   showToast(i18n.t('common.form.checkFields'), 'error');
 }
