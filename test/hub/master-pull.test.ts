@@ -1,3 +1,5 @@
+import { authenticateCaller } from '@stammweg/backend/src/auth/session-service';
+import { pullMasterData } from '@stammweg/backend/src/master/master-pull-service';
 import { saveMasterData } from '@stammweg/backend/src/master/master-save-service';
 import type { MasterResponse, User } from '@stammweg/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
@@ -69,4 +71,15 @@ describe('an incremental master pull', () => {
     await hub.saveMasterData({ organisations: [{ ...scenario.organisations.haulierA, active: false }] });
     expect((await pullChanges()).hauliers).toMatchObject([{ id: scenario.hauliers.a.id, active: false }]);
   });
+});
+
+test('a master pull has the roles that were saved after its request was authenticated', async () => {
+  const { client } = scenario.users;
+  const caller = await authenticateCaller(hub.context, (await scenario.getSession(client)).accessToken);
+  await hub
+    .database('users')
+    .where({ id: client.id })
+    .update({ roles: ['dispatcher'] });
+
+  expect((await pullMasterData(hub.database, caller)).user.roles).toEqual(['dispatcher']);
 });

@@ -1,5 +1,6 @@
 import { canCreateOrders, type MasterResponse } from '@stammweg/domain';
 import type { Caller } from '../auth/caller';
+import { loadCaller } from '../auth/session-service';
 import { readSnapshot, type Database } from '../common/database';
 import { readMasterStamp } from './master-clock-repository';
 import {
@@ -13,23 +14,27 @@ import {
 
 export function pullMasterData(
   database: Database,
-  { user, partnerOrgIds }: Caller,
+  { sessionId }: Caller,
   since = '-infinity',
 ): Promise<MasterResponse> {
-  const scope: MasterScope = {
-    since,
-    orgId: user.orgId,
-    knownOrgIds: [user.orgId, ...partnerOrgIds],
-    includesAllHauliers: canCreateOrders(user),
-  };
-  return readSnapshot(database, async (snapshot) => ({
-    stamp: await readMasterStamp(snapshot),
-    user,
-    partnerOrgIds,
-    organisations: await listChangedOrganisations(snapshot, scope),
-    locations: await listChangedLocations(snapshot, scope),
-    hauliers: await listChangedHauliers(snapshot, scope),
-    articles: await listChangedArticles(snapshot, scope),
-    foresters: await listChangedForesters(snapshot, scope),
-  }));
+  return readSnapshot(database, async (snapshot) => {
+    // Read again, because the roles and partners must not be older than the stamp.
+    const { user, partnerOrgIds } = await loadCaller(snapshot, sessionId);
+    const scope: MasterScope = {
+      since,
+      orgId: user.orgId,
+      knownOrgIds: [user.orgId, ...partnerOrgIds],
+      includesAllHauliers: canCreateOrders(user),
+    };
+    return {
+      stamp: await readMasterStamp(snapshot),
+      user,
+      partnerOrgIds,
+      organisations: await listChangedOrganisations(snapshot, scope),
+      locations: await listChangedLocations(snapshot, scope),
+      hauliers: await listChangedHauliers(snapshot, scope),
+      articles: await listChangedArticles(snapshot, scope),
+      foresters: await listChangedForesters(snapshot, scope),
+    };
+  });
 }
