@@ -47,13 +47,14 @@ export async function startHub(
   const { database, logger } = jobContext;
   const shutdown = new AbortController();
   const changeListener = new ChangeListener(settings.databaseUrl, logger);
+  const runningRequests = new RunningRequests();
   const context: HubContext = {
     ...jobContext,
     tokens: createTokenCodecs(settings.tokenSecret),
-    runningRequests: new RunningRequests(),
+    runningRequests,
     changeListener,
     pushQueue: createPushQueue(jobContext),
-    readAhead: new ReadAhead((request) => pullOrderPage(database, request)),
+    readAhead: new ReadAhead((request) => runningRequests.trackHandler(pullOrderPage(database, request))),
     wakeUpQueue: new WakeUpQueue(),
     exchangeThrottle: new ExchangeThrottle(),
     shutdownSignal: shutdown.signal,
@@ -64,7 +65,7 @@ export async function startHub(
   async function releaseResources(): Promise<void> {
     shutdown.abort();
     await Promise.all([closeServer(server), jobRunner?.stop(), changeListener.stop()]);
-    await context.runningRequests.waitUntilSettled();
+    await runningRequests.waitUntilSettled();
     await closeJobContext(context);
   }
 

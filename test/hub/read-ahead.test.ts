@@ -4,11 +4,11 @@ import { LIMITS, type OutboxItem, type SyncResponse } from '@stammweg/domain';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 import { buildItem, buildNote } from '../support/change-builders';
 import type { TestHub } from '../support/test-hub';
-import { createHubTest, POLL_OPTIONS } from './hub-fixture';
+import { createHubTest } from './hub-fixture';
 
 const test = createHubTest();
 
-describe('a held page', () => {
+describe('a prefetched page', () => {
   function createReadAhead() {
     const loadPage = vi.fn(async ({ position }: { position: number }) => `page ${position}`);
     return { loadPage, readAhead: new ReadAhead(loadPage) };
@@ -53,7 +53,7 @@ describe('the second page of a pull', () => {
   /** Returns the cursor, once the hub has read the second page. */
   async function pullFirstPage({ context }: TestHub, session: HubSession) {
     const { cursor } = await pullPage(session, null);
-    await expect.poll(() => context.database.client.pool.numUsed(), POLL_OPTIONS).toBe(0);
+    await context.runningRequests.waitUntilSettled();
     return cursor;
   }
 

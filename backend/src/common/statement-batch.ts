@@ -49,6 +49,7 @@ export class StatementBatch {
     this.rowsBySql.clear();
     if (statements.length === 0) return;
     const query = executeCombined(this.transaction, statements);
+    // Prevents an unhandled rejection before `executeStatements` is called.
     query.catch(() => undefined);
     this.sentQueries.push(query);
   }

@@ -18,7 +18,7 @@ export interface PullRequest {
   progress: ChannelProgress[];
   initialPositions: FeedPositions;
   pageSize: number;
-  /** Read before the page. While they are unchanged, so is the page, which lets `ReadAhead` hold it. */
+  /** Read before the page. While they are unchanged, so is the page, which lets `ReadAhead` prefetch it. */
   versions: Pick<SyncStatus, 'counters' | 'masterStamp'>;
 }
 

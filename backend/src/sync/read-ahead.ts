@@ -4,7 +4,7 @@ import { LIMITS } from '@stammweg/domain';
 /** Limits memory: a page of orders with their history is 8 MB of JSON. */
 const MAX_PAGE_COUNT = 2;
 
-interface HeldPage<Input, Page> {
+interface PrefetchedPage<Input, Page> {
   input: Input;
   /** Resolves to undefined if the read failed. */
   page: Promise<Page | undefined>;
@@ -13,34 +13,35 @@ interface HeldPage<Input, Page> {
 
 /**
  * Reads the next page of a long pull while the device receives the last. `Input` must hold all that a page
- * depends on, because a held page is used exactly if its input is unchanged.
+ * depends on, because a prefetched page is used exactly if its input is unchanged.
  */
 export class ReadAhead<Input, Page> {
-  private readonly pagesByStreamId = new Map<string, HeldPage<Input, Page>>();
+  private readonly pagesByStreamId = new Map<string, PrefetchedPage<Input, Page>>();
 
   constructor(private readonly loadPage: (input: Input) => Promise<Page>) {}
 
   async readPage(streamId: string, input: Input): Promise<Page> {
-    const heldPage = this.takeHeldPage(streamId);
-    const page = heldPage && isDeepStrictEqual(heldPage.input, input) ? await heldPage.page : undefined;
+    const prefetched = this.takePage(streamId);
+    const page = prefetched && isDeepStrictEqual(prefetched.input, input) ? await prefetched.page : undefined;
     return page ?? this.loadPage(input);
   }
 
-  /** Does nothing while `MAX_PAGE_COUNT` pages of other streams are held. */
+  /** Does nothing while `MAX_PAGE_COUNT` pages of other streams are prefetched. */
   prefetchPage(streamId: string, input: Input): void {
-    this.takeHeldPage(streamId);
+    this.takePage(streamId);
     if (this.pagesByStreamId.size >= MAX_PAGE_COUNT) return;
     this.pagesByStreamId.set(streamId, {
       input,
       page: this.loadPage(input).catch(() => undefined),
-      expiryTimer: setTimeout(() => this.takeHeldPage(streamId), LIMITS.requestTimeoutMs).unref(),
+      expiryTimer: setTimeout(() => this.takePage(streamId), LIMITS.requestTimeoutMs).unref(),
     });
   }
 
-  private takeHeldPage(streamId: string): HeldPage<Input, Page> | undefined {
-    const heldPage = this.pagesByStreamId.get(streamId);
+  /** Removes the stream's prefetched page, and returns it. */
+  takePage(streamId: string): PrefetchedPage<Input, Page> | undefined {
+    const prefetched = this.pagesByStreamId.get(streamId);
     this.pagesByStreamId.delete(streamId);
-    clearTimeout(heldPage?.expiryTimer);
-    return heldPage;
+    clearTimeout(prefetched?.expiryTimer);
+    return prefetched;
   }
 }

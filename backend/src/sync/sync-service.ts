@@ -10,7 +10,6 @@ import {
   createEmptyPage,
   createInitialProgress,
   hasPendingEntries,
-  pullOrderPage,
   type OrderPage,
   type PullRequest,
 } from './pull-service';
@@ -19,15 +18,16 @@ import { hasLocationChange, validateItem } from './received-item';
 import { advanceStream, createStream, readMasterStamp, readSyncStatus } from './stream-repository';
 
 async function readPage(
-  { database, readAhead }: HubContext,
+  { readAhead, shutdownSignal }: HubContext,
   streamId: string,
   request: PullRequest,
   hasPushed: boolean,
 ): Promise<OrderPage> {
-  // `request.versions` were read before the push, so they cannot tell that it has outdated a held page.
-  if (hasPushed) return pullOrderPage(database, request);
+  // `request.versions` were read before the push, so they cannot tell that it has outdated a prefetched page.
+  if (hasPushed) readAhead.takePage(streamId);
   const page = await readAhead.readPage(streamId, request);
-  if (page.remainingCount > 0) readAhead.prefetchPage(streamId, { ...request, progress: page.progress });
+  if (page.remainingCount > 0 && !hasPushed && !shutdownSignal.aborted)
+    readAhead.prefetchPage(streamId, { ...request, progress: page.progress });
   return page;
 }
 
