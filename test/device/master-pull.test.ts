@@ -11,10 +11,12 @@ const PAGE = { reset: null, masterStamp: NEW_STAMP } as SyncResponse;
 function startFirstPull(firstResponse: Promise<{ stamp: string }>) {
   const fetchMasterData = vi.fn().mockReturnValueOnce(firstResponse).mockResolvedValue({ stamp: NEW_STAMP });
   const hub = { fetchMasterData } as unknown as HubClient;
-  return { fetchMasterData, masterPull: new MasterPull(hub, null, new AbortController().signal) };
+  const masterPull = new MasterPull(hub, null, new AbortController().signal);
+  masterPull.prefetchIfMissing();
+  return { fetchMasterData, masterPull };
 }
 
-describe('master data that was fetched beside the first page', () => {
+describe('prefetched master data', () => {
   test('serves all pages of the pull', async () => {
     const { fetchMasterData, masterPull } = startFirstPull(Promise.resolve({ stamp: NEW_STAMP }));
     await masterPull.fetchForPage(PAGE);

@@ -1,5 +1,5 @@
 export interface TaskControl {
-  /** Aborted at the timeout, or when the caller's signal is. */
+  /** Aborted at the timeout, when the task fails, or when the caller's signal is. */
   signal: AbortSignal;
   /** Restarts the timeout. */
   reportProgress: () => void;
@@ -43,6 +43,10 @@ export async function runWithIdleTimeout<Result>(
   reportProgress();
   try {
     return await Promise.race([interruption, task({ signal: controller.signal, reportProgress })]);
+  } catch (error) {
+    // Ends what `task` has started and no longer waits for.
+    abortTask();
+    throw error;
   } finally {
     isSettled = true;
     clearTimeout(timer);

@@ -7,11 +7,14 @@ export class MasterPull {
   private stamp: string | null;
   private initialMaster: Promise<MasterResponse | null> | null = null;
 
-  /** `storedStamp` is null on a device without master data, which then fetches it beside its first page. */
   constructor(hub: HubClient, storedStamp: string | null, signal: AbortSignal) {
     this.fetchMasterData = (since) => hub.fetchMasterData(since, signal);
     this.stamp = storedStamp;
-    if (storedStamp === null) this.initialMaster = this.fetchMasterData(null).catch(() => null);
+  }
+
+  /** Lets a device without master data fetch it concurrently with its first page. */
+  prefetchIfMissing(): void {
+    if (this.stamp === null) this.initialMaster = this.fetchMasterData(null).catch(() => null);
   }
 
   /** Returns what must be stored with `page`, or null if the device's master data is current. */

@@ -110,6 +110,8 @@ export class SyncRun {
       items: await listOutboxItems(sql, itemIds),
     }));
     const masterPull = new MasterPull(this.context.hub, masterStamp, this.options.signal);
+    // A refused batch is repeated in halves, and each repetition would start another download.
+    if (items.length === 0) masterPull.prefetchIfMissing();
     let response: SyncResponse;
     try {
       response = await this.postSyncRequest(cursor, items);
