@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACE } from '../../../constants';
 import { useLayoutSize } from '../../lib';
@@ -38,7 +38,6 @@ export function ScrollingContent({
   return (
     <View style={[styles.columns, hasTwoColumns && centeredStyle]}>
       <View style={styles.mainColumn}>
-        {' '}
         <KeyboardAwareScrollView
           key={scrollKey}
           bottomOffset={FOCUSED_FIELD_MARGIN + footerHeight}
@@ -54,12 +53,12 @@ export function ScrollingContent({
       </View>
       {hasTwoColumns && (
         <View style={styles.summaryColumn}>
-          <ScrollView
+          <KeyboardAwareScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[contentStyle, styles.summary]}
           >
             {summary}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         </View>
       )}
     </View>
