@@ -4,17 +4,17 @@ import { fillFellingOrder } from './support/felling-actions';
 import { expect, test } from './support/fixtures';
 import { getOrderOverview } from './support/order-actions';
 
-/** Holds back the messages to SQLite's worker, and returns the function that sends them. */
+/** Queues the messages to SQLite's worker, and returns the function that sends them. */
 async function pauseDatabase(page: Page) {
   const resumeHandle = await page.evaluateHandle(() => {
     const { postMessage } = Worker.prototype;
-    const heldCalls: (() => void)[] = [];
+    const queuedCalls: (() => void)[] = [];
     Worker.prototype.postMessage = function (message: unknown) {
-      heldCalls.push(() => postMessage.call(this, message));
+      queuedCalls.push(() => postMessage.call(this, message));
     };
     return () => {
       Worker.prototype.postMessage = postMessage;
-      heldCalls.forEach((sendMessage) => sendMessage());
+      queuedCalls.forEach((sendMessage) => sendMessage());
     };
   });
   return () => resumeHandle.evaluate((resumeDatabase) => resumeDatabase());
@@ -31,10 +31,7 @@ test('a slow save shows a spinner in its button', async ({ scenario, openApp }) 
   await resumeDatabase();
 });
 
-test('a slow save that ends closes the question that Back opened meanwhile', async ({
-  scenario,
-  openApp,
-}) => {
+test('a slow save that ends closes the dialog that Back opened meanwhile', async ({ scenario, openApp }) => {
   const page = await openApp(scenario.users.client);
   await fillFellingOrder(page);
   const resumeDatabase = await pauseDatabase(page);

@@ -55,7 +55,7 @@ export class LocalDatabase {
     return this.enqueueTask((connection) => task(new SqlSession(connection, this.cache)));
   }
 
-  /** Runs `task` in a transaction, and then notifies the listeners. The screens subscribe last and are notified first. */
+  /** Runs `task` in a transaction, and notifies the listeners after the commit. */
   write<Result>(task: DatabaseTask<Result>): Promise<Result> {
     return this.enqueueTask(async (connection) => {
       const sql = new SqlSession(connection, this.cache);
@@ -64,7 +64,7 @@ export class LocalDatabase {
         this.cache.invalidateAll();
         throw error;
       });
-      for (const listener of [...this.listeners].reverse()) listener(sql.changedTopics);
+      for (const listener of this.listeners) listener(sql.changedTopics);
       return result;
     });
   }

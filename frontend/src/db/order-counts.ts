@@ -28,7 +28,7 @@ export function buildGroupCountQuery(
       SELECT ${column} AS id, count(*) AS orderCount FROM order_rows r
       WHERE ${column} IS NOT NULL AND ${text} GROUP BY ${groupKey})`,
     parameters,
-    decode: (counts: Record<string, number>) => counts,
+    decode: JSON.parse,
   };
 }
 

@@ -74,7 +74,7 @@ export function buildRowQuery(
      SELECT json_group_array(${ROW_JSON} ORDER BY ${orderBy})
      FROM page CROSS JOIN order_rows r ON r.rowid = page.row_id`,
     parameters: [...condition.parameters, limit, offset],
-    decode: (rows: StoredRow[]) => rows.map(decodeRow),
+    decode: (json) => (JSON.parse(json) as StoredRow[]).map(decodeRow),
   };
 }
 

@@ -16,7 +16,7 @@ export interface SqlFragment {
 
 /** A query that selects exactly one JSON value. */
 export interface JsonQuery<Result> extends SqlFragment {
-  decode: (value: never) => Result;
+  decode: (json: string) => Result;
 }
 
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
@@ -78,11 +78,12 @@ export class SqlSession {
   async selectAll<Results extends unknown[]>(
     ...queries: { [Index in keyof Results]: JsonQuery<Results[Index]> }
   ): Promise<Results> {
-    const values = await this.selectJson<never>(
-      `SELECT ${queries.map(({ text }, index) => `(${text}) AS value${index}`).join(', ')}`,
+    const columns = queries.map(({ text }, index) => `CAST((${text}) AS TEXT) AS value${index}`);
+    const [row = {}] = await this.selectRows<Record<string, string>>(
+      `SELECT ${columns.join(', ')}`,
       queries.flatMap(({ parameters }) => parameters),
     );
-    return queries.map(({ decode }, index) => decode(values[index] as never)) as Results;
+    return queries.map(({ decode }, index) => decode(row[`value${index}`] ?? 'null')) as Results;
   }
 
   /** As `selectJson`, for a query whose result changes only with `topic`. */

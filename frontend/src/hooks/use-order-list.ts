@@ -55,7 +55,7 @@ export function useOrderList(
     queryKey: buildQueryKey(ORDER_TOPICS, ['orderList', filter, options]),
     queryFn: ({ pageParam, signal }) => loadPage(createAbortableQueries(signal), filter, options, pageParam),
     enabled: !isTabHidden,
-    meta: { isUrgent: true },
+    meta: { isHighPriority: true },
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, lastOffset) =>
       lastPage.rows.length === pageSize ? lastOffset + pageSize : undefined,

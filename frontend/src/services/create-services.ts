@@ -58,7 +58,10 @@ export function createServices(adapters: ServiceAdapters): Services {
 
   database.subscribeToChanges((topics) => {
     if (topics.has('session')) runInBackground(session.refreshUser());
-    if (topics.has('outbox') || topics.has('syncState')) runInBackground(sync.refreshStatus());
+    if (topics.has('outbox') || topics.has('syncState')) {
+      // Deferred, so that the screens' queries enter the database queue first.
+      queueMicrotask(() => runInBackground(sync.refreshStatus()));
+    }
   });
 
   return {

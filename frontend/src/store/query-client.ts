@@ -20,14 +20,14 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** The database answers in sequence, so the queries with `meta.isUrgent` are started first. */
+/** The database runs queries in sequence, so those with `meta.isHighPriority` are started first. */
 function invalidateTopics(queryClient: QueryClient, changedTopics: ReadonlySet<ChangeTopic>): void {
   const isStale = ({ queryKey: [topics] }: Query): boolean =>
     Array.isArray(topics) && topics.some((topic) => changedTopics.has(topic));
   void queryClient.invalidateQueries({
-    predicate: (query) => isStale(query) && Boolean(query.meta?.isUrgent),
+    predicate: (query) => isStale(query) && Boolean(query.meta?.isHighPriority),
   });
-  void queryClient.invalidateQueries({ predicate: (query) => isStale(query) && !query.meta?.isUrgent });
+  void queryClient.invalidateQueries({ predicate: (query) => isStale(query) && !query.meta?.isHighPriority });
 }
 
 export function subscribeQueryClient(queryClient: QueryClient, services: Services): Unsubscribe {
