@@ -7,6 +7,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import {
   buildHarvestReport,
   buildHaulierTarget,
+  buildPile,
   buildTransportDraft,
   EXCHANGE_TARGET,
 } from '../support/change-builders';
@@ -125,6 +126,14 @@ describe('order mail', () => {
     await scenario.createFellingOrder({ quantity: 12.5 });
     const [mail] = await receiveMail(session.user);
     expect(mail.text).toMatch(/Neuer Einschlagsauftrag:\n- F-\d+ · Müllerschlag · 12,5 fm/);
+  });
+
+  test('on ready timber gives the reported quantity', async () => {
+    await scenario.createHarvestedOrder({
+      lines: [buildPile({ quantity: 70 }), buildPile({ number: '002', quantity: 55.25 })],
+    });
+    const [mail] = await receiveMail(scenario.users.dispatcher);
+    expect(mail.text).toContain('Müllerschlag · 125.25 fm');
   });
 
   test('can be switched off', async () => {

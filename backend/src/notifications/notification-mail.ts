@@ -1,4 +1,4 @@
-import type { Language } from '@stammweg/domain';
+import { sumAmountsByUnit, type Language } from '@stammweg/domain';
 import { composeMail } from '../mail/compose-mail';
 import type { MailMessage } from '../mail/mail-service';
 import type { PendingNotification, Recipient } from './notification-repository';
@@ -66,9 +66,12 @@ function describeOrder(
   notification: PendingNotification,
   { numberFormat, dateFormat, pieces }: NotificationTexts,
 ): string {
-  const { kind, number, locationName, quantity, unit, plannedStart, plannedEnd } = notification;
+  const { kind, number, locationName, amounts, plannedStart, plannedEnd } = notification;
   if (kind === 'withdrawn') return number;
-  const parts = [number, locationName, `${numberFormat.format(quantity)} ${unit === 'pcs' ? pieces : unit}`];
+  const totals = sumAmountsByUnit(amounts).map(
+    ({ quantity, unit }) => `${numberFormat.format(quantity)} ${unit === 'pcs' ? pieces : unit}`,
+  );
+  const parts = [number, locationName, ...totals];
   if (plannedStart && plannedEnd) {
     parts.push(dateFormat.formatRange(new Date(plannedStart), new Date(plannedEnd)));
   }

@@ -1,16 +1,17 @@
-import type { Order, OrderAudience, User } from '@stammweg/domain';
+import type { Amount, Order, OrderAudience, User } from '@stammweg/domain';
 import { queryRows, type Transaction } from '../common/database';
 import type { NotificationKind, OrderNotification } from './order-notifications';
 
 export const BUNDLE_JOB_NAME = 'bundleNotifications';
 
 /** A notification with the current state of its recipient and its order. */
-export interface PendingNotification
-  extends OrderAudience, Pick<Order, 'quantity' | 'unit' | 'plannedStart' | 'plannedEnd'> {
+export interface PendingNotification extends OrderAudience, Pick<Order, 'plannedStart' | 'plannedEnd'> {
   recipient: Recipient;
   kind: NotificationKind;
   number: string;
   locationName: string;
+  /** The piles of the harvest report if there is one, and otherwise the ordered lines. */
+  amounts: Amount[];
 }
 
 export type Recipient = Pick<User, 'id' | 'email' | 'name' | 'language' | 'orgId' | 'roles' | 'haulierId'>;
@@ -48,6 +49,11 @@ export async function insertNotifications(
   );
 }
 
+function buildAmountsSubquery(tableName: string): string {
+  return `(select json_agg(json_build_object('quantity', quantity, 'unit', unit) order by sort_index)
+    from ${tableName} where order_id = orders.id)`;
+}
+
 /**
  * Deletes the notifications of `userIds`, and returns each user's newest one of each order. Returns none for a
  * user who is deactivated or has switched mail off.
@@ -69,7 +75,8 @@ export function takeNotifications(
               'orgId', users.org_id, 'roles', roles, 'haulierId', hauliers.id
             ) as recipient,
             taken.kind, number, orders.org_id, status, forester_id, haulier_id, shared_with_org_ids,
-            quantity, unit, planned_start, planned_end, locations.name as location_name
+            planned_start, planned_end, locations.name as location_name,
+            coalesce(${buildAmountsSubquery('piles')}, ${buildAmountsSubquery('order_lines')}) as amounts
      from taken
      join orders on orders.id = taken.order_id
      join locations on locations.id = orders.location_id

@@ -37,9 +37,10 @@ function StatusProgress({ order }: { order: Order }): ReactElement {
 export function OrderOverviewCard({ detail }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatAmounts, formatWindow } = useFormatters();
-  const { order, lines } = detail.aggregate;
+  const { order, lines, report } = detail.aggregate;
   const articleNames = new Set(lines.map((line) => getArticleName(detail, line.articleCode)));
   const facts: [TextKey, string | null | undefined][] = [
+    ['orders.detail.reported', report && formatAmounts(sumAmountsByUnit(report.lines))],
     [`orders.detail.window.${order.type}`, formatWindow(order.plannedStart, order.plannedEnd)],
     ['orders.detail.district', detail.location?.forestDistrict],
     ['common.term.pile', order.pileNumber],

@@ -76,7 +76,7 @@ export const account: typeof english = {
     blocked: 'Erst möglich, wenn alles gesendet ist',
     title: 'Cache leeren?',
     message:
-      'Aufträge, Fotos und Stammdaten werden von diesem Gerät entfernt und neu vom Hub geladen. Ihre Entwürfe bleiben erhalten.',
+      'Aufträge, Fotos und Stammdaten werden von diesem Gerät entfernt und neu vom Hub geladen. Ihre Entwürfe bleiben erhalten, und alle Aufträge gelten als gelesen.',
     offlineMessage:
       'Sie sind offline. Bis zur nächsten Verbindung hat dieses Gerät dann keine Aufträge, Fotos und Stammdaten. Ihre Entwürfe bleiben erhalten.',
     done: 'Cache geleert',

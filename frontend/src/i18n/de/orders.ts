@@ -10,6 +10,8 @@ export const orders: typeof english = {
     cancel: 'Stornieren',
     create: 'Auftrag anlegen',
     showAll: 'Alle Aufträge anzeigen',
+    notLoadedTitle: 'Noch nicht geladen',
+    notLoadedMessage: 'Ihre Aufträge und Orte kommen, sobald dieses Gerät den Hub erreicht.',
     emptyTitle: 'Noch keine Aufträge',
     emptyForCreator:
       'Beauftragen Sie einen Einschlag oder fragen Sie einen Transport an. Beides geht auch ohne Verbindung.',
@@ -53,6 +55,7 @@ export const orders: typeof english = {
     closePane: 'Details schließen',
     actions: 'Weitere Aktionen',
     window: { felling: 'Geplant', transport: 'Abfuhr' },
+    reported: 'Gemeldet',
     district: 'Revier',
     importedFrom: 'Importiert von',
     loadDelivered: 'Fuhre geliefert',
@@ -68,6 +71,8 @@ export const orders: typeof english = {
     sentTo: 'Der Auftrag liegt bei {{name}}. Die Antwort steht noch aus.',
     posted: 'Die Anfrage steht in der Frachtenbörse, bis ein Fuhrunternehmer sie annimmt.',
     reason: '„{{reason}}“',
+    termsChangedTitle: 'Seit Ihrer Zusage geändert',
+    termsChanged: '{{fields}}. Prüfen Sie den Auftrag und nehmen Sie ihn erneut an oder lehnen Sie ihn ab.',
     reviewTitle: 'Nachträge eingegangen',
     review:
       'Jemand hat ohne Verbindung an diesem Auftrag gearbeitet, während er storniert, aufgeteilt oder neu vergeben wurde. Prüfen Sie die markierten Einträge.',

@@ -74,7 +74,7 @@ export const account = {
     blocked: 'Not possible while changes are unsent',
     title: 'Clear the cache?',
     message:
-      'Orders, photos and master data are removed from this device and loaded from the hub again. Your drafts stay.',
+      'Orders, photos and master data are removed from this device and loaded from the hub again. Your drafts stay, and all orders count as read.',
     offlineMessage:
       'You are offline. Until you connect again, this device will have no orders, photos or master data. Your drafts stay.',
     done: 'Cache cleared',
