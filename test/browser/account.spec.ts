@@ -155,6 +155,15 @@ test.describe('settings', () => {
     await expect(page.getByRole('tab', { name: 'Orders' })).toBeVisible();
   });
 
+  test('the device’s language becomes that of the account', async ({ scenario, servers, openApp }) => {
+    const { client } = scenario.users;
+    await openApp(client, { locale: 'de-DE' });
+
+    await expect
+      .poll(async () => servers.hub.database('users').where({ id: client.id }).pluck('language'))
+      .toEqual(['de']);
+  });
+
   test('e-mail notifications switched off offline reach the hub', async ({ scenario, openApp }) => {
     const page = await openApp(scenario.users.client);
     await openTab(page, 'Settings');

@@ -17,12 +17,10 @@ import {
   SwitchRow,
   VStack,
 } from '../../src/components';
-import { useScreenAdapters } from '../../src/device/screen-adapters-context';
 import { useOwnOrganisation } from '../../src/hooks/use-master-data';
 import { useCurrentUser, useSessionCommands } from '../../src/hooks/use-session';
 import { useSettings, useUpdateSettings } from '../../src/hooks/use-settings';
 import { useSyncStatus } from '../../src/hooks/use-sync';
-import { resolveLanguage } from '../../src/i18n';
 import { DeviceDataSection } from './DeviceDataSection';
 import { PasswordChangeSheet } from './PasswordChangeSheet';
 import { UserSummary } from './UserSummary';
@@ -64,15 +62,11 @@ function AccountSection(): ReactElement {
 
 function LanguageSection(): ReactElement {
   const { t } = useTranslation();
-  const { getLanguageTags } = useScreenAdapters();
   const { languageOverride } = useSettings();
   const updateSettings = useUpdateSettings();
-  const { updatePreferences } = useSessionCommands();
 
   function selectLanguage(language: Language | null): void {
     updateSettings({ languageOverride: language });
-    // The hub writes its e-mails in the account's language.
-    updatePreferences({ language: language ?? resolveLanguage(getLanguageTags()) }).catch(showErrorToast);
   }
 
   return (

@@ -1,25 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../constants';
 import { AppText, BrandMark, EmptyView, OverlayProvider, ScreenFrame } from '../../src/components';
-import { useScreenAdapters } from '../../src/device/screen-adapters-context';
 import { useSession, useSessionCommands } from '../../src/hooks/use-session';
-import { useSettings } from '../../src/hooks/use-settings';
-import { i18n, resolveLanguage } from '../../src/i18n';
 import { SyncAlertDialog } from '../account/SyncAlertDialog';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
+import { useLanguageSetting } from './use-language-setting';
 import { useNavigationTheme } from './use-navigation-theme';
-
-function useLanguageSetting(): void {
-  const { getLanguageTags } = useScreenAdapters();
-  const language = useSettings().languageOverride ?? resolveLanguage(getLanguageTags());
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
-  }, [language]);
-}
 
 /** Continues the splash screen until the fonts and the stored session have loaded. */
 export function LaunchView(): ReactElement {
