@@ -4,7 +4,7 @@ import { getDateInDays } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
 import { openTab, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
 import { CHECK_SIZES } from './support/app-devices';
-import { pickDate, pickOption } from './support/controls';
+import { pickDate, pickOption, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseOrderAction, getOrderOverview, getOrderRows, openOrder } from './support/order-actions';
 
@@ -175,6 +175,20 @@ test('the order that a tablet in portrait preselects stays unread', async ({ sce
   await getOrderRows(page).filter({ hasText: 'Eichberg' }).click();
 
   await expect(unreadRows).toHaveText([/Müllerschlag/]);
+});
+
+test('changing a preselected order marks it as read', async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.forester, { size: 'portrait' });
+  await openTab(page, 'Orders');
+  await scenario.createFellingOrder();
+  const unreadMark = getOrderRows(page).getByRole('img', { name: 'Unread' });
+  await unreadMark.waitFor();
+
+  await pressButton(page, 'Add note');
+  await page.getByRole('textbox', { name: 'Note' }).fill('The gate is open.');
+  await pressButton(page, 'Save');
+
+  await expect(getOrderRows(page).getByRole('img', { name: 'Felling order', exact: true })).toBeVisible();
 });
 
 test('the table on a tablet sorts by a column in both directions', async ({ scenario, openApp }) => {

@@ -115,11 +115,10 @@ export async function deleteOrderRows(sql: SqlSession, orderIds: readonly string
   return sourceOrderIds;
 }
 
-export async function clearUnreadMark(sql: SqlSession, orderId: string): Promise<void> {
-  const [isUnread] = await sql.selectValues<number>('SELECT is_unread FROM order_rows WHERE id = ?', [
-    orderId,
-  ]);
-  if (!isUnread) return;
-  await sql.runStatement('UPDATE order_rows SET is_unread = 0 WHERE id = ?', [orderId]);
-  sql.markChanged('orders');
+export async function clearUnreadMarks(sql: SqlSession, orderIds: readonly string[]): Promise<void> {
+  const clearedIds = await sql.selectValues<string>(
+    `UPDATE order_rows SET is_unread = 0 WHERE id ${IN_LIST} AND is_unread RETURNING id`,
+    [orderIds],
+  );
+  if (clearedIds.length > 0) sql.markChanged('orders');
 }

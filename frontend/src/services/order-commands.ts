@@ -11,7 +11,7 @@ import { requireUser } from '../db/device-state';
 import { findRecord } from '../db/master-records';
 import { listVisibleOrders } from '../db/order-aggregates';
 import { findOrderRow } from '../db/order-list';
-import { clearUnreadMark } from '../db/order-rows';
+import { clearUnreadMarks } from '../db/order-rows';
 import { deleteOutboxEntries, listOutboxHeaders } from '../db/outbox';
 import type { SqlSession } from '../db/sql-session';
 import { writeChangeGroups } from './outbox/change-writer';
@@ -89,7 +89,7 @@ export function createOrderCommands(context: ServiceContext, requestSync: Reques
       await deleteOrphanedPhotos(context);
       return rejection;
     },
-    markOrderRead: (orderId) => database.write((sql) => clearUnreadMark(sql, orderId)),
+    markOrderRead: (orderId) => database.write((sql) => clearUnreadMarks(sql, [orderId])),
     dismissAlert: (alertId) =>
       database.write(async (sql) => deleteAlert(sql, (await requireUser(sql)).id, alertId)),
     createId: adapters.createId,

@@ -2,6 +2,7 @@ import { listReferencedOrderIds, type Change, type OrderAggregate, type Rejectio
 import { listUnusedDeliveryNumbers, saveDeliveryNumbers } from '../../db/delivery-numbers';
 import { requireUser } from '../../db/device-state';
 import { listLinkedTransports, listVisibleOrders, readConfirmedVersions } from '../../db/order-aggregates';
+import { clearUnreadMarks } from '../../db/order-rows';
 import {
   getSubjectId,
   listOutboxEntries,
@@ -92,5 +93,6 @@ export async function writeChangeGroups(
     batch.state.pool.filter((number) => number.usedByOrderId !== null),
   );
   await projectChanges(sql, user, listChanges(changedEntries));
+  await clearUnreadMarks(sql, listChanges(changedEntries).map(getSubjectId));
   return rejections;
 }
