@@ -1,3 +1,5 @@
+import { buildAmendChange } from '@stammweg/domain';
+import { getDateInDays } from '../support/change-builders';
 import { openTab } from './support/app-actions';
 import { CHECK_SIZES } from './support/app-devices';
 import { confirmDialog, getShownByTestId, getShownText, pressButton, waitForToast } from './support/controls';
@@ -15,7 +17,7 @@ for (const { size, device } of CHECK_SIZES) {
     await page.getByRole('textbox', { name: 'Part 2' }).fill('30');
     await expect(getShownText(page, '10 fm left to distribute')).toBeVisible();
     await pressButton(page, 'Save');
-    await expect(getShownText(page, 'The parts must add up')).toBeVisible();
+    await waitForToast(page, 'The parts must add up');
 
     await page.getByRole('textbox', { name: 'Part 2' }).fill('40');
     await pressButton(page, 'Save');
@@ -102,4 +104,17 @@ test('amending, reassigning, posting and withdrawing each reach the timeline wit
   await confirmDialog(page, 'Withdraw', 'Road closed');
   await expect(getOrderOverview(page)).toContainText('Draft');
   await expect(timeline).toContainText('Road closed');
+});
+
+test('a haulier who must confirm again is told what changed', async ({ scenario, openApp }) => {
+  const aggregate = await scenario.pullOrder(await scenario.createAcceptedTransport());
+  await scenario.applyChanges(
+    scenario.users.dispatcher,
+    buildAmendChange(aggregate, { plannedEnd: getDateInDays(30) })!,
+  );
+  const page = await openApp(scenario.users.driverA);
+
+  await openOrder(page, 'Müllerschlag');
+
+  await expect(getShownText(page, 'Planned end. Check the order')).toBeVisible();
 });

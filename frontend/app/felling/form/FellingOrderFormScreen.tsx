@@ -1,4 +1,4 @@
-import { ORDER_FIELD_NAMES, type Article, type OrderFieldName, type Person } from '@stammweg/domain';
+import { ORDER_FIELD_NAMES, type Article, type Person } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -19,6 +19,7 @@ import { EudrReferenceField } from '../../shared/fields/EudrReferenceField';
 import { LocationField } from '../../shared/fields/LocationField';
 import { PlannedDateFields } from '../../shared/fields/PlannedDateFields';
 import type { SelectableLocation } from '../../shared/fields/use-selected-location';
+import { formatFieldNames } from '../../shared/order/field-names';
 import { MasterDataGuard } from '../../shared/order/MasterDataGuard';
 import { OrderLoader } from '../../shared/order/OrderLoader';
 import { FellingOrderSummary } from './FellingOrderSummary';
@@ -50,10 +51,6 @@ function FellingOrderForm({ title, detail }: { title: string; detail: OrderDetai
   const lockedFields = FELLING_FIELD_NAMES.filter((name) => !editableFields.includes(name));
   const canEditSite = editableFields.includes('locationId');
   const canEditForester = editableFields.includes('foresterId');
-
-  function formatFieldNames(names: readonly OrderFieldName[]): string {
-    return names.map((name) => t(`common.orderField.${name}`)).join(', ');
-  }
 
   function presetForester({ defaultForesterId }: SelectableLocation): void {
     if (canEditForester && foresters.some(({ id }) => id === defaultForesterId)) {
@@ -89,7 +86,7 @@ function FellingOrderForm({ title, detail }: { title: string; detail: OrderDetai
       {outdatedFields.length > 0 && (
         <Banner
           tone="amber"
-          title={t('felling.form.outdatedTitle', { fields: formatFieldNames(outdatedFields) })}
+          title={t('felling.form.outdatedTitle', { fields: formatFieldNames(t, outdatedFields) })}
           message={t('felling.form.outdated')}
         />
       )}
@@ -97,7 +94,7 @@ function FellingOrderForm({ title, detail }: { title: string; detail: OrderDetai
         <Banner
           tone="grey"
           icon="lock-closed-outline"
-          message={t('felling.form.locked', { fields: formatFieldNames(lockedFields) })}
+          message={t('felling.form.locked', { fields: formatFieldNames(t, lockedFields) })}
         />
       )}
       {(canEditSite || canEditForester) && (

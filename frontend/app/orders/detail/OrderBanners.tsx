@@ -8,6 +8,7 @@ import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import { useIsOnline } from '../../../src/hooks/use-sync';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
+import { formatFieldNames } from '../../shared/order/field-names';
 
 interface DetailProps {
   detail: OrderDetail;
@@ -33,6 +34,28 @@ function InterruptionBanner({ detail }: DetailProps): ReactElement | null {
       message={
         event.note ? `${t('orders.banner.reason', { reason: event.note })}\n${attribution}` : attribution
       }
+    />
+  );
+}
+
+/** Tells the haulier why an order that they had accepted awaits their answer again. */
+function ChangedTermsBanner({ detail }: DetailProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { order, events } = detail.aggregate;
+  const acceptedIndex = events.findLastIndex(({ status }) => status === 'accepted');
+  const laterEvents = events.slice(acceptedIndex + 1);
+  const wasAmended = acceptedIndex !== -1 && laterEvents[0]?.action === 'amend';
+  if (order.status !== 'assigned' || !wasAmended) return null;
+  const fields = formatFieldNames(
+    t,
+    laterEvents.flatMap(({ changedFields }) => changedFields),
+  );
+  return (
+    <Banner
+      tone="amber"
+      icon="create-outline"
+      title={t('orders.banner.termsChangedTitle')}
+      message={t('orders.banner.termsChanged', { fields })}
     />
   );
 }
@@ -101,12 +124,14 @@ export function OrderBanners({ detail }: DetailProps): ReactElement {
   const { t } = useTranslation();
   const { order, loads } = detail.aggregate;
   const user = useCurrentUser();
-  const isSharedReader = listParties(order, user).length === 0;
+  const parties = listParties(order, user);
+  const isSharedReader = parties.length === 0;
   const hasOpenLoad = loads.some(({ userId, status }) => userId === user.id && status !== 'delivered');
   return (
     <>
       {detail.availableActions.includes('reviewLateWork') && <ReviewBanner detail={detail} />}
       <InterruptionBanner detail={detail} />
+      {parties.includes('haulier') && <ChangedTermsBanner detail={detail} />}
       {order.status === 'cancelled' && hasOpenLoad && (
         <Banner
           tone="amber"

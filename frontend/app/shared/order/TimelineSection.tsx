@@ -1,8 +1,9 @@
-import { isEndedStatus, ORDER_FIELD_NAMES, type OrderAggregate, type StatusEvent } from '@stammweg/domain';
+import { isEndedStatus, type OrderAggregate, type StatusEvent } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ContentCard, Section, Timeline, type TimelineEntry } from '../../../src/components';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
+import { formatFieldNames } from './field-names';
 import { partitionStatusSteps } from './status-steps';
 
 const COLLAPSED_EVENT_COUNT = 8;
@@ -26,9 +27,7 @@ export function TimelineSection({
     const { lat, lng } = event;
     const isPartialDelivery = event.action === 'deliver' && event.status !== 'delivered';
     const actionName = t(isPartialDelivery ? 'orders.detail.loadDelivered' : `common.event.${event.action}`);
-    const changedFieldLabels = ORDER_FIELD_NAMES.filter((name) => event.changedFields.includes(name))
-      .map((name) => t(`common.orderField.${name}`))
-      .join(', ');
+    const changedFieldLabels = formatFieldNames(t, event.changedFields);
     return {
       id: event.id,
       title: changedFieldLabels ? `${actionName}: ${changedFieldLabels}` : actionName,
