@@ -36,3 +36,18 @@ test('the list is usable after the first page of a pull, and shows its progress'
   await expect(getShownText(page, '1,100 orders')).toBeVisible();
   await expect(progressBar).toBeHidden();
 });
+
+test('empty lists say that they are not loaded while the first pull fails', async ({
+  scenario,
+  servers,
+  openDevice,
+}) => {
+  const page = await openDevice();
+  await page.route(`${servers.hub.url}/sync`, (route) => route.abort());
+  await submitSignIn(page, { email: scenario.users.dispatcher.email, password: SCENARIO_PASSWORD });
+
+  for (const routeName of ['Home', 'Orders', 'Dispatch', 'Timber', 'Map']) {
+    await openTab(page, routeName);
+    await expect(getShownText(page, 'Not loaded yet')).toBeVisible();
+  }
+});

@@ -7,6 +7,7 @@ import { useHasMasterData } from '../../src/hooks/use-sync';
 import { joinMetaParts, useFormatters, useLayoutSize, useToday } from '../../src/lib';
 import { SyncBadge } from '../account/SyncBadge';
 import type { TabScreenProps } from '../navigation/types';
+import { FirstPullGuard } from '../shared/order/FirstPullGuard';
 import { HomeTiles } from './HomeTiles';
 import { useHomeContent } from './use-home-content';
 import { WorkColumns } from './WorkColumns';
@@ -21,15 +22,17 @@ function TodaysWork({ today }: { today: string }): ReactElement {
   if (!content) return <LoadingView />;
   return (
     <>
-      <HomeTiles tileGroups={content.tileGroups} />
+      {hasMasterData && <HomeTiles tileGroups={content.tileGroups} />}
       {content.sections.length > 0 && <WorkColumns sections={content.sections} />}
-      {content.sections.length === 0 && hasMasterData && (
-        <EmptyView
-          icon="checkmark-done-outline"
-          tone="green"
-          title={t('home.emptyTitle')}
-          message={t(canCreateOrders(user) ? 'home.emptyForCreator' : 'home.emptyForRecipient')}
-        />
+      {content.sections.length === 0 && (
+        <FirstPullGuard>
+          <EmptyView
+            icon="checkmark-done-outline"
+            tone="green"
+            title={t('home.emptyTitle')}
+            message={t(canCreateOrders(user) ? 'home.emptyForCreator' : 'home.emptyForRecipient')}
+          />
+        </FirstPullGuard>
       )}
     </>
   );

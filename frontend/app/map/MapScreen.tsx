@@ -15,6 +15,7 @@ import {
 } from '../../src/components';
 import { useAndroidBack, useLayoutSize } from '../../src/lib';
 import { buildLocationMarker, MAX_MARKER_COUNT } from '../shared/map-list/site-markers';
+import { FirstPullGuard } from '../shared/order/FirstPullGuard';
 import { LayeredMap } from './LayeredMap';
 import { MapScreenContent } from './MapScreenContent';
 import { SiteList } from './SiteList';
@@ -141,11 +142,13 @@ export function MapScreen(): ReactElement {
       <QueryStateView
         query={locationQuery}
         emptyView={
-          <EmptyView
-            icon="map-outline"
-            title={t('map.sites.emptyTitle')}
-            message={t('map.sites.emptyMessage')}
-          />
+          <FirstPullGuard>
+            <EmptyView
+              icon="map-outline"
+              title={t('map.sites.emptyTitle')}
+              message={t('map.sites.emptyMessage')}
+            />
+          </FirstPullGuard>
         }
       />
     </ScreenFrame>

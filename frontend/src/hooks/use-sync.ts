@@ -27,8 +27,11 @@ export function usePullProgress(): PullProgress | null {
   return useStore(useServices().sync.status, (status) => status.pullProgress);
 }
 
-export function useIsFirstPullRunning(): boolean {
-  return useStore(useServices().sync.status, (status) => status.isSyncing && status.lastSyncAt === null);
+export function useFirstPullState(): 'waiting' | 'running' | 'complete' {
+  return useStore(useServices().sync.status, ({ lastSyncAt, isSyncing }) => {
+    if (lastSyncAt !== null) return 'complete';
+    return isSyncing ? 'running' : 'waiting';
+  });
 }
 
 export function useSyncNow(): () => Promise<void> {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { CORNER, createThemedStyles, SPACE } from '../../../constants';
 import { AppText, EmptyView, HStack, NoMatchView, VStack } from '../../../src/components';
+import { FirstPullGuard } from '../../shared/order/FirstPullGuard';
 import { QueueCardList, type CardListOptions } from './QueueCardList';
 import { QueueHeader } from './QueueHeader';
 import { QUEUE_APPEARANCE } from './queues';
@@ -54,7 +55,9 @@ function QueueBody({
   }
   if (filter.search !== '') return <NoMatchView />;
   return (
-    <EmptyView {...QUEUE_APPEARANCE[queue.name]} title={t('dispatch.board.emptyTitle')} message={message} />
+    <FirstPullGuard>
+      <EmptyView {...QUEUE_APPEARANCE[queue.name]} title={t('dispatch.board.emptyTitle')} message={message} />
+    </FirstPullGuard>
   );
 }
 

@@ -14,9 +14,9 @@ import {
 import type { OrderSort } from '../../../src/db/order-filter';
 import { useOrderList } from '../../../src/hooks/use-order-list';
 import { useCurrentUser } from '../../../src/hooks/use-session';
-import { useIsFirstPullRunning } from '../../../src/hooks/use-sync';
 import { useLayoutSize } from '../../../src/lib';
 import type { TabScreenProps } from '../../navigation/types';
+import { FirstPullGuard } from '../../shared/order/FirstPullGuard';
 import { OrderDetailPane } from '../OrderDetailPane';
 import { applySelection, countActiveFilters, type FilterSelection } from './filter-selection';
 import { OrderCardList } from './OrderCardList';
@@ -39,7 +39,6 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
     sort,
     includesCounts: true,
   });
-  const isFirstPullRunning = useIsFirstPullRunning();
   const { selectedOrderId, isPreselected, selectOrder, handleOrderRemoved } = useOrderSelection(rows);
   const isFiltered = presetFilter !== undefined || search !== '' || countActiveFilters(selection) > 0;
   const createButton = {
@@ -69,15 +68,16 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
         />
       );
     }
-    if (rows.length === 0 && isFirstPullRunning) return <LoadingView />;
     if (rows.length === 0) {
       return (
-        <EmptyView
-          icon="document-text-outline"
-          title={t('orders.list.emptyTitle')}
-          message={t(canCreate ? 'orders.list.emptyForCreator' : 'orders.list.emptyForRecipient')}
-          action={canCreate ? { ...createButton, label: t('orders.list.create') } : undefined}
-        />
+        <FirstPullGuard>
+          <EmptyView
+            icon="document-text-outline"
+            title={t('orders.list.emptyTitle')}
+            message={t(canCreate ? 'orders.list.emptyForCreator' : 'orders.list.emptyForRecipient')}
+            action={canCreate ? { ...createButton, label: t('orders.list.create') } : undefined}
+          />
+        </FirstPullGuard>
       );
     }
     const collectionProps = {

@@ -18,6 +18,7 @@ import { joinMetaParts, useFormatters } from '../../../src/lib';
 import type { TabScreenProps } from '../../navigation/types';
 import { MapListLayout } from '../../shared/map-list/MapListLayout';
 import type { MapListItem } from '../../shared/map-list/site-markers';
+import { FirstPullGuard } from '../../shared/order/FirstPullGuard';
 import { PileCard } from './PileCard';
 import { usePilePaneBuilder } from './use-pile-pane-builder';
 
@@ -75,7 +76,10 @@ export function ReadyTimberScreen({ navigation, route }: TabScreenProps<'Timber'
   const buildPilePane = usePilePaneBuilder();
   const syncNow = useSyncNow();
   const [filter, setFilter] = useState<PileFilter>({});
-  const { data: readyPiles, error, refetch } = useReadyTimber(filter);
+  const { data: readyPiles, error, refetch, isPlaceholderData } = useReadyTimber(filter);
+  // Follows `filter` once its piles have loaded. The list would otherwise keep a previous pile in view.
+  const [loadedFilter, setLoadedFilter] = useState(filter);
+  if (!isPlaceholderData && loadedFilter !== filter) setLoadedFilter(filter);
   const { data: totals = [] } = useReadyTimberTotals(filter);
   const { sourceOrderId, pileId } = route.params ?? {};
   // The selected pile has its own query, so that it stays open once all of it is requested.
@@ -103,16 +107,18 @@ export function ReadyTimberScreen({ navigation, route }: TabScreenProps<'Timber'
       );
     }
     return (
-      <EmptyView
-        icon="layers-outline"
-        title={t('transport.timber.emptyTitle')}
-        message={t('transport.timber.emptyMessage')}
-        action={{
-          variant: 'outline',
-          label: t('transport.timber.requestWithoutPile'),
-          onPress: () => navigation.navigate('TransportRequest'),
-        }}
-      />
+      <FirstPullGuard>
+        <EmptyView
+          icon="layers-outline"
+          title={t('transport.timber.emptyTitle')}
+          message={t('transport.timber.emptyMessage')}
+          action={{
+            variant: 'outline',
+            label: t('transport.timber.requestWithoutPile'),
+            onPress: () => navigation.navigate('TransportRequest'),
+          }}
+        />
+      </FirstPullGuard>
     );
   }
 
@@ -125,7 +131,7 @@ export function ReadyTimberScreen({ navigation, route }: TabScreenProps<'Timber'
       ])}
       toolbar={<PileFilterBar filter={filter} onChange={setFilter} />}
       items={readyPiles?.map(toPileListItem) ?? []}
-      listKey={JSON.stringify(filter)}
+      listKey={JSON.stringify(loadedFilter)}
       emptyView={renderEmptyView()}
       renderCard={(item) => (
         <PileCard

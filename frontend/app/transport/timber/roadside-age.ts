@@ -7,11 +7,11 @@ import type { ReadyPile } from '../../../src/db/pile-rows';
 const LONG_STORAGE_DAYS = 14;
 
 export function getRoadsideAge(
-  { readySince }: ReadyPile,
+  { readySince, balance }: ReadyPile,
   today: string,
 ): { dayCount: number; isLongStorage: boolean } {
   const dayCount = Math.max(0, differenceInCalendarDays(parseISO(today), parseISO(readySince)));
-  return { dayCount, isLongStorage: dayCount >= LONG_STORAGE_DAYS };
+  return { dayCount, isLongStorage: balance.remaining > 0 && dayCount >= LONG_STORAGE_DAYS };
 }
 
 export function formatRoadsideAge(t: TFunction, dayCount: number): string {
