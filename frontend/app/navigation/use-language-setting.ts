@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { showErrorToast } from '../../src/components';
 import { useScreenAdapters } from '../../src/device/screen-adapters-context';
 import { useSession, useSessionCommands } from '../../src/hooks/use-session';
 import { useSettings } from '../../src/hooks/use-settings';
 import { i18n, resolveLanguage } from '../../src/i18n';
-import { runInBackground } from '../../src/services/background-task';
 
 /** Applies the chosen or the device's language to the app, and to the account, in whose language the hub writes mail. */
 export function useLanguageSetting(): void {
@@ -16,8 +16,9 @@ export function useLanguageSetting(): void {
   }, [language]);
 
   const updateAccountLanguage = useEffectEvent(() => {
-    if (status === 'signedIn' && user?.language !== language)
-      runInBackground(updatePreferences({ language }));
+    if (status === 'signedIn' && user?.language !== language) {
+      updatePreferences({ language }).catch(showErrorToast);
+    }
   });
   // `user.language` is no dependency, or two devices in different languages would overwrite it in turn.
   useEffect(() => updateAccountLanguage(), [status, language]);
