@@ -1,6 +1,7 @@
 import { createDataSet } from '../benchmarks/data/data-set';
 import { SCENARIO_PASSWORD } from '../support/scenario-data';
 import { openTab, submitSignIn } from './support/app-actions';
+import { CHECK_SIZES } from './support/app-devices';
 import { getShownText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getOrderOverview, getOrderRows } from './support/order-actions';
@@ -37,17 +38,19 @@ test('the list is usable after the first page of a pull, and shows its progress'
   await expect(progressBar).toBeHidden();
 });
 
-test('empty lists say that they are not loaded while the first pull fails', async ({
-  scenario,
-  servers,
-  openDevice,
-}) => {
-  const page = await openDevice();
-  await page.route(`${servers.hub.url}/sync`, (route) => route.abort());
-  await submitSignIn(page, { email: scenario.users.dispatcher.email, password: SCENARIO_PASSWORD });
+for (const { size, device } of CHECK_SIZES) {
+  test(`empty lists say that they are not loaded while the first pull fails (${device})`, async ({
+    scenario,
+    servers,
+    openDevice,
+  }) => {
+    const page = await openDevice({ size });
+    await page.route(`${servers.hub.url}/sync`, (route) => route.abort());
+    await submitSignIn(page, { email: scenario.users.dispatcher.email, password: SCENARIO_PASSWORD });
 
-  for (const routeName of ['Home', 'Orders', 'Dispatch', 'Timber', 'Map']) {
-    await openTab(page, routeName);
-    await expect(getShownText(page, 'Not loaded yet')).toBeVisible();
-  }
-});
+    for (const routeName of ['Home', 'Orders', 'Dispatch', 'Timber', 'Planner', 'Map']) {
+      await openTab(page, routeName);
+      await expect(getShownText(page, 'Not loaded yet')).toBeVisible();
+    }
+  });
+}

@@ -17,6 +17,7 @@ for (const { size, device } of CHECK_SIZES) {
     await page.getByRole('textbox', { name: 'Part 2' }).fill('30');
     await expect(getShownText(page, '10 fm left to distribute')).toBeVisible();
     await pressButton(page, 'Save');
+    await expect(page.getByRole('alert').filter({ hasText: 'The parts must add up' })).toBeVisible();
     await waitForToast(page, 'The parts must add up');
 
     await page.getByRole('textbox', { name: 'Part 2' }).fill('40');

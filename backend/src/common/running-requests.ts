@@ -2,7 +2,7 @@ import { waitAtMost } from './wait-at-most';
 
 const SETTLE_TIMEOUT_MS = 2_000;
 
-/** Tracks route handlers, which outlive their connection when a client disconnects. */
+/** Tracks route handlers and prefetches, which can outlive their connection. */
 export class RunningRequests {
   private readonly handlers = new Set<Promise<unknown>>();
 

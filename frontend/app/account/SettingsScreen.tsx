@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@stammweg/domain';
+import { LANGUAGES } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -65,24 +65,20 @@ function LanguageSection(): ReactElement {
   const { languageOverride } = useSettings();
   const updateSettings = useUpdateSettings();
 
-  function selectLanguage(language: Language | null): void {
-    updateSettings({ languageOverride: language });
-  }
-
   return (
     <Section title={t('account.settings.language')}>
       <RowGroup>
         <RadioRow
           label={t('account.settings.deviceLanguage')}
           isChecked={languageOverride === null}
-          onChange={() => selectLanguage(null)}
+          onChange={() => updateSettings({ languageOverride: null })}
         />
         {LANGUAGES.map((language) => (
           <RadioRow
             key={language}
             label={t(`account.settings.languageName.${language}`)}
             isChecked={languageOverride === language}
-            onChange={() => selectLanguage(language)}
+            onChange={() => updateSettings({ languageOverride: language })}
           />
         ))}
       </RowGroup>

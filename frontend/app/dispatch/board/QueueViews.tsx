@@ -69,29 +69,31 @@ export function QueueColumns({
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
-    <ScrollView
-      horizontal
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.board, { width: MIN_BOARD_WIDTH * fontScale }]}
-    >
-      <VStack gap="sm" isFlexible style={styles.padded}>
-        <HStack align="stretch">
-          {queues.map((queue) => (
-            <VStack key={queue.name} isFlexible>
-              <QueueHeader queue={queue} selection={viewProps.selection} isNarrow />
-            </VStack>
-          ))}
-        </HStack>
-        <HStack align="stretch" isFlexible>
-          {queues.map((queue) => (
-            <VStack key={queue.name} isFlexible testID={`queue-${queue.name}`}>
-              <QueueBody {...viewProps} queue={queue} isNarrow />
-            </VStack>
-          ))}
-        </HStack>
-      </VStack>
-    </ScrollView>
+    <FirstPullGuard isEmpty={queues.every(({ items }) => items.length === 0)}>
+      <ScrollView
+        horizontal
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.board, { width: MIN_BOARD_WIDTH * fontScale }]}
+      >
+        <VStack gap="sm" isFlexible style={styles.padded}>
+          <HStack align="stretch">
+            {queues.map((queue) => (
+              <VStack key={queue.name} isFlexible>
+                <QueueHeader queue={queue} selection={viewProps.selection} isNarrow />
+              </VStack>
+            ))}
+          </HStack>
+          <HStack align="stretch" isFlexible>
+            {queues.map((queue) => (
+              <VStack key={queue.name} isFlexible testID={`queue-${queue.name}`}>
+                <QueueBody {...viewProps} queue={queue} isNarrow />
+              </VStack>
+            ))}
+          </HStack>
+        </VStack>
+      </ScrollView>
+    </FirstPullGuard>
   );
 }
 

@@ -14,6 +14,7 @@ import {
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useFormatters, useLayoutSize, useToday } from '../../../src/lib';
 import { OrderDetailPane } from '../../orders/OrderDetailPane';
+import { FirstPullGuard } from '../../shared/order/FirstPullGuard';
 import { MoveSheet } from './MoveSheet';
 import { useWeekPlan } from './use-week-plan';
 import { DAYS_PER_WEEK, getWeekStart, shiftDate, type DatedOrder } from './week-plan';
@@ -80,15 +81,20 @@ export function PlannerScreen(): ReactElement {
   function renderWeek(): ReactElement {
     if (error) return <ErrorView error={error} onRetry={refetch} />;
     if (!plan) return <LoadingView />;
-    if (!isPhone) return <WeekGrid key={type} plan={plan} today={today} onOrderPress={handleBarPress} />;
     return (
-      <WeekAgenda
-        key={weekStart}
-        plan={plan}
-        today={today}
-        onOpenOrder={setOpenOrderId}
-        onMoveOrder={setMovingOrderId}
-      />
+      <FirstPullGuard isEmpty={plan.orders.length === 0}>
+        {isPhone ? (
+          <WeekAgenda
+            key={weekStart}
+            plan={plan}
+            today={today}
+            onOpenOrder={setOpenOrderId}
+            onMoveOrder={setMovingOrderId}
+          />
+        ) : (
+          <WeekGrid key={type} plan={plan} today={today} onOrderPress={handleBarPress} />
+        )}
+      </FirstPullGuard>
     );
   }
 

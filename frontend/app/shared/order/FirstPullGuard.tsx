@@ -3,11 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { EmptyView, LoadingView } from '../../../src/components';
 import { useFirstPullState } from '../../../src/hooks/use-sync';
 
-/** Replaces the empty state `children` until the first pull has ended, because only then is the list known to be empty. */
-export function FirstPullGuard({ children }: { children: ReactElement }): ReactElement {
+interface FirstPullGuardProps {
+  children: ReactElement;
+  /** Defaults to true, for `children` that are an empty state. */
+  isEmpty?: boolean;
+}
+
+/** Replaces empty `children` until the first pull has ended, because only then are they known to be empty. */
+export function FirstPullGuard({ children, isEmpty = true }: FirstPullGuardProps): ReactElement {
   const { t } = useTranslation();
   const firstPullState = useFirstPullState();
-  if (firstPullState === 'complete') return children;
+  if (!isEmpty || firstPullState === 'complete') return children;
   if (firstPullState === 'running') return <LoadingView />;
   return (
     <EmptyView
