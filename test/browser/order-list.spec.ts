@@ -103,6 +103,18 @@ test('each filter narrows the list', async ({ scenario, openApp }) => {
   }
 });
 
+test('scrolling loads further pages, down to the oldest order', async ({ scenario, openApp }) => {
+  for (let quantity = 101; quantity <= 150; quantity++) await scenario.createFellingOrder({ quantity });
+  const page = await openApp(scenario.users.client);
+  await openTab(page, 'Orders');
+  await getOrderRows(page).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3_000);
+    await expect(getOrderRows(page).filter({ hasText: '101 fm' })).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});
+
 test('a swipe cancels an order offline', async ({ scenario, openApp }) => {
   const orderId = await scenario.createFellingOrder();
   const page = await openApp(scenario.users.client);
@@ -148,6 +160,22 @@ test('swiping a row closes the row that was open', async ({ scenario, openApp })
   await swipeLeft(getOrderRows(page).filter({ hasText: '40 rm' }));
 
   await expect(firstRow).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a swiped row is closed when a search reuses it for another order', async ({ scenario, openApp }) => {
+  await scenario.createFellingOrder();
+  await scenario.createFellingOrder({ locationId: scenario.locations.pickup.id });
+  const page = await openApp(scenario.users.client);
+  await openTab(page, 'Orders');
+  const row = getOrderRows(page);
+  await page.getByRole('searchbox').fill(scenario.locations.site.name);
+  await expect(row).toHaveCount(1);
+  await swipeLeft(row);
+  await expect(page.getByRole('button', { name: 'Copy' })).toBeVisible();
+
+  await page.getByRole('searchbox').fill(scenario.locations.pickup.name);
+
+  await expect(row.getByText(scenario.locations.pickup.name)).toBeInViewport({ ratio: 1 });
 });
 
 test('a new order arrives unread, and opening it marks it as read', async ({ scenario, openApp }) => {

@@ -55,6 +55,25 @@ test('a search counts its matches by status, whichever statuses are listed', asy
   expect(counts).toEqual({ countsByStatus: { received: 1, assigned: 1 }, matchCount: 1, unreadCount: 0 });
 });
 
+test('an unfiltered list counts closed orders beside the others', async () => {
+  await scenario.createFellingOrder();
+  const orderId = await scenario.createDeliveredTransport();
+  const device = await startOfflineDevice(scenario.users.dispatcher);
+  await device.submitChanges({ kind: 'closeOrder', orderId });
+
+  const { counts } = await device.services.queries.searchOrders({}, {});
+  expect(counts.countsByStatus).toEqual({ received: 1, closed: 1 });
+});
+
+test('an unfiltered list counts closed orders if there are no others', async () => {
+  const orderId = await scenario.createDeliveredTransport();
+  const device = await startOfflineDevice(scenario.users.dispatcher);
+  await device.submitChanges({ kind: 'closeOrder', orderId });
+
+  const { counts } = await device.services.queries.searchOrders({}, {});
+  expect(counts.countsByStatus).toEqual({ closed: 1 });
+});
+
 test('a search with more than 1,000 matches counts them all', async () => {
   const device = await startOfflineDevice(scenario.users.client);
   await device.submitChanges(...Array.from({ length: 1_002 }, () => buildFellingDraft(scenario)));

@@ -30,8 +30,8 @@ const RECENT_ORDER_COUNT = { phone: 3, portrait: 10, landscape: 9 };
 function RecentOrdersSection(): ReactElement | null {
   const { t } = useTranslation();
   const { copyOrder } = useOrderCommands();
-  const pageSize = RECENT_ORDER_COUNT[useLayoutSize()];
-  const { rows } = useOrderList({ scope: 'ownOrganisation', excludeContainers: true }, { pageSize });
+  const firstPageSize = RECENT_ORDER_COUNT[useLayoutSize()];
+  const { rows } = useOrderList({ scope: 'ownOrganisation', excludeContainers: true }, { firstPageSize });
   if (rows.length === 0) return null;
   return (
     <Section title={t('orders.new.recentTitle')} subtitle={t('orders.new.recentSubtitle')}>

@@ -37,6 +37,7 @@ export * from './layout/ListDetailLayout';
 export * from './layout/ScreenFrame';
 export * from './layout/Stacks';
 export * from './layout/TitleBar';
+export * from './layout/use-result-list';
 export * from './overlays/AdaptiveSheet';
 export * from './overlays/dialog-store';
 export * from './overlays/MessageDialog';

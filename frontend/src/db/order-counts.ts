@@ -1,6 +1,7 @@
-import type { OrderStatus, Unit } from '@stammweg/domain';
+import { ORDER_STATUSES, type OrderStatus, type Unit } from '@stammweg/domain';
 import { buildOrderCondition, type OrderFilter } from './order-filter';
-import type { JsonQuery, SqlSession } from './sql-session';
+import { ALWAYS_TRUE } from './sql-condition';
+import { IN_LIST, type JsonQuery, type SqlSession } from './sql-session';
 
 export function buildCountQuery(filter: OrderFilter): JsonQuery<number> {
   const { text, parameters } = buildOrderCondition(filter);
@@ -10,7 +11,7 @@ export function buildCountQuery(filter: OrderFilter): JsonQuery<number> {
 }
 
 export async function countOrders(sql: SqlSession, filter: OrderFilter): Promise<number> {
-  const [orderCount] = await sql.selectAll(buildCountQuery(filter));
+  const [orderCount] = await sql.selectAll([buildCountQuery(filter)]);
   return orderCount;
 }
 
@@ -32,12 +33,27 @@ export function buildGroupCountQuery(
   };
 }
 
+/** Nearly all orders are closed. SQLite counts a whole table without reading its rows, so they are the remainder. */
+const UNFILTERED_STATUS_COUNT_QUERY: JsonQuery<Record<string, number>> = {
+  text: `SELECT json_set(
+      json_group_object(status, orderCount),
+      '$.closed', (SELECT count(*) FROM order_rows) - coalesce(sum(orderCount), 0))
+    FROM (SELECT status, count(*) AS orderCount FROM order_rows WHERE status ${IN_LIST} GROUP BY status)`,
+  parameters: [ORDER_STATUSES.filter((status) => status !== 'closed')],
+  decode: JSON.parse,
+};
+
+export function buildStatusCountQuery(filter: OrderFilter): JsonQuery<Record<string, number>> {
+  const isUnfiltered = buildOrderCondition(filter).text === ALWAYS_TRUE;
+  return isUnfiltered ? UNFILTERED_STATUS_COUNT_QUERY : buildGroupCountQuery('status', filter);
+}
+
 export async function countOrdersByColumn(
   sql: SqlSession,
   column: GroupColumn,
   filter: OrderFilter,
 ): Promise<Record<string, number>> {
-  const [counts] = await sql.selectAll(buildGroupCountQuery(column, filter));
+  const [counts] = await sql.selectAll([buildGroupCountQuery(column, filter)]);
   return counts;
 }
 

@@ -21,8 +21,8 @@ import { IN_LIST } from './sql-session';
 export interface OrderFilter {
   search?: string;
   ids?: readonly string[];
-  /** SQLite's row ids, which are valid only within one task of the database queue. */
-  rowIds?: readonly number[];
+  /** The statement must define the table `search_matches`, which lists row ids. */
+  isSearchMatch?: boolean;
   statuses?: readonly OrderStatus[];
   /** As `statuses`, but compares with `getDisplayStatus`. */
   displayStatuses?: readonly DisplayStatus[];
@@ -70,7 +70,7 @@ function buildDisplayStatusCondition(statuses: readonly DisplayStatus[] = []): S
 export function buildOrderCondition(filter: OrderFilter): SqlCondition {
   return joinConditions('AND', [
     buildCondition(`r.id ${IN_LIST}`, filter.ids),
-    buildCondition(`r.rowid ${IN_LIST}`, filter.rowIds),
+    buildFlagCondition('r.rowid IN search_matches', filter.isSearchMatch),
     buildCondition(`r.status ${IN_LIST}`, filter.statuses?.length ? filter.statuses : undefined),
     buildDisplayStatusCondition(filter.displayStatuses),
     buildCondition('r.type = ?', filter.type),

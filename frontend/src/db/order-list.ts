@@ -83,7 +83,7 @@ export async function listOrderRows(
   filter: OrderFilter,
   page: OrderPage = {},
 ): Promise<OrderListRow[]> {
-  const [rows] = await sql.selectAll(buildRowQuery(filter, page));
+  const [rows] = await sql.selectAll([buildRowQuery(filter, page)]);
   return rows;
 }
 

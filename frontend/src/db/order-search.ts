@@ -1,10 +1,10 @@
-import { buildCountQuery, buildGroupCountQuery } from './order-counts';
+import { buildCountQuery, buildStatusCountQuery } from './order-counts';
 import { buildOrderCondition, type OrderFilter } from './order-filter';
 import { buildRowQuery, type OrderListRow, type OrderPage } from './order-list';
-import type { SqlSession } from './sql-session';
+import type { JsonQueries, SqlSession } from './sql-session';
 
 /** With more matches than this, a scan fills a page early, and looking them up would save nothing. */
-const MAX_RESOLVED_MATCH_COUNT = 1_000;
+const MAX_SHARED_MATCH_COUNT = 1_000;
 
 export interface OrderCounts {
   /** Ignores `filter.displayStatuses`. A status without orders has no entry. */
@@ -13,16 +13,16 @@ export interface OrderCounts {
   unreadCount: number;
 }
 
-/** Replaces the search text with its matches, so that the queries that follow need not each read every order. */
-async function resolveSearch(sql: SqlSession, filter: OrderFilter): Promise<OrderFilter> {
-  const { search, ...otherFilters } = filter;
-  if (!search) return filter;
-  const { text, parameters } = buildOrderCondition({ search });
-  const [rowIds = []] = await sql.selectJson<number[]>(
-    `SELECT json_group_array(row_id) FROM (SELECT r.rowid AS row_id FROM order_rows r WHERE ${text} LIMIT ?)`,
-    [...parameters, MAX_RESOLVED_MATCH_COUNT + 1],
-  );
-  return rowIds.length > MAX_RESOLVED_MATCH_COUNT ? filter : { ...otherFilters, rowIds };
+type ResultValues = [
+  rows: OrderListRow[],
+  storedCounts: Record<string, number>,
+  splitCounts: Record<string, number>,
+  unreadCount: number,
+];
+
+interface SearchResult {
+  rows: OrderListRow[];
+  counts: OrderCounts;
 }
 
 /** Orders are counted by stored status, which an index covers. The few open split parents then move to `split`. */
@@ -38,23 +38,51 @@ function applySplitCounts(
   return Object.fromEntries(Object.entries(counts).filter(([, orderCount]) => orderCount > 0));
 }
 
+function buildResultQueries(filter: OrderFilter, page: OrderPage): JsonQueries<ResultValues> {
+  return [
+    buildRowQuery(filter, page),
+    buildStatusCountQuery({ ...filter, displayStatuses: [] }),
+    buildStatusCountQuery({ ...filter, displayStatuses: ['split'] }),
+    buildCountQuery({ ...filter, isUnread: true }),
+  ];
+}
+
+function buildSearchResult(
+  { displayStatuses = [] }: OrderFilter,
+  [rows, storedCounts, splitCounts, unreadCount]: ResultValues,
+): SearchResult {
+  const countsByStatus = applySplitCounts(storedCounts, splitCounts);
+  const listedStatuses = displayStatuses.length > 0 ? displayStatuses : Object.keys(countsByStatus);
+  const matchCount = listedStatuses.reduce((sum, status) => sum + (countsByStatus[status] ?? 0), 0);
+  return { rows, counts: { countsByStatus, matchCount, unreadCount } };
+}
+
+/** Scans the text once for all result queries. Returns null if there are too many matches for that. */
+async function selectWithSharedScan(
+  sql: SqlSession,
+  { search, ...otherFilters }: OrderFilter,
+  page: OrderPage,
+): Promise<ResultValues | null> {
+  const { text, parameters } = buildOrderCondition({ search });
+  const [matchCount, ...values] = await sql.selectAll<[number, ...ResultValues]>(
+    [
+      { text: 'SELECT count(*) FROM search_matches', parameters: [], decode: Number },
+      ...buildResultQueries({ ...otherFilters, isSearchMatch: true }, page),
+    ],
+    {
+      text: `WITH search_matches AS MATERIALIZED (SELECT r.rowid FROM order_rows r WHERE ${text} LIMIT ?)`,
+      parameters: [...parameters, MAX_SHARED_MATCH_COUNT + 1],
+    },
+  );
+  return matchCount > MAX_SHARED_MATCH_COUNT ? null : values;
+}
+
 /** Returns a page of the orders that match `filter`, and the counts of all of them. */
 export async function searchOrders(
   sql: SqlSession,
   filter: OrderFilter,
   page: OrderPage,
-): Promise<{ rows: OrderListRow[]; counts: OrderCounts }> {
-  const resolvedFilter = await resolveSearch(sql, filter);
-  const [rows, storedCounts, splitCounts, unreadCount] = await sql.selectAll(
-    buildRowQuery(resolvedFilter, page),
-    buildGroupCountQuery('status', { ...resolvedFilter, displayStatuses: [] }),
-    buildGroupCountQuery('status', { ...resolvedFilter, displayStatuses: ['split'] }),
-    buildCountQuery({ ...resolvedFilter, isUnread: true }),
-  );
-  const countsByStatus = applySplitCounts(storedCounts, splitCounts);
-  const listedStatuses = filter.displayStatuses?.length
-    ? filter.displayStatuses
-    : Object.keys(countsByStatus);
-  const matchCount = listedStatuses.reduce((sum, status) => sum + (countsByStatus[status] ?? 0), 0);
-  return { rows, counts: { countsByStatus, matchCount, unreadCount } };
+): Promise<SearchResult> {
+  const values = filter.search ? await selectWithSharedScan(sql, filter, page) : null;
+  return buildSearchResult(filter, values ?? (await sql.selectAll(buildResultQueries(filter, page))));
 }

@@ -4,6 +4,9 @@ import type { SqlFragment, SqlParameter } from './sql-session';
 
 export type SqlCondition = SqlFragment;
 
+/** The text of a condition without operands. */
+export const ALWAYS_TRUE = 'true';
+
 /** Keeps a pasted paragraph within SQLite's limit on expression depth. */
 const MAX_SEARCH_TERM_COUNT = 20;
 
@@ -24,8 +27,25 @@ export function joinConditions(
 ): SqlCondition {
   const operands = conditions.filter((condition) => condition !== null);
   return {
-    text: operands.map(({ text }) => `(${text})`).join(` ${operator} `) || 'true',
+    text: operands.map(({ text }) => `(${text})`).join(` ${operator} `) || ALWAYS_TRUE,
     parameters: operands.flatMap(({ parameters }) => parameters),
+  };
+}
+
+function buildTextMatch(column: string, spellings: readonly string[]): SqlCondition {
+  return joinConditions(
+    'OR',
+    spellings.map((spelling) => buildCondition(`instr(${column}, ?)`, spelling)),
+  );
+}
+
+function buildNameMatch(idColumn: string, kind: MasterKind, spellings: readonly string[]): SqlCondition {
+  const { text, parameters } = buildTextMatch('m.search_text', spellings);
+  const matchingIds = `(SELECT m.id FROM master_records m WHERE m.kind = '${kind}' AND (${text}))`;
+  // SQLite evaluates `EXISTS` once, and then skips the lookup for every row if no name matches.
+  return {
+    text: `EXISTS ${matchingIds} AND ${idColumn} IN ${matchingIds}`,
+    parameters: [...parameters, ...parameters],
   };
 }
 
@@ -33,20 +53,14 @@ export function joinConditions(
 export function buildSearchCondition(
   query: string | undefined,
   references: Record<string, MasterKind>,
-): SqlCondition {
-  const nameMatches = Object.entries(references).map(([column, kind]) => {
-    const matchingIds = `(SELECT m.id FROM master_records m WHERE m.kind = '${kind}' AND instr(m.search_text, ?))`;
-    // SQLite evaluates `EXISTS` once, and then skips the lookup for every row if no name matches.
-    return `(EXISTS ${matchingIds} AND ${column} IN ${matchingIds})`;
-  });
-  const spellingMatch = ['instr(r.search_text, ?)', ...nameMatches].join(' OR ');
+): SqlCondition | null {
   const termConditions = parseSearchTerms(query ?? '')
     .slice(0, MAX_SEARCH_TERM_COUNT)
     .map((spellings) =>
-      joinConditions(
-        'OR',
-        spellings.map((spelling) => buildCondition(spellingMatch, spelling)),
-      ),
+      joinConditions('OR', [
+        buildTextMatch('r.search_text', spellings),
+        ...Object.entries(references).map(([idColumn, kind]) => buildNameMatch(idColumn, kind, spellings)),
+      ]),
     );
-  return joinConditions('AND', termConditions);
+  return termConditions.length > 0 ? joinConditions('AND', termConditions) : null;
 }

@@ -19,6 +19,8 @@ export interface JsonQuery<Result> extends SqlFragment {
   decode: (json: string) => Result;
 }
 
+export type JsonQueries<Results extends unknown[]> = { [Index in keyof Results]: JsonQuery<Results[Index]> };
+
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 export const NO_LIMIT = -1;
 
@@ -74,14 +76,18 @@ export class SqlSession {
     return texts.map((text) => JSON.parse(text) as Value);
   }
 
-  /** Runs all `queries` as one statement, because each statement takes three calls to a native thread. */
+  /**
+   * Runs all `queries` as one statement, because each statement takes three calls to a native thread.
+   * They can all read the tables that `withClause` defines.
+   */
   async selectAll<Results extends unknown[]>(
-    ...queries: { [Index in keyof Results]: JsonQuery<Results[Index]> }
+    queries: [...JsonQueries<Results>],
+    withClause: SqlFragment = { text: '', parameters: [] },
   ): Promise<Results> {
     const columns = queries.map(({ text }, index) => `CAST((${text}) AS TEXT) AS value${index}`);
     const [row = {}] = await this.selectRows<Record<string, string>>(
-      `SELECT ${columns.join(', ')}`,
-      queries.flatMap(({ parameters }) => parameters),
+      `${withClause.text} SELECT ${columns.join(', ')}`,
+      [withClause, ...queries].flatMap(({ parameters }) => parameters),
     );
     return queries.map(({ decode }, index) => decode(row[`value${index}`] ?? 'null')) as Results;
   }

@@ -4,16 +4,17 @@ import type { OrderFilter, OrderSort } from '../db/order-filter';
 import type { OrderListRow } from '../db/order-list';
 import type { OrderCounts } from '../db/order-search';
 import type { Queries } from '../services/queries';
-import { buildQueryKey } from '../store/query-client';
+import { buildQueryKey, ORDER_LIST_QUERY_NAME } from '../store/query-client';
 import { useServices } from '../store/services-context';
 import { IsTabHiddenContext } from '../store/tab-visibility-context';
 import { ORDER_TOPICS } from './use-orders';
 
-const DEFAULT_PAGE_SIZE = 30;
+const DEFAULT_FIRST_PAGE_SIZE = 15;
+const NEXT_PAGE_SIZE = 30;
 
 interface OrderListOptions {
   sort?: OrderSort;
-  pageSize?: number;
+  firstPageSize?: number;
   /** Loads `counts` together with the first page, so that both show in one frame. */
   includesCounts?: boolean;
 }
@@ -35,30 +36,30 @@ interface OrderListResult extends LoadedPage {
 async function loadPage(
   queries: Queries,
   filter: OrderFilter,
-  { sort, pageSize, includesCounts }: OrderListOptions,
-  offset: number,
+  { sort, includesCounts }: OrderListOptions,
+  range: { offset: number; limit: number },
 ): Promise<LoadedPage> {
-  const page = { sort, limit: pageSize, offset };
+  const page = { sort, ...range };
   const resultKey = JSON.stringify([filter, sort]);
-  if (includesCounts && offset === 0) return { resultKey, ...(await queries.searchOrders(filter, page)) };
+  if (includesCounts && range.offset === 0)
+    return { resultKey, ...(await queries.searchOrders(filter, page)) };
   return { resultKey, rows: await queries.listOrderRows(filter, page) };
 }
 
 export function useOrderList(
   filter: OrderFilter,
-  { sort, pageSize = DEFAULT_PAGE_SIZE, includesCounts }: OrderListOptions = {},
+  { sort, firstPageSize = DEFAULT_FIRST_PAGE_SIZE, includesCounts }: OrderListOptions = {},
 ): OrderListResult {
   const { createAbortableQueries } = useServices();
   const isTabHidden = useContext(IsTabHiddenContext);
-  const options = { sort, pageSize, includesCounts };
+  const options = { sort, firstPageSize, includesCounts };
   const { data, isLoading, isError, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: buildQueryKey(ORDER_TOPICS, ['orderList', filter, options]),
+    queryKey: buildQueryKey(ORDER_TOPICS, [ORDER_LIST_QUERY_NAME, filter, options]),
     queryFn: ({ pageParam, signal }) => loadPage(createAbortableQueries(signal), filter, options, pageParam),
     enabled: !isTabHidden,
-    meta: { isHighPriority: true },
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, _pages, lastOffset) =>
-      lastPage.rows.length === pageSize ? lastOffset + pageSize : undefined,
+    initialPageParam: { offset: 0, limit: firstPageSize },
+    getNextPageParam: (lastPage, _pages, { offset, limit }) =>
+      lastPage.rows.length === limit ? { offset: offset + limit, limit: NEXT_PAGE_SIZE } : undefined,
     placeholderData: keepPreviousData,
   });
   const rows = useMemo(() => data?.pages.flatMap((page) => page.rows) ?? [], [data]);

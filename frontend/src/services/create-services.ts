@@ -1,14 +1,16 @@
 import type { DeliveryNumber } from '@stammweg/domain';
+import { createStore } from 'zustand/vanilla';
 import { createHubClient, createPublicHubClient } from '../api/http-hub-client';
 import { createHttpTransport } from '../api/http-transport';
 import type { HubResponseError } from '../api/hub-errors';
 import { LocalDatabase } from '../db/local-database';
+import type { OrderListRow } from '../db/order-list';
 import type { ServiceAdapters } from '../device/service-adapters';
 import { runInBackground } from './background-task';
 import { reserveDeliveryNumbers } from './delivery-number-reservation';
 import { createExchangeService, type ExchangeService } from './exchange-service';
 import { createFailedItemCommands, type FailedItemCommands } from './failed-items';
-import { createOrderCommands, type OrderCommands } from './order-commands';
+import { createOrderCommands, type OrderCommands, type SavedRowsStore } from './order-commands';
 import { createPhotoService, type PhotoService } from './photo-service';
 import { createQueries, type Queries } from './queries';
 import type { RequestResult } from './request-result';
@@ -28,6 +30,7 @@ export interface Services {
   queries: Queries;
   createAbortableQueries: (signal: AbortSignal) => Queries;
   commands: OrderCommands;
+  savedRows: SavedRowsStore;
   failedItems: FailedItemCommands;
   photos: PhotoService;
   exchange: ExchangeService;
@@ -44,7 +47,8 @@ export function createServices(adapters: ServiceAdapters): Services {
   const context = { adapters, database, hub: createHubClient(transport, tokens) };
 
   const sync = new SyncEngine(context, () => runInBackground(session.endSession('deactivated')));
-  const commands = createOrderCommands(context, sync.requestSync);
+  const savedRows: SavedRowsStore = createStore(() => ({ rows: [] as OrderListRow[] }));
+  const commands = createOrderCommands(context, sync.requestSync, savedRows);
   const settings = createSettingsStore(adapters.settingsStore);
   const passwordVerifier = new PasswordVerifier(adapters);
   const sessionDependencies = { ...context, tokens, passwordVerifier, sync, settings };
@@ -72,6 +76,7 @@ export function createServices(adapters: ServiceAdapters): Services {
     queries: createQueries(database),
     createAbortableQueries: (signal) => createQueries(database, signal),
     commands,
+    savedRows,
     failedItems: createFailedItemCommands(context, sync.requestSync),
     photos: createPhotoService(context, commands),
     exchange: createExchangeService(context, sync.requestSync),

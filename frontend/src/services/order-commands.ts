@@ -1,16 +1,18 @@
 import {
   buildCopyChange,
   createRejection,
+  listTargetOrderIds,
   type Change,
   type OrderFields,
   type Rejection,
 } from '@stammweg/domain';
+import type { StoreApi } from 'zustand/vanilla';
 import { deleteAlert } from '../db/alerts';
 import { releaseDeliveryNumbers } from '../db/delivery-numbers';
 import { requireUser } from '../db/device-state';
 import { findRecord } from '../db/master-records';
 import { listVisibleOrders } from '../db/order-aggregates';
-import { findOrderRow } from '../db/order-list';
+import { findOrderRow, listOrderRows, type OrderListRow } from '../db/order-list';
 import { clearUnreadMarks } from '../db/order-rows';
 import { deleteOutboxEntries, listOutboxHeaders } from '../db/outbox';
 import type { SqlSession } from '../db/sql-session';
@@ -60,7 +62,14 @@ async function clearInactiveRecipients(sql: SqlSession, fields: OrderFields): Pr
   };
 }
 
-export function createOrderCommands(context: ServiceContext, requestSync: RequestSync): OrderCommands {
+/** The list rows of the orders that the latest `submitChanges` addressed, as of its commit. */
+export type SavedRowsStore = StoreApi<{ rows: OrderListRow[] }>;
+
+export function createOrderCommands(
+  context: ServiceContext,
+  requestSync: RequestSync,
+  savedRows: SavedRowsStore,
+): OrderCommands {
   const { adapters, database } = context;
 
   const submitChangeGroups: OrderCommands['submitChangeGroups'] = async (groups) => {
@@ -70,8 +79,14 @@ export function createOrderCommands(context: ServiceContext, requestSync: Reques
   };
 
   const submitChanges: OrderCommands['submitChanges'] = async (changes) => {
-    const [rejection = null] = await submitChangeGroups([changes]);
-    return rejection;
+    const { rejection, rows } = await database.write(async (sql) => ({
+      rejection: (await writeChangeGroups(sql, adapters, [changes]))[0],
+      rows: await listOrderRows(sql, { ids: changes.flatMap(listTargetOrderIds) }),
+    }));
+    if (rejection) return rejection;
+    savedRows.setState({ rows });
+    void requestSync();
+    return null;
   };
 
   return {

@@ -16,9 +16,6 @@ import {
   type QueueName,
 } from './queues';
 
-/** A little more than a tablet in portrait shows. */
-const PAGE_SIZE = 15;
-
 export interface BoardFilter {
   search: string;
   isOverdueOnly: boolean;
@@ -89,7 +86,6 @@ function useTransportQueue(name: OrderQueueName, { search, isOverdueOnly, today 
   const filter = isOverdueOnly ? restrictToOverdue(queueFilter, today) : queueFilter;
   const { rows, isLoading, isError, refetch, loadMore } = useOrderList(filter, {
     sort: EARLIEST_END_FIRST,
-    pageSize: PAGE_SIZE,
   });
   const items = useMemo(() => toTransportItems(rows), [rows]);
 

@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { SIZE } from '../../../constants';
-import { useAsyncPress } from '../../../src/components';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useRef, type ReactElement } from 'react';
+import { useAsyncPress, useResultList } from '../../../src/components';
 import type { OrderListRow } from '../../../src/db/order-list';
 import { useSyncNow } from '../../../src/hooks/use-sync';
 import { SwipeableOrderRow, type SwipeableRef } from './SwipeableOrderRow';
@@ -23,9 +22,8 @@ export const OrderCardList = memo(function OrderCardList({
   onEndReached,
   onDeleted,
 }: OrderCollectionProps & { onDeleted: (orderId: string) => void }): ReactElement {
-  const list = useRef<FlashListRef<OrderListRow>>(null);
+  const listProps = useResultList<OrderListRow>(scrollKey);
   const { isPending: isRefreshing, handlePress: refresh } = useAsyncPress(useSyncNow());
-  useEffect(() => list.current?.scrollToTop(), [scrollKey]);
   const revealedRow = useRef<SwipeableRef>(null);
   const closePreviousRow = useCallback((row: SwipeableRef) => {
     if (revealedRow.current !== row) revealedRow.current?.current?.close();
@@ -45,11 +43,10 @@ export const OrderCardList = memo(function OrderCardList({
   );
   return (
     <FlashList
-      ref={list}
+      {...listProps}
       data={rows}
       keyExtractor={(order) => order.id}
       renderItem={renderRow}
-      drawDistance={SIZE.listDrawDistance}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       refreshing={isRefreshing}

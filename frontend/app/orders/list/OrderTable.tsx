@@ -33,11 +33,12 @@ function TwoLineCell({
   );
 }
 
+/** The queued mark replaces `meta`, so that the rows below do not move during each save. */
 function StatusCell({ order, meta }: { order: OrderListRow; meta?: string }): ReactElement {
   return (
     <VStack gap="xs" align="flex-start" isFlexible>
       <OrderStatusChips order={order} />
-      {meta ? <AppText variant="caption">{meta}</AppText> : null}
+      {meta && order.syncState !== 'queued' ? <AppText variant="caption">{meta}</AppText> : null}
       {order.syncState !== 'synced' && <SyncStateMark syncState={order.syncState} />}
     </VStack>
   );

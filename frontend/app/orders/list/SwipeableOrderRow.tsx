@@ -116,6 +116,7 @@ export const SwipeableOrderRow = memo(function SwipeableOrderRow({
 }: SwipeableOrderRowProps): ReactElement {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
+  const wasSwiped = useRef(false);
   const [renderedOrderId, setRenderedOrderId] = useState(order.id);
   const [isRevealed, setIsRevealed] = useState(false);
   const actionNames = listSwipeActions(order, useCurrentUser());
@@ -126,9 +127,14 @@ export const SwipeableOrderRow = memo(function SwipeableOrderRow({
     setRenderedOrderId(order.id);
     setIsRevealed(false);
   }
-  useEffect(() => swipeable.current?.reset(), [order.id]);
+  useEffect(() => {
+    // A reset sends work to the UI thread, and a search recycles every row.
+    if (wasSwiped.current) swipeable.current?.reset();
+    wasSwiped.current = false;
+  }, [order.id]);
 
   function handleRevealChange(isNowRevealed: boolean): void {
+    wasSwiped.current = true;
     setIsRevealed(isNowRevealed);
     if (isNowRevealed) onReveal(swipeable);
   }

@@ -14,7 +14,7 @@ export function RecentNumbersSection(): ReactElement | null {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const navigation = useAppNavigation();
-  const { rows } = useOrderList(OWN_TRANSPORTS, { pageSize: RECENT_ORDER_COUNT });
+  const { rows } = useOrderList(OWN_TRANSPORTS, { firstPageSize: RECENT_ORDER_COUNT });
   const numberedOrders = rows.filter((order) => order.deliveryNumber !== null);
   if (numberedOrders.length === 0) return null;
   return (

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { createThemedStyles, SIZE, SPACE } from '../../../constants';
@@ -8,6 +8,7 @@ import { AppText } from '../base/AppText';
 import { ContentCard } from '../base/ContentCard';
 import { Icon } from '../base/Icon';
 import { TouchTarget } from '../base/TouchTarget';
+import { useResultList } from '../layout/use-result-list';
 
 export interface TableColumn<Row, Key extends string = string> {
   key: Key;
@@ -144,8 +145,7 @@ export function DataTable<Row, Key extends string>({
     () => columns.filter(({ minTableWidth = 0 }) => width >= minTableWidth),
     [columns, width],
   );
-  const list = useRef<FlashListRef<Row>>(null);
-  useEffect(() => list.current?.scrollToTop(), [scrollKey]);
+  const listProps = useResultList<Row>(scrollKey);
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
     const isSelected = getRowKey(row) === selectedRowKey;
@@ -162,11 +162,10 @@ export function DataTable<Row, Key extends string>({
         ))}
       </View>
       <FlashList
-        ref={list}
+        {...listProps}
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
-        drawDistance={SIZE.listDrawDistance}
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { createVariantStyles, SPACE } from '../../../constants';
 
 interface StackProps extends ViewProps {
@@ -11,33 +11,30 @@ interface StackProps extends ViewProps {
   ref?: Ref<View>;
 }
 
-export function VStack({
-  gap = 'md',
-  align,
-  justify,
-  isFlexible,
-  style,
-  ...viewProps
-}: StackProps): ReactElement {
-  const layoutStyle = [gapStyles[gap], align && alignStyles[align], justify && justifyStyles[justify]];
-  return <View style={[layoutStyle, isFlexible && styles.flexible, style]} {...viewProps} />;
+function buildStackStyle({ gap = 'md', align, justify, isFlexible }: StackProps): StyleProp<ViewStyle> {
+  return [
+    gapStyles[gap],
+    align && alignStyles[align],
+    justify && justifyStyles[justify],
+    isFlexible && styles.flexible,
+  ];
+}
+
+export function VStack({ gap, align, justify, isFlexible, style, ...viewProps }: StackProps): ReactElement {
+  return <View style={[buildStackStyle({ gap, align, justify, isFlexible }), style]} {...viewProps} />;
 }
 
 export function HStack({
   gap = 'sm',
   align = 'center',
+  justify,
+  isFlexible,
   isWrapping,
   style,
-  ...stackProps
+  ...viewProps
 }: StackProps & { isWrapping?: boolean }): ReactElement {
-  return (
-    <VStack
-      gap={gap}
-      align={align}
-      style={[styles.row, isWrapping && styles.wrapping, style]}
-      {...stackProps}
-    />
-  );
+  const stackStyle = buildStackStyle({ gap, align, justify, isFlexible });
+  return <View style={[stackStyle, styles.row, isWrapping && styles.wrapping, style]} {...viewProps} />;
 }
 
 /** Buttons that share the full width, and wrap when their labels do not fit side by side. */
