@@ -31,6 +31,7 @@ export * from './rules/harvest-suggestions';
 export * from './rules/hub-batch';
 export * from './rules/hub-steps';
 export * from './rules/load-suggestions';
+export * from './rules/load-terms';
 export * from './rules/order-fields';
 export * from './rules/permissions';
 export * from './rules/pile-balance';

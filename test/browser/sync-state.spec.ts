@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { buildHaulierTarget } from '../support/change-builders';
+import { buildOutboxItem } from '@stammweg/domain';
+import { buildHarvestReport, buildHaulierTarget } from '../support/change-builders';
 import { openTab, setOffline, waitUntilSynced } from './support/app-actions';
 import { getShownByTestId, getShownText, pickOption } from './support/controls';
 import { test as base, expect } from './support/fixtures';
@@ -120,4 +122,20 @@ test('a haulier with unsent work on a reassigned order is alerted', async ({ sce
 
   const alert = page.getByRole('dialog', { name: 'This order is no longer yours' });
   await expect(alert).toContainText(scenario.locations.site.name);
+  await expect(alert).toContainText(scenario.users.dispatcher.name);
+});
+
+test('timber reported after a cancellation leads to a transport request', async ({ scenario, openApp }) => {
+  const orderId = await scenario.createFellingOrder();
+  const { order } = await scenario.pullOrder(orderId);
+  await scenario.applyChanges(scenario.users.dispatcher, { kind: 'cancelOrder', orderId });
+  const forester = await scenario.getSession(scenario.users.forester);
+  const metadata = { id: randomUUID(), version: order.version, createdAt: new Date().toISOString() };
+  await forester.fetchBody('/sync', { items: [buildOutboxItem(buildHarvestReport(orderId), metadata)] });
+  const page = await openApp(scenario.users.dispatcher);
+  await openOrder(page, scenario.locations.site.name);
+
+  await page.getByRole('button', { name: 'Request transport' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Transport request' })).toBeVisible();
 });

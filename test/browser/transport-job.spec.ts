@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { buildAmendChange } from '@stammweg/domain';
 import { buildDeliveredLoad, buildHaulierTarget, buildLoad } from '../support/change-builders';
 import { openTab, setOffline } from './support/app-actions';
 import { confirmDialog, getShownByTestId, pressButton } from './support/controls';
@@ -83,6 +84,59 @@ test('a driver corrects an arrived load and marks it as the last', async ({ scen
   await expect
     .poll(() => scenario.pullOrder(order.id))
     .toMatchObject({ order: { status: 'delivered' }, loads: [{ quantity: 24, isLast: true }] });
+});
+
+test('a mistyped load is confirmed first, and is not the last once it is corrected', async ({
+  scenario,
+  openApp,
+}) => {
+  const orderId = await scenario.createAcceptedTransport();
+  const page = await openApp(scenario.users.driverA);
+  await openOrder(page, 'Müllerschlag');
+  await pressButton(page, 'Record load');
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('280');
+  await page.getByRole('textbox', { name: 'Number plate' }).fill('REG-AA 12');
+  await pressButton(page, 'Save load');
+  await page
+    .getByRole('dialog', { name: '280 fm in one load?' })
+    .getByRole('button', { name: 'Save load' })
+    .click();
+
+  await page.getByRole('button', { name: 'Correct' }).click();
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('28');
+  await pressButton(page, 'Save load');
+
+  await expect
+    .poll(() => scenario.pullOrder(orderId))
+    .toMatchObject({ loads: [{ quantity: 28, isLast: false }] });
+});
+
+test('a load delivered offline keeps its mill when the destination was amended meanwhile', async ({
+  scenario,
+  servers,
+  openApp,
+}) => {
+  const otherMill = { ...scenario.locations.mill, id: 'other-mill', name: 'Plattenwerk Ohetal' };
+  await servers.hub.saveMasterData({ locations: [otherMill] });
+  const aggregate = await scenario.pullOrder(await scenario.createAcceptedTransport());
+  const page = await openApp(scenario.users.driverA);
+  await openOrder(page, 'Müllerschlag');
+  await setOffline(page, true);
+  await pressButton(page, 'Record load');
+  await page.getByRole('textbox', { name: 'Number plate' }).fill('REG-AA 12');
+  await saveAndDeliverLoad(page);
+  await expect(getShownByTestId(page, 'load-row')).toContainText('Delivered');
+  await scenario.applyChanges(
+    scenario.users.dispatcher,
+    buildAmendChange(aggregate, { destinationId: otherMill.id })!,
+  );
+
+  await setOffline(page, false);
+  const alert = page.getByRole('dialog', { name: 'This order changed while you were working on it' });
+  await alert.getByRole('button', { name: 'OK' }).click();
+  await getShownByTestId(page, 'load-row').getByRole('button', { name: 'Delivery note' }).click();
+
+  await expect(page.getByTestId('delivery-note')).toContainText(scenario.locations.mill.name);
 });
 
 test('a driver whose order is cancelled with timber on board is told to call', async ({

@@ -122,5 +122,8 @@ export const CHILD_TABLES = {
     loadedAt: 'timestamptz',
     departedAt: 'timestamptz',
     arrivedAt: 'timestamptz',
+    locationId: 'text',
+    articleCode: 'text',
+    destinationId: 'text',
   }),
 };

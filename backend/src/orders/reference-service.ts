@@ -1,4 +1,10 @@
-import { canCreateOrders, type Actor, type OrderAggregate, type OrderReferences } from '@stammweg/domain';
+import {
+  canCreateOrders,
+  listFormerLocationIds,
+  type Actor,
+  type OrderAggregate,
+  type OrderReferences,
+} from '@stammweg/domain';
 import type { Database } from '../common/database';
 import { loadReferencedRecords } from './reference-repository';
 
@@ -10,7 +16,10 @@ export async function loadOrderReferences(
 ): Promise<OrderReferences> {
   const orders = visibleOrders.map(({ order }) => order);
   const { locations, organisations, hauliers, users } = await loadReferencedRecords(database, {
-    locations: orders.flatMap((order) => [order.locationId, order.destinationId]),
+    locations: [
+      ...orders.flatMap((order) => [order.locationId, order.destinationId]),
+      ...visibleOrders.flatMap(listFormerLocationIds),
+    ],
     organisations: orders.flatMap((order) => [order.orgId, ...order.sharedWithOrgIds]),
     hauliers: visibleOrders
       .flatMap(({ order, events, loads }) => [order, ...events, ...loads])

@@ -130,12 +130,17 @@ const orderChangeSchemas = [
     ...loadShape,
     unit: unitSchema,
     noteNumber: referenceSchema,
+    /** As on the driver's device. They default to the order's on the hub. */
+    locationId: masterIdSchema.optional(),
+    articleCode: masterIdSchema.optional(),
     ...eventShape,
   }),
   defineOrderChange('correctLoad', loadShape),
   defineOrderChange('advanceLoad', {
     loadId: uuidSchema,
     loadStatus: z.enum(['inTransit', 'delivered']),
+    /** As on the driver's device. It defaults to the order's on the hub. */
+    destinationId: masterIdSchema.nullish(),
     ...eventShape,
   }),
   defineOrderChange('sendDocument', {

@@ -100,9 +100,9 @@ function buildLoadFacts(order: Order, load: Load, sourceNumber: string | null): 
   return {
     ...EMPTY_FACTS,
     stage: STAGE_BY_LOAD_STATUS[load.status],
-    locationId: order.locationId,
-    destinationId: order.destinationId,
-    lines: [buildTransportLine(order, load)],
+    locationId: load.locationId ?? order.locationId,
+    destinationId: load.destinationId ?? order.destinationId,
+    lines: [{ ...buildTransportLine(order, load), articleCode: load.articleCode ?? order.articleCode }],
     deliveryNumber: load.noteNumber,
     eudrReference: order.eudrReference,
     sourceNumber,

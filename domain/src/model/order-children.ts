@@ -98,4 +98,9 @@ export interface Load extends FieldRecord, HaulierScoped {
   loadedAt: string;
   departedAt: string | null;
   arrivedAt: string | null;
+  /** The site and the article as the driver saw them when loading. If unset, the order's apply. */
+  locationId?: string | null;
+  articleCode?: string | null;
+  /** The destination as the driver saw it on arrival. Until then, the order's applies. */
+  destinationId?: string | null;
 }

@@ -4,6 +4,8 @@ import { calculateOutstandingQuantity } from './pile-balance';
 
 /** The fraction by which a load may exceed the usual quantity to include the remainder. */
 const TOLERATED_EXCESS = 0.15;
+/** The largest truck, in typical loads. */
+const MAX_TRUCK_SIZE_FACTOR = 2;
 
 /** Returns null for a unit without a typical load, and for no quantity. */
 export function estimateLoadCount({ quantity, unit }: Amount): number | null {
@@ -21,4 +23,11 @@ export function suggestLoadQuantity(aggregate: OrderAggregate, userId: string): 
   return outstanding > 0 && outstanding <= truckQuantity * (1 + TOLERATED_EXCESS)
     ? outstanding
     : truckQuantity;
+}
+
+/** Whether a load exceeds both what a truck carries and the rest of its order, as a typing error does. */
+export function isLoadImplausible({ quantity, unit }: Amount, outstandingQuantity: number): boolean {
+  const loadQuantity = TYPICAL_LOAD_QUANTITY[unit];
+  const exceedsTruck = loadQuantity !== null && quantity > loadQuantity * MAX_TRUCK_SIZE_FACTOR;
+  return exceedsTruck && quantity > outstandingQuantity * (1 + TOLERATED_EXCESS);
 }

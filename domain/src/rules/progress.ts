@@ -33,6 +33,19 @@ export function calculateLineProgress({ lines, feedback }: OrderAggregate): Line
   return lines.map((line) => sumLineFeedback(line, feedback));
 }
 
-export function countLateRecords({ notes, photos, feedback, loads, report }: OrderAggregate): number {
-  return [...notes, ...photos, ...feedback, ...loads, report].filter((record) => record?.isLate).length;
+/** Counts the late records of the user `userId`, or else those of all users. */
+export function countLateRecords(
+  { notes, photos, feedback, loads, report }: OrderAggregate,
+  userId?: string,
+): number {
+  const lateRecords = [...notes, ...photos, ...feedback, ...loads, report].filter((record) => record?.isLate);
+  return lateRecords.filter((record) => userId === undefined || record?.userId === userId).length;
+}
+
+/** Whether the order is cancelled while the driver `userId` has a load of it on the truck. */
+export function hasCancelledLoad({ order, loads }: OrderAggregate, userId: string): boolean {
+  return (
+    order.status === 'cancelled' &&
+    loads.some((load) => load.userId === userId && load.status !== 'delivered')
+  );
 }

@@ -1,12 +1,66 @@
+import type { Change } from '@stammweg/domain';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button, ListRow, MessageDialog, RowGroup, showErrorToast } from '../../src/components';
+import type { IconName } from '../../constants';
+import {
+  AppText,
+  Button,
+  IconSquare,
+  ListRow,
+  MessageDialog,
+  RowGroup,
+  showErrorToast,
+} from '../../src/components';
+import { useScreenAdapters } from '../../src/device/screen-adapters-context';
 import { useAlerts, useDismissAlert } from '../../src/hooks/use-sync';
 import type { SyncAlert } from '../../src/db/alerts';
 import { useAppNavigation } from '../navigation/use-app-navigation';
+import { formatFieldNames } from '../shared/order/field-names';
 
-/** Tells the user of conflicts and lost orders on any screen. Alerts of one kind share a dialog. */
+const ALERT_ICONS: Record<SyncAlert['kind'], IconName> = {
+  conflict: 'git-compare-outline',
+  orderLost: 'swap-horizontal-outline',
+  workInterrupted: 'call-outline',
+  pileOverbooked: 'layers-outline',
+};
+
+function describeChange(t: TFunction, change: Change): string {
+  return change.kind === 'amendOrder'
+    ? formatFieldNames(t, Object.keys(change.fields))
+    : t(`account.change.${change.kind}`);
+}
+
+function AlertRow({ alert, onOpen }: { alert: SyncAlert; onOpen: () => Promise<void> }): ReactElement {
+  const { t } = useTranslation();
+  const { dialPhoneNumber } = useScreenAdapters();
+  const { kind, locationName, orderNumber, contact, discardedChanges = [] } = alert;
+  const orderProps = { title: locationName, meta: orderNumber ?? undefined };
+  if (contact) {
+    return (
+      <ListRow
+        {...orderProps}
+        trailing={<IconSquare icon="call-outline" />}
+        onPress={() => dialPhoneNumber(contact.phone)}
+      >
+        <AppText variant="caption">{`${t('orders.contacts.call', { name: contact.name })}\n${contact.phone}`}</AppText>
+      </ListRow>
+    );
+  }
+  const changeNames = [...new Set(discardedChanges.map((change) => describeChange(t, change)))];
+  return (
+    <ListRow {...orderProps} onPress={kind === 'orderLost' ? undefined : onOpen}>
+      {changeNames.length > 0 && (
+        <AppText variant="caption">
+          {t('account.alert.discarded', { changes: changeNames.join(', ') })}
+        </AppText>
+      )}
+    </ListRow>
+  );
+}
+
+/** Shows the alerts of a sync on any screen. Alerts of one kind share a dialog. */
 export function SyncAlertDialog(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -27,7 +81,7 @@ export function SyncAlertDialog(): ReactElement | null {
 
   return (
     <MessageDialog
-      icon={kind === 'conflict' ? 'git-compare-outline' : 'swap-horizontal-outline'}
+      icon={ALERT_ICONS[kind]}
       tone="amber"
       title={t(`account.alert.${kind}.title`, { count: alerts.length })}
       message={t(`account.alert.${kind}.message`)}
@@ -37,12 +91,7 @@ export function SyncAlertDialog(): ReactElement | null {
     >
       <RowGroup>
         {alerts.map((alert) => (
-          <ListRow
-            key={alert.id}
-            title={alert.locationName}
-            meta={alert.orderNumber ?? undefined}
-            onPress={kind === 'conflict' ? () => openOrder(alert) : undefined}
-          />
+          <AlertRow key={alert.id} alert={alert} onOpen={() => openOrder(alert)} />
         ))}
       </RowGroup>
     </MessageDialog>

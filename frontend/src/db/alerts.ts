@@ -1,13 +1,23 @@
+import type { Change, Person } from '@stammweg/domain';
 import type { SqlSession } from './sql-session';
 
 export interface SyncAlert {
   id: string;
-  /** `orderLost`: the user lost access to an order while they had unsent work on it, which is still sent. */
-  kind: 'conflict' | 'orderLost';
+  /**
+   * - `conflict`: the hub did not apply a change, because another user's came first.
+   * - `orderLost`: the user lost access to an order while they had unsent work on it, which is still sent.
+   * - `workInterrupted`: the order was amended, split or cancelled while the user was working on it.
+   * - `pileOverbooked`: a colleague requested the same pile meanwhile, and it does not cover both requests.
+   */
+  kind: 'conflict' | 'orderLost' | 'workInterrupted' | 'pileOverbooked';
   orderId: string;
   orderNumber: string | null;
   locationName: string;
   createdAt: string;
+  /** For `conflict`. */
+  discardedChanges?: Change[];
+  /** The order's creator. After `orderLost`, the user has no other way to look them up. */
+  contact?: Pick<Person, 'name' | 'phone'>;
 }
 
 export async function saveAlerts(

@@ -103,7 +103,9 @@ export async function deleteUnreferencedLocations(sql: SqlSession): Promise<void
   await sql.runStatement(
     `DELETE FROM master_records WHERE kind = 'location' AND NOT is_listed
        AND NOT EXISTS (SELECT 1 FROM order_rows WHERE location_id = master_records.id)
-       AND NOT EXISTS (SELECT 1 FROM order_rows WHERE destination_id = master_records.id)`,
+       AND NOT EXISTS (SELECT 1 FROM order_rows WHERE destination_id = master_records.id)
+       AND id NOT IN (
+         SELECT value FROM order_rows, json_each(former_location_ids) WHERE former_location_ids IS NOT NULL)`,
   );
   await sql.markChangedIfRowsChanged('master');
 }

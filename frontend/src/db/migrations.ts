@@ -113,4 +113,10 @@ export const MIGRATIONS: readonly string[] = [
 
   CREATE TABLE alerts (id TEXT NOT NULL, user_id TEXT NOT NULL, data TEXT NOT NULL, PRIMARY KEY (user_id, id));
   `,
+  `
+  -- The locations that only the order's loads name, as a JSON array.
+  ALTER TABLE order_rows ADD COLUMN former_location_ids TEXT;
+  CREATE INDEX order_rows_with_former_locations ON order_rows (former_location_ids)
+    WHERE former_location_ids IS NOT NULL;
+  `,
 ];

@@ -1,6 +1,7 @@
 import {
   buildSearchText,
   calculateHauledQuantity,
+  listFormerLocationIds,
   listParties,
   type Actor,
   type OrderAggregate,
@@ -51,6 +52,7 @@ function buildOrderRow({ aggregate, syncState }: VisibleOrder, user: Actor, mark
   const { order } = aggregate;
   const parties = listParties(order, user);
   const foreignRecordCount = countForeignRecords(aggregate, user);
+  const formerLocationIds = listFormerLocationIds(aggregate);
   return {
     id: order.id,
     number: order.number,
@@ -65,6 +67,7 @@ function buildOrderRow({ aggregate, syncState }: VisibleOrder, user: Actor, mark
     sync_state: syncState,
     location_id: order.locationId,
     destination_id: order.destinationId,
+    former_location_ids: formerLocationIds.length > 0 ? JSON.stringify(formerLocationIds) : null,
     forester_id: order.foresterId,
     haulier_id: order.haulierId,
     parent_order_id: order.parentOrderId,

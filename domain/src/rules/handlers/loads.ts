@@ -7,6 +7,7 @@ import type { OrderAction } from '../../model/status';
 import { advanceStatus, flagIfLate, recordEvent, upsertById, type EventDetails } from '../aggregate-updates';
 import { authoriseFieldWork, requireOrder, type FieldWorkAttribution } from '../authorisation';
 import type { ChangeContext, EventOrigin } from '../context';
+import { resolveLoadTerms } from '../load-terms';
 import { RejectionError } from '../rejection';
 import { assertUnusedId, assertWholePieces } from '../validation';
 import { appendEventNote } from './attachments';
@@ -69,6 +70,7 @@ export function recordLoad(change: ChangeOfKind<'recordLoad'>, context: ChangeCo
   }
   if (current.loads.length >= LIMITS.maxLoadsPerOrder) throw new RejectionError('tooManyLoads');
 
+  const { locationId, articleCode } = resolveLoadTerms(current, attribution.haulierId, change);
   const load: Load = {
     ...attribution,
     id: change.loadId,
@@ -83,6 +85,9 @@ export function recordLoad(change: ChangeOfKind<'recordLoad'>, context: ChangeCo
     loadedAt: context.metadata.createdAt,
     departedAt: null,
     arrivedAt: null,
+    locationId,
+    articleCode,
+    destinationId: null,
   };
   const stored = storeLoad(current, load, attribution);
   if (attribution.isLate) return [appendEventNote(stored, change.note, attribution, context)];
@@ -98,11 +103,14 @@ export function advanceLoad(change: ChangeOfKind<'advanceLoad'>, context: Change
   }
 
   const { createdAt } = context.metadata;
+  const hasArrived = change.loadStatus === 'delivered';
+  const { destinationId } = resolveLoadTerms(current, attribution.haulierId, change);
   const advancedLoad: Load = {
     ...load,
     status: change.loadStatus,
     departedAt: load.departedAt ?? createdAt,
-    arrivedAt: change.loadStatus === 'delivered' ? createdAt : null,
+    arrivedAt: hasArrived ? createdAt : null,
+    destinationId: hasArrived ? destinationId : null,
   };
   const stored = storeLoad(current, advancedLoad, attribution);
   if (attribution.isLate) return [appendEventNote(stored, change.note, attribution, context)];

@@ -1,4 +1,10 @@
-import { countLateRecords, listParties, type OrderAction, type OrderStatus } from '@stammweg/domain';
+import {
+  countLateRecords,
+  hasCancelledLoad,
+  listParties,
+  type OrderAction,
+  type OrderStatus,
+} from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_APPEARANCE, SYNC_STATE_APPEARANCE } from '../../../constants';
@@ -8,6 +14,7 @@ import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import { useIsOnline } from '../../../src/hooks/use-sync';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatFieldNames } from '../../shared/order/field-names';
 
 interface DetailProps {
@@ -120,19 +127,35 @@ function ReviewBanner({ detail: { aggregate } }: DetailProps): ReactElement {
   );
 }
 
+/** A cancelled order is read-only, so its reported timber needs a request without a source. */
+function CancelledTimberBanner(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Banner tone="amber" icon="layers-outline" message={t('orders.banner.cancelledTimber')}>
+      <Button
+        variant="outline"
+        label={t('orders.banner.requestTransport')}
+        onPress={() => navigation.navigate('TransportRequest')}
+      />
+    </Banner>
+  );
+}
+
 export function OrderBanners({ detail }: DetailProps): ReactElement {
   const { t } = useTranslation();
-  const { order, loads } = detail.aggregate;
+  const { order, report } = detail.aggregate;
   const user = useCurrentUser();
   const parties = listParties(order, user);
+  const isOwner = parties.includes('client') || parties.includes('dispatcher');
+  const hasCancelledTimber = order.status === 'cancelled' && report?.isLate;
   const isSharedReader = parties.length === 0;
-  const hasOpenLoad = loads.some(({ userId, status }) => userId === user.id && status !== 'delivered');
   return (
     <>
       {detail.availableActions.includes('reviewLateWork') && <ReviewBanner detail={detail} />}
       <InterruptionBanner detail={detail} />
       {parties.includes('haulier') && <ChangedTermsBanner detail={detail} />}
-      {order.status === 'cancelled' && hasOpenLoad && (
+      {hasCancelledLoad(detail.aggregate, user.id) && (
         <Banner
           tone="amber"
           icon="call-outline"
@@ -140,6 +163,7 @@ export function OrderBanners({ detail }: DetailProps): ReactElement {
           message={t('orders.banner.openLoad')}
         />
       )}
+      {hasCancelledTimber && isOwner && <CancelledTimberBanner />}
       <SendStateBanner detail={detail} />
       {order.isContainer && <Banner {...STATUS_APPEARANCE.split} message={t('orders.banner.split')} />}
       {isSharedReader && order.sharedWithOrgIds.length > 0 && (

@@ -35,7 +35,7 @@ export function JobNextStep({ detail, onDeclined }: NextStepProps): ReactElement
   const { t } = useTranslation();
   const submitChanges = useSubmitChanges();
   const readEventPosition = useReadEventPosition();
-  const orderId = detail.aggregate.order.id;
+  const { id: orderId, destinationId } = detail.aggregate.order;
   const declineJob = useDeclineOrder(detail.aggregate.order, onDeclined);
   const step = getJobStep(detail, useCurrentUser().id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -47,7 +47,7 @@ export function JobNextStep({ detail, onDeclined }: NextStepProps): ReactElement
       const loadStatus = step.name === 'depart' ? 'inTransit' : 'delivered';
       const position = await readEventPosition();
       await submitChanges([
-        { kind: 'advanceLoad', orderId, loadId: step.load.id, loadStatus, note, position },
+        { kind: 'advanceLoad', orderId, loadId: step.load.id, loadStatus, destinationId, note, position },
       ]);
     } else {
       await submitChanges([{ kind: 'acceptAssignment', orderId }]);

@@ -3,6 +3,7 @@ import {
   calculateOutstandingQuantity,
   createTextSchema,
   hasFractionalPieces,
+  isLoadImplausible,
   LIMITS,
   noteTextSchema,
   quantitySchema,
@@ -17,6 +18,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   AdaptiveSheet,
+  confirmAction,
   NextStepButton,
   showToast,
   StepperField,
@@ -65,26 +67,44 @@ export function LoadSheet({ aggregate, load, onClose }: LoadSheetProps): ReactEl
   const { order } = aggregate;
   const previousLoad = aggregate.loads.filter(({ userId }) => userId === user.id).at(-1);
   const { unit } = load ?? order;
+  const otherLoads = aggregate.loads.filter(({ id }) => id !== load?.id);
+  const outstanding = calculateOutstandingQuantity({ order, loads: otherLoads });
+  const isJobDelivered = order.status === 'delivered';
+  // A load that became the last through a mistyped quantity stops being the last when that is corrected.
+  const isLastByQuantity = !isJobDelivered && load?.isLast && load.quantity >= outstanding;
   const { control, formState, handleSubmit, setValue } = useSchemaForm(loadFormSchema, {
     quantity: formatDecimalInput(load?.quantity ?? suggestLoadQuantity(aggregate, user.id)),
     unit,
     plate: load?.plate ?? (rememberedPlate || (previousLoad?.plate ?? '')),
-    isLast: load?.isLast ?? null,
+    isLast: load && !isLastByQuantity ? load.isLast : null,
     note: '',
   });
   const [quantityText, chosenIsLast] = useWatch({ control, name: ['quantity', 'isLast'] });
-  const outstanding = calculateOutstandingQuantity(aggregate);
   const isLast = chosenIsLast ?? readQuantityText(quantityText) >= outstanding;
 
+  function confirmQuantity(quantity: number): Promise<boolean> {
+    return confirmAction({
+      icon: 'alert-circle-outline',
+      title: t('transport.load.implausibleTitle', { amount: formatAmount({ quantity, unit }) }),
+      message: t('transport.load.implausibleMessage'),
+      confirmLabel: t('transport.load.save'),
+      cancelLabel: t('common.form.keepEditing'),
+    });
+  }
+
   const submitForm = handleSubmit(async ({ quantity, plate, note }) => {
+    const needsConfirmation =
+      quantity !== load?.quantity && isLoadImplausible({ quantity, unit }, outstanding);
+    if (needsConfirmation && !(await confirmQuantity(quantity))) return;
     const fields = { orderId: order.id, quantity, plate, isLast };
     if (load) {
       await submitChanges([{ kind: 'correctLoad', ...fields, loadId: load.id }]);
     } else {
       const noteNumber = buildNoteNumber(order, newLoadId);
+      const terms = { unit, locationId: order.locationId, articleCode: order.articleCode };
       const position = await readEventPosition();
       await submitChanges([
-        { kind: 'recordLoad', ...fields, loadId: newLoadId, unit, noteNumber, note, position },
+        { kind: 'recordLoad', ...fields, ...terms, loadId: newLoadId, noteNumber, note, position },
       ]);
     }
     if (!load || load.userId === user.id) updateSettings({ rememberedPlate: plate });
@@ -122,13 +142,15 @@ export function LoadSheet({ aggregate, load, onClose }: LoadSheetProps): ReactEl
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <SwitchRow
-        isFlush
-        label={t('transport.load.last')}
-        description={t('transport.load.lastDescription')}
-        isChecked={isLast}
-        onChange={(isChecked) => setValue('isLast', isChecked, { shouldDirty: true })}
-      />
+      {!isJobDelivered && (
+        <SwitchRow
+          isFlush
+          label={t('transport.load.last')}
+          description={t('transport.load.lastDescription')}
+          isChecked={isLast}
+          onChange={(isChecked) => setValue('isLast', isChecked, { shouldDirty: true })}
+        />
+      )}
       {!load && <TextField control={control} name="note" label={t('common.term.note')} isOptional />}
     </AdaptiveSheet>
   );

@@ -53,7 +53,13 @@ function MarkLastLoadButton({ load }: { load: Load }): ReactElement {
 }
 
 /** For a colleague's load, which would otherwise keep the job open if their device is out of use. */
-function MarkArrivedButton({ load }: { load: Load }): ReactElement {
+function MarkArrivedButton({
+  load,
+  destinationId,
+}: {
+  load: Load;
+  destinationId: string | null;
+}): ReactElement {
   const { t } = useTranslation();
   const submitChanges = useSubmitChanges();
   const label = t('transport.load.markArrived');
@@ -62,7 +68,7 @@ function MarkArrivedButton({ load }: { load: Load }): ReactElement {
     const title = t('transport.load.markArrivedTitle', { name: load.userName });
     if (!(await confirmAction({ icon: 'flag-outline', title, confirmLabel: label }))) return;
     await submitChanges([
-      { kind: 'advanceLoad', orderId: load.orderId, loadId: load.id, loadStatus: 'delivered' },
+      { kind: 'advanceLoad', orderId: load.orderId, loadId: load.id, loadStatus: 'delivered', destinationId },
     ]);
   }
 
@@ -112,7 +118,7 @@ export function LoadsSection({ detail }: { detail: OrderDetail }): ReactElement 
                 />
               )}
               {canCorrect && load.userId !== user.id && load.status !== 'delivered' && (
-                <MarkArrivedButton load={load} />
+                <MarkArrivedButton load={load} destinationId={order.destinationId} />
               )}
             </LoadRow>
           ))}

@@ -175,13 +175,27 @@ export const account: typeof english = {
     conflict: {
       title_one: 'Jemand hat diesen Auftrag vor Ihnen geändert',
       title_other: 'Jemand hat {{count}} Aufträge vor Ihnen geändert',
-      message: 'Es gilt der Stand des Hubs. Ihr eingegebener Text bleibt als Notiz am Auftrag erhalten.',
+      message:
+        'Es gilt die andere Änderung. Öffnen Sie den Auftrag und wiederholen Sie Ihren Schritt, falls er noch nötig ist. Eingegebener Text bleibt als Notiz erhalten.',
     },
+    discarded: 'Nicht übernommen: {{changes}}',
     orderLost: {
       title_one: 'Dieser Auftrag liegt nicht mehr bei Ihnen',
       title_other: '{{count}} Aufträge liegen nicht mehr bei Ihnen',
       message:
-        'Der Auftraggeber hat umgeplant, bevor Ihre Eingaben den Hub erreicht haben. Ihre erfassten Fuhren, Fotos und Notizen erhält er trotzdem.',
+        'Der Auftraggeber hat umgeplant, bevor Ihre Eingaben den Hub erreicht haben. Ihre erfassten Fuhren, Fotos und Notizen erhält er trotzdem. Haben Sie Holz geladen, fragen Sie ihn, wohin es gehen soll.',
+    },
+    workInterrupted: {
+      title_one: 'Dieser Auftrag wurde während Ihrer Arbeit geändert',
+      title_other: '{{count}} Aufträge wurden während Ihrer Arbeit geändert',
+      message:
+        'Ihre Eingaben sind erfasst. Öffnen Sie den Auftrag und rufen Sie den Auftraggeber an, bevor Sie weitermachen.',
+    },
+    pileOverbooked: {
+      title_one: 'Dieser Polter ist doppelt angefragt',
+      title_other: 'Diese Polter sind doppelt angefragt',
+      message:
+        'Jemand war schneller, und nun ist mehr angefragt als gemeldet. Öffnen Sie Ihren Auftrag, um ihn zu verringern oder zu stornieren.',
     },
   },
 };

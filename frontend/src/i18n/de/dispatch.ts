@@ -35,7 +35,7 @@ export const dispatch: typeof english = {
     placeholderTitle: 'Nichts geöffnet',
     placeholderMessage:
       'Tippen Sie auf einen Eintrag, um ihn hier zu sehen, oder haken Sie mehrere an, um sie gemeinsam zu vergeben.',
-    flaggedSubtitle: 'Arbeit, die nach Stornierung, Aufteilung oder Neuvergabe eingegangen ist',
+    flaggedSubtitle: 'Arbeit, die nach Änderung, Stornierung, Aufteilung oder Neuvergabe eingegangen ist',
   },
   bulk: {
     selectedCount: '{{count, number}} ausgewählt',

@@ -75,10 +75,13 @@ export const orders: typeof english = {
     termsChanged: '{{fields}}. Prüfen Sie den Auftrag und nehmen Sie ihn erneut an oder lehnen Sie ihn ab.',
     reviewTitle: 'Nachträge eingegangen',
     review:
-      'Jemand hat ohne Verbindung an diesem Auftrag gearbeitet, während er storniert, aufgeteilt oder neu vergeben wurde. Prüfen Sie die markierten Einträge.',
+      'Jemand hat ohne Verbindung an diesem Auftrag gearbeitet, während er geändert, storniert, aufgeteilt oder neu vergeben wurde. Prüfen Sie die markierten Einträge.',
     openLoadTitle: 'Bitte beim Auftraggeber anrufen',
     openLoad:
       'Der Auftrag wurde storniert, bevor Ihre Fuhre angekommen ist. Die Fuhre ist erfasst. Fragen Sie, wohin sie gehen soll.',
+    cancelledTimber:
+      'Dieses Holz wurde nach der Stornierung gemeldet und gilt deshalb nicht als abfuhrbereit. Fragen Sie für die Abfuhr einen Transport ab diesem Ort an.',
+    requestTransport: 'Transport anfragen',
     split: 'Dieser Auftrag wurde aufgeteilt. Die Arbeit läuft in den Teilaufträgen weiter.',
     shared: '{{name}} hat diesen Auftrag für Sie freigegeben. Sie können ihn lesen, aber nicht ändern.',
   },

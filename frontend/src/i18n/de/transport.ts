@@ -148,6 +148,8 @@ export const transport: typeof english = {
     plate: 'Kennzeichen',
     last: 'Letzte Fuhre',
     lastDescription: 'Mit Ankunft dieser Fuhre ist der Auftrag erledigt.',
+    implausibleTitle: '{{amount}} in einer Fuhre?',
+    implausibleMessage: 'Das ist mehr, als ein Lkw lädt, und mehr, als noch abzufahren ist.',
     save: 'Fuhre speichern',
     saved: 'Fuhre gespeichert',
     correct: 'Ändern',

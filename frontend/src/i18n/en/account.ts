@@ -173,13 +173,25 @@ export const account = {
     conflict: {
       title_one: 'Somebody else changed this order first',
       title_other: 'Somebody else changed {{count}} orders first',
-      message: 'The hub’s version applies. Any text you entered is kept as a note on the order.',
+      message:
+        'Their version applies. Open the order, and repeat your step if it is still needed. If you typed any text, it is kept as a note.',
     },
+    discarded: 'Not applied: {{changes}}',
     orderLost: {
       title_one: 'This order is no longer yours',
       title_other: '{{count}} orders are no longer yours',
       message:
-        'The sender made a change before your work reached the hub. The loads, photos and notes that you recorded are still sent to them.',
+        'The sender made a change before your work reached the hub. The loads, photos and notes that you recorded are still sent to them. If you have timber on your truck, ask them where to take it.',
+    },
+    workInterrupted: {
+      title_one: 'This order changed while you were working on it',
+      title_other: '{{count}} orders changed while you were working on them',
+      message: 'Your entries are on record. Open the order, and call the sender before you go on.',
+    },
+    pileOverbooked: {
+      title_one: 'A colleague requested the same pile',
+      title_other: 'Colleagues requested the same piles',
+      message: 'More is now requested than was reported. Open your order to reduce or cancel it.',
     },
   },
 };

@@ -32,7 +32,7 @@ export const dispatch = {
     emptyTitle: 'Nothing to do here',
     placeholderTitle: 'Nothing is open',
     placeholderMessage: 'Tap a card to see it here, or tick several to dispatch them together.',
-    flaggedSubtitle: 'Work that arrived after the order was cancelled, split or reassigned',
+    flaggedSubtitle: 'Work that arrived after the order was changed, cancelled, split or reassigned',
   },
   bulk: {
     selectedCount: '{{count, number}} selected',

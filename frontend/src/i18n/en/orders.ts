@@ -68,10 +68,13 @@ export const orders = {
     termsChanged: '{{fields}}. Check the order, and accept it again or decline it.',
     reviewTitle: 'Work arrived late',
     review:
-      'Somebody worked on this order without a connection while it was cancelled, split or reassigned. Check the marked entries.',
+      'Somebody worked on this order without a connection while it was changed, cancelled, split or reassigned. Check the marked entries.',
     openLoadTitle: 'Call the sender',
     openLoad:
       'The order was cancelled before your load arrived. The load is on record. Ask where to take it.',
+    cancelledTimber:
+      'This timber was reported after the order was cancelled, so it is not listed as ready. To haul it, request a transport from its site.',
+    requestTransport: 'Request transport',
     split: 'This order was split. The work continues in its parts.',
     shared: '{{name}} shares this order with you. You can read it, but not change it.',
   },

@@ -145,6 +145,8 @@ export const transport = {
     plate: 'Number plate',
     last: 'Last load',
     lastDescription: 'The job is done when this load arrives.',
+    implausibleTitle: '{{amount}} in one load?',
+    implausibleMessage: 'That is more than a truck carries, and more than is left to haul.',
     save: 'Save load',
     saved: 'Load saved',
     correct: 'Correct',
