@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { getDateInDays } from '../support/change-builders';
 import { openTab } from './support/app-actions';
 import {
+  getButton,
   getShownText,
   getTextField,
   pickDate,
@@ -11,19 +12,9 @@ import {
 } from './support/controls';
 import { fillLine, openNewFellingOrder } from './support/felling-actions';
 import { expect, test } from './support/fixtures';
-import { continueToCompletion } from './support/harvest-actions';
+import { continueToCompletion, openReportCorrection } from './support/harvest-actions';
 import { chooseOrderAction, getOrderOverview, openOrder } from './support/order-actions';
-
-async function openNewTransportRequest(page: Page) {
-  await openTab(page, 'Orders');
-  await pressButton(page, 'New order');
-  await page.getByTestId('new-order-transport').click();
-}
-
-async function openReportCorrection(page: Page) {
-  await openOrder(page, 'Müllerschlag');
-  await pressButton(page, 'Correct harvest report');
-}
+import { openNewTransportRequest } from './support/transport-actions';
 
 /** Submits 12.5 pieces, and returns the resulting error once it is shown. */
 async function submitFractionalPieces(page: Page, submitButtonName: string) {
@@ -83,7 +74,9 @@ test('another article removes the error about a repeated pile number', async ({ 
   await error.waitFor();
 
   await pickOption(page, 'Article', 'Beech pulpwood');
+  await pressButton(page, '5 rm · Stacked cubic metres');
 
+  await getButton(page, 'Article: Beech pulpwood').waitFor();
   await expect(error).toBeHidden();
 });
 

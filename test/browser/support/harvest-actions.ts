@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { pressButton } from './controls';
+import { openOrder } from './order-actions';
 
 /** Goes from the harvest report's piles to its second step. */
 export async function continueToCompletion(page: Page) {
@@ -18,4 +19,9 @@ export async function reviewAndSendReport(page: Page) {
 export async function sendReport(page: Page) {
   await continueToCompletion(page);
   await reviewAndSendReport(page);
+}
+
+export async function openReportCorrection(page: Page) {
+  await openOrder(page, 'Müllerschlag');
+  await pressButton(page, 'Correct harvest report');
 }

@@ -10,6 +10,12 @@ export function getPostingCards(page: Page) {
   return getShownByTestId(page, /^posting-card/);
 }
 
+export async function openNewTransportRequest(page: Page) {
+  await openTab(page, 'Orders');
+  await pressButton(page, 'New order');
+  await page.getByTestId('new-order-transport').click();
+}
+
 export async function startPileRequest(page: Page) {
   await openTab(page, 'Timber');
   await getPileCards(page).getByRole('button', { name: 'Request transport' }).click();

@@ -22,6 +22,17 @@ export const FELLING_SCREENS: CatalogueScreen[] = [
     },
   },
   {
+    name: 'felling-unit',
+    user: 'dispatcher',
+    async open(page, { t }) {
+      await openNewFellingOrder(page, t('orders.new.title'));
+      await pickOption(page, t('common.term.article'), 'Beech sawlogs');
+      await page.getByRole('textbox', { name: t('felling.form.quantity') }).fill('120');
+      await pickOption(page, t('common.term.article'), 'Beech pulpwood');
+      await page.getByRole('dialog', { name: t('common.form.chooseUnitTitle') }).waitFor();
+    },
+  },
+  {
     name: 'felling-pin',
     user: 'dispatcher',
     async open(page, { t }) {

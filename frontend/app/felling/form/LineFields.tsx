@@ -40,6 +40,7 @@ function LineCard({ form: { control }, articles, index, onRemove }: LineCardProp
       <ArticleField
         control={control}
         name={`lines.${index}.articleCode`}
+        quantityName={`lines.${index}.quantity`}
         unitName={`lines.${index}.unit`}
         articles={articles}
       />

@@ -91,6 +91,7 @@ export function PileEditor({
       <ArticleField
         control={control}
         name={`lines.${index}.articleCode`}
+        quantityName={`lines.${index}.quantity`}
         unitName={`lines.${index}.unit`}
         articles={articles}
         isDisabled={isLocked}

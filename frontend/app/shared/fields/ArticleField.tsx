@@ -1,43 +1,79 @@
-import type { Article } from '@stammweg/domain';
-import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { Article, Unit } from '@stammweg/domain';
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SelectField } from '../../../src/components';
+import { SelectInput } from '../../../src/components';
 import { joinMetaParts } from '../../../src/lib';
+import { UnitChoiceSheet } from './UnitChoiceSheet';
 
 interface ArticleFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  quantityName: FieldPath<Values>;
   unitName: FieldPath<Values>;
   articles: readonly Article[];
   isDisabled?: boolean;
 }
 
-/** Picks an article. If that does not allow the unit in `unitName`, its first allowed unit replaces it. */
+/**
+ * Picks an article. If that does not allow the current unit, an empty quantity gets its first unit.
+ * For an entered quantity the user chooses one, because the number would otherwise change its meaning.
+ */
 export function ArticleField<Values extends FieldValues, Output>({
+  control,
+  name,
+  quantityName,
   unitName,
   articles,
-  ...fieldProps
+  isDisabled,
 }: ArticleFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const { field: unitField } = useController({ control: fieldProps.control, name: unitName });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const { field: unitField } = useController({ control, name: unitName });
+  const quantityText: string = useWatch({ control, name: quantityName }).trim();
+  const [pendingArticle, setPendingArticle] = useState<Article | null>(null);
 
-  function adjustUnit(articleCode: string): void {
-    const allowedUnits = articles.find(({ code }) => code === articleCode)?.allowedUnits ?? [];
-    const [defaultUnit] = allowedUnits;
-    if (defaultUnit && !allowedUnits.includes(unitField.value)) unitField.onChange(defaultUnit);
+  function applyArticle({ code }: Article, unit: Unit): void {
+    setPendingArticle(null);
+    onChange(code);
+    unitField.onChange(unit);
+  }
+
+  function selectArticle(article: Article | undefined): void {
+    if (!article) return;
+    const [defaultUnit] = article.allowedUnits;
+    if (article.allowedUnits.includes(unitField.value)) onChange(article.code);
+    else if (quantityText === '' && defaultUnit) applyArticle(article, defaultUnit);
+    else setPendingArticle(article);
   }
 
   return (
-    <SelectField
-      {...fieldProps}
-      label={t('common.term.article')}
-      options={articles.map(({ code, name, woodType }) => ({
-        value: code,
-        label: name,
-        description: joinMetaParts([woodType, code]),
-      }))}
-      onValueChange={adjustUnit}
-    />
+    <>
+      <SelectInput
+        ref={ref}
+        label={t('common.term.article')}
+        error={fieldState.error?.message}
+        options={articles.map((article) => ({
+          value: article.code,
+          label: article.name,
+          description: joinMetaParts([article.woodType, article.code]),
+        }))}
+        value={value}
+        onChange={(articleCode) => selectArticle(articles.find(({ code }) => code === articleCode))}
+        isDisabled={isDisabled}
+      />
+      {pendingArticle && (
+        <UnitChoiceSheet
+          article={pendingArticle}
+          quantityText={quantityText}
+          currentUnit={unitField.value}
+          onSelect={(unit) => applyArticle(pendingArticle, unit)}
+          onClose={() => setPendingArticle(null)}
+        />
+      )}
+    </>
   );
 }

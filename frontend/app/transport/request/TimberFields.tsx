@@ -41,7 +41,13 @@ export function TimberFields({ base }: { base: OrderAggregate | null }): ReactEl
       ) : (
         <>
           <RequestLocationField name="locationId" label={t('common.locationKind.pickup')} />
-          <ArticleField control={control} name="articleCode" unitName="unit" articles={articles} />
+          <ArticleField
+            control={control}
+            name="articleCode"
+            quantityName="quantity"
+            unitName="unit"
+            articles={articles}
+          />
         </>
       )}
       <QuantityField

@@ -149,6 +149,9 @@ export const common: typeof english = {
     showPassword: 'Passwort anzeigen',
     hidePassword: 'Passwort verbergen',
     checkFields: 'Bitte prüfen Sie die markierten Felder.',
+    chooseUnitTitle: 'Einheit wählen',
+    chooseUnitMessage:
+      '„{{article}}“ wird nicht in {{unit}} gemessen. Die Menge wird nicht umgerechnet. Bitte prüfen Sie sie danach.',
     step: 'Schritt {{current}} von {{total}}',
     discardTitle: 'Änderungen verwerfen?',
     discardMessage: 'Ihre Eingaben sind noch nicht gespeichert.',

@@ -173,6 +173,9 @@ export const common = {
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     checkFields: 'Check the marked fields.',
+    chooseUnitTitle: 'Choose the unit',
+    chooseUnitMessage:
+      '“{{article}}” is not measured in {{unit}}. The quantity is not converted, so check it afterwards.',
     step: 'Step {{current}} of {{total}}',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered here has not been saved.',
