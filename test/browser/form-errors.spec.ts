@@ -111,6 +111,23 @@ test('a quantity removes its error after saving an incomplete request failed', a
   await expect(error).toBeHidden();
 });
 
+test('a submission scrolls to the topmost error, also after lines were added', async ({
+  scenario,
+  openApp,
+}) => {
+  const page = await openApp(scenario.users.client);
+  await openNewFellingOrder(page);
+  await pickOption(page, 'Site', 'Müllerschlag');
+  await fillLine(page, 'Spruce sawlogs', '100');
+  for (let lineCount = 1; lineCount < 5; lineCount++) await pressButton(page, 'Add another article');
+
+  await pressButton(page, 'Send');
+
+  const topmostInvalidField = getButton(page, 'Article: Choose…').first();
+  await expect(topmostInvalidField).toBeFocused();
+  await expect(topmostInvalidField).toBeInViewport({ ratio: 1 });
+});
+
 // These assertions do not retry, because the toast also disappears after its duration.
 test.describe('a valid submission hides the toast of the invalid one', () => {
   test('of a felling order', async ({ scenario, openApp }) => {

@@ -21,6 +21,7 @@ export * from './form/StepperField';
 export * from './form/submit-handler';
 export * from './form/TextFields';
 export * from './form/use-error-revalidation';
+export * from './form/use-input-controller';
 export * from './form/use-leave-guard';
 export * from './inputs/ChoiceChips';
 export * from './inputs/ChoiceRows';

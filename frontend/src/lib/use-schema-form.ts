@@ -32,5 +32,10 @@ export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
-  return useForm<Input, unknown, Output>({ resolver: createResolver(schema), defaultValues });
+  return useForm<Input, unknown, Output>({
+    resolver: createResolver(schema),
+    defaultValues,
+    // The library focuses the error that was registered first. `useInputController` focuses the topmost.
+    shouldFocusError: false,
+  });
 }

@@ -2,7 +2,7 @@ import type { Article, Unit } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SelectInput } from '../../../src/components';
+import { SelectInput, useInputController } from '../../../src/components';
 import { joinMetaParts } from '../../../src/lib';
 import { UnitChoiceSheet } from './UnitChoiceSheet';
 
@@ -28,10 +28,7 @@ export function ArticleField<Values extends FieldValues, Output>({
   isDisabled,
 }: ArticleFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
+  const { ref, value, onChange, error } = useInputController({ control, name });
   const { field: unitField } = useController({ control, name: unitName });
   const quantityText: string = useWatch({ control, name: quantityName }).trim();
   const [pendingArticle, setPendingArticle] = useState<Article | null>(null);
@@ -55,7 +52,7 @@ export function ArticleField<Values extends FieldValues, Output>({
       <SelectInput
         ref={ref}
         label={t('common.term.article')}
-        error={fieldState.error?.message}
+        error={error}
         options={articles.map((article) => ({
           value: article.code,
           label: article.name,

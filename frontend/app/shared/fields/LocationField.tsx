@@ -1,8 +1,8 @@
 import { LOCATION_KINDS, type LocationKind } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SelectInput } from '../../../src/components';
+import { SelectInput, useInputController } from '../../../src/components';
 import { useLocations } from '../../../src/hooks/use-master-data';
 import { joinMetaParts } from '../../../src/lib';
 import { PinPickerSheet } from './PinPickerSheet';
@@ -35,10 +35,7 @@ export function LocationField<Values extends FieldValues, Output>({
   onSelect,
 }: LocationFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
+  const { ref, value, onChange, error } = useInputController({ control, name });
   const [isPinPickerOpen, setIsPinPickerOpen] = useState(false);
   const { data: storedLocations = [] } = useLocations();
   const selectedLocation = useSelectedLocation(value, newLocations);
@@ -67,7 +64,7 @@ export function LocationField<Values extends FieldValues, Output>({
       <SelectInput
         ref={ref}
         label={label}
-        error={fieldState.error?.message}
+        error={error}
         options={locations.map((location) => ({
           value: location.id,
           label: location.name,

@@ -11,6 +11,7 @@ import { DateInput, SelectInput, type DateInputProps, type SelectInputProps } fr
 import { SegmentedControl } from '../inputs/SegmentedControl';
 import { VStack } from '../layout/Stacks';
 import type { FieldBinding } from './field-binding';
+import { useInputController } from './use-input-controller';
 
 interface PickerBinding<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
   /** Also adds a button that sets the value to null. */
@@ -33,16 +34,16 @@ function usePickerBinding<Values extends FieldValues, Output>({
   isOptional,
   onValueChange,
 }: PickerBinding<Values, Output>): BoundPickerProps {
-  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, error } = useInputController({ control, name });
   return {
-    ref: field.ref,
-    value: field.value,
-    error: fieldState.error?.message,
-    onChange: (value) => {
-      field.onChange(value);
-      onValueChange?.(value);
+    ref,
+    value,
+    error,
+    onChange: (pickedValue) => {
+      onChange(pickedValue);
+      onValueChange?.(pickedValue);
     },
-    onClear: isOptional ? () => field.onChange(null) : undefined,
+    onClear: isOptional ? () => onChange(null) : undefined,
   };
 }
 

@@ -1,6 +1,6 @@
 import { removeUnstorableCharacters, type Unit } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants';
@@ -8,6 +8,7 @@ import { AppText } from '../base/AppText';
 import { IconButton } from '../base/Button';
 import { LabelledInput, type LabelledInputProps } from '../inputs/LabelledInput';
 import type { FieldBinding } from './field-binding';
+import { useInputController } from './use-input-controller';
 
 export type TextFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> &
   Omit<LabelledInputProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'>;
@@ -18,10 +19,7 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
+  const { ref, value, onChange, onBlur, error } = useInputController({ control, name });
   return (
     <LabelledInput
       {...inputProps}
@@ -29,7 +27,7 @@ export function TextField<Values extends FieldValues, Output>({
       value={value ?? ''}
       onChangeText={(text) => onChange(removeUnstorableCharacters(text))}
       onBlur={onBlur}
-      error={fieldState.error?.message}
+      error={error}
     />
   );
 }

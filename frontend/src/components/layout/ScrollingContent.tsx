@@ -1,11 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type HostInstance, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { SPACE } from '../../../constants';
 import { useLayoutSize } from '../../lib';
+import { FocusInputContext } from '../inputs/focus-input-context';
 
 /** Keeps the focused field's lower edge and its error text above the keyboard and the footer. */
 const FOCUSED_FIELD_MARGIN = 56;
+/** Keeps the label in view when the content scrolls to an input. */
+const LABEL_MARGIN = 72;
 
 export interface ScrollingContentProps {
   children: ReactNode;
@@ -35,18 +38,35 @@ export function ScrollingContent({
 }: ScrollingContentProps & FrameGeometry): ReactElement {
   const hasTwoColumns = useLayoutSize() !== 'phone' && Boolean(summary);
   const contentStyle = [styles.content, { paddingBottom: SPACE.xl + bottomInset }];
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  // A phone scrolls by itself only to a focused text input, and not to a picker.
+  function focusInput(input: HostInstance): void {
+    if (!contentRef.current) return;
+    input.measureLayout(contentRef.current, (_left, top) => {
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - LABEL_MARGIN), animated: false });
+      input.focus();
+    });
+  }
+
   return (
     <View style={[styles.columns, hasTwoColumns && centeredStyle]}>
       <View style={styles.mainColumn}>
         <KeyboardAwareScrollView
           key={scrollKey}
+          ref={scrollViewRef}
           bottomOffset={FOCUSED_FIELD_MARGIN + footerHeight}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={styles.scrollContainer}
         >
-          <View style={[centeredStyle, contentStyle, hasTwoColumns && styles.besideSummary]}>
-            {children}
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[centeredStyle, contentStyle, hasTwoColumns && styles.besideSummary]}
+          >
+            <FocusInputContext value={focusInput}>{children}</FocusInputContext>
             {!hasTwoColumns && showsSummaryOnPhone && summary}
           </View>
         </KeyboardAwareScrollView>
