@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { getDateInDays } from '../support/change-builders';
 import { openTab } from './support/app-actions';
 import {
@@ -126,6 +126,41 @@ test('a submission scrolls to the topmost error, also after lines were added', a
   const topmostInvalidField = getButton(page, 'Article: Choose…').first();
   await expect(topmostInvalidField).toBeFocused();
   await expect(topmostInvalidField).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('the toast of an invalid form', () => {
+  /** Returns the toast's bounds. */
+  async function submitEmptyOrder(page: Page) {
+    await openNewFellingOrder(page);
+    await pressButton(page, 'Send');
+    return readBounds(page.getByTestId('toast'));
+  }
+
+  function readBounds(locator: Locator): Promise<DOMRect> {
+    return locator.evaluate((element) => element.getBoundingClientRect().toJSON());
+  }
+
+  test('lies in the title bar, beside the back button', async ({ scenario, openApp }) => {
+    const page = await openApp(scenario.users.client);
+
+    const toastBounds = await submitEmptyOrder(page);
+
+    const buttonBounds = await readBounds(getButton(page, 'Back'));
+    expect(toastBounds.left).toBeGreaterThanOrEqual(buttonBounds.right);
+    expect(toastBounds.bottom).toBeLessThanOrEqual(buttonBounds.bottom);
+  });
+
+  test('lets a tap through', async ({ scenario, openApp }) => {
+    const page = await openApp(scenario.users.client);
+    const { x, y, width, height } = await submitEmptyOrder(page);
+
+    const targetText = await page.evaluate(
+      (point) => document.elementFromPoint(point.x, point.y)?.textContent,
+      { x: x + width / 2, y: y + height / 2 },
+    );
+
+    expect(targetText).toBe('New felling order');
+  });
 });
 
 // These assertions do not retry, because the toast also disappears after its duration.
