@@ -3,9 +3,10 @@ import type { Page } from '@playwright/test';
 import { buildOutboxItem } from '@stammweg/domain';
 import { buildHarvestReport, buildHaulierTarget } from '../support/change-builders';
 import { openTab, setOffline, waitUntilSynced } from './support/app-actions';
-import { getShownByTestId, getShownText, pickOption } from './support/controls';
+import { getShownByTestId, getShownText, pickOption, pressButton } from './support/controls';
+import { fillFellingOrder } from './support/felling-actions';
 import { test as base, expect } from './support/fixtures';
-import { chooseOrderAction, openOrder } from './support/order-actions';
+import { chooseOrderAction, getOrderOverview, openOrder } from './support/order-actions';
 import { auditScreen } from './support/screen-audit';
 
 const OFFLINE_TEXT = 'Leave the marked oaks standing.';
@@ -42,11 +43,24 @@ const test = base.extend<{ pageWithPendingEdit: Page; pageWithFailedEdit: Page }
   },
 });
 
+test('an order created and sent offline is pending once', async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.client);
+  await setOffline(page, true);
+  await fillFellingOrder(page);
+  await pressButton(page, 'Send');
+  await getOrderOverview(page).waitFor();
+
+  await pressButton(page, 'Back');
+  await openTab(page, 'Home');
+
+  await expect(getShownText(page, /^Pending: 1 order$/)).toBeVisible();
+});
+
 test.describe('a pending change', () => {
   test('blocks clearing the cache', async ({ pageWithPendingEdit: page }) => {
     await openTab(page, 'Settings');
 
-    await expect(getShownByTestId(page, 'sync-badge-offline')).toContainText('1 change pending');
+    await expect(getShownByTestId(page, 'sync-badge-offline')).toContainText('Pending: 1 order');
     await expect(getShownText(page, 'Not possible while changes are unsent')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Clear cache' })).toBeDisabled();
   });

@@ -10,7 +10,16 @@ import {
   getDateInDays,
 } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
-import { buildDispatch, scenario, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
+import { createJpeg } from '../support/test-jpeg';
+import {
+  buildDispatch,
+  buildMapPin,
+  scenario,
+  sendFellingOrder,
+  setUpHub,
+  startDevice,
+  startOfflineDevice,
+} from './device-fixture';
 
 setUpHub();
 
@@ -179,5 +188,22 @@ test('an order is read-only as soon as its cancellation is queued', async () => 
 
   expect(await device.services.commands.submitChanges([buildNote(orderId)])).toMatchObject({
     code: 'invalidStatus',
+  });
+});
+
+test('the pending counts hold each order and location once, and each photo', async () => {
+  const syncedOrderId = await scenario.createFellingOrder();
+  const device = await startOfflineDevice(scenario.users.client);
+  const pin = buildMapPin();
+  await device.submitChanges(pin);
+  await device.submitChanges(buildNote(await sendFellingOrder(device, { locationId: pin.locationId })));
+  await device.addPhoto(syncedOrderId, await createJpeg());
+  await device.addPhoto(syncedOrderId, await createJpeg());
+  await device.waitUntilIdle();
+
+  expect(device.getSyncStatus()).toMatchObject({
+    pendingOrderCount: 1,
+    pendingPhotoCount: 2,
+    pendingLocationCount: 1,
   });
 });

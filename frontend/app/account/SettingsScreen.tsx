@@ -23,6 +23,7 @@ import { useSettings, useUpdateSettings } from '../../src/hooks/use-settings';
 import { useSyncStatus } from '../../src/hooks/use-sync';
 import { DeviceDataSection } from './DeviceDataSection';
 import { PasswordChangeSheet } from './PasswordChangeSheet';
+import { countPendingRecords } from './sync-summary';
 import { UserSummary } from './UserSummary';
 
 function AccountSection(): ReactElement {
@@ -89,8 +90,8 @@ function LanguageSection(): ReactElement {
 function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { signOut } = useSessionCommands();
-  const { pendingCount, failedCount } = useSyncStatus();
-  const unsentCount = pendingCount + failedCount;
+  const status = useSyncStatus();
+  const unsentCount = countPendingRecords(status) + status.failedCount;
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirmAction({

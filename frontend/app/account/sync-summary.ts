@@ -18,3 +18,8 @@ export function summariseSyncStatus(status: SyncStatus): keyof typeof SYNC_SUMMA
   if (status.lastFailure) return 'interrupted';
   return status.pendingCount > 0 || status.lastSyncAt === null ? 'pending' : 'synced';
 }
+
+/** Users count orders, photos and sites, whereas sending one order queues several items. */
+export function countPendingRecords(status: SyncStatus): number {
+  return status.pendingOrderCount + status.pendingPhotoCount + status.pendingLocationCount;
+}

@@ -4,6 +4,7 @@ import {
   type Change,
   type ChangeKind,
   type Location,
+  type LocationChange,
   type OrderAggregate,
   type OutboxItem,
   type Rejection,
@@ -112,6 +113,38 @@ export async function countOutboxEntries(sql: SqlSession, filter: OutboxFilter):
     parameters,
   );
   return entryCount;
+}
+
+export interface PendingCounts {
+  /** Queued items. Unsent drafts are not counted. */
+  pendingCount: number;
+  /** The orders with queued items other than photos. */
+  pendingOrderCount: number;
+  pendingPhotoCount: number;
+  pendingLocationCount: number;
+}
+
+export const ZERO_PENDING_COUNTS: PendingCounts = {
+  pendingCount: 0,
+  pendingOrderCount: 0,
+  pendingPhotoCount: 0,
+  pendingLocationCount: 0,
+};
+
+const LOCATION_CHANGE_KINDS: readonly LocationChange['kind'][] = ['createLocation', 'saveRoutes'];
+
+export async function readPendingCounts(sql: SqlSession, userId: string): Promise<PendingCounts> {
+  const [counts = ZERO_PENDING_COUNTS] = await sql.selectJson<PendingCounts>(
+    `SELECT json_object(
+       'pendingCount', count(*),
+       'pendingOrderCount', count(DISTINCT subject_id) FILTER (WHERE NOT is_photo AND NOT is_location),
+       'pendingPhotoCount', count(*) FILTER (WHERE is_photo),
+       'pendingLocationCount', count(DISTINCT subject_id) FILTER (WHERE is_location)) AS data
+     FROM (SELECT subject_id, kind = 'addPhoto' AS is_photo, kind ${IN_LIST} AS is_location
+           FROM outbox WHERE state = 'queued' AND user_id = ?)`,
+    [LOCATION_CHANGE_KINDS, userId],
+  );
+  return counts;
 }
 
 export async function readLastSequence(sql: SqlSession): Promise<number> {

@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { readState } from '../../db/device-state';
-import { countOutboxEntries } from '../../db/outbox';
+import {
+  countOutboxEntries,
+  readPendingCounts,
+  ZERO_PENDING_COUNTS,
+  type PendingCounts,
+} from '../../db/outbox';
 import type { SqlSession } from '../../db/sql-session';
 import type { SyncFailure } from './sync-log';
 
@@ -9,9 +14,7 @@ export interface PullProgress {
   totalCount: number;
 }
 
-interface StoredSyncStatus {
-  /** Queued items. Unsent drafts are not counted. */
-  pendingCount: number;
+interface StoredSyncStatus extends PendingCounts {
   failedCount: number;
   lastSyncAt: string | null;
   hasMasterData: boolean;
@@ -27,7 +30,7 @@ export interface SyncStatus extends StoredSyncStatus {
 }
 
 const EMPTY_STORED_STATUS: StoredSyncStatus = {
-  pendingCount: 0,
+  ...ZERO_PENDING_COUNTS,
   failedCount: 0,
   lastSyncAt: null,
   hasMasterData: false,
@@ -47,7 +50,7 @@ export async function readStoredSyncStatus(sql: SqlSession): Promise<StoredSyncS
   const userId = (await readState(sql, 'session'))?.user.id;
   if (userId === undefined) return EMPTY_STORED_STATUS;
   return {
-    pendingCount: await countOutboxEntries(sql, { userId, states: ['queued'] }),
+    ...(await readPendingCounts(sql, userId)),
     failedCount: await countOutboxEntries(sql, { userId, states: ['failed'] }),
     lastSyncAt: await readState(sql, 'lastSyncAt'),
     hasMasterData: (await readState(sql, 'masterStamp')) !== null,
