@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { deleteJobs } from '@stammweg/backend/src/common/job-repository';
 import { enqueueJobs } from '@stammweg/backend/src/common/jobs';
 import { bundleNotificationsJob } from '@stammweg/backend/src/notifications/notification-service';
 import { startMailCatcher, type MailCatcher } from '@stammweg/dev/mail/mail-catcher';
-import type { User } from '@stammweg/domain';
+import type { TransportTarget, User } from '@stammweg/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import {
   buildHarvestReport,
@@ -153,6 +154,42 @@ describe('order mail', () => {
     await reassignToHaulierB(await scenario.createTransport());
     const mail = (await receiveMail(scenario.users.driverA)).at(-1);
     expect(mail?.text).toMatch(/no longer assigned to you:\n- T-\d+\n/);
+  });
+});
+
+describe('mail after a split', () => {
+  /** Halves the order, and returns its number. Without `target` the parts keep its assignee. */
+  async function splitOrder(orderId: string, target: TransportTarget | null = null) {
+    const { order } = await scenario.pullOrder(orderId);
+    const quantity = order.quantity / 2;
+    const parts = [randomUUID(), randomUUID()].map((id) => ({ id, quantity, deliveryNumber: null, target }));
+    await discardMail();
+    await scenario.applyChanges(scenario.users.dispatcher, { kind: 'splitOrder', orderId, parts });
+    return order.number;
+  }
+
+  test.each([
+    ['forester', () => scenario.createFellingOrder()],
+    ['driverA', () => scenario.createTransport()],
+  ] as const)('tells %s which order the parts come from', async (userName, createOrder) => {
+    const number = await splitOrder(await createOrder());
+    const [mail] = await receiveMail(scenario.users[userName]);
+    expect(mail.text).toContain(`Order was split and no longer applies:\n- ${number}\n`);
+    expect(mail.text.match(/(?<=split from ).*/g)).toEqual([number, number]);
+  });
+
+  test('tells a haulier who keeps no part that the order was split', async () => {
+    await splitOrder(await scenario.createTransport(), EXCHANGE_TARGET);
+    expect(await receiveSubjects()).toMatchObject({ driverA: 'Order was split and no longer applies' });
+  });
+
+  test('does not name the original to a haulier who never had it', async () => {
+    const number = await splitOrder(
+      await scenario.createTransport(),
+      buildHaulierTarget(scenario.hauliers.b),
+    );
+    const [mail] = await receiveMail(scenario.users.driverB);
+    expect(mail.text).not.toContain(number);
   });
 });
 

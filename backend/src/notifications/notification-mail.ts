@@ -2,7 +2,7 @@ import { sumAmountsByUnit, type Language } from '@stammweg/domain';
 import { composeMail } from '../mail/compose-mail';
 import type { MailMessage } from '../mail/mail-service';
 import type { PendingNotification, Recipient } from './notification-repository';
-import type { NotificationKind } from './order-notifications';
+import { isNumberOnlyKind, type NotificationKind } from './order-notifications';
 
 interface LocaleFormats {
   numberFormat: Intl.NumberFormat;
@@ -12,6 +12,7 @@ interface LocaleFormats {
 interface NotificationTexts extends LocaleFormats {
   titles: Record<NotificationKind, string>;
   formatBundleSubject: (orderCount: number) => string;
+  formatSplitOrigin: (parentNumber: string) => string;
   pieces: string;
   footer: string;
 }
@@ -31,6 +32,7 @@ const TEXTS: Record<Language, NotificationTexts> = {
       assigned: 'New freight order, please accept or decline',
       termsChanged: 'Freight order changed, please confirm again',
       withdrawn: 'Order is no longer assigned to you',
+      split: 'Order was split and no longer applies',
       accepted: 'Transport accepted',
       declined: 'Order declined',
       needsHaulier: 'Transport request needs a haulier',
@@ -38,6 +40,7 @@ const TEXTS: Record<Language, NotificationTexts> = {
       cancelled: 'Order cancelled',
     },
     formatBundleSubject: (orderCount) => `News on ${orderCount} orders`,
+    formatSplitOrigin: (parentNumber) => `split from ${parentNumber}`,
     pieces: 'pcs',
     footer: 'Open Stammweg for the details. You can switch these e-mails off in Settings.',
   },
@@ -48,6 +51,7 @@ const TEXTS: Record<Language, NotificationTexts> = {
       assigned: 'Neuer Transportauftrag, bitte annehmen oder ablehnen',
       termsChanged: 'Transportauftrag geändert, bitte erneut bestätigen',
       withdrawn: 'Auftrag ist Ihnen nicht mehr zugewiesen',
+      split: 'Auftrag wurde aufgeteilt und gilt nicht mehr',
       accepted: 'Transport angenommen',
       declined: 'Auftrag abgelehnt',
       needsHaulier: 'Transportanfrage braucht einen Fuhrunternehmer',
@@ -55,6 +59,7 @@ const TEXTS: Record<Language, NotificationTexts> = {
       cancelled: 'Auftrag storniert',
     },
     formatBundleSubject: (orderCount) => `Neues zu ${orderCount} Aufträgen`,
+    formatSplitOrigin: (parentNumber) => `Teil von ${parentNumber}`,
     pieces: 'Stk.',
     footer:
       'Die Einzelheiten finden Sie in Stammweg. Diese E-Mails können Sie in den Einstellungen abschalten.',
@@ -64,10 +69,10 @@ const TEXTS: Record<Language, NotificationTexts> = {
 /** Mail passes through other people's servers, so it holds no notes, descriptions or people's names. */
 function describeOrder(
   notification: PendingNotification,
-  { numberFormat, dateFormat, pieces }: NotificationTexts,
+  { numberFormat, dateFormat, formatSplitOrigin, pieces }: NotificationTexts,
 ): string {
-  const { kind, number, locationName, amounts, plannedStart, plannedEnd } = notification;
-  if (kind === 'withdrawn') return number;
+  const { kind, number, parentNumber, locationName, amounts, plannedStart, plannedEnd } = notification;
+  if (isNumberOnlyKind(kind)) return number;
   const totals = sumAmountsByUnit(amounts).map(
     ({ quantity, unit }) => `${numberFormat.format(quantity)} ${unit === 'pcs' ? pieces : unit}`,
   );
@@ -75,6 +80,7 @@ function describeOrder(
   if (plannedStart && plannedEnd) {
     parts.push(dateFormat.formatRange(new Date(plannedStart), new Date(plannedEnd)));
   }
+  if (parentNumber) parts.push(formatSplitOrigin(parentNumber));
   return parts.join(' · ').replace(/\s+/g, ' ');
 }
 

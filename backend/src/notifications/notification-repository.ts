@@ -9,6 +9,8 @@ export interface PendingNotification extends OrderAudience, Pick<Order, 'planned
   recipient: Recipient;
   kind: NotificationKind;
   number: string;
+  /** The number of the order that this one was split from, if that was assigned to the recipient. */
+  parentNumber: string | null;
   locationName: string;
   /** The piles of the harvest report if there is one, and otherwise the ordered lines. */
   amounts: Amount[];
@@ -54,6 +56,13 @@ function buildAmountsSubquery(tableName: string): string {
     from ${tableName} where order_id = orders.id)`;
 }
 
+/** A forester keeps a split parent, whereas a haulier becomes one of its former assignees. */
+const PARENT_NUMBER_SUBQUERY = `(select parent.number from orders as parent
+  where parent.id = orders.parent_order_id and parent.status <> 'draft' and (
+    parent.forester_id = users.id
+    or parent.former_assignees @> jsonb_build_array(jsonb_build_object('assigneeId', hauliers.id))
+  ))`;
+
 /**
  * Deletes the notifications of `userIds`, and returns each user's newest one of each order. Returns none for a
  * user who is deactivated or has switched mail off.
@@ -76,6 +85,7 @@ export function takeNotifications(
             ) as recipient,
             taken.kind, number, orders.org_id, status, forester_id, haulier_id, shared_with_org_ids,
             planned_start, planned_end, locations.name as location_name,
+            ${PARENT_NUMBER_SUBQUERY} as parent_number,
             coalesce(${buildAmountsSubquery('piles')}, ${buildAmountsSubquery('order_lines')}) as amounts
      from taken
      join orders on orders.id = taken.order_id

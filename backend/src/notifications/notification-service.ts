@@ -11,7 +11,7 @@ import {
   takeNotifications,
   type PendingNotification,
 } from './notification-repository';
-import { listOrderNotifications } from './order-notifications';
+import { isNumberOnlyKind, listOrderNotifications } from './order-notifications';
 
 /** Long enough for the several syncs of one bulk action to end up in one mail. */
 const BUNDLE_DELAY_SECONDS = 10;
@@ -19,9 +19,9 @@ const BUNDLE_DELAY_SECONDS = 10;
 /** A job that release 1.0.0 stored has one `userId`. */
 type BundlePayload = { userIds: string[] } | { userId: string };
 
-/** Access can end during the delay. A withdrawal names only the number, which the recipient has seen. */
+/** Access can end during the delay. */
 function isReadable(notification: PendingNotification): boolean {
-  return notification.kind === 'withdrawn' || canSeeOrder(notification, notification.recipient);
+  return isNumberOnlyKind(notification.kind) || canSeeOrder(notification, notification.recipient);
 }
 
 export const bundleNotificationsJob: JobDefinition<BundlePayload> = {

@@ -12,11 +12,17 @@ export type NotificationKind =
   | 'assigned'
   | 'termsChanged'
   | 'withdrawn'
+  | 'split'
   | 'accepted'
   | 'declined'
   | 'needsHaulier'
   | 'timberReady'
   | 'cancelled';
+
+/** These can go to somebody who has lost the order, so they name only its number, which that user has seen. */
+export function isNumberOnlyKind(kind: NotificationKind): boolean {
+  return kind === 'withdrawn' || kind === 'split';
+}
 
 /** The recipients are the union of the properties that are set. */
 interface Audience {
@@ -81,12 +87,19 @@ function listOwnerNotifications({ before, after }: OrderWrite, events: StatusEve
   return wasReleased ? [{ kind: 'timberReady', userId, dispatcherOrgId }] : [];
 }
 
-/** Decides who is told about a write. A split parent only notifies the haulier who lost it. */
+/** A split parent notifies its assignee of the split. Everything else is told about its parts. */
+function listContainerNotifications(before: Order | undefined): AddressedKind[] {
+  if (!before || before.isContainer || getAssigneeId(before) === null) return [];
+  return [addressAssignee(before, 'split')];
+}
+
+/** Decides who is told about a write. */
 export function listOrderNotifications(write: OrderWrite): OrderNotification[] {
   const { before, after } = write;
   const events = after.events.slice(before?.events.length ?? 0);
   const actorId = events.find((event) => event.userId !== null)?.userId ?? null;
-  return [...listAssigneeNotifications(before?.order, after.order), ...listOwnerNotifications(write, events)]
-    .filter(({ kind }) => !after.order.isContainer || kind === 'withdrawn')
-    .map((notification) => ({ ...notification, orderId: after.order.id, actorId }));
+  const notifications = after.order.isContainer
+    ? listContainerNotifications(before?.order)
+    : [...listAssigneeNotifications(before?.order, after.order), ...listOwnerNotifications(write, events)];
+  return notifications.map((notification) => ({ ...notification, orderId: after.order.id, actorId }));
 }
