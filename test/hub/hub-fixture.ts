@@ -1,8 +1,9 @@
 import type { Transaction } from '@stammweg/backend/src/common/database';
-import type { Environment } from '@stammweg/backend/src/common/settings';
+import { readHubSettings, type Environment } from '@stammweg/backend/src/common/settings';
+import { startHub } from '@stammweg/backend/src/start-hub';
 import type { HubSession } from '@stammweg/dev/sample-data/hub-session';
 import type { ReservationResponse, SyncItemResult } from '@stammweg/domain';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createScenario, type Scenario } from '../support/scenario';
 import { startTestHub, type TestHub } from '../support/test-hub';
 
@@ -46,6 +47,13 @@ export function createHubTest(environment: Environment = {}) {
     driverB: defineSessionFixture('driverB'),
     partner: defineSessionFixture('partner'),
   });
+}
+
+/** Starts another hub on the same database, which the test may stop. */
+export async function startSecondHub({ environment }: TestHub) {
+  const secondHub = await startHub(readHubSettings(environment));
+  onTestFinished(secondHub.stop);
+  return secondHub;
 }
 
 export function listBlockedProcessIds({ database, databaseName }: TestHub): Promise<number[]> {

@@ -1,13 +1,11 @@
-import { readHubSettings } from '@stammweg/backend/src/common/settings';
-import { startHub } from '@stammweg/backend/src/start-hub';
 import type { HubSession } from '@stammweg/dev/sample-data/hub-session';
 import type { ExchangeResponse } from '@stammweg/domain';
-import { describe, expect, onTestFinished } from 'vitest';
+import { describe, expect } from 'vitest';
 import { EXCHANGE_TARGET } from '../support/change-builders';
 import { sendRawRequest } from '../support/raw-http';
 import { buildLocation } from '../support/scenario-data';
 import type { TestHub } from '../support/test-hub';
-import { createHubTest, POLL_OPTIONS } from './hub-fixture';
+import { createHubTest, POLL_OPTIONS, startSecondHub } from './hub-fixture';
 
 const test = createHubTest();
 
@@ -29,12 +27,6 @@ async function openPolls(
   await expect.poll(() => checkCount, POLL_OPTIONS).toBeGreaterThanOrEqual(pollCount);
   context.database.off('query-response', countChecks);
   return { answers: Promise.all(responses) };
-}
-
-async function startSecondHub({ environment }: TestHub) {
-  const secondHub = await startHub(readHubSettings(environment));
-  onTestFinished(secondHub.stop);
-  return secondHub;
 }
 
 describe('a long poll returns', () => {
