@@ -111,6 +111,20 @@ test('a quantity removes its error after saving an incomplete request failed', a
   await expect(error).toBeHidden();
 });
 
+test('an error on a tab is translated after a language switch', async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+  await openTab(page, 'DeliveryNumbers');
+  await getTextField(page, 'Numbers to reserve').fill('51');
+  await pressButton(page, 'Reserve');
+  await getShownText(page, 'Enter at most 50.').waitFor();
+
+  await openTab(page, 'Settings');
+  await page.getByRole('radio', { name: 'Deutsch' }).click();
+  await openTab(page, 'DeliveryNumbers');
+
+  await expect(getShownText(page, 'Geben Sie höchstens 50 ein.')).toBeVisible();
+});
+
 test('a submission scrolls to the topmost error, also after lines were added', async ({
   scenario,
   openApp,

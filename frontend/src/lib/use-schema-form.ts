@@ -1,4 +1,5 @@
 import { toNestErrors } from '@hookform/resolvers';
+import { useEffect, useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -8,6 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { useLanguage } from '../i18n';
 import { describeIssue } from './form-validation';
 
 /** Replaces `zodResolver`, whose error map cannot override the English messages in the domain's schemas. */
@@ -27,15 +29,31 @@ function createResolver<Input extends FieldValues, Output>(
   };
 }
 
+/** Errors hold translated text, so a form that stays mounted, as on a tab, is validated in each new language. */
+function useErrorTranslation<Input extends FieldValues, Output>({
+  formState,
+  trigger,
+}: UseFormReturn<Input, unknown, Output>): void {
+  const language = useLanguage();
+  const errorLanguage = useRef(language);
+  const { isSubmitted } = formState;
+  useEffect(() => {
+    if (isSubmitted && errorLanguage.current !== language) void trigger();
+    errorLanguage.current = language;
+  }, [language, isSubmitted, trigger]);
+}
+
 /** A react-hook-form form that validates with `schema` and reports errors in the user's language. */
 export function useSchemaForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
-  return useForm<Input, unknown, Output>({
+  const form = useForm<Input, unknown, Output>({
     resolver: createResolver(schema),
     defaultValues,
     // The library focuses the error that was registered first. `useInputController` focuses the topmost.
     shouldFocusError: false,
   });
+  useErrorTranslation(form);
+  return form;
 }
