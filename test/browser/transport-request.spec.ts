@@ -146,6 +146,21 @@ test('split lines go to their own recipients, and the preview shows only the pos
     ]);
 });
 
+test("a tablet's preview of a split follows the parts' quantities", async ({ scenario, openApp }) => {
+  await createReadyPile(scenario);
+  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+  await startPileRequest(page);
+  await page.getByRole('switch', { name: 'Split the quantity' }).click();
+  await continueToRecipient(page, 'Freight exchange');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await getTextField(page, 'Part 1').fill('70');
+  await getTextField(page, 'Part 2').fill('30');
+
+  await expect(page.getByTestId('posting-preview')).toHaveText([/70 fm/, /30 fm/]);
+});
+
 test('a request from nothing is saved as a draft and sent later', async ({ scenario, openApp }) => {
   const page = await openApp(scenario.users.client);
   await openTab(page, 'Timber');
