@@ -206,3 +206,24 @@ test('select all posts every incomplete draft, also beyond the loaded page (phon
   };
   await expect.poll(() => pullTransports(scenario)).toMatchObject(Array(18).fill(expectedOrder));
 });
+
+test('bulk assigning to the same haulier renews only an ended window (tablet landscape)', async ({
+  scenario,
+  openApp,
+}) => {
+  const overdueId = await scenario.createAcceptedTransport(PAST_WINDOW);
+  await scenario.createAcceptedTransport();
+  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+  await openTab(page, 'Dispatch');
+  await getSelectAll(page, 'Under way').click();
+  await pressButton(page, 'Assign');
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await page.getByRole('radio', { name: scenario.hauliers.a.name }).click();
+  await expect(getShownText(page, '1 accepted order must be confirmed again')).toBeVisible();
+
+  await pressButton(page, 'Assign 1 order');
+
+  await expect
+    .poll(async () => (await scenario.pullOrder(overdueId)).order)
+    .toMatchObject({ haulierId: scenario.hauliers.a.id, plannedEnd: getDateInDays(1) });
+});

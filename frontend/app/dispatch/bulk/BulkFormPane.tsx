@@ -29,6 +29,7 @@ import { createBulkSchema, type BulkFormValues } from './bulk-form';
 import {
   isActionApplicable,
   isDispatchAction,
+  isItemUnchanged,
   lacksDestination,
   lacksWindow,
   type BulkAction,
@@ -81,8 +82,8 @@ export function BulkFormPane({ action, items, onSubmitted, onClose }: BulkFormPa
   const today = useToday();
   const submitItems = useBulkSubmission();
 
-  const affectedItems = items.filter((item) => isActionApplicable(action, item, user));
-  const dispatchedItems = isDispatchAction(action) ? affectedItems : [];
+  const applicableItems = items.filter((item) => isActionApplicable(action, item, user));
+  const dispatchedItems = isDispatchAction(action) ? applicableItems : [];
   const itemsWithoutDestination = dispatchedItems.filter(lacksDestination);
   const undatedCount = dispatchedItems.filter((item) => lacksWindow(item, today)).length;
 
@@ -96,6 +97,10 @@ export function BulkFormPane({ action, items, onSubmitted, onClose }: BulkFormPa
   const { field: targetField, fieldState: targetState } = useController({ control, name: 'target' });
   const [plannedStart, plannedEnd] = useWatch({ control, name: ['plannedStart', 'plannedEnd'] });
   const window = { plannedStart, plannedEnd };
+  const { recipient } = targetField.value;
+  const affectedItems = applicableItems.filter(
+    (item) => !isItemUnchanged(item, { action, window, recipient }, today),
+  );
 
   function selectWindow(preset: PlannedWindow): void {
     setValue('plannedStart', preset.plannedStart);
@@ -128,8 +133,9 @@ export function BulkFormPane({ action, items, onSubmitted, onClose }: BulkFormPa
       <BulkWarnings
         action={action}
         items={affectedItems}
-        skippedCount={items.length - affectedItems.length}
-        recipient={targetField.value.recipient}
+        skippedCount={items.length - applicableItems.length}
+        unchangedCount={applicableItems.length - affectedItems.length}
+        recipient={recipient}
         window={window}
       />
       {action === 'assign' && (

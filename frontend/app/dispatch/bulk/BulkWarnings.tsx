@@ -7,9 +7,10 @@ import { isDispatchAction, isAssignedToHaulier, type BulkAction } from './bulk-p
 
 interface BulkWarningsProps {
   action: BulkAction;
-  /** The items that `action` applies to. */
+  /** The items that `action` changes. */
   items: readonly BoardItem[];
   skippedCount: number;
+  unchangedCount: number;
   recipient: string | null;
   window: PlannedWindow;
 }
@@ -19,15 +20,20 @@ export function BulkWarnings({
   action,
   items,
   skippedCount,
+  unchangedCount,
   recipient,
   window,
 }: BulkWarningsProps): ReactElement | null {
   const { t } = useTranslation();
-  const orders = listItemOrders(items.filter((item) => !isAssignedToHaulier(item, recipient)));
-  const dispatchedOrders = isDispatchAction(action) ? orders : [];
-  const rescheduledOrders = action === 'reschedule' ? orders : [];
+  const orders = listItemOrders(items);
+  const recipientOrders = listItemOrders(items.filter((item) => isAssignedToHaulier(item, recipient)));
+  const otherOrders = listItemOrders(items.filter((item) => !isAssignedToHaulier(item, recipient)));
+  const dispatchedOrders = isDispatchAction(action) ? otherOrders : [];
+  // Assigning an order to its own haulier only replaces its ended window.
+  const rescheduledOrders = action === 'reschedule' ? orders : recipientOrders;
   const warnings = [
     { name: 'skipped', count: skippedCount },
+    { name: 'unchanged', count: unchangedCount },
     {
       name: 'hauliersLoseOrders',
       count: dispatchedOrders.filter(({ haulierId }) => haulierId !== null).length,

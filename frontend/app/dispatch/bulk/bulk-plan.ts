@@ -57,7 +57,18 @@ export function isAssignedToHaulier(item: BoardItem, haulierId: string | null): 
   return item.queue !== 'readyTimber' && haulierId !== null && item.order.haulierId === haulierId;
 }
 
-/** Returns no change if `item` already meets `terms`. A dispatched request keeps its own destination and window. */
+/** Tells whether `action` would change nothing on `item`. `recipient` is the form's chosen haulier. */
+export function isItemUnchanged(
+  item: BoardItem,
+  { action, window, recipient }: Pick<BulkTerms, 'action' | 'window'> & { recipient: string | null },
+  today: string,
+): boolean {
+  if (item.queue === 'readyTimber') return false;
+  if (action === 'reschedule') return buildColumnChanges(item.order, window).length === 0;
+  return action === 'assign' && isAssignedToHaulier(item, recipient) && !lacksWindow(item, today);
+}
+
+/** Returns no change if `item` already meets `terms`. A dispatched request keeps its destination and an open window. */
 export function buildItemChanges(
   item: BoardItem,
   orderId: string,
@@ -72,11 +83,12 @@ export function buildItemChanges(
   }
   if (action === 'close') return [{ kind: 'closeOrder', orderId }];
   if (!target) return buildColumnChanges(item.order, window);
-  if (target.type === 'haulier' && isAssignedToHaulier(item, target.haulierId)) return [];
 
   const missingFields = {
     ...(lacksWindow(item, today) && window),
     ...(lacksDestination(item) && { destinationId }),
   };
-  return [...buildColumnChanges(item.order, missingFields), { kind: 'dispatchTransport', orderId, target }];
+  const amendments = buildColumnChanges(item.order, missingFields);
+  const keepsHaulier = target.type === 'haulier' && isAssignedToHaulier(item, target.haulierId);
+  return keepsHaulier ? amendments : [...amendments, { kind: 'dispatchTransport', orderId, target }];
 }

@@ -76,6 +76,9 @@ export const dispatch: typeof english = {
       skipped_one: '{{count}} ausgewählter Eintrag wird ausgelassen, weil sein Status das nicht zulässt.',
       skipped_other:
         '{{count, number}} ausgewählte Einträge werden ausgelassen, weil ihr Status das nicht zulässt.',
+      unchanged_one: '{{count}} ausgewählter Auftrag wird ausgelassen, weil sich nichts ändern würde.',
+      unchanged_other:
+        '{{count, number}} ausgewählte Aufträge werden ausgelassen, weil sich nichts ändern würde.',
       hauliersLoseOrders_one: '{{count}} Auftrag wird dem bisherigen Fuhrunternehmer entzogen.',
       hauliersLoseOrders_other: '{{count, number}} Aufträge werden den bisherigen Fuhrunternehmern entzogen.',
       leaveExchange_one: '{{count}} Anfrage wird aus der Börse genommen.',

@@ -73,6 +73,8 @@ export const dispatch = {
       skipped_one: '{{count}} selected card is left out, because this is not possible in its state.',
       skipped_other:
         '{{count, number}} selected cards are left out, because this is not possible in their state.',
+      unchanged_one: '{{count}} selected order is left out, because nothing would change.',
+      unchanged_other: '{{count, number}} selected orders are left out, because nothing would change.',
       hauliersLoseOrders_one: '{{count}} order is taken away from its present haulier.',
       hauliersLoseOrders_other: '{{count, number}} orders are taken away from their present hauliers.',
       leaveExchange_one: '{{count}} request leaves the exchange.',
