@@ -37,6 +37,11 @@ describe('daily volumes', () => {
     expect(listDailyQuantities(buildOrder(plannedStart, plannedEnd))).toEqual(expected);
   });
 
+  test('count a delivered transport with its hauled quantity', () => {
+    const order = buildOrder(WEEK_START, WEEK_START, { status: 'delivered', hauledQuantity: 25 });
+    expect(listDailyQuantities(order)[0]).toBe(25);
+  });
+
   test('keep units apart', () => {
     const orders = (['rm', 'fm', 'fm'] as const).map((unit) => buildOrder(WEEK_START, WEEK_START, { unit }));
     expect(buildPlannedDays(orders, WEEK_START)[0].volumes).toEqual([
@@ -53,6 +58,22 @@ describe('the week grid', () => {
     const following = buildOrder('2027-03-24', '2027-03-25');
     const [lane] = buildLanes([following, overlapping, first], [{ id: null, name: '', isSelectable: true }]);
     expect(lane.rows).toEqual([[first, following], [overlapping]]);
+  });
+
+  test.each([
+    ['transport', 'inTransit', 60],
+    ['transport', 'delivered', 25.5],
+    ['transport', 'closed', 25.5],
+    ['felling', 'closed', 60],
+  ] as const)('totals a %s order that is %s as %d fm', (type, status, quantity) => {
+    const order = buildOrder(WEEK_START, WEEK_START, {
+      type,
+      status,
+      foresterId: null,
+      hauledQuantity: 25.5,
+    });
+    const [lane] = buildLanes([order], [{ id: null, name: '', isSelectable: true }]);
+    expect(lane.totals).toEqual([{ quantity, unit: 'fm' }]);
   });
 
   test('clips a window to the week', () => {

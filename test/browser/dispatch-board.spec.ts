@@ -1,5 +1,13 @@
 import type { Page } from '@playwright/test';
-import { buildPile, buildTransportDraft, EXCHANGE_TARGET, getDateInDays } from '../support/change-builders';
+import {
+  buildDeliveredLoad,
+  buildHaulierTarget,
+  buildNote,
+  buildPile,
+  buildTransportDraft,
+  EXCHANGE_TARGET,
+  getDateInDays,
+} from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
 import { openTab, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
 import { getShownByTestId, getShownText, pickOption, pressButton } from './support/controls';
@@ -27,6 +35,21 @@ function buildPiles(pileCount: number) {
 async function pullTransports(scenario: Scenario) {
   const aggregates = await listHubOrders(scenario);
   return aggregates.map(({ order }) => order).filter(({ type }) => type === 'transport');
+}
+
+/** Creates a transport of 100 fm that haulier B delivered with 55.5 fm, flagged for a late note of haulier A. */
+async function createFlaggedShortDelivery(scenario: Scenario) {
+  const { dispatcher, driverA, driverB } = scenario.users;
+  const { order } = await scenario.pullOrder(await scenario.createAcceptedTransport());
+  const orderId = order.id;
+  const target = buildHaulierTarget(scenario.hauliers.b);
+  await scenario.applyChanges(dispatcher, { kind: 'dispatchTransport', orderId, target });
+  await scenario.applyChanges(driverA, buildNote(orderId));
+  await scenario.applyChanges(
+    driverB,
+    { kind: 'acceptAssignment', orderId },
+    ...buildDeliveredLoad(order, { quantity: 55.5, isLast: true }),
+  );
 }
 
 test('the board shows all six queues with their totals (tablet landscape)', async ({ scenario, openApp }) => {
@@ -226,4 +249,29 @@ test('bulk assigning to the same haulier renews only an ended window (tablet lan
   await expect
     .poll(async () => (await scenario.pullOrder(overdueId)).order)
     .toMatchObject({ haulierId: scenario.hauliers.a.id, plannedEnd: getDateInDays(1) });
+});
+
+test('the Delivered queue totals the hauled quantity (tablet landscape)', async ({ scenario, openApp }) => {
+  await createFlaggedShortDelivery(scenario);
+  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+
+  await openTab(page, 'Dispatch');
+
+  await expect(page.getByTestId('queue-header-delivered')).toContainText('55.5 fm');
+});
+
+test('bulk closing warns of a shortfall and of late work to review (tablet landscape)', async ({
+  scenario,
+  openApp,
+}) => {
+  await createFlaggedShortDelivery(scenario);
+  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+  await openTab(page, 'Dispatch');
+  await getSelectAll(page, 'Delivered').click();
+
+  await pressButton(page, 'Close orders');
+
+  await expect(getShownText(page, /less than was ordered.*still to review/s)).toBeVisible();
+  await expect(page.getByTestId('bulk-item')).toContainText('55.5 fm');
+  await expect(page.getByTestId('bulk-item')).toContainText(/Less than the 100 fm ordered.*To review/);
 });

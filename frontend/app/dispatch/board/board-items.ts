@@ -1,6 +1,7 @@
 import type { Amount } from '@stammweg/domain';
 import type { OrderListRow } from '../../../src/db/order-list';
 import type { ReadyPile } from '../../../src/db/pile-rows';
+import { getTransportAmount } from '../totals';
 import { ORDER_QUEUE_NAMES, QUEUE_STATUSES, type OrderQueueName } from './queues';
 
 interface ItemSummary extends Amount {
@@ -45,7 +46,8 @@ export function toPileItem(readyPile: ReadyPile): PileItem {
 /** Leaves out the orders whose status belongs to no queue. */
 export function toTransportItems(orders: readonly OrderListRow[]): BoardItem[] {
   return orders.flatMap((order) => {
-    const { id, locationName, articleCode, articleName, quantity, unit } = order;
+    const { id, locationName, articleCode, articleName } = order;
+    const { quantity, unit } = getTransportAmount(order);
     const queue = ORDER_QUEUE_NAMES.find((name) => QUEUE_STATUSES[name].includes(order.status));
     return queue ? [{ queue, order, id, locationName, articleCode, articleName, quantity, unit }] : [];
   });

@@ -5,7 +5,7 @@ import type { OrderTotal } from '../../../src/db/order-counts';
 import { useOrderList } from '../../../src/hooks/use-order-list';
 import { useLoadOrderRows, useOrderTotals, useReadyTimber } from '../../../src/hooks/use-orders';
 import { getRoadsideAge } from '../../transport/timber/roadside-age';
-import { calculateTotals } from '../totals';
+import { calculateTotals, getTransportAmount } from '../totals';
 import { toPileItem, toTransportItems, type BoardItem } from './board-items';
 import {
   buildQueueFilter,
@@ -94,7 +94,7 @@ function useTransportQueue(name: OrderQueueName, { search, isOverdueOnly, today 
     items,
     itemCount: sumOrderCounts(totals),
     overdueCount: sumOrderCounts(overdueTotals),
-    totals: calculateTotals(totals),
+    totals: calculateTotals(totals.map(getTransportAmount)),
     isLoading,
     isError,
     refetch,

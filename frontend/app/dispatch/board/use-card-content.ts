@@ -14,7 +14,7 @@ interface CardContent {
   reference: string | null;
   haulierName?: string | null;
   destinationName?: string | null;
-  /** The window, or the hauled quantity once there is one. */
+  /** The window, then the hauled quantity once there is one, then the ordered quantity once delivered. */
   progressText?: string;
   labels: CardLabel[];
   /** Shown as tinted bands, so that they stand out in a long queue. */
@@ -39,7 +39,9 @@ export function useCardContent(item: BoardItem, today: string): CardContent {
     };
   }
 
-  function describeProgress({ hauledQuantity, unit, plannedStart, plannedEnd }: OrderListRow): string {
+  function describeProgress(order: OrderListRow): string {
+    const { status, hauledQuantity, unit, plannedStart, plannedEnd } = order;
+    if (status === 'delivered') return t('dispatch.board.ordered', { amount: formatAmount(order) });
     if (hauledQuantity > 0)
       return t('dispatch.board.hauled', { amount: formatAmount({ quantity: hauledQuantity, unit }) });
     const hasWindowBegun = plannedStart !== null && plannedEnd !== null && plannedStart <= today;

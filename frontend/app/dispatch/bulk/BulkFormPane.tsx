@@ -38,6 +38,7 @@ import {
 import { BULK_ACTION_ICONS } from './BulkActionBar';
 import { BulkItemRow } from './BulkItemRow';
 import { BulkWarnings } from './BulkWarnings';
+import { ClosingLabels } from './ClosingLabels';
 import { DestinationFields } from './DestinationFields';
 import { useBulkSubmission } from './use-bulk-submission';
 
@@ -63,7 +64,9 @@ function AffectedItemsSection({ items }: { items: readonly BoardItem[] }): React
     <Section title={t('dispatch.bulk.affectedItems')}>
       <RowGroup>
         {items.slice(0, MAX_LISTED_ITEM_COUNT).map((item) => (
-          <BulkItemRow key={item.id} item={item} />
+          <BulkItemRow key={item.id} item={item}>
+            {item.queue === 'delivered' && <ClosingLabels order={item.order} />}
+          </BulkItemRow>
         ))}
       </RowGroup>
       {unlistedCount > 0 && (

@@ -2,6 +2,7 @@ import { getMoveConsequence, type PlannedWindow } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../src/components';
+import { hasShortfall } from '../attention';
 import { listItemOrders, type BoardItem } from '../board/board-items';
 import { isDispatchAction, isAssignedToHaulier, type BulkAction } from './bulk-plan';
 
@@ -15,7 +16,7 @@ interface BulkWarningsProps {
   window: PlannedWindow;
 }
 
-/** Warns of the items that `action` skips, and of its effects on the current hauliers. */
+/** Warns of the items that `action` skips, of its effects on the current hauliers, and of what closing leaves open. */
 export function BulkWarnings({
   action,
   items,
@@ -31,6 +32,7 @@ export function BulkWarnings({
   const dispatchedOrders = isDispatchAction(action) ? otherOrders : [];
   // Assigning an order to its own haulier only replaces its ended window.
   const rescheduledOrders = action === 'reschedule' ? orders : recipientOrders;
+  const closedOrders = action === 'close' ? orders : [];
   const warnings = [
     { name: 'skipped', count: skippedCount },
     { name: 'unchanged', count: unchangedCount },
@@ -45,6 +47,8 @@ export function BulkWarnings({
         getMoveConsequence(order, { ...window, assigneeId: order.haulierId }),
       ).length,
     },
+    { name: 'shortfall', count: closedOrders.filter(hasShortfall).length },
+    { name: 'needReview', count: closedOrders.filter(({ needsReview }) => needsReview).length },
   ] as const;
   const messages = warnings
     .filter(({ count }) => count > 0)

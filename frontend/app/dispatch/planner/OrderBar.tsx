@@ -15,6 +15,7 @@ import { AppText, Icon, TouchTarget } from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import { ATTENTION_APPEARANCE, listAttentionReasons } from '../attention';
+import { getOrderAmount } from '../totals';
 import { createDragGesture, type DragController } from './drag-gesture';
 import type { DatedOrder } from './week-plan';
 
@@ -45,7 +46,7 @@ export const OrderBar = memo(function OrderBar({
   const { icon, tone } = reason ? ATTENTION_APPEARANCE[reason] : STATUS_APPEARANCE[order.status];
   const { background, foreground } = usePalette().tones[tone];
   const facts = [
-    formatAmount(order),
+    formatAmount(getOrderAmount(order)),
     t(reason ? `dispatch.attention.${reason}` : `common.status.${order.status}`),
     formatWindow(order.plannedStart, order.plannedEnd),
     order.articleName,

@@ -19,6 +19,7 @@ import {
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import { ATTENTION_APPEARANCE, listAttentionReasons } from '../attention';
+import { getOrderAmount } from '../totals';
 import type { WeekPlan } from './use-week-plan';
 import type { DatedOrder, PlannedDay } from './week-plan';
 
@@ -90,7 +91,10 @@ function AgendaOrderCard({
         <VStack gap="none">
           <AppText variant="strong">{order.locationName}</AppText>
           <AppText variant="caption">
-            {joinMetaParts([formatAmount(order), formatWindow(order.plannedStart, order.plannedEnd)])}
+            {joinMetaParts([
+              formatAmount(getOrderAmount(order)),
+              formatWindow(order.plannedStart, order.plannedEnd),
+            ])}
           </AppText>
           <AppText variant="caption">{assignee?.name}</AppText>
         </VStack>

@@ -7,7 +7,7 @@ import { getISODay } from 'date-fns/getISODay';
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import type { OrderListRow } from '../../../src/db/order-list';
-import { calculateTotals } from '../totals';
+import { calculateTotals, getOrderAmount } from '../totals';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -73,7 +73,9 @@ export function getDaySpan({ plannedStart, plannedEnd }: PlannedWindow, weekStar
 }
 
 /** Spreads the quantity evenly over the window's working days, or over the weekend if it has none. */
-function calculateDailyQuantity({ plannedStart, plannedEnd, quantity }: DatedOrder, date: string): number {
+function calculateDailyQuantity(order: DatedOrder, date: string): number {
+  const { plannedStart, plannedEnd } = order;
+  const { quantity } = getOrderAmount(order);
   const workingDayCount = differenceInBusinessDays(addDays(parseISO(plannedEnd), 1), parseISO(plannedStart));
   if (workingDayCount === 0) return quantity / (countDaysBetween(plannedStart, plannedEnd) + 1);
   return isWeekendDate(date) ? 0 : quantity / workingDayCount;
@@ -115,7 +117,7 @@ export function buildLanes(orders: readonly DatedOrder[], assignees: readonly As
     return {
       assignee,
       orderCount: laneOrders.length,
-      totals: calculateTotals(laneOrders),
+      totals: calculateTotals(laneOrders.map(getOrderAmount)),
       rows: packRows(laneOrders),
     };
   });
