@@ -13,6 +13,7 @@ import {
   startDevice,
   startOfflineDevice,
 } from '../device/device-fixture';
+import { buildPile } from '../support/change-builders';
 import type { TestDevice } from '../support/test-device';
 import { editSample, loadSample, readText } from './sample-files';
 
@@ -36,7 +37,7 @@ const REVISED_REPORT = reviseSample('harvest-report', ({ wood_data }) => {
 });
 
 async function planImport(device: TestDevice, fileText: string) {
-  return device.services.queries.loadImportPlan(readText(fileText));
+  return device.services.queries.loadImportPlan(readText(fileText), 'en');
 }
 
 /** Imports as the screen does, and returns the outcome for each order. */
@@ -146,7 +147,7 @@ describe('a freight order', () => {
         plannedStart: '2026-11-24',
         plannedEnd: '2026-12-04',
         destinationId: scenario.locations.mill.id,
-        serviceDescription: expect.stringContaining('0047110'),
+        serviceDescription: expect.stringContaining('Delivery number 0047110'),
       },
     ]);
   });
@@ -220,6 +221,68 @@ describe('a freight order', () => {
       transfer_inf.delivery_no_range = [{ delivery_no: '0047111' }];
     });
     expect(await listOrders(await startDeviceWithImports(FREIGHT_ORDER, secondOrder))).toHaveLength(2);
+  });
+});
+
+describe('a freight order for a known pile', () => {
+  async function listSourcePileIds(device: TestDevice) {
+    const transports = await device.services.queries.listOrderRows({ type: 'transport' });
+    return transports.map(({ sourcePileId }) => sourcePileId);
+  }
+
+  async function getFirstPileBalance(device: TestDevice) {
+    const [{ balance }] = await device.services.queries.listReadyPiles({ includeExhausted: true });
+    return balance;
+  }
+
+  test('counts as requested on that pile', async () => {
+    const device = await startDeviceWithImports(REPORT, FREIGHT_ORDER);
+    expect(await getFirstPileBalance(device)).toMatchObject({ requested: 62.4, remaining: 0 });
+  });
+
+  test('reaches the hub with its link', async () => {
+    const device = await startDeviceWithImports(REPORT, FREIGHT_ORDER);
+    const [{ id: orderId }] = await device.services.queries.listOrderRows({ type: 'transport' });
+    await device.submitChanges(buildDispatch(orderId));
+    await device.goOnline();
+    expect((await scenario.pullOrder(orderId)).order.sourcePileId).toEqual(expect.any(String));
+  });
+
+  test('gives timber back to the pile when a revision lowers the quantity', async () => {
+    const device = await startDeviceWithImports(REPORT, FREIGHT_ORDER, AMENDED_FREIGHT_ORDER);
+    expect(await getFirstPileBalance(device)).toMatchObject({ requested: 48, remaining: 14.4 });
+  });
+
+  test('takes no revision that names another site', async () => {
+    const device = await startDeviceWithImports(REPORT, FREIGHT_ORDER);
+    expect(await importFile(device, AMENDED_FREIGHT_ORDER.replaceAll('49.04', '48.04'))).toEqual(['locked']);
+  });
+
+  test('is not linked if two piles match', async () => {
+    await scenario.createHarvestedOrder();
+    expect(await listSourcePileIds(await startDeviceWithImports(REPORT, FREIGHT_ORDER))).toEqual([null]);
+  });
+
+  test('is not linked to a pile at another site', async () => {
+    const device = await startDeviceWithImports(REPORT.replaceAll('49.04', '48.04'), FREIGHT_ORDER);
+    expect(await listSourcePileIds(device)).toEqual([null]);
+  });
+
+  test('is not linked to a pile of another article', async () => {
+    await scenario.createHarvestedOrder({ lines: [buildPile({ articleCode: 'BU-IS', unit: 'rm' })] });
+    expect(await listSourcePileIds(await startDeviceWithImports(FREIGHT_ORDER))).toEqual([null]);
+  });
+
+  test('is not linked to a pile that was written off', async () => {
+    const { orderId, pile } = await scenario.createHarvestedOrder();
+    await scenario.applyChanges(scenario.users.dispatcher, {
+      kind: 'writeOffPile',
+      orderId,
+      pileId: pile.id,
+      quantity: pile.quantity,
+      note: 'Sold',
+    });
+    expect(await listSourcePileIds(await startDeviceWithImports(FREIGHT_ORDER))).toEqual([null]);
   });
 });
 

@@ -85,6 +85,18 @@ export async function listReadyPiles(sql: SqlSession, filter: PileFilter): Promi
   return rows.map(({ data, ...columns }) => ({ ...(JSON.parse(data) as ReleasedPile), ...columns }));
 }
 
+/** Returns the piles with one of `numbers` that still hold timber, whether or not it has been requested. */
+export async function listRoadsidePiles(
+  sql: SqlSession,
+  numbers: readonly string[],
+): Promise<ReleasedPile[]> {
+  const piles = await sql.selectJson<ReleasedPile>(
+    `SELECT data FROM pile_rows WHERE data ->> '$.pile.number' ${IN_LIST}`,
+    [numbers],
+  );
+  return piles.filter(({ balance }) => balance.remaining > 0 || balance.requested > 0);
+}
+
 export interface PileTotal {
   unit: Unit;
   pileCount: number;

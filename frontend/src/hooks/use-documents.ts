@@ -1,3 +1,4 @@
+import type { Language } from '@stammweg/domain';
 import type { DocumentContent, DocumentDraft, EldatFile, ImportPlan } from '@stammweg/domain/eldat';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { DocumentRecipient, OrderDocument } from '../services/document-queries';
@@ -36,7 +37,9 @@ export function useDocumentRecipients(
   );
 }
 
-export function useImportPlan(file: EldatFile): UseQueryResult<ImportPlan> {
+export function useImportPlan(file: EldatFile, language: Language): UseQueryResult<ImportPlan> {
   const { queries } = useServices();
-  return useDatabaseQuery(TOPICS, ['importPlan', file], () => queries.loadImportPlan(file));
+  return useDatabaseQuery(TOPICS, ['importPlan', file, language], () =>
+    queries.loadImportPlan(file, language),
+  );
 }

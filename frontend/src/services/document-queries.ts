@@ -1,4 +1,10 @@
-import { findActionRule, type DocumentTransmission, type Order, type User } from '@stammweg/domain';
+import {
+  findActionRule,
+  type DocumentTransmission,
+  type Language,
+  type Order,
+  type User,
+} from '@stammweg/domain';
 import {
   buildDraftContent,
   getImportProcessId,
@@ -18,6 +24,7 @@ import { readState, requireUser } from '../db/device-state';
 import { findRecord, listAllRecords, listRecordsById, listSelectableRecords } from '../db/master-records';
 import { listVisibleOrders } from '../db/order-aggregates';
 import { findOrderRow, listOrderRows } from '../db/order-list';
+import { listRoadsidePiles } from '../db/pile-rows';
 import type { SqlSession } from '../db/sql-session';
 
 export interface ReadableRevision extends OrderDocumentRevision {
@@ -119,13 +126,20 @@ export async function listDocumentRecipients(
     .map(({ id, name, contactEmail }) => ({ orgId: id, name, email: contactEmail }));
 }
 
-export async function loadImportPlan(sql: SqlSession, file: EldatFile): Promise<ImportPlan> {
+export async function loadImportPlan(
+  sql: SqlSession,
+  file: EldatFile,
+  language: Language,
+): Promise<ImportPlan> {
   const rows = await listOrderRows(sql, {
     scope: 'ownOrganisation',
     importProcessId: getImportProcessId(file),
   });
+  const pileNumbers = file.content.items.flatMap(({ pileNumber }) => pileNumber ?? []);
   return planImport(file, {
     actor: await requireUser(sql),
+    language,
+    roadsidePiles: await listRoadsidePiles(sql, pileNumbers),
     locations: await listSelectableRecords(sql, 'location'),
     articles: await listSelectableRecords(sql, 'article'),
     organisations: await listAllRecords(sql, 'organisation'),

@@ -1,5 +1,5 @@
 import type { Change, ChangeOfKind, OrderChange } from '../../changes/change';
-import type { OrderFields, PileInput } from '../../changes/inputs';
+import type { OrderFields, PileInput, TransportSource } from '../../changes/inputs';
 import { roundQuantity, sumQuantities } from '../../lib/quantity';
 import { LIMITS } from '../../model/limits';
 import type { ImportReference } from '../../model/order';
@@ -9,6 +9,7 @@ import type { DocumentItem, DocumentRoute } from '../content';
 import { deriveUuid } from '../derived-id';
 import { groupBy } from '../group-by';
 import { describeCertificate } from '../readable/describe-document';
+import { DOCUMENT_LABELS } from '../readable/labels';
 import { shortenText } from '../remarks';
 import { getArticleMatchKey, type ImportPlan, type PlaceMatch, type PlannedUnit } from './plan-import';
 
@@ -37,13 +38,25 @@ function buildReference({ reference, siteKey, destinationKey }: PlannedUnit): Im
   return { ...reference, placeKeys: destinationKey ? [siteKey, destinationKey] : [siteKey] };
 }
 
+/** A lot number that only repeats the order number is left out. */
+function listLabelledNumbers({ file: { content }, language }: ImportPlan, { items }: PlannedUnit): string[] {
+  const { orderNumber, deliveryNumber } = content;
+  const { lotNumber } = items[0];
+  const numbers = [
+    { label: DOCUMENT_LABELS.orderNumber, value: orderNumber },
+    { label: DOCUMENT_LABELS.lot, value: lotNumber === orderNumber ? null : lotNumber },
+    { label: DOCUMENT_LABELS.deliveryNumber, value: deliveryNumber },
+  ];
+  return numbers.filter(({ value }) => value).map(({ label, value }) => `${label[language]} ${value}`);
+}
+
 /** The sender's own numbers go into the text, because our order and delivery numbers come from the hub. */
-function buildDescription({ file: { content } }: ImportPlan, { items }: PlannedUnit): string {
-  const numbers = new Set([content.orderNumber, items[0].lotNumber, content.deliveryNumber]);
-  const origin = [content.client.name, ...numbers].filter(Boolean).join(' · ');
+function buildDescription(plan: ImportPlan, unit: PlannedUnit): string {
+  const { content } = plan.file;
+  const origin = [content.client.name, ...listLabelledNumbers(plan, unit)].filter(Boolean).join(' · ');
   const contact = content.contact && `${content.contact.name} ${content.contact.phone}`.trim();
   const certificate = content.certificate && describeCertificate(content.certificate);
-  const pileRemarks = items.map(
+  const pileRemarks = unit.items.map(
     ({ pileNumber, remark }) => remark && [pileNumber, remark].filter(Boolean).join(': '),
   );
   const lines = new Set([origin, content.remark, contact, certificate, ...pileRemarks].filter(Boolean));
@@ -126,6 +139,23 @@ function buildTransportFields(plan: ImportPlan, unit: PlannedUnit, choices: Impo
   };
 }
 
+/** Returns the link to the pile with the unit's site, pile number, article and unit, if exactly one has them. */
+function findPileSource(
+  plan: ImportPlan,
+  { siteKey, items: [item] }: PlannedUnit,
+  choices: ImportChoices,
+): TransportSource | null {
+  const [match, ...otherMatches] = plan.roadsidePiles.filter(
+    ({ pile, locationId }) =>
+      locationId === getChoice(choices, siteKey) &&
+      pile.number === item.pileNumber &&
+      pile.articleCode === getChoice(choices, getArticleMatchKey(item)) &&
+      pile.unit === item.unit,
+  );
+  if (!match || otherMatches.length > 0) return null;
+  return { type: 'order', orderId: match.orderId, pileId: match.pile.id };
+}
+
 function buildTransportChange(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices): OrderChange {
   const {
     orderId,
@@ -136,7 +166,7 @@ function buildTransportChange(plan: ImportPlan, unit: PlannedUnit, choices: Impo
   const importReference = buildReference(unit);
   const externalPile = { number: item.pileNumber ?? '#1', ...findPosition(item, plan, unit, choices) };
   if (!existing) {
-    const source = { type: 'externalPile' as const, ...externalPile };
+    const source = findPileSource(plan, unit, choices) ?? { type: 'externalPile' as const, ...externalPile };
     return { kind: 'createOrder', orderId, type: 'transport', fields, source, importReference };
   }
   const amendment = buildAmendChange(existing, fields) ?? {
@@ -145,6 +175,8 @@ function buildTransportChange(plan: ImportPlan, unit: PlannedUnit, choices: Impo
     fields: {},
     baseFields: {},
   };
+  // A linked transport takes its pile's position from the harvest report.
+  if (existing.order.sourcePileId !== null) return { ...amendment, importReference };
   return { ...amendment, externalPile, importReference };
 }
 

@@ -2,6 +2,8 @@ import { getDistance } from 'geolib';
 import { LIMITS } from '../../model/limits';
 import type { Actor, Article, Location, LocationKind, Organisation } from '../../model/master-data';
 import type { OrderAggregate } from '../../model/order';
+import type { Pile } from '../../model/order-children';
+import type { Language } from '../../model/primitives';
 import type { DocumentItem, DocumentParty, DocumentPlace } from '../content';
 import { deriveUuid } from '../derived-id';
 import { groupBy } from '../group-by';
@@ -15,8 +17,18 @@ import {
   listArticleCandidates,
 } from './matching';
 
+/** A released pile that is not hauled or written off in full, with the id and site of its felling order. */
+interface RoadsidePile {
+  pile: Pile;
+  orderId: string;
+  locationId: string;
+}
+
 interface ImportContext {
   actor: Actor;
+  /** The language of the labels in an imported description. */
+  language: Language;
+  roadsidePiles: readonly RoadsidePile[];
   locations: readonly Location[];
   articles: readonly Article[];
   organisations: readonly Organisation[];
@@ -53,7 +65,7 @@ export interface PlannedUnit extends ImportUnit {
 }
 
 /** A file, matched against the organisation's master data and earlier imports. */
-export interface ImportPlan {
+export interface ImportPlan extends Pick<ImportContext, 'language' | 'roadsidePiles'> {
   file: EldatFile;
   units: PlannedUnit[];
   droppedOrders: OrderAggregate[];
@@ -185,6 +197,8 @@ export function planImport(file: EldatFile, context: ImportContext): ImportPlan 
   });
   return {
     file,
+    language: context.language,
+    roadsidePiles: context.roadsidePiles,
     units: plannedUnits,
     droppedOrders,
     places: [...places.values()],

@@ -1,6 +1,6 @@
 import type { Change, OrderChange } from '../../changes/change';
 import type { Actor } from '../../model/master-data';
-import type { OrderAggregate } from '../../model/order';
+import type { Order, OrderAggregate } from '../../model/order';
 import { compareImportRevisions } from '../../rules/import-revisions';
 import { listChangedFields, listEditableFields } from '../../rules/order-fields';
 import { findActionRule } from '../../rules/permissions';
@@ -8,7 +8,7 @@ import type { DocumentItem } from '../content';
 import { buildPlaceChanges, buildUnitChange, listChoiceKeys, type ImportChoices } from './import-changes';
 import type { ImportPlan, PlannedUnit } from './plan-import';
 
-/** `locked` means that the order has moved on too far to take the revision. */
+/** `locked` means that the order has moved on too far to take the revision, or is linked to a pile that the revision does not fit. */
 export type ImportOutcome = 'create' | 'amend' | 'cancel' | 'duplicate' | 'outdated' | 'locked' | 'ignored';
 
 /** What an import does to one order. */
@@ -49,8 +49,19 @@ function decideCancellation(existing: OrderAggregate | undefined, unit: PlannedU
   return { outcome: 'cancel', change: { kind: 'cancelOrder', orderId: existing.order.id, note } };
 }
 
+/** The rules reject another site, article or unit on a transport that is linked to a pile. */
+function contradictsLinkedPile(order: Order, change: OrderChange | null): boolean {
+  if (order.sourcePileId === null || change?.kind !== 'amendOrder') return false;
+  const { locationId = order.locationId, lines = [] } = change.fields;
+  return (
+    locationId !== order.locationId ||
+    lines.some(({ articleCode, unit }) => articleCode !== order.articleCode || unit !== order.unit)
+  );
+}
+
 function canRevise({ order }: OrderAggregate, change: OrderChange | null, actor: Actor): boolean {
   if (order.type === 'felling') return order.status === 'harvested';
+  if (contradictsLinkedPile(order, change)) return false;
   const editableFields = listEditableFields(order, actor);
   const changedFields =
     change?.kind === 'amendOrder' ? listChangedFields(change.baseFields, change.fields) : [];

@@ -41,7 +41,8 @@ function ImportEntryRow({
 }: Omit<ImportEntryListProps, 'entries'> & { entry: ImportEntry }): ReactElement {
   const { t } = useTranslation();
   const locale = useDocumentLocale();
-  const { orderId, outcome, items, existing } = entry;
+  const { orderId, outcome, items, existing, change } = entry;
+  const isLinkedToPile = change?.kind === 'createOrder' && change.source?.type === 'order';
   const isReport = file.content.kind === 'harvestReport';
   const lotNumber = items[0]?.lotNumber;
   const pileNumber = items[0]?.pileNumber ?? existing?.order.pileNumber;
@@ -66,8 +67,9 @@ function ImportEntryRow({
       testID="import-entry"
     >
       <VStack gap="sm">
-        <HStack>
+        <HStack isWrapping>
           <ToneChip label={t(`documents.import.outcome.${outcome}`)} tone={OUTCOME_TONES[outcome]} />
+          {isLinkedToPile && <ToneChip label={t('documents.import.linkedToPile')} tone="blue" />}
         </HStack>
         {differences.length > 0 && <DifferenceList differences={differences} />}
       </VStack>

@@ -19,6 +19,7 @@ import { useImportPlan } from '../../../src/hooks/use-documents';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import { DocumentCard } from '../DocumentCard';
+import { useDocumentLocale } from '../use-document-locale';
 import { ImportEntryList } from './ImportEntryList';
 import { ArticleMatches, PartnerMatches, PlaceMatches } from './ImportMatches';
 import { ImportNotices } from './ImportNotices';
@@ -39,7 +40,8 @@ export function ImportPreview({
   const { t } = useTranslation();
   const user = useCurrentUser();
   const submitChanges = useSubmitChanges();
-  const planQuery = useImportPlan(file);
+  const { language } = useDocumentLocale();
+  const planQuery = useImportPlan(file, language);
   const plan = planQuery.data;
   const [userChoices, setUserChoices] = useState<ImportChoices>({});
   const { allowLeaving } = useLeaveGuard(Object.keys(userChoices).length > 0);

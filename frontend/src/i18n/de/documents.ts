@@ -77,6 +77,7 @@ export const documents: typeof english = {
     confirm: 'Importieren',
     asInFile: 'Wie in der Datei',
     resultTitle: 'Was der Import bewirkt',
+    linkedToPile: 'Mit Ihrem Polter verknüpft',
     placesTitle: 'Orte',
     articlesTitle: 'Sortimente',
     partnersTitle: 'Partner',
@@ -105,13 +106,14 @@ export const documents: typeof english = {
       cancel: 'Stornierung',
       duplicate: 'Schon importiert',
       outdated: 'Ältere Fassung',
-      locked: 'Nicht mehr änderbar',
+      locked: 'Nicht änderbar',
       ignored: 'Nichts zu stornieren',
     },
     outcomeHint: {
       duplicate: 'Diese Datei wurde schon importiert. Sie fügt nichts hinzu.',
       outdated: 'Sie haben schon eine spätere Fassung dieses Dokuments. Diese hier ändert nichts.',
-      locked: 'Ein Auftrag ist für diese Fassung zu weit fortgeschritten. Klären Sie das mit dem Absender.',
+      locked:
+        'Ein Auftrag ist für diese Fassung zu weit fortgeschritten, oder Ort, Sortiment oder Einheit passen nicht zu seinem Polter. Klären Sie das mit dem Absender.',
       ignored: 'Der Absender hat dieses Dokument storniert, und Sie haben keinen offenen Auftrag daraus.',
     },
     notice: {

@@ -80,6 +80,7 @@ export const documents = {
     confirm: 'Import',
     asInFile: 'As in the file',
     resultTitle: 'What the import does',
+    linkedToPile: 'Linked to your pile',
     placesTitle: 'Sites',
     articlesTitle: 'Articles',
     partnersTitle: 'Partners',
@@ -108,13 +109,14 @@ export const documents = {
       cancel: 'Cancellation',
       duplicate: 'Already imported',
       outdated: 'Older revision',
-      locked: 'Too late to change',
+      locked: 'Cannot be changed',
       ignored: 'Nothing to cancel',
     } satisfies Record<ImportOutcome, string>,
     outcomeHint: {
       duplicate: 'This file has been imported before. It adds nothing.',
       outdated: 'You already have a later revision of this document. This one changes nothing.',
-      locked: 'An order has moved on too far for this revision. Settle it with the sender.',
+      locked:
+        'An order has moved on too far for this revision, or is linked to a pile with another site, article or unit. Settle it with the sender.',
       ignored: 'The sender has cancelled this document, and you have no open order from it.',
     },
     notice: {
