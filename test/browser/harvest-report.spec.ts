@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildFeedback, buildPile } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
-import { resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
+import { openTab, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
 import { CHECK_SIZES } from './support/app-devices';
 import {
   confirmDialog,
@@ -167,6 +167,46 @@ test('a rejected correction reopens in the form and can be sent again', async ({
   await expect(getShownByTestId(page, 'harvest-report')).toContainText('104 fm');
   await waitUntilSynced(page);
   expect((await scenario.pullOrder(orderId)).report?.lines).toMatchObject([{ quantity: 104, unit: 'fm' }]);
+});
+
+test.describe('a rejected removal of a pile, in the list of failed changes', () => {
+  async function createPilesWithTransport(scenario: Scenario) {
+    const { source } = await scenario.createHarvestedOrder({
+      lines: [buildPile({ number: '002' }), buildPile()],
+    });
+    await scenario.createTransport({ source });
+  }
+
+  async function removePileAndOpenFailedChanges(page: Page) {
+    await openOrder(page, SITE_NAME);
+    await pressButton(page, 'Correct harvest report');
+    await page.getByRole('button', { name: 'Pile 002' }).click();
+    await pressButton(page, 'Remove pile');
+    await confirmDialog(page, 'Remove');
+    await sendReport(page);
+    await getShownByTestId(page, 'failed-item').waitFor();
+    await openTab(page, 'Home');
+    await page.getByRole('button', { name: '1 change was not accepted' }).click();
+  }
+
+  test('names the pile', async ({ scenario, openApp }) => {
+    await createPilesWithTransport(scenario);
+    const page = await openApp(scenario.users.forester);
+
+    await removePileAndOpenFailedChanges(page);
+
+    await expect(getShownByTestId(page, 'failed-item')).toContainText('Your correction removes pile 002.');
+  });
+
+  test('reopens in the report form', async ({ scenario, openApp }) => {
+    await createPilesWithTransport(scenario);
+    const page = await openApp(scenario.users.forester);
+    await removePileAndOpenFailedChanges(page);
+
+    await pressButton(page, 'Correct');
+
+    await expect(getShownText(page, 'This report was not accepted')).toBeVisible();
+  });
 });
 
 test('rotating a tablet keeps the report form and its live document', async ({ scenario, openApp }) => {

@@ -32,6 +32,10 @@ export function FailedItemCard({ item, onOpenOrder, onCorrect }: FailedItemCardP
   const { formatInstant } = useFormatters();
   const { retryFailedItem, discardFailedItem } = useFailedItemCommands();
   const { change, orderId } = item;
+  const reasons = [
+    t(getErrorTextKey(item.rejection.code)),
+    ...item.pileAlterations.map(({ kind, number }) => t(`account.failedItems.pile.${kind}`, { number })),
+  ];
 
   async function retryItem(): Promise<void> {
     await retryFailedItem(item.id);
@@ -64,7 +68,7 @@ export function FailedItemCard({ item, onOpenOrder, onCorrect }: FailedItemCardP
           {joinMetaParts([item.orderNumber, item.locationName, formatInstant(item.createdAt)])}
         </AppText>
       </VStack>
-      <Banner tone="red" message={t(getErrorTextKey(item.rejection.code))} />
+      <Banner tone="red" message={reasons.join('\n')} />
       <ChangeDetails change={change} />
       <ButtonRow>
         <Button variant="dangerOutline" label={t('common.button.discard')} onPress={confirmDiscardItem} />

@@ -4,13 +4,36 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants';
 import { AppText, EmptyView, ErrorView, LoadingView, ScreenFrame } from '../../src/components';
+import { useOrderDetail } from '../../src/hooks/use-orders';
 import { useFailedItems } from '../../src/hooks/use-sync';
+import type { FailedItem } from '../../src/services/failed-items';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 import { FailedItemCard } from './FailedItemCard';
 
+function FailedItemCell({ item }: { item: FailedItem }): ReactElement {
+  const navigation = useAppNavigation();
+  const reportOrderId = item.change.kind === 'saveHarvestReport' ? item.change.orderId : undefined;
+  const { data: detail } = useOrderDetail(reportOrderId);
+  const canSaveReport = detail?.availableActions.some(
+    (action) => action === 'reportHarvest' || action === 'correctReport',
+  );
+  const openReportForm =
+    reportOrderId && canSaveReport
+      ? () => navigation.navigate('HarvestReport', { orderId: reportOrderId })
+      : undefined;
+  return (
+    <View style={styles.cell}>
+      <FailedItemCard
+        item={item}
+        onOpenOrder={(orderId) => navigation.navigate('OrderDetail', { orderId })}
+        onCorrect={openReportForm}
+      />
+    </View>
+  );
+}
+
 function FailedItemList(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { data: items, error, refetch } = useFailedItems();
   if (error) return <ErrorView error={error} onRetry={refetch} />;
   if (!items) return <LoadingView />;
@@ -33,14 +56,7 @@ function FailedItemList(): ReactElement {
           {t('account.failedItems.explanation')}
         </AppText>
       }
-      renderItem={({ item }) => (
-        <View style={styles.cell}>
-          <FailedItemCard
-            item={item}
-            onOpenOrder={(orderId) => navigation.navigate('OrderDetail', { orderId })}
-          />
-        </View>
-      )}
+      renderItem={({ item }) => <FailedItemCell item={item} />}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { isOrderChange, type Change, type Rejection } from '@stammweg/domain';
 import { requireUser } from '../db/device-state';
 import { findRecord } from '../db/master-records';
+import { listVisibleOrders } from '../db/order-aggregates';
 import { findOrderRow } from '../db/order-list';
 import {
   deleteOutboxEntries,
@@ -19,6 +20,12 @@ import { loadFamilyIds } from './outbox/split-family';
 import { deletePhotoFiles } from './photo-storage';
 import type { RequestSync, ServiceContext } from './service-context';
 
+/** A pile of the report in force that a correction removes, or gives another article or unit. */
+interface PileAlteration {
+  number: string;
+  kind: 'removed' | 'changed';
+}
+
 export interface FailedItem {
   id: string;
   change: Change;
@@ -28,6 +35,8 @@ export interface FailedItem {
   orderId: string | null;
   orderNumber: string | null;
   locationName: string | null;
+  /** The possible causes of a `pileInUse` rejection, which names no pile itself. Empty for other rejections. */
+  pileAlterations: PileAlteration[];
 }
 
 /** Each does nothing if the item is no longer failed. */
@@ -37,6 +46,17 @@ export interface FailedItemCommands {
   correctFailedItem: (itemId: string, change: Change) => Promise<Rejection | null>;
   /** Discarding the creation of an order also discards the later changes to it. */
   discardFailedItem: (itemId: string) => Promise<void>;
+}
+
+async function listPileAlterations(sql: SqlSession, change: Change): Promise<PileAlteration[]> {
+  if (change.kind !== 'saveHarvestReport') return [];
+  const [aggregate] = await listVisibleOrders(sql, [change.orderId]);
+  return (aggregate?.report?.lines ?? []).flatMap(({ id, number, articleCode, unit }): PileAlteration[] => {
+    const correctedPile = change.report.lines.find((pile) => pile.id === id);
+    if (!correctedPile) return [{ number, kind: 'removed' }];
+    const isChanged = correctedPile.articleCode !== articleCode || correctedPile.unit !== unit;
+    return isChanged ? [{ number, kind: 'changed' }] : [];
+  });
 }
 
 export async function listFailedItems(
@@ -63,6 +83,7 @@ export async function listFailedItems(
       orderId,
       orderNumber: row?.number ?? null,
       locationName: location?.name ?? null,
+      pileAlterations: rejection.code === 'pileInUse' ? await listPileAlterations(sql, change) : [],
     });
   }
   return failedItems;

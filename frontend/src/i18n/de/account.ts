@@ -141,6 +141,10 @@ export const account: typeof english = {
     discardCreationMessage:
       'Sie wird von diesem Gerät gelöscht und nie gesendet, ebenso alles, was Sie danach dazu erfasst haben.',
     discarded: 'Änderung verworfen',
+    pile: {
+      removed: 'Ihre Korrektur entfernt Polter {{number}}.',
+      changed: 'Ihre Korrektur ändert Sortiment oder Einheit von Polter {{number}}.',
+    },
     detail: {
       window: 'Zeitraum',
       description: 'Beschreibung',

@@ -139,6 +139,10 @@ export const account = {
     discardCreationMessage:
       'It is deleted from this device and never sent, together with everything you added to it afterwards.',
     discarded: 'Change discarded',
+    pile: {
+      removed: 'Your correction removes pile {{number}}.',
+      changed: 'Your correction changes the article or unit of pile {{number}}.',
+    },
     detail: {
       window: 'Dates',
       description: 'Description',
