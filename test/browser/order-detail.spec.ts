@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildFeedback, buildNote, getDateInDays } from '../support/change-builders';
 import { setOffline, waitUntilSynced } from './support/app-actions';
-import { getShownByTestId, getShownText, pickDate } from './support/controls';
+import { confirmDialog, getShownByTestId, getShownText, pickDate, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseOrderAction, getOrderOverview, openOrder } from './support/order-actions';
 
@@ -86,6 +86,23 @@ test('a second feedback for the day replaces the first, and warns above the plan
     order: { status: 'inProgress' },
     feedback: [{ quantityDone: 112, hours: 7.5 }],
   });
+});
+
+test('a cleared day is no longer listed in the daily feedback', async ({ scenario, openApp }) => {
+  const { order, lines } = await scenario.pullOrder(await scenario.createFellingOrder());
+  await scenario.applyChanges(
+    scenario.users.forester,
+    buildFeedback(order.id, lines[0].id, { quantityDone: 40 }),
+    buildFeedback(order.id, lines[0].id, { quantityDone: 15, date: getDateInDays(-1) }),
+  );
+  const page = await openApp(scenario.users.forester);
+  await openOrderOffline(page);
+  await getShownByTestId(page, 'feedback-day').filter({ hasText: '15 fm' }).click();
+
+  await pressButton(page, 'Clear this day’s entry');
+  await confirmDialog(page, 'Clear entry');
+
+  await expect(getShownByTestId(page, 'feedback-day')).toHaveText([/40 fm/]);
 });
 
 test('a note written offline holds up to 2,000 characters', async ({ scenario, openApp }) => {

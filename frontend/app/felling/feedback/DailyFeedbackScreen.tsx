@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
+  confirmAction,
   ContentCard,
   createSubmitHandler,
   DateInput,
@@ -25,6 +27,7 @@ import {
   buildEntryInput,
   EMPTY_ENTRY,
   feedbackFormSchema,
+  hasEntryContent,
   hasSameValues,
   type EntryInput,
 } from './feedback-form';
@@ -50,7 +53,8 @@ function DailyFeedbackForm({
   const today = useToday();
 
   function findSavedEntry(lineId: string, date: string): DailyFeedback | undefined {
-    return findFeedbackEntry(aggregate, { lineId, userId: user.id, date });
+    const entry = findFeedbackEntry(aggregate, { lineId, userId: user.id, date });
+    return entry && hasEntryContent(entry) ? entry : undefined;
   }
 
   function buildSavedInput(line: OrderLine, date: string): EntryInput {
@@ -66,6 +70,7 @@ function DailyFeedbackForm({
   );
   const selectedDate = useWatch({ control, name: 'date' });
   const { allowLeaving } = useLeaveGuard(formState.isDirty);
+  const savedEntries = lines.flatMap((line) => findSavedEntry(line.id, selectedDate) ?? []);
 
   /** A line that the user has typed in keeps its values. The others show what is saved for `date`. */
   function changeDate(date: string): void {
@@ -76,27 +81,44 @@ function DailyFeedbackForm({
     setValue('date', date);
   }
 
+  function buildChange(
+    entry: Pick<DailyFeedback, 'lineId' | 'date' | 'quantityDone' | 'hours' | 'note'>,
+  ): Change {
+    return { kind: 'saveFeedback', orderId: aggregate.order.id, feedbackId: createId(), ...entry };
+  }
+
+  async function submitAndLeave(changes: readonly Change[], toastMessage: string): Promise<void> {
+    await submitChanges(changes);
+    showToast(toastMessage);
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  async function confirmClearDay(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      icon: 'trash-outline',
+      title: t('felling.feedback.clearTitle', { date: formatters.formatShortDay(selectedDate) }),
+      message: t('felling.feedback.clearMessage'),
+      confirmLabel: t('felling.feedback.clearConfirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const changes = savedEntries.map(({ lineId, date }) => buildChange({ lineId, date, ...EMPTY_ENTRY }));
+    await submitAndLeave(changes, t('felling.feedback.cleared'));
+  }
+
   const submitForm = createSubmitHandler(handleSubmit, async ({ date, entries }) => {
     const changes = entries
       .filter((entry) => !hasSameValues(entry, findSavedEntry(entry.lineId, date) ?? EMPTY_ENTRY))
-      .map(({ unit, ...entry }): Change => ({
-        kind: 'saveFeedback',
-        orderId: aggregate.order.id,
-        feedbackId: createId(),
-        date,
-        ...entry,
-      }));
-    if (changes.length === 0 && !lines.some((line) => findSavedEntry(line.id, date))) {
+      .map(({ unit, ...entry }) => buildChange({ date, ...entry }));
+    if (changes.length === 0 && savedEntries.length === 0) {
       return setError(
         'entries.0.quantityDone',
         { message: t('common.error.emptyFeedback') },
         { shouldFocus: true },
       );
     }
-    await submitChanges(changes);
-    showToast(t('felling.feedback.done'));
-    allowLeaving();
-    navigation.goBack();
+    await submitAndLeave(changes, t('felling.feedback.done'));
   });
 
   return (
@@ -107,7 +129,7 @@ function DailyFeedbackForm({
       summary={
         <>
           <OrderOverviewCard detail={detail} />
-          {aggregate.feedback.length > 0 && (
+          {aggregate.feedback.some(hasEntryContent) && (
             <Section title={t('felling.feedback.earlier')}>
               <FeedbackDayList detail={detail} onEditDay={changeDate} />
             </Section>
@@ -122,6 +144,14 @@ function DailyFeedbackForm({
           maximumDate={today}
           onChange={changeDate}
         />
+        {savedEntries.length > 0 && (
+          <Button
+            variant="dangerOutline"
+            icon="trash-outline"
+            label={t('felling.feedback.clear')}
+            onPress={confirmClearDay}
+          />
+        )}
       </ContentCard>
       {lines.map((line, index) => (
         <FeedbackLineCard

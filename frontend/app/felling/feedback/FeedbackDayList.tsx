@@ -13,6 +13,7 @@ import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { getArticleName } from '../../shared/order/article-text';
+import { hasEntryContent } from './feedback-form';
 import { useEntryFormatter } from './use-entry-formatter';
 
 interface FeedbackDay extends Pick<DailyFeedback, 'date' | 'userId' | 'userName'> {
@@ -61,9 +62,10 @@ export function FeedbackDayList({ detail, onEditDay }: FeedbackDayListProps): Re
   const { formatWeekday } = useFormatters();
   const user = useCurrentUser();
   const canEdit = detail.availableActions.includes('addFeedback');
+  const days = groupEntriesByDay(detail.aggregate.feedback.filter(hasEntryContent));
   return (
     <CollapsibleRowGroup>
-      {groupEntriesByDay(detail.aggregate.feedback).map(({ key, date, userId, userName, entries }) => (
+      {days.map(({ key, date, userId, userName, entries }) => (
         <ListRow
           key={key}
           title={formatWeekday(date)}

@@ -72,5 +72,10 @@ export const felling: typeof english = {
     replaces: 'Speichern ersetzt Ihre Meldung vom {{date}}: {{entry}}',
     removedLine: 'Entfernte Position',
     done: 'Tagesmeldung gespeichert',
+    clear: 'Meldung dieses Tages löschen',
+    clearTitle: 'Ihre Meldung vom {{date}} löschen?',
+    clearMessage: 'Ihre Mengen, Stunden und Notizen dieses Tages werden aus dem Auftrag entfernt.',
+    clearConfirm: 'Meldung löschen',
+    cleared: 'Tagesmeldung gelöscht',
   },
 };

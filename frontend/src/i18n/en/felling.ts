@@ -69,5 +69,10 @@ export const felling = {
     replaces: 'Saving replaces your entry for {{date}}: {{entry}}',
     removedLine: 'Removed line',
     done: 'Feedback saved',
+    clear: 'Clear this day’s entry',
+    clearTitle: 'Clear your entry for {{date}}?',
+    clearMessage: 'Your quantities, hours and notes for that day are removed from the order.',
+    clearConfirm: 'Clear entry',
+    cleared: 'Entry cleared',
   },
 };
