@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { addDays, format, getISOWeek, nextMonday, parseISO } from 'date-fns';
-import { EXCHANGE_TARGET, getDateInDays } from '../support/change-builders';
+import { buildTransportDraft, EXCHANGE_TARGET, getDateInDays } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
 import { openTab } from './support/app-actions';
 import { confirmDialog, pickDate, pickOption, pressButton, waitForToast } from './support/controls';
@@ -96,6 +96,49 @@ test('a client cannot drag an assigned order to another haulier (tablet landscap
 
   await waitForToast(page, 'This order cannot go there');
   await expect(page.getByRole('group', { name: scenario.hauliers.a.name })).toContainText('Müllerschlag');
+});
+
+test('a refused drag gives its reason (tablet landscape)', async ({ scenario, openApp }) => {
+  await scenario.applyChanges(
+    scenario.users.dispatcher,
+    buildTransportDraft(scenario, { ...ON_MONDAY, destinationId: null }),
+  );
+  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+  await openNextWeek(page);
+
+  await dragWithMouse(page, scenario.hauliers.b.name, MONDAY);
+
+  await expect(page.getByTestId('toast')).toContainText('The request needs a destination first.');
+});
+
+test('the confirmation of a drag names the new haulier and dates (tablet landscape)', async ({
+  scenario,
+  openApp,
+}) => {
+  await scenario.createTransport(ON_MONDAY);
+  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+  await openNextWeek(page);
+  const expectedTarget = `${scenario.hauliers.b.name} · ${format(parseISO(WEDNESDAY), 'd MMM')}`;
+
+  await dragWithMouse(page, scenario.hauliers.b.name, WEDNESDAY);
+
+  await expect(page.getByRole('dialog')).toContainText(`New plan: ${expectedTarget}`);
+  await confirmDialog(page, 'Move order');
+  await waitForToast(page, `Order assigned to ${expectedTarget}`);
+});
+
+test('dropping a declined request on a haulier asks before sending it (tablet landscape)', async ({
+  scenario,
+  openApp,
+}) => {
+  const orderId = await scenario.createTransport(ON_MONDAY);
+  await scenario.applyChanges(scenario.users.driverA, { kind: 'declineOrder', orderId, note: 'No truck' });
+  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+  await openNextWeek(page);
+
+  await dragWithMouse(page, scenario.hauliers.b.name, MONDAY);
+
+  await expect(page.getByRole('dialog')).toContainText('The request will be sent to this haulier.');
 });
 
 test('a posted request goes to a haulier by button (tablet portrait)', async ({ scenario, openApp }) => {

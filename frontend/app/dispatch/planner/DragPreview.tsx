@@ -33,10 +33,9 @@ export function DragPreview({ order, dropTarget, pointer, viewportWidth }: DragP
 
   function describeTarget(): string {
     if (!dropTarget) return t('dispatch.move.releaseToCancel');
-    const { move, assigneeName, isPermitted } = dropTarget;
-    return isPermitted
-      ? `${assigneeName}\n${formatWindow(move.plannedStart, move.plannedEnd)}`
-      : t('dispatch.move.notPermitted');
+    const { move, assignee, refusal } = dropTarget;
+    if (refusal) return t(`dispatch.move.refusal.${refusal}`);
+    return `${assignee.name}\n${formatWindow(move.plannedStart, move.plannedEnd)}`;
   }
 
   return (

@@ -57,6 +57,7 @@ export function MoveSheet({
     assigneeId,
     ...shiftWindow(order, countDaysBetween(order.plannedStart, startDate)),
   };
+  const assignee = assignees.find(({ id }) => id === assigneeId);
   const isChanged = assigneeId !== getAssigneeId(order) || startDate !== order.plannedStart;
   const consequence = describeConsequence(order, move);
   const assigneeOptions = assignees
@@ -67,7 +68,8 @@ export function MoveSheet({
     .map(({ id, name }) => ({ value: id ?? UNASSIGNED_VALUE, label: name }));
 
   async function submitMove(): Promise<void> {
-    await moveOrder(order, move);
+    if (!assignee) return;
+    await moveOrder(order, { move, assignee });
     onClose();
   }
 
@@ -82,7 +84,7 @@ export function MoveSheet({
           <Button variant="outline" label={t('common.button.openOrder')} onPress={onOpenOrder} />
           <Button
             label={t('dispatch.move.submit')}
-            isDisabled={!isChanged || !isMovePermitted(order, move, user, today)}
+            isDisabled={!assignee || !isChanged || !isMovePermitted(order, move, user, today)}
             onPress={submitMove}
           />
         </ButtonRow>

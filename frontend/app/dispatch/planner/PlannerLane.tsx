@@ -125,7 +125,9 @@ export const PlannerLane = memo(function PlannerLane({
       onLayout={({ nativeEvent }) => onHeightChange(assignee.id, nativeEvent.layout.height)}
       style={[styles.lane, isDimmed && styles.dimmed]}
     >
-      {dropTarget?.isPermitted && <DropHighlight dropTarget={dropTarget} weekStart={barOptions.weekStart} />}
+      {dropTarget?.refusal === null && (
+        <DropHighlight dropTarget={dropTarget} weekStart={barOptions.weekStart} />
+      )}
       <HStack style={styles.header}>
         <AppText variant="strong" style={styles.title}>
           {assignee.name}

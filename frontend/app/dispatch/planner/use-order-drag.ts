@@ -1,4 +1,3 @@
-import { getAssigneeId, isMovePermitted, type OrderMove } from '@stammweg/domain';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
@@ -8,6 +7,7 @@ import { useScreenAdapters } from '../../../src/device/screen-adapters-context';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useToday } from '../../../src/lib';
 import type { DragController, Point } from './drag-gesture';
+import { findMoveRefusal, type MoveRefusal, type MoveTarget } from './move-refusal';
 import type { LaneGeometry } from './use-lane-geometry';
 import { useOrderMoves } from './use-order-moves';
 import type { WeekPlan } from './use-week-plan';
@@ -15,10 +15,9 @@ import { shiftWindow, type DatedOrder } from './week-plan';
 
 const TRACKING_INTERVAL_MS = 32;
 
-export interface DropTarget {
-  move: OrderMove;
-  assigneeName: string;
-  isPermitted: boolean;
+export interface DropTarget extends MoveTarget {
+  /** Null if the order may be dropped here. */
+  refusal: MoveRefusal | null;
 }
 
 interface OrderDrag {
@@ -73,12 +72,7 @@ export function useOrderDrag({ orders, lanes }: WeekPlan, geometry: LaneGeometry
     if (!order || !assignee) return null;
     const dayShift = geometry.getDayIndex(point) - geometry.getDayIndex(pressPoint.get());
     const move = { assigneeId: assignee.id, ...shiftWindow(order, dayShift) };
-    const acceptsOrder = assignee.isSelectable || assignee.id === getAssigneeId(order);
-    return {
-      move,
-      assigneeName: assignee.name,
-      isPermitted: acceptsOrder && isMovePermitted(order, move, user, today),
-    };
+    return { move, assignee, refusal: findMoveRefusal(order, { move, assignee }, user, today) };
   }
 
   const trackPointer = useEffectEvent(() => {
@@ -87,14 +81,18 @@ export function useOrderDrag({ orders, lanes }: WeekPlan, geometry: LaneGeometry
     const target = findDropTarget(point);
     if (isSameTarget(target, dropTarget)) return;
     setDropTarget(target);
-    if (target?.isPermitted) playHapticFeedback('selection');
+    if (target?.refusal === null) playHapticFeedback('selection');
   });
 
   const dropOrder = useEffectEvent((point: Point) => {
     const target = findDropTarget(point);
     if (!order || !target) return;
-    if (target.isPermitted) confirmAndMoveOrder(order, target.move).catch(showErrorToast);
-    else showToast(t('dispatch.move.notPermitted'), 'info');
+    if (target.refusal) {
+      const reason = t(`dispatch.move.refusal.${target.refusal}`);
+      showToast(t('dispatch.move.notPermitted', { reason }), 'info');
+      return;
+    }
+    confirmAndMoveOrder(order, target).catch(showErrorToast);
   });
 
   useEffect(() => {
