@@ -189,6 +189,35 @@ test('bulk rescheduling says first that a haulier must confirm again (tablet por
   await expect.poll(() => pullTransports(scenario)).toMatchObject([expectedOrder, expectedOrder]);
 });
 
+test('the results of bulk rescheduling never show the previous state (tablet landscape)', async ({
+  scenario,
+  openApp,
+}) => {
+  await scenario.createTransport();
+  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+  await setOffline(page, true);
+  await openTab(page, 'Dispatch');
+  await getSelectAll(page, 'Awaiting answer').click();
+  await pressButton(page, 'Reschedule');
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  const renderedTexts = await page.evaluateHandle(() => {
+    const texts: string[] = [];
+    const recordText = () =>
+      texts.push(document.querySelector('[data-testid="bulk-item"]')?.textContent ?? '');
+    new MutationObserver(recordText).observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+    });
+    return texts;
+  });
+
+  await pressButton(page, 'Reschedule 1 order');
+
+  await expect(page.getByTestId('bulk-item')).toContainText('Queued');
+  expect((await renderedTexts.jsonValue()).join()).not.toContain('Synced');
+});
+
 test('bulk closing leaves out an order that is not delivered (tablet landscape)', async ({
   scenario,
   openApp,

@@ -41,7 +41,13 @@ interface BulkResultsPaneProps {
 
 /** Adds each order's current state, because the hub may still reject what the device has accepted. */
 function useCurrentResults(results: readonly BulkResult[]): CurrentResult[] {
-  const { data: orders = [] } = useOrderRows({ ids: results.map(({ orderId }) => orderId) });
+  const {
+    data: rows = [],
+    isStale,
+    isFetchedAfterMount,
+  } = useOrderRows({ ids: results.map(({ orderId }) => orderId) });
+  // The selection ran the same query, so the cache can still hold the rows from before the action.
+  const orders = isStale && !isFetchedAfterMount ? [] : rows;
   const { data: failedItems = [] } = useFailedItems();
   const ordersById = new Map(orders.map((order) => [order.id, order]));
 
