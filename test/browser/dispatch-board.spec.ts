@@ -304,3 +304,25 @@ test('bulk closing warns of a shortfall and of late work to review (tablet lands
   await expect(page.getByTestId('bulk-item')).toContainText('55.5 fm');
   await expect(page.getByTestId('bulk-item')).toContainText(/Less than the 100 fm ordered.*To review/);
 });
+
+for (const { size, closeLabel } of [
+  { size: 'phone', closeLabel: 'Back' },
+  { size: 'portrait', closeLabel: 'Close details' },
+] as const) {
+  test(`closing an order opened from To review returns to that list (${size})`, async ({
+    scenario,
+    openApp,
+  }) => {
+    await createFlaggedShortDelivery(scenario);
+    const page = await openApp(scenario.users.dispatcher, { size });
+    await openTab(page, 'Dispatch');
+    await pressButton(page, 'To review (1)');
+    await getShownByTestId(page, 'detail-pane').getByTestId('order-row').click();
+    await getOrderOverview(page).waitFor();
+
+    await pressButton(page, closeLabel);
+
+    await expect(page.getByRole('heading', { name: 'To review' })).toBeVisible();
+    await expect(getShownByTestId(page, 'detail-pane').getByTestId('order-row')).toHaveCount(1);
+  });
+}

@@ -6,7 +6,7 @@ import { BulkResultsPane } from '../bulk/BulkResultsPane';
 import { FlaggedOrdersPane } from './FlaggedOrdersPane';
 import { PilePane } from './PilePane';
 import type { BoardSelection } from './use-board-selection';
-import type { BoardPane } from './use-board-view';
+import { getParentPane, type BoardPane } from './use-board-view';
 
 interface BoardPaneContentProps {
   pane: BoardPane;
@@ -21,8 +21,9 @@ export function BoardPaneContent({
   onPaneChange,
   onOrderRemoved,
 }: BoardPaneContentProps): ReactElement {
-  const closePane = (): void => onPaneChange(null);
-  const closeItem = useLayoutSize() === 'portrait' ? undefined : closePane;
+  const parentPane = getParentPane(pane);
+  const closePane = (): void => onPaneChange(parentPane);
+  const closeItem = useLayoutSize() === 'portrait' && !parentPane ? undefined : closePane;
 
   switch (pane.kind) {
     case 'order':
@@ -45,7 +46,7 @@ export function BoardPaneContent({
     case 'flagged':
       return (
         <FlaggedOrdersPane
-          onOpenOrder={(itemId) => onPaneChange({ kind: 'order', itemId })}
+          onOpenOrder={(itemId) => onPaneChange({ kind: 'order', itemId, isFromFlaggedList: true })}
           onClose={closePane}
         />
       );

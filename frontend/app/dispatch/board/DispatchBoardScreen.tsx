@@ -17,7 +17,7 @@ import { BoardToolbar } from './BoardToolbar';
 import { QueueColumns, SingleQueue } from './QueueViews';
 import { useBoardQueues } from './use-board-queues';
 import { useBoardSelection } from './use-board-selection';
-import { buildItemPane, useBoardView, type BoardPane } from './use-board-view';
+import { buildItemPane, getParentPane, useBoardView, type BoardPane } from './use-board-view';
 
 export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispatch'>): ReactElement {
   const { t } = useTranslation();
@@ -72,7 +72,7 @@ export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispa
   return (
     <ListDetailLayout
       isDetailFloating={isLandscape}
-      onCloseDetail={() => setPane(null)}
+      onCloseDetail={() => setPane(getParentPane(pane))}
       list={
         <ScreenFrame
           title={t('common.tab.dispatch')}
@@ -109,7 +109,7 @@ export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispa
             pane={pane}
             selection={selection}
             onPaneChange={setPane}
-            onOrderRemoved={() => updateView({ pane: null, removedOrderId: openItemId })}
+            onOrderRemoved={() => updateView({ pane: getParentPane(pane), removedOrderId: openItemId })}
           />
         )
       }

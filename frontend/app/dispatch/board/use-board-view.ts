@@ -5,7 +5,7 @@ import type { QueueName } from './queues';
 
 /** What is open beside or over the queues. */
 export type BoardPane =
-  | { kind: 'order'; itemId: string; isPreselected?: boolean }
+  | { kind: 'order'; itemId: string; isPreselected?: boolean; isFromFlaggedList?: boolean }
   | { kind: 'pile'; itemId: string; item: PileItem }
   | { kind: 'flagged' }
   | { kind: 'bulkForm'; action: BulkAction }
@@ -43,6 +43,11 @@ export function buildItemPane(item: BoardItem, { isPreselected = false } = {}): 
   return item.queue === 'readyTimber'
     ? { kind: 'pile', itemId: item.id, item }
     : { kind: 'order', itemId: item.id, isPreselected };
+}
+
+/** Returns the pane that closing `pane` goes back to, or null if it goes back to the queues. */
+export function getParentPane(pane: BoardPane | null): BoardPane | null {
+  return pane?.kind === 'order' && pane.isFromFlaggedList ? { kind: 'flagged' } : null;
 }
 
 /** New `routeParams` reset the view, so that the board shows exactly what the tile that opened it counts. */
