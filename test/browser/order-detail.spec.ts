@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { buildAmendChange, getOrderFields } from '@stammweg/domain';
 import { buildFeedback, buildNote, getDateInDays } from '../support/change-builders';
 import { setOffline, waitUntilSynced } from './support/app-actions';
 import { confirmDialog, getShownByTestId, getShownText, pickDate, pressButton } from './support/controls';
@@ -103,6 +104,17 @@ test('a cleared day is no longer listed in the daily feedback', async ({ scenari
   await confirmDialog(page, 'Clear entry');
 
   await expect(getShownByTestId(page, 'feedback-day')).toHaveText([/40 fm/]);
+});
+
+test('the timeline does not claim a new article for a new quantity', async ({ scenario, openApp }) => {
+  const aggregate = await scenario.pullOrder(await scenario.createTransport());
+  const lines = getOrderFields(aggregate).lines.map((line) => ({ ...line, quantity: 80 }));
+  await scenario.applyChanges(scenario.users.dispatcher, buildAmendChange(aggregate, { lines })!);
+  const page = await openApp(scenario.users.dispatcher);
+
+  await openOrderOffline(page);
+
+  await expect(getShownByTestId(page, 'timeline')).toContainText('Changed: Article or quantity');
 });
 
 test('a note written offline holds up to 2,000 characters', async ({ scenario, openApp }) => {

@@ -64,7 +64,7 @@ export const common: typeof english = {
     locationId: 'Ort',
     destinationId: 'Lieferort',
     foresterId: 'Förster',
-    lines: 'Sortiment und Menge',
+    lines: 'Sortiment oder Menge',
     serviceDescription: 'Leistungsbeschreibung',
     plannedStart: 'Geplanter Beginn',
     plannedEnd: 'Geplantes Ende',

@@ -88,7 +88,8 @@ export const common = {
     locationId: 'Site',
     destinationId: 'Destination',
     foresterId: 'Forester',
-    lines: 'Article and quantity',
+    // An event records that the lines changed, but not which of their values.
+    lines: 'Article or quantity',
     serviceDescription: 'Service description',
     plannedStart: 'Planned start',
     plannedEnd: 'Planned end',
