@@ -49,7 +49,7 @@ export interface OrderFilter {
   excludeContainers?: boolean;
   /** The action of the newest timeline entry. Parses aggregates, so combine it with `statuses`. */
   lastActions?: readonly OrderAction[];
-  /** A plain date without daily feedback. Parses aggregates, so combine it with `statuses`. */
+  /** A plain date whose daily feedback is missing or cleared. Parses aggregates, so combine it with `statuses`. */
   lacksFeedbackOn?: string;
   /** Parses aggregates, so combine it with `statuses`. */
   hasUnreleasedTimber?: boolean;
@@ -97,7 +97,8 @@ export function buildOrderCondition(filter: OrderFilter): SqlCondition {
     buildFlagCondition('r.is_container = 0', filter.excludeContainers),
     buildCondition(`${VISIBLE_AGGREGATE} ->> '$.events[#-1].action' ${IN_LIST}`, filter.lastActions),
     buildCondition(
-      `? NOT IN (SELECT value ->> 'date' FROM json_each(${VISIBLE_AGGREGATE}, '$.feedback'))`,
+      `? NOT IN (SELECT value ->> 'date' FROM json_each(${VISIBLE_AGGREGATE}, '$.feedback')
+         WHERE value ->> 'quantityDone' > 0 OR value ->> 'hours' > 0 OR value ->> 'note' <> '')`,
       filter.lacksFeedbackOn,
     ),
     buildFlagCondition(`${VISIBLE_AGGREGATE} ->> '$.report.readyForPickup' = 0`, filter.hasUnreleasedTimber),
