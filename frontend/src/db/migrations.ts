@@ -118,5 +118,8 @@ export const MIGRATIONS: readonly string[] = [
   ALTER TABLE order_rows ADD COLUMN former_location_ids TEXT;
   CREATE INDEX order_rows_with_former_locations ON order_rows (former_location_ids)
     WHERE former_location_ids IS NOT NULL;
+
+  -- Covers the search of names.
+  CREATE INDEX master_records_by_name ON master_records (kind, search_text, id);
   `,
 ];
