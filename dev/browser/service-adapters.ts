@@ -1,5 +1,9 @@
 import { portableServiceAdapters } from '@stammweg/frontend/src/device/native/portable-adapters';
-import type { KeyValueStore, ServiceAdapters, SqlConnection } from '@stammweg/frontend/src/device/service-adapters';
+import type {
+  KeyValueStore,
+  ServiceAdapters,
+  SqlConnection,
+} from '@stammweg/frontend/src/device/service-adapters';
 import { browserFileStore } from './file-store';
 import { sendWhileOnline, subscribeToConnectivity } from './network';
 
