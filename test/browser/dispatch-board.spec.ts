@@ -289,21 +289,26 @@ test('the Delivered queue totals the hauled quantity (tablet landscape)', async 
   await expect(page.getByTestId('queue-header-delivered')).toContainText('55.5 fm');
 });
 
-test('bulk closing warns of a shortfall and of late work to review (tablet landscape)', async ({
-  scenario,
-  openApp,
-}) => {
-  await createFlaggedShortDelivery(scenario);
-  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
-  await openTab(page, 'Dispatch');
-  await getSelectAll(page, 'Delivered').click();
+for (const { cause, warning, itemText } of [
+  {
+    cause: 'a shortfall',
+    warning: /less than was ordered/,
+    itemText: /55\.5 fm.*Less than the 100 fm ordered/,
+  },
+  { cause: 'late work to review', warning: /still to review/, itemText: /To review/ },
+]) {
+  test(`bulk closing warns of ${cause} (tablet landscape)`, async ({ scenario, openApp }) => {
+    await createFlaggedShortDelivery(scenario);
+    const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+    await openTab(page, 'Dispatch');
+    await getSelectAll(page, 'Delivered').click();
 
-  await pressButton(page, 'Close orders');
+    await pressButton(page, 'Close orders');
 
-  await expect(getShownText(page, /less than was ordered.*still to review/s)).toBeVisible();
-  await expect(page.getByTestId('bulk-item')).toContainText('55.5 fm');
-  await expect(page.getByTestId('bulk-item')).toContainText(/Less than the 100 fm ordered.*To review/);
-});
+    await expect(getShownText(page, warning)).toBeVisible();
+    await expect(page.getByTestId('bulk-item')).toContainText(itemText);
+  });
+}
 
 for (const { size, closeLabel } of [
   { size: 'phone', closeLabel: 'Back' },

@@ -1,6 +1,6 @@
 import { buildAmendChange, type OrderFields } from '@stammweg/domain';
 import { expect, test } from 'vitest';
-import { buildLoad, getDateInDays } from '../support/change-builders';
+import { buildLoad, buildNote, getDateInDays } from '../support/change-builders';
 import { scenario, sendTransport, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
 
 setUpHub();
@@ -77,6 +77,17 @@ test('a driver with a load under way is alerted to a cancellation', async () => 
   expect(await device.services.queries.listAlerts()).toMatchObject([{ kind: 'workInterrupted', orderId }]);
 });
 
+test('the sender of an order is not alerted to their own late note', async () => {
+  const orderId = await scenario.createTransport();
+  const device = await startOfflineDevice(scenario.users.client);
+  await device.submitChanges(buildNote(orderId));
+  await cancelOrder(orderId);
+
+  await device.goOnline();
+
+  expect(await device.services.queries.listAlerts()).toEqual([]);
+});
+
 test('a new device is not alerted to earlier late work', async () => {
   const { device, orderId } = await recordLoadOffline();
   await cancelOrder(orderId);
@@ -97,4 +108,17 @@ test('concurrent requests that a pile covers raise no alert', async () => {
   const { alerts } = await requestPileConcurrently(0.5);
 
   expect(alerts).toEqual([]);
+});
+
+test("a load that exceeds a colleague's known request raises no alert", async () => {
+  const { source, pile } = await scenario.createHarvestedOrder();
+  const request = { source, quantity: pile.quantity / 2 };
+  const { order } = await scenario.pullOrder(await scenario.createAcceptedTransport(request));
+  const device = await startOfflineDevice(scenario.users.client);
+  await sendTransport(device, request);
+  await scenario.applyChanges(scenario.users.driverA, buildLoad(order, { quantity: request.quantity + 2 }));
+
+  await device.goOnline();
+
+  expect(await device.services.queries.listAlerts()).toEqual([]);
 });

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { buildFellingDraft, buildNote, buildPile, getDateInDays } from '../support/change-builders';
+import {
+  buildFeedback,
+  buildFellingDraft,
+  buildNote,
+  buildPile,
+  getDateInDays,
+} from '../support/change-builders';
 import {
   hub,
   scenario,
@@ -129,6 +135,20 @@ test('the date filter matches a window that overlaps it by one day', async () =>
   expect(await device.listOrderIds({ dateFrom: getDateInDays(5), dateTo: getDateInDays(9) })).toEqual([
     orderId,
   ]);
+});
+
+test.each([
+  { name: 'reported', entry: { quantityDone: 0, hours: 8 }, expectedCount: 0 },
+  { name: 'cleared', entry: { quantityDone: 0, hours: 0 }, expectedCount: 1 },
+])('$expectedCount orders lack feedback on a $name day', async ({ entry, expectedCount }) => {
+  const { order, lines } = await scenario.pullOrder(await scenario.createFellingOrder());
+  const device = await startOfflineDevice(scenario.users.forester);
+  await device.submitChanges(
+    buildFeedback(order.id, lines[0].id),
+    buildFeedback(order.id, lines[0].id, entry),
+  );
+
+  expect(await device.listOrderIds({ lacksFeedbackOn: getDateInDays(0) })).toHaveLength(expectedCount);
 });
 
 test('pages follow the sort column', async () => {

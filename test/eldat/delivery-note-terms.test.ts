@@ -2,7 +2,7 @@ import { buildAmendChange, getDeliveryNoteId, type Order, type OrderFields } fro
 import { listOrderDocuments } from '@stammweg/domain/eldat';
 import { expect, test } from 'vitest';
 import { hub, scenario, setUpHub } from '../device/device-fixture';
-import { buildLoad } from '../support/change-builders';
+import { buildHaulierTarget, buildLoad } from '../support/change-builders';
 
 setUpHub();
 
@@ -66,4 +66,27 @@ test('a load cannot name a site that no freight order of its haulier stated', as
   const facts = await reportLoad({ ...order, locationId: scenario.locations.pickup.id }, 'inTransit');
 
   expect(facts.locationId).toBe(scenario.locations.site.id);
+});
+
+test("a load cannot name the site of a previous haulier's freight order", async () => {
+  const orderId = await scenario.createTransport({ target: buildHaulierTarget(scenario.hauliers.b) });
+  const aggregate = await scenario.pullOrder(orderId);
+  await scenario.applyChanges(
+    scenario.users.dispatcher,
+    buildAmendChange(aggregate, { locationId: scenario.locations.pickup.id })!,
+    { kind: 'dispatchTransport', orderId, target: buildHaulierTarget(scenario.hauliers.a) },
+  );
+
+  expect(await reportLoad(aggregate.order, 'inTransit')).toMatchObject({
+    locationId: scenario.locations.pickup.id,
+  });
+});
+
+test('a delivery to a former destination flags the order, although a colleague accepted the new one', async () => {
+  const order = await createAmendedOrder({ destinationId: await createOtherMill() });
+  await scenario.applyChanges(scenario.users.otherDriverA, { kind: 'acceptAssignment', orderId: order.id });
+
+  await reportLoad(order, 'delivered');
+
+  expect(await scenario.pullOrder(order.id)).toMatchObject({ order: { needsReview: true } });
 });

@@ -258,6 +258,12 @@ describe('a freight order for a known pile', () => {
     expect(await importFile(device, AMENDED_FREIGHT_ORDER.replaceAll('49.04', '48.04'))).toEqual(['locked']);
   });
 
+  test('blocks a revision of the report that removes its pile', async () => {
+    const device = await startDeviceWithImports(REPORT, FREIGHT_ORDER);
+    const revision = reviseSample('harvest-report', ({ wood_data }) => wood_data.allocated_pile.shift());
+    expect(await importFile(device, revision)).toEqual(['locked']);
+  });
+
   test('is not linked if two piles match', async () => {
     await scenario.createHarvestedOrder();
     expect(await listSourcePileIds(await startDeviceWithImports(REPORT, FREIGHT_ORDER))).toEqual([null]);

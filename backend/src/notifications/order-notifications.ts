@@ -87,7 +87,7 @@ function listOwnerNotifications({ before, after }: OrderWrite, events: StatusEve
   return wasReleased ? [{ kind: 'timberReady', userId, dispatcherOrgId }] : [];
 }
 
-/** A split parent notifies its assignee of the split. Everything else is told about its parts. */
+/** A split parent notifies its assignee of the split. The child orders produce all other notifications. */
 function listContainerNotifications(before: Order | undefined): AddressedKind[] {
   if (!before || before.isContainer || getAssigneeId(before) === null) return [];
   return [addressAssignee(before, 'split')];

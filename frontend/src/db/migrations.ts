@@ -121,5 +121,7 @@ export const MIGRATIONS: readonly string[] = [
 
   -- Covers the search of names.
   CREATE INDEX master_records_by_name ON master_records (kind, search_text, id);
+  CREATE INDEX pile_rows_at_roadside ON pile_rows (order_id)
+    WHERE remaining > 0 OR data ->> '$.balance.requested' > 0;
   `,
 ];

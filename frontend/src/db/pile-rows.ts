@@ -86,15 +86,12 @@ export async function listReadyPiles(sql: SqlSession, filter: PileFilter): Promi
 }
 
 /** Returns the piles with one of `numbers` that still hold timber, whether or not it has been requested. */
-export async function listRoadsidePiles(
-  sql: SqlSession,
-  numbers: readonly string[],
-): Promise<ReleasedPile[]> {
-  const piles = await sql.selectJson<ReleasedPile>(
-    `SELECT data FROM pile_rows WHERE data ->> '$.pile.number' ${IN_LIST}`,
+export function listRoadsidePiles(sql: SqlSession, numbers: readonly string[]): Promise<ReleasedPile[]> {
+  return sql.selectJson(
+    `SELECT data FROM pile_rows INDEXED BY pile_rows_at_roadside
+     WHERE (remaining > 0 OR data ->> '$.balance.requested' > 0) AND data ->> '$.pile.number' ${IN_LIST}`,
     [numbers],
   );
-  return piles.filter(({ balance }) => balance.remaining > 0 || balance.requested > 0);
 }
 
 export interface PileTotal {

@@ -22,7 +22,7 @@ import {
 } from '@stammweg/domain/eldat';
 import { readState, requireUser } from '../db/device-state';
 import { findRecord, listAllRecords, listRecordsById, listSelectableRecords } from '../db/master-records';
-import { listVisibleOrders } from '../db/order-aggregates';
+import { listLinkedTransports, listVisibleOrders } from '../db/order-aggregates';
 import { findOrderRow, listOrderRows } from '../db/order-list';
 import { listRoadsidePiles } from '../db/pile-rows';
 import type { SqlSession } from '../db/sql-session';
@@ -135,6 +135,7 @@ export async function loadImportPlan(
     scope: 'ownOrganisation',
     importProcessId: getImportProcessId(file),
   });
+  const processOrderIds = rows.map(({ id }) => id);
   const pileNumbers = file.content.items.flatMap(({ pileNumber }) => pileNumber ?? []);
   return planImport(file, {
     actor: await requireUser(sql),
@@ -143,9 +144,7 @@ export async function loadImportPlan(
     locations: await listSelectableRecords(sql, 'location'),
     articles: await listSelectableRecords(sql, 'article'),
     organisations: await listAllRecords(sql, 'organisation'),
-    processOrders: await listVisibleOrders(
-      sql,
-      rows.map(({ id }) => id),
-    ),
+    processOrders: await listVisibleOrders(sql, processOrderIds),
+    linkedTransports: await listLinkedTransports(sql, processOrderIds),
   });
 }

@@ -34,6 +34,8 @@ interface ImportContext {
   organisations: readonly Organisation[];
   /** The organisation's orders whose `importReference.processId` is that of the file. */
   processOrders: readonly OrderAggregate[];
+  /** The transports whose source is one of `processOrders`. */
+  linkedTransports: readonly OrderAggregate[];
 }
 
 export interface PlaceMatch {
@@ -65,7 +67,7 @@ export interface PlannedUnit extends ImportUnit {
 }
 
 /** A file, matched against the organisation's master data and earlier imports. */
-export interface ImportPlan extends Pick<ImportContext, 'language' | 'roadsidePiles'> {
+export interface ImportPlan extends Pick<ImportContext, 'language' | 'roadsidePiles' | 'linkedTransports'> {
   file: EldatFile;
   units: PlannedUnit[];
   droppedOrders: OrderAggregate[];
@@ -199,6 +201,7 @@ export function planImport(file: EldatFile, context: ImportContext): ImportPlan 
     file,
     language: context.language,
     roadsidePiles: context.roadsidePiles,
+    linkedTransports: context.linkedTransports,
     units: plannedUnits,
     droppedOrders,
     places: [...places.values()],

@@ -1,6 +1,8 @@
 import type { Change, OrderChange } from '../../changes/change';
 import type { Actor } from '../../model/master-data';
 import type { Order, OrderAggregate } from '../../model/order';
+import { keepsLinkedPiles } from '../../rules/handlers/harvest-report';
+import { mergeImportedPiles } from '../../rules/handlers/import-report';
 import { compareImportRevisions } from '../../rules/import-revisions';
 import { listChangedFields, listEditableFields } from '../../rules/order-fields';
 import { findActionRule } from '../../rules/permissions';
@@ -8,7 +10,7 @@ import type { DocumentItem } from '../content';
 import { buildPlaceChanges, buildUnitChange, listChoiceKeys, type ImportChoices } from './import-changes';
 import type { ImportPlan, PlannedUnit } from './plan-import';
 
-/** `locked` means that the order has moved on too far to take the revision, or is linked to a pile that the revision does not fit. */
+/** `locked` means that the order has moved on too far to take the revision, or that the revision would break the link of a transport to its pile. */
 export type ImportOutcome = 'create' | 'amend' | 'cancel' | 'duplicate' | 'outdated' | 'locked' | 'ignored';
 
 /** What an import does to one order. */
@@ -59,6 +61,12 @@ function contradictsLinkedPile(order: Order, change: OrderChange | null): boolea
   );
 }
 
+function dropsLinkedPile(plan: ImportPlan, existing: OrderAggregate, change: OrderChange | null): boolean {
+  if (change?.kind !== 'importHarvestReport') return false;
+  const transports = plan.linkedTransports.filter(({ order }) => order.sourceOrderId === change.orderId);
+  return !keepsLinkedPiles(mergeImportedPiles(change, existing), transports);
+}
+
 function canRevise({ order }: OrderAggregate, change: OrderChange | null, actor: Actor): boolean {
   if (order.type === 'felling') return order.status === 'harvested';
   if (contradictsLinkedPile(order, change)) return false;
@@ -73,7 +81,7 @@ function decideUnit(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices,
   const isSettled = listChoiceKeys(unit).every((key) => choices[key]);
   const change = isSettled ? buildUnitChange(plan, unit, choices) : null;
   if (!unit.existing) return { outcome: 'create', change };
-  return canRevise(unit.existing, change, actor)
+  return canRevise(unit.existing, change, actor) && !dropsLinkedPile(plan, unit.existing, change)
     ? { outcome: 'amend', change }
     : { outcome: 'locked', change: null };
 }

@@ -24,16 +24,19 @@ function assertDistinctPiles(piles: readonly PileInput[]): void {
   if (duplicateIndex !== -1) throw new RejectionError('duplicatePile', `lines.${duplicateIndex}.number`);
 }
 
-function assertLinkedPilesKept(orderId: string, piles: readonly PileInput[], context: ChangeContext): void {
-  for (const { order: transport, loads } of context.orders.listLinkedTransports(orderId)) {
-    const usesPile =
-      transport.sourcePileId !== null && (transport.status !== 'cancelled' || loads.length > 0);
-    if (!usesPile) continue;
-    const pile = piles.find(({ id }) => id === transport.sourcePileId);
-    if (pile?.articleCode !== transport.articleCode || pile.unit !== transport.unit) {
-      throw new RejectionError('pileInUse', 'lines');
-    }
-  }
+/** Whether `piles` has the pile of each of `transports` that uses one, with the same article and unit. */
+export function keepsLinkedPiles(
+  piles: readonly PileInput[],
+  transports: readonly OrderAggregate[],
+): boolean {
+  return transports
+    .filter(
+      ({ order, loads }) => order.sourcePileId !== null && (order.status !== 'cancelled' || loads.length > 0),
+    )
+    .every(({ order: transport }) => {
+      const pile = piles.find(({ id }) => id === transport.sourcePileId);
+      return pile?.articleCode === transport.articleCode && pile.unit === transport.unit;
+    });
 }
 
 /** `enteredPiles` are those of `piles` that the change itself names. */
@@ -45,7 +48,9 @@ export function assertValidPiles(
 ): void {
   assertValidLines(enteredPiles, context, { allowInactiveArticles: true });
   assertDistinctPiles(piles);
-  assertLinkedPilesKept(orderId, piles, context);
+  if (!keepsLinkedPiles(piles, context.orders.listLinkedTransports(orderId))) {
+    throw new RejectionError('pileInUse', 'lines');
+  }
 }
 
 /** Returns the open transports whose pile got another number or position, updated to match. */

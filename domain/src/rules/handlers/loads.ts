@@ -71,6 +71,9 @@ export function recordLoad(change: ChangeOfKind<'recordLoad'>, context: ChangeCo
   if (current.loads.length >= LIMITS.maxLoadsPerOrder) throw new RejectionError('tooManyLoads');
 
   const { locationId, articleCode } = resolveLoadTerms(current, attribution.haulierId, change);
+  const { order } = current;
+  const hasOutdatedTerms =
+    locationId !== order.locationId || articleCode !== order.articleCode || change.unit !== order.unit;
   const load: Load = {
     ...attribution,
     id: change.loadId,
@@ -80,8 +83,8 @@ export function recordLoad(change: ChangeOfKind<'recordLoad'>, context: ChangeCo
     unit: change.unit,
     plate: change.plate,
     isLast: change.isLast,
-    // The order's unit or terms were amended while the driver was already loading.
-    isLate: change.unit !== current.order.unit || current.order.status === 'assigned',
+    // The order was amended while the driver was already loading.
+    isLate: hasOutdatedTerms || order.status === 'assigned',
     loadedAt: context.metadata.createdAt,
     departedAt: null,
     arrivedAt: null,
@@ -111,6 +114,7 @@ export function advanceLoad(change: ChangeOfKind<'advanceLoad'>, context: Change
     departedAt: load.departedAt ?? createdAt,
     arrivedAt: hasArrived ? createdAt : null,
     destinationId: hasArrived ? destinationId : null,
+    isLate: load.isLate || (hasArrived && destinationId !== current.order.destinationId),
   };
   const stored = storeLoad(current, advancedLoad, attribution);
   if (attribution.isLate) return [appendEventNote(stored, change.note, attribution, context)];

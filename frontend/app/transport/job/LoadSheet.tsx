@@ -71,12 +71,12 @@ export function LoadSheet({ aggregate, load, onClose }: LoadSheetProps): ReactEl
   const outstanding = calculateOutstandingQuantity({ order, loads: otherLoads });
   const isJobDelivered = order.status === 'delivered';
   // A load that became the last through a mistyped quantity stops being the last when that is corrected.
-  const isLastByQuantity = !isJobDelivered && load?.isLast && load.quantity >= outstanding;
+  const isLastByMistake = !isJobDelivered && load?.isLast && isLoadImplausible(load, outstanding);
   const { control, formState, handleSubmit, setValue } = useSchemaForm(loadFormSchema, {
     quantity: formatDecimalInput(load?.quantity ?? suggestLoadQuantity(aggregate, user.id)),
     unit,
     plate: load?.plate ?? (rememberedPlate || (previousLoad?.plate ?? '')),
-    isLast: load && !isLastByQuantity ? load.isLast : null,
+    isLast: load && !isLastByMistake ? load.isLast : null,
     note: '',
   });
   const [quantityText, chosenIsLast] = useWatch({ control, name: ['quantity', 'isLast'] });

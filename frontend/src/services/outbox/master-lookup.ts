@@ -1,10 +1,10 @@
-import { isOrderChange, type Change, type MasterLookup } from '@stammweg/domain';
+import type { Change, MasterLookup } from '@stammweg/domain';
 import { readState } from '../../db/device-state';
 import { listAllRecords, listRecordsById } from '../../db/master-records';
 import type { SqlSession } from '../../db/sql-session';
 
 function listLocationIds(change: Change): string[] {
-  if (!isOrderChange(change)) return [change.locationId];
+  if ('locationId' in change) return change.locationId ? [change.locationId] : [];
   if (!('fields' in change)) return [];
   return [change.fields.locationId, change.fields.destinationId].filter((id) => typeof id === 'string');
 }

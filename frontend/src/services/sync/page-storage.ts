@@ -61,7 +61,7 @@ export async function storePage(sql: SqlSession, page: PulledPage): Promise<void
   const { response, master, now } = page;
   const { orders, removedOrderIds, reset } = response;
   const user = master?.user ?? (await requireUser(sql));
-  await recordAlerts(sql, user.id, response, now);
+  await recordAlerts(sql, user, response, now);
 
   if (reset) await deleteCachedData(sql);
   if (reset === 'hubRestored') await requeueSentEntries(sql);

@@ -1,18 +1,20 @@
 import {
-  calculatePileBalance,
   countLateRecords,
   hasCancelledLoad,
   isOrderChange,
+  listParties,
   OrderWorkingSet,
-  type Order,
+  type OrderAggregate,
   type OrderChange,
   type SyncResponse,
+  type User,
 } from '@stammweg/domain';
 import { saveAlerts, type SyncAlert } from '../../db/alerts';
 import { findRecord } from '../../db/master-records';
-import { listConfirmedOrders, listLinkedTransports, listVisibleOrders } from '../../db/order-aggregates';
+import { listConfirmedOrders, listVisibleOrders } from '../../db/order-aggregates';
 import { listOutboxHeaders, listOutboxItems, UNCONFIRMED_STATES } from '../../db/outbox';
 import type { SqlSession } from '../../db/sql-session';
+import { listOverbookedOrderIds } from './pile-overbooking';
 
 async function listDiscardedChanges(sql: SqlSession, { results }: SyncResponse): Promise<OrderChange[]> {
   const itemIds = results.filter(({ status }) => status === 'conflict').map(({ id }) => id);
@@ -38,15 +40,25 @@ async function listLostOrderIds(
   });
 }
 
-/** Returns the orders on which the user's work has become late, or which were cancelled with their load under way. */
+function isNewlyInterrupted(stored: OrderAggregate, pulled: OrderAggregate, userId: string): boolean {
+  if (hasCancelledLoad(pulled, userId) && !hasCancelledLoad(stored, userId)) return true;
+  const storedLateCount = countLateRecords(stored, userId);
+  // Photos are uploaded after the other records, and must not repeat their alert.
+  const photos = storedLateCount > 0 ? stored.photos : pulled.photos;
+  return countLateRecords({ ...pulled, photos }, userId) > storedLateCount;
+}
+
+/** Returns the user's assignments on which their work has become late, or which were cancelled with a load under way. */
 async function listInterruptedOrderIds(
   sql: SqlSession,
-  userId: string,
+  user: User,
   { orders }: SyncResponse,
 ): Promise<string[]> {
-  const affectedOrders = orders.filter(
-    (aggregate) => countLateRecords(aggregate, userId) > 0 || hasCancelledLoad(aggregate, userId),
-  );
+  const affectedOrders = orders
+    .filter((aggregate) => countLateRecords(aggregate, user.id) > 0 || hasCancelledLoad(aggregate, user.id))
+    .filter(({ order }) =>
+      listParties(order, user).some((party) => party === 'forester' || party === 'haulier'),
+    );
   const storedOrders = new OrderWorkingSet(
     await listConfirmedOrders(
       sql,
@@ -56,59 +68,19 @@ async function listInterruptedOrderIds(
   return affectedOrders
     .filter((pulled) => {
       const stored = storedOrders.getOrder(pulled.order.id);
-      if (!stored) return false;
-      const isNewlyCancelled = hasCancelledLoad(pulled, userId) && !hasCancelledLoad(stored, userId);
-      return isNewlyCancelled || countLateRecords(pulled, userId) > countLateRecords(stored, userId);
+      return stored && isNewlyInterrupted(stored, pulled, user.id);
     })
     .map(({ order }) => order.id);
-}
-
-function isPileOverbooked({ sourceOrderId, sourcePileId }: Order, orders: OrderWorkingSet): boolean {
-  const source = sourceOrderId === null ? undefined : orders.getOrder(sourceOrderId);
-  const pile = source?.report?.lines.find(({ id }) => id === sourcePileId);
-  if (!source || !pile) return false;
-  return calculatePileBalance(source, pile, orders.listLinkedTransports(source.order.id)).remaining < 0;
-}
-
-/** Returns the user's new requests whose pile sufficed on this device, and no longer does with the pulled orders. */
-async function listOverbookedOrderIds(
-  sql: SqlSession,
-  userId: string,
-  { orders }: SyncResponse,
-): Promise<string[]> {
-  const colleagueRequests = orders.filter(
-    ({ order }) => order.sourcePileId !== null && order.creatorId !== userId,
-  );
-  if (colleagueRequests.length === 0) return [];
-  const creations = await listOutboxHeaders(sql, { userId, states: UNCONFIRMED_STATES, kind: 'createOrder' });
-  const ownRequests = (
-    await listVisibleOrders(
-      sql,
-      creations.flatMap(({ targetIds }) => targetIds),
-    )
-  )
-    .map(({ order }) => order)
-    .filter(({ sourcePileId }) => colleagueRequests.some(({ order }) => order.sourcePileId === sourcePileId));
-
-  const sourceIds = ownRequests.flatMap(({ sourceOrderId }) => sourceOrderId ?? []);
-  const storedOrders = [
-    ...(await listVisibleOrders(sql, sourceIds)),
-    ...(await listLinkedTransports(sql, sourceIds)),
-  ];
-  const ordersBefore = new OrderWorkingSet(storedOrders);
-  const ordersAfter = new OrderWorkingSet([...storedOrders, ...orders]);
-  return ownRequests
-    .filter((request) => !isPileOverbooked(request, ordersBefore) && isPileOverbooked(request, ordersAfter))
-    .map(({ id }) => id);
 }
 
 /** Must run before `response` is stored, because it compares the two states and names the removed orders. */
 export async function recordAlerts(
   sql: SqlSession,
-  userId: string,
+  user: User,
   response: SyncResponse,
   now: string,
 ): Promise<void> {
+  const userId = user.id;
   const discardedChanges = await listDiscardedChanges(sql, response);
 
   async function buildAlert(kind: SyncAlert['kind'], orderId: string): Promise<SyncAlert> {
@@ -141,6 +113,6 @@ export async function recordAlerts(
     discardedChanges.map(({ orderId }) => orderId),
   );
   await saveAlertsOfKind('orderLost', await listLostOrderIds(sql, userId, response));
-  await saveAlertsOfKind('workInterrupted', await listInterruptedOrderIds(sql, userId, response));
+  await saveAlertsOfKind('workInterrupted', await listInterruptedOrderIds(sql, user, response));
   await saveAlertsOfKind('pileOverbooked', await listOverbookedOrderIds(sql, userId, response));
 }
