@@ -5,7 +5,7 @@ import * as orders from './003-orders';
 import * as sync from './004-sync';
 import * as documents from './005-documents';
 import * as notifications from './006-notifications';
-import * as loadTerms from './007-load-terms';
+import * as fieldWorkTerms from './007-field-work-terms';
 
 /** Listed statically, so that the build bundles them. Applied in this order. */
 export const MIGRATIONS: Record<string, Knex.Migration> = {
@@ -15,5 +15,5 @@ export const MIGRATIONS: Record<string, Knex.Migration> = {
   '004-sync': sync,
   '005-documents': documents,
   '006-notifications': notifications,
-  '007-load-terms': loadTerms,
+  '007-field-work-terms': fieldWorkTerms,
 };

@@ -293,7 +293,7 @@ for (const { cause, warning, itemText } of [
   {
     cause: 'a shortfall',
     warning: /less than was ordered/,
-    itemText: /55\.5 fm.*Less than the 100 fm ordered/,
+    itemText: /Less than the 100 fm ordered.*55\.5 fm/,
   },
   { cause: 'late work to review', warning: /still to review/, itemText: /To review/ },
 ]) {

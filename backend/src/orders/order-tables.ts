@@ -90,6 +90,7 @@ export const CHILD_TABLES = {
   feedback: defineChildTable('daily_feedback', ({ feedback }) => feedback, {
     ...FIELD_RECORD_COLUMNS,
     lineId: 'uuid',
+    formerLine: 'jsonb',
     date: 'date',
     quantityDone: 'numeric',
     hours: 'numeric',

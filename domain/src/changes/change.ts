@@ -67,6 +67,8 @@ const orderChangeSchemas = [
     /** Only the changed fields, and in `baseFields` the values that the user saw. */
     fields: orderFieldsSchema.partial(),
     baseFields: orderFieldsSchema.partial(),
+    /** The user saw a draft, so new terms are not meant for whoever has the order on the hub. */
+    isDraftEdit: z.literal(true).optional(),
     importReference: importReferenceSchema.optional(),
     /** The pile as the revision named in `importReference` gives it. */
     externalPile: externalPileSchema.optional(),
@@ -109,6 +111,8 @@ const orderChangeSchemas = [
   defineOrderChange('saveFeedback', {
     feedbackId: uuidSchema,
     lineId: uuidSchema,
+    /** As on the forester's device. */
+    line: z.strictObject({ articleCode: masterIdSchema, unit: unitSchema }).optional(),
     date: plainDateSchema,
     quantityDone: nonNegativeQuantitySchema,
     hours: nonNegativeQuantitySchema.max(LIMITS.maxHoursPerDay),

@@ -56,6 +56,8 @@ export type PhotoUploadState = 'pending' | 'uploaded' | 'failed';
 
 export interface DailyFeedback extends FieldRecord {
   lineId: string;
+  /** What the forester reported on, if that line had been replaced or removed. `lineId` then names no line. */
+  formerLine?: { articleCode: string; unit: Unit } | null;
   date: string;
   quantityDone: number;
   hours: number;

@@ -16,7 +16,7 @@ export function listUnseenEvents(aggregate: OrderAggregate, context: ChangeConte
   return listEventsAfterBaseVersion(aggregate, context).filter((event) => event.userId !== context.actor.id);
 }
 
-function hasUnseenStatusChangeByOtherUser(aggregate: OrderAggregate, context: ChangeContext): boolean {
+export function hasUnseenStatusChangeByOtherUser(aggregate: OrderAggregate, context: ChangeContext): boolean {
   const { events } = aggregate;
   return listUnseenEvents(aggregate, context).some(
     (event) => event.userId !== null && event.status !== events[events.indexOf(event) - 1]?.status,

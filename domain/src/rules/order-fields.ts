@@ -104,6 +104,7 @@ export function buildAmendChange(
     orderId: aggregate.order.id,
     fields: pickOrderFields(edited, changedFields),
     baseFields: pickOrderFields(base, changedFields),
+    ...(aggregate.order.status === 'draft' && { isDraftEdit: true }),
   };
 }
 

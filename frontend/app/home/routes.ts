@@ -1,3 +1,4 @@
+import { useFailedItemCount } from '../../src/hooks/use-sync';
 import type { AreaRoutes } from '../navigation/types';
 import { HomeScreen } from './HomeScreen';
 
@@ -10,6 +11,12 @@ export type HomeTabParams = {
 export const homeRoutes: AreaRoutes<keyof HomeStackParams, keyof HomeTabParams> = {
   screens: {},
   tabs: {
-    Home: { component: HomeScreen, labelKey: 'common.tab.home', icon: 'home-outline', sortOrder: 10 },
+    Home: {
+      component: HomeScreen,
+      labelKey: 'common.tab.home',
+      icon: 'home-outline',
+      sortOrder: 10,
+      useCount: useFailedItemCount,
+    },
   },
 };

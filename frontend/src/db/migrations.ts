@@ -119,8 +119,6 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX order_rows_with_former_locations ON order_rows (former_location_ids)
     WHERE former_location_ids IS NOT NULL;
 
-  -- Covers the search of names.
-  CREATE INDEX master_records_by_name ON master_records (kind, search_text, id);
   CREATE INDEX pile_rows_at_roadside ON pile_rows (order_id)
     WHERE remaining > 0 OR data ->> '$.balance.requested' > 0;
   `,

@@ -19,6 +19,10 @@ export function useIsOnline(): boolean {
   return useStore(useServices().sync.status, (status) => status.isOnline);
 }
 
+export function useFailedItemCount(): number {
+  return useStore(useServices().sync.status, (status) => status.failedCount);
+}
+
 export function useHasMasterData(): boolean {
   return useStore(useServices().sync.status, (status) => status.hasMasterData);
 }

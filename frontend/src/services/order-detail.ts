@@ -22,7 +22,7 @@ import { listFailedItems, type FailedItem } from './failed-items';
 interface OrderRecords {
   location: Location | null;
   destination: Location | null;
-  /** The articles of the lines and piles, by code. */
+  /** The articles of the lines, feedback and piles, by code. */
   articles: Record<string, Article>;
   haulier: Haulier | null;
   haulierOrganisation: Organisation | null;
@@ -38,6 +38,8 @@ export interface OrderDetail
   failedItems: FailedItem[];
   parent: OrderListRow | null;
   source: OrderListRow | null;
+  /** The forester has not released the source's timber, or has taken the release back. */
+  isSourceHeldBack: boolean;
   children: OrderListRow[];
   linkedTransports: OrderListRow[];
   /** The balances count the transports that the user can see, so they are complete only for the owner. */
@@ -48,10 +50,11 @@ const OLDEST_FIRST = { sort: { column: 'createdAt', direction: 'asc' } } as cons
 
 async function loadOrderRecords(
   sql: SqlSession,
-  { order, lines, report }: OrderAggregate,
+  { order, lines, report, feedback }: OrderAggregate,
   user: Person,
 ): Promise<OrderRecords> {
-  const articleCodes = [...lines, ...(report?.lines ?? [])].map((line) => line.articleCode);
+  const formerLines = feedback.flatMap(({ formerLine }) => formerLine ?? []);
+  const articleCodes = [...lines, ...formerLines, ...(report?.lines ?? [])].map((line) => line.articleCode);
   const articles = await listRecordsById(sql, 'article', articleCodes);
   const haulier = await findRecord(sql, 'haulier', order.haulierId);
   return {
@@ -77,6 +80,7 @@ export async function loadOrderDetail(sql: SqlSession, orderId: string): Promise
   const { order, report } = aggregate;
   const { syncState, isUnread, isDeletable } = row;
   const transports = report ? await listLinkedTransports(sql, [orderId]) : [];
+  const [source] = await listVisibleOrders(sql, order.sourceOrderId ? [order.sourceOrderId] : []);
   return {
     aggregate,
     ...(await loadOrderRecords(sql, aggregate, user)),
@@ -89,6 +93,7 @@ export async function loadOrderDetail(sql: SqlSession, orderId: string): Promise
     failedItems: await listFailedItems(sql, [orderId]),
     parent: await findOrderRow(sql, order.parentOrderId),
     source: await findOrderRow(sql, order.sourceOrderId),
+    isSourceHeldBack: source?.report?.readyForPickup === false,
     children: order.isContainer ? await listOrderRows(sql, { parentOrderId: orderId }, OLDEST_FIRST) : [],
     linkedTransports:
       order.type === 'felling' ? await listOrderRows(sql, { sourceOrderId: orderId }, OLDEST_FIRST) : [],

@@ -4,7 +4,12 @@ import type { OrderFieldName } from '../../changes/inputs';
 import type { Order, OrderAggregate } from '../../model/order';
 import type { OrderStatus } from '../../model/status';
 import { patchOrder, recordEvent, releaseAssignee } from '../aggregate-updates';
-import { authoriseAction, listUnseenEvents, requireOrder } from '../authorisation';
+import {
+  authoriseAction,
+  hasUnseenStatusChangeByOtherUser,
+  listUnseenEvents,
+  requireOrder,
+} from '../authorisation';
 import type { ChangeContext } from '../context';
 import { advanceImportReference } from '../import-revisions';
 import {
@@ -60,6 +65,16 @@ function buildImportPatch(
   return { importReference, pileNumber: number, pileLat: lat, pileLng: lng };
 }
 
+/** An imported revision is never outdated in this way, because it holds for the order whoever has it. */
+function isOutdatedDraftEdit(
+  change: ChangeOfKind<'amendOrder'>,
+  current: OrderAggregate,
+  context: ChangeContext,
+): boolean {
+  if (!change.isDraftEdit || change.importReference) return false;
+  return current.order.status !== 'draft' && hasUnseenStatusChangeByOtherUser(current, context);
+}
+
 export function amendOrder(change: ChangeOfKind<'amendOrder'>, context: ChangeContext): OrderAggregate[] {
   const current = requireOrder(change.orderId, context);
   const { type, status } = current.order;
@@ -73,6 +88,8 @@ export function amendOrder(change: ChangeOfKind<'amendOrder'>, context: ChangeCo
   if (changedFields.some((name) => !isDeepEqual(currentFields[name], change.baseFields[name]))) {
     throw new ConflictError();
   }
+  const changesTerms = changedFields.some((name) => TERM_FIELD_NAMES.includes(name));
+  if (changesTerms && isOutdatedDraftEdit(change, current, context)) throw new ConflictError();
   assertFieldsEditable(current, changedFields, context);
 
   const fields = { ...currentFields, ...pickOrderFields(change.fields, changedFields) };

@@ -1,11 +1,13 @@
 import type { ChangeOfKind } from '../../changes/change';
-import type { OrderAggregate } from '../../model/order';
+import { deriveRecordId } from '../../lib/numbering';
+import type { OrderAggregate, OrderLine } from '../../model/order';
 import type { DailyFeedback } from '../../model/order-children';
 import { advanceStatus, flagIfLate, patchOrder, recordEvent, upsertById } from '../aggregate-updates';
 import { authoriseFieldWork, authoriseStatusChange, listUnseenEvents, requireOrder } from '../authorisation';
 import type { ChangeContext } from '../context';
+import { listChangedFields } from '../order-fields';
 import { findFeedbackEntry } from '../progress';
-import { RejectionError } from '../rejection';
+import { ConflictError, RejectionError } from '../rejection';
 import { assertReadyToSend, assertUnusedId, assertValidWindow, assertWholePieces } from '../validation';
 
 export function sendFellingOrder(
@@ -23,15 +25,30 @@ export function scheduleWork(change: ChangeOfKind<'scheduleWork'>, context: Chan
   const rule = authoriseStatusChange(current, 'schedule', change.note, context);
   const window = { plannedStart: change.plannedStart, plannedEnd: change.plannedEnd };
   assertValidWindow(window);
+  const wasWindowAmended = listUnseenEvents(current, context).some(({ changedFields }) =>
+    changedFields.some((name) => name in window),
+  );
+  if (wasWindowAmended && listChangedFields(current.order, window).length > 0) throw new ConflictError();
   return [recordEvent(patchOrder(current, window), rule, context, change)];
+}
+
+/** Work on a line whose article or unit has changed since must not count towards the new one. */
+function resolveFeedbackLine(
+  { lineId, line: reportedLine }: ChangeOfKind<'saveFeedback'>,
+  currentLine: OrderLine | undefined,
+): Pick<DailyFeedback, 'lineId' | 'formerLine'> {
+  const isUnchanged =
+    reportedLine?.articleCode === currentLine?.articleCode && reportedLine?.unit === currentLine?.unit;
+  if (!reportedLine || isUnchanged) return { lineId, formerLine: null };
+  return { lineId: deriveRecordId(lineId, 0), formerLine: reportedLine };
 }
 
 export function saveFeedback(change: ChangeOfKind<'saveFeedback'>, context: ChangeContext): OrderAggregate[] {
   const current = requireOrder(change.orderId, context);
   const { orderId, userId, userName, isLate } = authoriseFieldWork(current, 'addFeedback', context);
-  const { lineId, date, quantityDone, hours, note } = change;
+  const { date, quantityDone, hours, note } = change;
 
-  const line = current.lines.find(({ id }) => id === lineId);
+  const line = current.lines.find(({ id }) => id === change.lineId);
   const wereLinesAmended = listUnseenEvents(current, context).some((event) =>
     event.changedFields.includes('lines'),
   );
@@ -39,6 +56,7 @@ export function saveFeedback(change: ChangeOfKind<'saveFeedback'>, context: Chan
   if (line && !wereLinesAmended)
     assertWholePieces({ quantity: quantityDone, unit: line.unit }, 'quantityDone');
 
+  const { lineId, formerLine } = resolveFeedbackLine(change, line);
   const previousEntry = findFeedbackEntry(current, { lineId, userId, date });
   if (!previousEntry) {
     if (quantityDone === 0 && hours === 0 && note === '')
@@ -51,9 +69,9 @@ export function saveFeedback(change: ChangeOfKind<'saveFeedback'>, context: Chan
     orderId,
     userId,
     userName,
-    // After an unseen amendment, quantityDone may be in another article or unit than the line has now.
     isLate: isLate || wereLinesAmended,
     lineId,
+    formerLine,
     date,
     quantityDone,
     hours,

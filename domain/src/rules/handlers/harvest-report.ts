@@ -2,10 +2,10 @@ import type { ChangeOfKind } from '../../changes/change';
 import type { PileInput } from '../../changes/inputs';
 import type { OrderAggregate } from '../../model/order';
 import type { HarvestReport } from '../../model/order-children';
-import { isEndedStatus } from '../../model/status';
 import { advanceStatus, flagIfLate, patchOrder, recordEvent } from '../aggregate-updates';
 import { authoriseAction, authoriseFieldWork, requireOrder } from '../authorisation';
 import type { ChangeContext } from '../context';
+import { updateLinkedTransports } from '../linked-transports';
 import { calculatePileBalance } from '../pile-balance';
 import { RejectionError } from '../rejection';
 import { assertValidLines, assertWholePieces } from '../validation';
@@ -53,17 +53,6 @@ export function assertValidPiles(
   }
 }
 
-/** Returns the open transports whose pile got another number or position, updated to match. */
-export function updateLinkedTransports(report: HarvestReport, context: ChangeContext): OrderAggregate[] {
-  return context.orders.listLinkedTransports(report.orderId).flatMap((transport) => {
-    const { status, sourcePileId, pileNumber, pileLat, pileLng } = transport.order;
-    const pile = report.lines.find(({ id }) => id === sourcePileId);
-    if (!pile || isEndedStatus(status)) return [];
-    if (pile.number === pileNumber && pile.lat === pileLat && pile.lng === pileLng) return [];
-    return [patchOrder(transport, { pileNumber: pile.number, pileLat: pile.lat, pileLng: pile.lng })];
-  });
-}
-
 export function saveHarvestReport(
   change: ChangeOfKind<'saveHarvestReport'>,
   context: ChangeContext,
@@ -90,7 +79,7 @@ export function saveHarvestReport(
   const { eudrReference = current.order.eudrReference } = change;
   const updated = patchOrder({ ...current, report }, { eudrReference });
   if (!isCorrection) return [advanceStatus(updated, 'harvested', context)];
-  return [recordEvent(updated, { action }, context), ...updateLinkedTransports(report, context)];
+  return [recordEvent(updated, { action }, context), ...updateLinkedTransports(current, updated, context)];
 }
 
 export function releaseTimber(

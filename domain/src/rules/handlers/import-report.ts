@@ -7,12 +7,13 @@ import type { HarvestReport } from '../../model/order-children';
 import { patchOrder, recordEvent } from '../aggregate-updates';
 import type { ChangeContext } from '../context';
 import { advanceImportReference, findImportedOrder } from '../import-revisions';
+import { updateLinkedTransports } from '../linked-transports';
 import { setOrderFields } from '../order-fields';
 import { canCreateOrders } from '../permissions';
 import { RejectionError } from '../rejection';
 import { assertValidOrderFields } from '../validation';
 import { buildDraftAggregate } from './create-order';
-import { assertValidPiles, updateLinkedTransports } from './harvest-report';
+import { assertValidPiles } from './harvest-report';
 
 type ImportChange = ChangeOfKind<'importHarvestReport'>;
 
@@ -94,6 +95,6 @@ export function importHarvestReport(change: ImportChange, context: ChangeContext
   const imported = patchOrder({ ...base, report }, { importReference });
   return [
     recordEvent(imported, { action: current ? 'correctReport' : 'importReport', to: 'harvested' }, context),
-    ...updateLinkedTransports(report, context),
+    ...updateLinkedTransports(current ?? imported, imported, context),
   ];
 }

@@ -84,7 +84,9 @@ function DailyFeedbackForm({
   function buildChange(
     entry: Pick<DailyFeedback, 'lineId' | 'date' | 'quantityDone' | 'hours' | 'note'>,
   ): Change {
-    return { kind: 'saveFeedback', orderId: aggregate.order.id, feedbackId: createId(), ...entry };
+    const orderLine = lines.find(({ id }) => id === entry.lineId);
+    const line = orderLine && { articleCode: orderLine.articleCode, unit: orderLine.unit };
+    return { kind: 'saveFeedback', orderId: aggregate.order.id, feedbackId: createId(), line, ...entry };
   }
 
   async function submitAndLeave(changes: readonly Change[], toastMessage: string): Promise<void> {

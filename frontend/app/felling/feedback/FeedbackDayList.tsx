@@ -35,7 +35,7 @@ function groupEntriesByDay(feedback: readonly DailyFeedback[]): FeedbackDay[] {
 function FeedbackEntryView({ detail, entry }: { detail: OrderDetail; entry: DailyFeedback }): ReactElement {
   const { t } = useTranslation();
   const formatEntry = useEntryFormatter();
-  const line = detail.aggregate.lines.find(({ id }) => id === entry.lineId);
+  const line = entry.formerLine ?? detail.aggregate.lines.find(({ id }) => id === entry.lineId);
   return (
     <>
       <KeyValueRow

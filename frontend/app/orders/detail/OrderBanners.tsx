@@ -1,4 +1,5 @@
 import {
+  calculateOutstandingQuantity,
   countLateRecords,
   hasCancelledLoad,
   listParties,
@@ -164,6 +165,12 @@ export function OrderBanners({ detail }: DetailProps): ReactElement {
         />
       )}
       {hasCancelledTimber && isOwner && <CancelledTimberBanner />}
+      {order.isContainer && report?.isLate && (
+        <Banner tone="amber" icon="layers-outline" message={t('orders.banner.reportAfterSplit')} />
+      )}
+      {detail.isSourceHeldBack && calculateOutstandingQuantity(detail.aggregate) > 0 && (
+        <Banner tone="amber" icon="lock-closed-outline" message={t('orders.banner.heldBack')} />
+      )}
       <SendStateBanner detail={detail} />
       {order.isContainer && <Banner {...STATUS_APPEARANCE.split} message={t('orders.banner.split')} />}
       {isSharedReader && order.sharedWithOrgIds.length > 0 && (

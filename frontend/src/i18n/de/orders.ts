@@ -82,6 +82,10 @@ export const orders: typeof english = {
     cancelledTimber:
       'Dieses Holz wurde nach der Stornierung gemeldet und gilt deshalb nicht als abfuhrbereit. Fragen Sie für die Abfuhr einen Transport ab diesem Ort an.',
     requestTransport: 'Transport anfragen',
+    reportAfterSplit:
+      'Die Meldung kam nach der Aufteilung. Ihr Holz gilt als abfuhrbereit, sobald der Förster es in den Teilaufträgen meldet.',
+    heldBack:
+      'Der Förster hält dieses Holz zurück. Fragen Sie vor der Abfuhr bei ihm nach und geben Sie dem Fuhrunternehmer Bescheid.',
     split: 'Dieser Auftrag wurde aufgeteilt. Die Arbeit läuft in den Teilaufträgen weiter.',
     shared: '{{name}} hat diesen Auftrag für Sie freigegeben. Sie können ihn lesen, aber nicht ändern.',
   },

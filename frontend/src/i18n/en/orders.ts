@@ -75,6 +75,9 @@ export const orders = {
     cancelledTimber:
       'This timber was reported after the order was cancelled, so it is not listed as ready. To haul it, request a transport from its site.',
     requestTransport: 'Request transport',
+    reportAfterSplit:
+      'The harvest report arrived after the split. Its timber is listed as ready once the forester reports it on the parts.',
+    heldBack: 'The forester is holding this timber back. Ask them before it is hauled, and tell the haulier.',
     split: 'This order was split. The work continues in its parts.',
     shared: '{{name}} shares this order with you. You can read it, but not change it.',
   },
