@@ -1,9 +1,5 @@
 import { portableServiceAdapters } from '@stammweg/frontend/src/device/native/portable-adapters';
-import type {
-  KeyValueStore,
-  ServiceAdapters,
-  SqlConnection,
-} from '@stammweg/frontend/src/device/service-adapters';
+import type { KeyValueStore, ServiceAdapters } from '@stammweg/frontend/src/device/service-adapters';
 import { browserFileStore } from './file-store';
 import { sendWhileOnline, subscribeToConnectivity } from './network';
 
@@ -23,16 +19,8 @@ function readHubUrl(): string {
   return hubUrl;
 }
 
-/** A browser gives SQLite no shared memory, so it needs this lock to use a write-ahead log as on a phone. */
-async function openExclusiveDatabase(): Promise<SqlConnection> {
-  const connection = await portableServiceAdapters.openDatabase();
-  await connection.executeScript('PRAGMA locking_mode = EXCLUSIVE');
-  return connection;
-}
-
 export const browserServiceAdapters: ServiceAdapters = {
   ...portableServiceAdapters,
-  openDatabase: openExclusiveDatabase,
   hubUrl: readHubUrl(),
   httpAdapter: sendWhileOnline,
   secureStore: localSecureStore,
