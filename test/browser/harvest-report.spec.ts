@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { buildFeedback, buildPile } from '../support/change-builders';
+import { buildFeedback, buildHarvestReport, buildPile } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
-import { openTab, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
+import { openTab, resizeWindow, setOffline, waitUntilStable, waitUntilSynced } from './support/app-actions';
 import { CHECK_SIZES } from './support/app-devices';
 import {
   confirmDialog,
@@ -222,4 +222,75 @@ test('rotating a tablet keeps the report form and its live document', async ({ s
 
   await expect(getTextField(page, 'Quantity')).toHaveValue('17.25');
   await expect(page.getByTestId('document-preview')).toContainText('17.25');
+});
+
+test.describe('unsent entries in the report form', () => {
+  const RESTORED_TEXT = 'Your earlier entries have been restored.';
+
+  async function addPileAndRestart(page: Page) {
+    await pressButton(page, 'Add pile');
+    await getTextField(page, 'Quantity').fill('17.25');
+    await waitUntilStable(page);
+    await page.reload();
+  }
+
+  async function openRestoredReport(page: Page) {
+    await openNewReport(page);
+    await addPileAndRestart(page);
+    await openNewReport(page);
+    await getShownText(page, RESTORED_TEXT).waitFor();
+  }
+
+  test('are restored after a restart', async ({ scenario, openApp }) => {
+    await createOrderInProgress(scenario);
+    const page = await openApp(scenario.users.forester);
+
+    await openRestoredReport(page);
+
+    await expect(getShownByTestId(page, 'pile-row')).toHaveText([/Pile 002.*17\.25 fm/]);
+  });
+
+  test('are deleted by a confirmed discard', async ({ scenario, openApp }) => {
+    await createOrderInProgress(scenario);
+    const page = await openApp(scenario.users.forester);
+    await openRestoredReport(page);
+
+    await pressButton(page, 'Back');
+    await confirmDialog(page, 'Discard');
+    await chooseOrderAction(page, 'File harvest report');
+
+    await expect(getTextField(page, 'Quantity')).toHaveValue('96.5');
+    await expect(getShownText(page, RESTORED_TEXT)).toBeHidden();
+  });
+
+  test('are deleted by sending', async ({ scenario, openApp }) => {
+    await createOrderInProgress(scenario);
+    const page = await openApp(scenario.users.forester);
+    await openRestoredReport(page);
+
+    await sendReport(page);
+    await pressButton(page, 'Correct harvest report');
+
+    await page.getByRole('button', { name: 'Add pile' }).waitFor();
+    await expect(getShownText(page, 'restored')).toBeHidden();
+  });
+
+  test('are not restored over a report that has changed', async ({ scenario, openApp }) => {
+    const { orderId, pile } = await scenario.createHarvestedOrder();
+    const page = await openApp(scenario.users.forester);
+    await openOrder(page, SITE_NAME);
+    await pressButton(page, 'Correct harvest report');
+    await addPileAndRestart(page);
+
+    await scenario.applyChanges(
+      scenario.users.forester,
+      buildHarvestReport(orderId, { lines: [{ ...pile, quantity: 92.5 }] }),
+    );
+    await openOrder(page, SITE_NAME);
+    await expect(getShownByTestId(page, 'harvest-report')).toContainText('92.5 fm');
+    await pressButton(page, 'Correct harvest report');
+
+    await expect(getShownText(page, 'your unsent entries were not restored')).toBeVisible();
+    await expect(getTextField(page, 'Quantity')).toHaveValue('92.5');
+  });
 });

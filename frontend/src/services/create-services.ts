@@ -13,6 +13,7 @@ import { createFailedItemCommands, type FailedItemCommands } from './failed-item
 import { createOrderCommands, type OrderCommands, type SavedRowsStore } from './order-commands';
 import { createPhotoService, type PhotoService } from './photo-service';
 import { createQueries, type Queries } from './queries';
+import { createReportDraftCommands, type ReportDraftCommands } from './report-draft-commands';
 import type { RequestResult } from './request-result';
 import { PasswordVerifier } from './session/password-verifier';
 import { createSessionCommands, type SessionCommands } from './session/session-commands';
@@ -32,6 +33,7 @@ export interface Services {
   commands: OrderCommands;
   savedRows: SavedRowsStore;
   failedItems: FailedItemCommands;
+  reportDrafts: ReportDraftCommands;
   photos: PhotoService;
   exchange: ExchangeService;
   reserveDeliveryNumbers: (count: number) => Promise<RequestResult<DeliveryNumber[]>>;
@@ -78,6 +80,7 @@ export function createServices(adapters: ServiceAdapters): Services {
     commands,
     savedRows,
     failedItems: createFailedItemCommands(context, sync.requestSync),
+    reportDrafts: createReportDraftCommands(database),
     photos: createPhotoService(context, commands),
     exchange: createExchangeService(context, sync.requestSync),
     reserveDeliveryNumbers: (count) => reserveDeliveryNumbers(context, count),

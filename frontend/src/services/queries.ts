@@ -11,6 +11,7 @@ import type { OrderFilter } from '../db/order-filter';
 import { findTransportSuggestion, listOrderRows } from '../db/order-list';
 import { searchOrders } from '../db/order-search';
 import { listPileTotals, listReadyPiles } from '../db/pile-rows';
+import { readReportDraft } from '../db/report-drafts';
 import type { SqlSession } from '../db/sql-session';
 import {
   listDocumentRecipients,
@@ -39,6 +40,7 @@ const QUERY_FUNCTIONS = {
   listOrderPhotos,
   listFailedItems,
   readCachedExchange,
+  readReportDraft,
   loadOrderDocuments,
   loadDraftDocument,
   listDocumentRecipients,

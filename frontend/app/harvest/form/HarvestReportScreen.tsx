@@ -9,10 +9,12 @@ import {
   Button,
   createSubmitHandler,
   NextStepButton,
+  QueryStateView,
   ScreenFrame,
   showInvalidFormToast,
   StepperHeader,
 } from '../../../src/components';
+import { useStoredReportDraft } from '../../../src/hooks/use-report-drafts';
 import { getErrorTextKey, joinMetaParts, useAndroidBack, useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import type { StackScreenProps } from '../../navigation/types';
@@ -40,9 +42,18 @@ function useTotalText({ control }: ReportForm): string {
   });
 }
 
-function ReportWizard({ detail, site }: { detail: OrderDetail; site: Location }): ReactElement {
+interface ReportProps {
+  detail: OrderDetail;
+  site: Location;
+}
+
+function ReportWizard({ detail, site, storedDraft }: ReportProps & { storedDraft: unknown }): ReactElement {
   const { t } = useTranslation();
-  const { form, rejection, restoreCurrentReport, sendReport } = useReportForm(detail, site);
+  const { form, draftStatus, rejection, restoreCurrentReport, sendReport } = useReportForm(
+    detail,
+    site,
+    storedDraft,
+  );
   const [isCorrection] = useState(detail.availableActions.includes('correctReport'));
   const [stepIndex, setStepIndex] = useState(0);
   const [expandedIndex, setExpandedIndex] = useState(
@@ -102,6 +113,12 @@ function ReportWizard({ detail, site }: { detail: OrderDetail; site: Location })
           )}
         </Banner>
       )}
+      {draftStatus !== 'none' && step === 'piles' && (
+        <Banner
+          tone={draftStatus === 'restored' ? 'blue' : 'amber'}
+          message={t(`harvest.form.draft.${draftStatus}`)}
+        />
+      )}
       {step === 'piles' && (
         <PilesStep
           form={form}
@@ -117,13 +134,24 @@ function ReportWizard({ detail, site }: { detail: OrderDetail; site: Location })
   );
 }
 
+function ReportDraftLoader({ detail, site }: ReportProps): ReactElement {
+  const { t } = useTranslation();
+  const draftQuery = useStoredReportDraft(detail.aggregate.order.id);
+  if (draftQuery.isSuccess) return <ReportWizard detail={detail} site={site} storedDraft={draftQuery.data} />;
+  return (
+    <ScreenFrame title={t('harvest.title')}>
+      <QueryStateView query={draftQuery} />
+    </ScreenFrame>
+  );
+}
+
 export function HarvestReportScreen({ route }: StackScreenProps<'HarvestReport'>): ReactElement {
   const { t } = useTranslation();
   return (
     <OrderLoader orderId={route.params.orderId} title={t('harvest.title')}>
       {(detail) =>
         detail.location ? (
-          <ReportWizard detail={detail} site={detail.location} />
+          <ReportDraftLoader detail={detail} site={detail.location} />
         ) : (
           <ScreenFrame title={t('harvest.title')}>
             <Banner tone="amber" message={t('common.state.masterDataMissing')} />

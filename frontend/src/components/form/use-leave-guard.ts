@@ -15,7 +15,10 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before a stack screen with unsaved changes is removed. Call `allowLeaving` after a successful save. */
-export function useLeaveGuard(hasUnsavedChanges: boolean): { allowLeaving: () => void } {
+export function useLeaveGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): { allowLeaving: () => void } {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
   const isAsking = useRef(false);
@@ -25,7 +28,9 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): { allowLeaving: () =>
     isAsking.current = true;
     const isConfirmed = await confirmDiscard();
     isAsking.current = false;
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (!isConfirmed) return;
+    onDiscard?.();
+    navigation.dispatch(data.action);
   });
 
   const allowLeaving = useCallback(() => {

@@ -16,6 +16,11 @@ export const harvest: typeof english = {
     unchanged: 'Die Meldung ist unverändert.',
     rejected: 'Diese Meldung wurde nicht angenommen',
     restore: 'Zurück zur gültigen Meldung',
+    draft: {
+      restored: 'Ihre früheren Eingaben wurden wiederhergestellt. Sie sind noch nicht gesendet.',
+      outdated:
+        'Die Meldung hat sich inzwischen geändert. Ihre nicht gesendeten Eingaben wurden daher nicht wiederhergestellt.',
+    },
   },
   piles: {
     feedbackHint: 'Die Mengen stammen aus den Tagesmeldungen. Ändern Sie sie, wenn Ihr Aufmaß abweicht.',

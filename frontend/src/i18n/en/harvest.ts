@@ -14,6 +14,11 @@ export const harvest = {
     unchanged: 'The report is unchanged.',
     rejected: 'This report was not accepted',
     restore: 'Go back to the accepted report',
+    draft: {
+      restored: 'Your earlier entries have been restored. They have not been sent yet.',
+      outdated:
+        'The report has changed since you last worked on it, so your unsent entries were not restored.',
+    },
   },
   piles: {
     feedbackHint: 'The quantities come from the daily feedback. Change them if you measured something else.',
