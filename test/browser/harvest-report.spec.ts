@@ -175,6 +175,7 @@ test.describe('a rejected removal of a pile, in the list of failed changes', () 
       lines: [buildPile({ number: '002' }), buildPile()],
     });
     await scenario.createTransport({ source });
+    return source;
   }
 
   async function removePileAndOpenFailedChanges(page: Page) {
@@ -196,6 +197,24 @@ test.describe('a rejected removal of a pile, in the list of failed changes', () 
     await removePileAndOpenFailedChanges(page);
 
     await expect(getShownByTestId(page, 'failed-item')).toContainText('Your correction removes pile 002.');
+  });
+
+  test('is corrected by adding the pile again', async ({ scenario, openApp }) => {
+    const { orderId, pileId } = await createPilesWithTransport(scenario);
+    const page = await openApp(scenario.users.forester);
+    await removePileAndOpenFailedChanges(page);
+
+    await pressButton(page, 'Correct');
+    await pressButton(page, 'Add pile');
+    await getTextField(page, 'Pile number').fill('002');
+    await getTextField(page, 'Quantity').fill('40');
+    await continueToCompletion(page);
+    await pressButton(page, 'Next');
+    await pressButton(page, 'Send correction');
+
+    await expect
+      .poll(async () => (await scenario.pullOrder(orderId)).report?.lines)
+      .toContainEqual(expect.objectContaining({ id: pileId, quantity: 40 }));
   });
 
   test('reopens in the report form', async ({ scenario, openApp }) => {

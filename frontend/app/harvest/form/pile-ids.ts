@@ -1,0 +1,16 @@
+import type { PileInput } from '@stammweg/domain';
+
+/**
+ * Gives a new pile the id of a removed pile of `storedPiles` with the same number and article.
+ * Transports refer to their pile by id, so the hub would otherwise see a removal.
+ */
+export function restorePileIds(piles: readonly PileInput[], storedPiles: readonly PileInput[]): PileInput[] {
+  const removedPiles = storedPiles.filter((storedPile) => !piles.some(({ id }) => id === storedPile.id));
+  return piles.map((pile) => {
+    if (storedPiles.some(({ id }) => id === pile.id)) return pile;
+    const removedPile = removedPiles.find(
+      ({ number, articleCode }) => number === pile.number && articleCode === pile.articleCode,
+    );
+    return removedPile ? { ...pile, id: removedPile.id } : pile;
+  });
+}
