@@ -1,9 +1,12 @@
-import { getDateInDays } from '../support/change-builders';
+import type { Page } from '@playwright/test';
+import { buildHarvestReport, buildPile, getDateInDays } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
 import { openTab, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
 import { CHECK_SIZES } from './support/app-devices';
 import {
   confirmDialog,
+  getButton,
+  getShownByTestId,
   getShownText,
   getTextField,
   pickOption,
@@ -246,4 +249,41 @@ test('a dispatcher writes off the rest of a pile', async ({ scenario, openApp })
   await expect
     .poll(async () => (await scenario.pullOrder(orderId)).writeOffs)
     .toMatchObject([{ quantity: 3.5 }]);
+});
+
+test.describe('a request whose pile was removed', () => {
+  async function openRejectedRequest(page: Page, scenario: Scenario, sourceOrderId: string) {
+    await setOffline(page, true);
+    await startPileRequest(page);
+    await continueToRecipient(page, 'Adler');
+    await pressButton(page, 'Send');
+    await scenario.applyChanges(
+      scenario.users.forester,
+      buildHarvestReport(sourceOrderId, { lines: [buildPile({ number: '002' })] }),
+    );
+    await setOffline(page, false);
+    await openOrder(page, 'Müllerschlag', 'Failed');
+  }
+
+  test('says what to do instead of offering Correct', async ({ scenario, openApp }) => {
+    const { orderId } = await createReadyPile(scenario);
+    const page = await openApp(scenario.users.dispatcher);
+
+    await openRejectedRequest(page, scenario, orderId);
+
+    await expect(getShownByTestId(page, 'failed-item')).toContainText('request transport again under Timber');
+    await expect(getButton(page, 'Correct')).toBeHidden();
+  });
+
+  test('returns to the list when it is discarded', async ({ scenario, openApp }) => {
+    const { orderId } = await createReadyPile(scenario);
+    const page = await openApp(scenario.users.dispatcher);
+    await openRejectedRequest(page, scenario, orderId);
+
+    await pressButton(page, 'Discard');
+    await confirmDialog(page, 'Discard');
+
+    await expect(page.getByRole('searchbox')).toBeVisible();
+    await expect(getShownText(page, 'This order is no longer here')).toBeHidden();
+  });
 });

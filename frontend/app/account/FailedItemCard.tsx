@@ -15,6 +15,7 @@ import { useFailedItemCommands } from '../../src/hooks/use-sync';
 import { getErrorTextKey, joinMetaParts, useFormatters } from '../../src/lib';
 import type { FailedItem } from '../../src/services/failed-items';
 import { ChangeDetails } from './ChangeDetails';
+import { findSourceProblem } from './source-problem';
 
 /** Discarding one of these also discards the later changes to the records that it creates. */
 const CREATING_CHANGE_KINDS: readonly ChangeKind[] = ['createOrder', 'createLocation', 'splitOrder'];
@@ -25,13 +26,20 @@ interface FailedItemCardProps {
   onOpenOrder?: (orderId: string) => void;
   /** Opens the form in which the user can correct the change. */
   onCorrect?: () => void;
+  onDiscarded?: () => void;
 }
 
-export function FailedItemCard({ item, onOpenOrder, onCorrect }: FailedItemCardProps): ReactElement {
+export function FailedItemCard({
+  item,
+  onOpenOrder,
+  onCorrect,
+  onDiscarded,
+}: FailedItemCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
   const { retryFailedItem, discardFailedItem } = useFailedItemCommands();
   const { change, orderId } = item;
+  const sourceProblem = findSourceProblem(item);
   const reasons = [
     t(getErrorTextKey(item.rejection.code)),
     ...item.pileAlterations.map(({ kind, number }) => t(`account.failedItems.pile.${kind}`, { number })),
@@ -56,6 +64,7 @@ export function FailedItemCard({ item, onOpenOrder, onCorrect }: FailedItemCardP
     if (!isConfirmed) return;
     await discardFailedItem(item.id);
     showToast(t('account.failedItems.discarded'), 'info');
+    onDiscarded?.();
   }
 
   return (
@@ -69,6 +78,7 @@ export function FailedItemCard({ item, onOpenOrder, onCorrect }: FailedItemCardP
         </AppText>
       </VStack>
       <Banner tone="red" message={reasons.join('\n')} />
+      {sourceProblem && <AppText>{t(`account.failedItems.sourceAdvice.${sourceProblem}`)}</AppText>}
       <ChangeDetails change={change} />
       <ButtonRow>
         <Button variant="dangerOutline" label={t('common.button.discard')} onPress={confirmDiscardItem} />
@@ -80,7 +90,7 @@ export function FailedItemCard({ item, onOpenOrder, onCorrect }: FailedItemCardP
           />
         )}
         <Button
-          variant={onCorrect ? 'outline' : 'filled'}
+          variant={onCorrect || sourceProblem === 'unavailable' ? 'outline' : 'filled'}
           label={t('common.button.retry')}
           onPress={retryItem}
         />

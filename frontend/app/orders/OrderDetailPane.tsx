@@ -78,7 +78,7 @@ function LoadedOrderPane({
         )
       }
     >
-      <OrderFailedItems detail={detail} onSchedule={openSchedule} />
+      <OrderFailedItems detail={detail} onSchedule={openSchedule} onOrderDiscarded={onRemoved} />
       <OrderBanners detail={detail} />
       <OrderSections detail={detail} />
       {openSheet === 'schedule' && <ScheduleSheet order={order} onClose={closeSheet} />}
@@ -93,7 +93,7 @@ interface OrderDetailPaneProps {
   isPreselected?: boolean;
   /** Adds a close button on a tablet, and a back button on a phone. */
   onClose?: () => void;
-  /** Runs after the user deleted or declined the order. Defaults to `onClose`, or else to going back. */
+  /** Runs after the user deleted, discarded or declined the order. Defaults to `onClose`, or else to going back. */
   onRemoved?: () => void;
 }
 

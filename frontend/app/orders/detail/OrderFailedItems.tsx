@@ -2,6 +2,7 @@ import type { Change } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { FailedItemCard } from '../../account/FailedItemCard';
+import { findSourceProblem } from '../../account/source-problem';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useOrderCommands } from '../../shared/order/use-order-commands';
 
@@ -9,13 +10,16 @@ import { useOrderCommands } from '../../shared/order/use-order-commands';
 export function OrderFailedItems({
   detail,
   onSchedule,
+  onOrderDiscarded,
 }: {
   detail: OrderDetail;
   onSchedule: () => void;
+  onOrderDiscarded: () => void;
 }): ReactElement {
   const navigation = useAppNavigation();
   const { editOrder } = useOrderCommands();
   const { order } = detail.aggregate;
+  const isOnHub = order.number !== null;
 
   function findCorrection({ kind }: Change): (() => void) | undefined {
     switch (kind) {
@@ -35,7 +39,12 @@ export function OrderFailedItems({
   return (
     <>
       {detail.failedItems.map((item) => (
-        <FailedItemCard key={item.id} item={item} onCorrect={findCorrection(item.change)} />
+        <FailedItemCard
+          key={item.id}
+          item={item}
+          onCorrect={findSourceProblem(item) ? undefined : findCorrection(item.change)}
+          onDiscarded={item.change.kind === 'createOrder' && !isOnHub ? onOrderDiscarded : undefined}
+        />
       ))}
     </>
   );

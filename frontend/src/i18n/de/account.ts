@@ -141,6 +141,11 @@ export const account: typeof english = {
     discardCreationMessage:
       'Sie wird von diesem Gerät gelöscht und nie gesendet, ebenso alles, was Sie danach dazu erfasst haben.',
     discarded: 'Änderung verworfen',
+    sourceAdvice: {
+      unavailable:
+        'Diese Anfrage lässt sich nicht korrigieren. Verwerfen Sie sie und fragen Sie den Transport unter „Holz“ neu an.',
+      unreleased: 'Bitten Sie den Förster, das Holz freizugeben, und versuchen Sie es dann erneut.',
+    },
     pile: {
       removed: 'Ihre Korrektur entfernt Polter {{number}}.',
       changed: 'Ihre Korrektur ändert Sortiment oder Einheit von Polter {{number}}.',

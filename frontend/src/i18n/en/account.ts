@@ -139,6 +139,10 @@ export const account = {
     discardCreationMessage:
       'It is deleted from this device and never sent, together with everything you added to it afterwards.',
     discarded: 'Change discarded',
+    sourceAdvice: {
+      unavailable: 'This request cannot be corrected. Discard it, then request transport again under Timber.',
+      unreleased: 'Ask the forester to release the timber, then try again.',
+    },
     pile: {
       removed: 'Your correction removes pile {{number}}.',
       changed: 'Your correction changes the article or unit of pile {{number}}.',
