@@ -287,3 +287,18 @@ test.describe('a request whose pile was removed', () => {
     await expect(getShownText(page, 'This order is no longer here')).toBeHidden();
   });
 });
+
+test("the forester's note joins the description on request", async ({ scenario, openApp }) => {
+  await scenario.createHarvestedOrder({ note: 'Bridge 30 t only' });
+  const page = await openApp(scenario.users.dispatcher);
+  await startPileRequest(page);
+  await pressButton(page, 'Next');
+  const description = getTextField(page, 'Service description');
+  await getShownText(page, 'Bridge 30 t only').waitFor();
+  await expect(description).toHaveValue('');
+  await description.fill('Call before arrival');
+
+  await pressButton(page, 'Add to description');
+
+  await expect(description).toHaveValue('Call before arrival\nBridge 30 t only');
+});

@@ -6,6 +6,7 @@ import { ContentCard, TextField } from '../../../src/components';
 import { useToday } from '../../../src/lib';
 import { EudrReferenceField } from '../../shared/fields/EudrReferenceField';
 import { PlannedDateFields } from '../../shared/fields/PlannedDateFields';
+import { ForesterNote } from './ForesterNote';
 import type { RequestFormValues } from './request-schema';
 import { RequestLocationField } from './RequestLocationField';
 import { WindowPresetChips } from './WindowPresetChips';
@@ -59,6 +60,7 @@ export function ScheduleStep({ isDestinationLocked }: { isDestinationLocked?: bo
           isOptional
           multiline
         />
+        <ForesterNote />
         {source === null && <EudrReferenceField control={control} name="eudrReference" />}
       </ContentCard>
     </>

@@ -62,6 +62,11 @@ export const transport: typeof english = {
     },
     windowEnded: 'Dieser Zeitraum ist vorbei. Wählen Sie ein späteres Datum.',
     descriptionHint: 'Was der Fahrer wissen sollte: Schranken, Weg, Abladezeiten.',
+    foresterNote: {
+      label: 'Notiz des Försters',
+      hint: 'Der Fahrer sieht diese Notiz nur, wenn Sie sie übernehmen.',
+      add: 'In Beschreibung übernehmen',
+    },
     saveDraft: 'Speichern als Entwurf',
     draftSaved: 'Entwurf gespeichert',
     sent: {

@@ -60,6 +60,11 @@ export const transport = {
     },
     windowEnded: 'This window is over. Choose a later date.',
     descriptionHint: 'What the driver should know: barriers, road, unloading times.',
+    foresterNote: {
+      label: 'Forester’s note',
+      hint: 'The driver sees this note only if you add it.',
+      add: 'Add to description',
+    },
     saveDraft: 'Save as a draft',
     draftSaved: 'Draft saved',
     sent: {
