@@ -60,6 +60,22 @@ test('a corrected report shows what changed, and its earlier revision stays read
   await expect(page.getByTestId('document')).toContainText('100 fm');
 });
 
+test('the send sheet warns of a replaced revision', async ({ scenario, openApp }) => {
+  const { orderId, pile } = await scenario.createHarvestedOrder();
+  await scenario.applyChanges(
+    scenario.users.forester,
+    buildHarvestReport(orderId, { lines: [{ ...pile, quantity: 92.5 }] }),
+  );
+  const page = await openApp(scenario.users.client);
+  await openOrder(page, 'Müllerschlag');
+  await openDocument(page, 'Harvest report');
+  await page.getByRole('radio', { name: 'Revision 1' }).click();
+
+  await getButton(page, 'Send to a partner').click();
+
+  await expect(page.getByRole('dialog')).toContainText('Revision 2 has replaced it.');
+});
+
 test('a revision that arrives while its document is open shows what changed', async ({
   scenario,
   openApp,

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import {
   AdaptiveSheet,
   AppText,
+  Banner,
   Button,
   InputFrame,
   SegmentedControl,
@@ -55,6 +56,7 @@ function SendDocumentSheet({
   });
   const [recipient, email, language] = useWatch({ control, name: ['recipient', 'email', 'language'] });
   const isTypedAddress = recipient === TYPED_ADDRESS;
+  const isLatestRevision = revision.sequence === document.latest.sequence;
 
   const submitForm = handleSubmit(async (values) => {
     const recipientName = recipients.find(({ orgId }) => orgId === values.recipient)?.name ?? null;
@@ -64,7 +66,7 @@ function SendDocumentSheet({
         orderId: document.orderId,
         transmissionId: createId(),
         documentId: revision.documentId,
-        sequence: revision.sequence === document.latest.sequence ? null : revision.sequence,
+        sequence: isLatestRevision ? null : revision.sequence,
         recipientName,
         recipientEmail: values.email,
         language: values.language,
@@ -91,6 +93,15 @@ function SendDocumentSheet({
       hasUnsavedChanges={isTypedAddress && email !== ''}
       footer={<Button icon="send-outline" label={t('common.button.send')} onPress={submitForm} />}
     >
+      {!isLatestRevision && (
+        <Banner
+          tone="amber"
+          message={t('documents.send.outdated', {
+            sequence: revision.sequence,
+            latestSequence: document.latest.sequence,
+          })}
+        />
+      )}
       <SelectField
         control={control}
         name="recipient"

@@ -52,6 +52,7 @@ export const documents: typeof english = {
     action: 'An Partner senden',
     explanation:
       'Der Hub schickt die ELDAT-Datei und ein PDF per E-Mail. Der Empfänger erhält nur dieses Dokument, nicht den Auftrag.',
+    outdated: 'Sie senden Fassung {{sequence}}. Diese wurde durch Fassung {{latestSequence}} ersetzt.',
     recipient: 'Empfänger',
     otherAddress: 'Andere E-Mail-Adresse',
     otherAddressHint: 'Zum Beispiel die eines Werks',

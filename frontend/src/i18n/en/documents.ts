@@ -55,6 +55,7 @@ export const documents = {
     action: 'Send to a partner',
     explanation:
       'The hub e-mails the ELDAT file and a PDF. The recipient gets this document only, not the order.',
+    outdated: 'You are sending revision {{sequence}}. Revision {{latestSequence}} has replaced it.',
     recipient: 'Recipient',
     otherAddress: 'Another e-mail address',
     otherAddressHint: 'For example a mill’s',
