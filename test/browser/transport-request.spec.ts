@@ -302,3 +302,13 @@ test("the forester's note joins the description on request", async ({ scenario, 
 
   await expect(description).toHaveValue('Call before arrival\nBridge 30 t only');
 });
+
+test('the load estimate names the entered quantity', async ({ scenario, openApp }) => {
+  await scenario.createHarvestedOrder({ lines: [buildPile({ quantity: 5 })] });
+  const page = await openApp(scenario.users.dispatcher);
+  await startPileRequest(page);
+
+  await getTextField(page, 'Quantity').fill('50');
+
+  await expect(getShownText(page, '5 fm available')).toContainText('50 fm is about 2 truck loads');
+});

@@ -25,10 +25,12 @@ export function TimberFields({ base }: { base: OrderAggregate | null }): ReactEl
   const { data: articles = [] } = useArticles();
   const article = articles.find(({ code }) => code === articleCode);
   const isFromPile = Boolean(source?.pileId);
-  const loadCount = estimateLoadCount({ quantity: readQuantityText(quantityText), unit });
+  const enteredAmount = { quantity: readQuantityText(quantityText), unit };
+  const loadCount = estimateLoadCount(enteredAmount);
   const quantityHint = joinMetaParts([
     available && t('transport.request.available', { amount: formatAmount(available) }),
-    loadCount !== null && t('transport.request.loadEstimate', { count: loadCount }),
+    loadCount !== null &&
+      t('transport.request.amountInLoads', { amount: formatAmount(enteredAmount), count: loadCount }),
   ]);
 
   return (

@@ -48,6 +48,8 @@ export const transport: typeof english = {
     available: '{{amount}} verfügbar',
     loadEstimate_one: 'etwa {{count}} Fuhre',
     loadEstimate_other: 'etwa {{count}} Fuhren',
+    amountInLoads_one: '{{amount}} sind etwa {{count}} Fuhre',
+    amountInLoads_other: '{{amount}} sind etwa {{count}} Fuhren',
     excessTitle: 'Mehr als vorhanden',
     excessMessage:
       'Sie fragen {{requested}} an, laut Bereitstellungsmeldung liegen auf diesem Polter aber nur noch {{remaining}}.',

@@ -46,6 +46,8 @@ export const transport = {
     available: '{{amount}} available',
     loadEstimate_one: 'about {{count}} truck load',
     loadEstimate_other: 'about {{count}} truck loads',
+    amountInLoads_one: '{{amount}} is about {{count}} truck load',
+    amountInLoads_other: '{{amount}} is about {{count}} truck loads',
     excessTitle: 'More than remains',
     excessMessage:
       'You are asking for {{requested}}, but by the harvest report {{remaining}} remain on this pile.',
