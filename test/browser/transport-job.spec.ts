@@ -188,3 +188,13 @@ test('a declined job with a fallback appears on the exchange', async ({ scenario
 
   await expect(getPostingCards(otherPage)).toContainText('100 fm');
 });
+
+test('a driver at the pile is told so instead of a distance', async ({ scenario, openApp }) => {
+  const { source, pile } = await scenario.createHarvestedOrder();
+  await scenario.createTransport({ source });
+  const page = await openApp(scenario.users.driverA, { geolocation: { lat: pile.lat, lng: pile.lng } });
+
+  await openOrder(page, 'Müllerschlag');
+
+  await expect(getShownByTestId(page, 'waypoint')).toContainText('You are here');
+});

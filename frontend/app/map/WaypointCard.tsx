@@ -8,6 +8,9 @@ import { useDevicePosition } from '../../src/hooks/use-device-position';
 import { useFormatters } from '../../src/lib';
 import { usePositionPrompt } from '../permissions/use-position-prompt';
 
+/** Within the accuracy of a phone's GPS, where a bearing means nothing. */
+const ARRIVAL_RADIUS_METERS = 10;
+
 /** North is always up: the dial shows a bearing, not the device's heading. */
 function BearingDial({ bearingDegrees }: { bearingDegrees: number | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -38,15 +41,20 @@ export function WaypointCard({ title, target }: { title: string; target: LatLng 
   const { position, status } = useDevicePosition();
   const promptForPosition = usePositionPrompt();
   const course = position && calculateCourse(position, target);
+  const isAtTarget = course ? course.distanceMeters <= ARRIVAL_RADIUS_METERS : false;
   return (
     <ContentCard testID="waypoint">
       <HStack gap="md">
-        <BearingDial bearingDegrees={course?.bearingDegrees} />
+        <BearingDial bearingDegrees={isAtTarget ? undefined : course?.bearingDegrees} />
         <VStack gap="none" isFlexible>
           <AppText variant="label" color="textSecondary">
             {title}
           </AppText>
-          {course && <AppText variant="heading">{formatCourse(course)}</AppText>}
+          {course && (
+            <AppText variant="heading">
+              {isAtTarget ? t('transport.position.arrived') : formatCourse(course)}
+            </AppText>
+          )}
           <AppText variant={course ? 'body' : 'strong'} isTabular selectable>
             {formatCoordinates(target)}
           </AppText>

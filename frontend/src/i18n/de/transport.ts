@@ -36,6 +36,7 @@ export const transport: typeof english = {
   position: {
     own: 'Ihr Standort',
     showDistance: 'Entfernung zeigen',
+    arrived: 'Sie sind vor Ort',
     searching: 'Standort wird gesucht…',
   },
   request: {

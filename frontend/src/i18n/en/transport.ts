@@ -34,6 +34,7 @@ export const transport = {
   position: {
     own: 'Your position',
     showDistance: 'Show distance',
+    arrived: 'You are here',
     searching: 'Looking for your position…',
   },
   request: {
