@@ -214,7 +214,7 @@ test.describe('a rejected removal of a pile, in the list of failed changes', () 
 
     await expect
       .poll(async () => (await scenario.pullOrder(orderId)).report?.lines)
-      .toContainEqual(expect.objectContaining({ id: pileId, quantity: 40 }));
+      .toContainEqual(expect.objectContaining({ id: pileId, quantity: 40, lat: buildPile().lat }));
   });
 
   test('reopens in the report form', async ({ scenario, openApp }) => {

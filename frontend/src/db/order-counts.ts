@@ -17,10 +17,7 @@ export async function countOrders(sql: SqlSession, filter: OrderFilter): Promise
 
 type GroupColumn = 'haulier_id' | 'location_id' | 'status' | 'type' | 'article_code';
 
-export function buildGroupCountQuery(
-  column: GroupColumn,
-  filter: OrderFilter,
-): JsonQuery<Record<string, number>> {
+function buildGroupCountQuery(column: GroupColumn, filter: OrderFilter): JsonQuery<Record<string, number>> {
   const { text, parameters } = buildOrderCondition(filter);
   // A unary plus makes SQLite choose its index for the condition instead of for the grouping.
   const groupKey = parameters.length > 0 ? `+${column}` : column;

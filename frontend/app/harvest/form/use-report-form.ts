@@ -7,7 +7,7 @@ import { useIsOnline } from '../../../src/hooks/use-sync';
 import { useSchemaForm } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { restorePileIds } from './pile-ids';
+import { restoreReaddedPiles } from './readded-piles';
 import { buildReportFingerprint, resolveReportDraft, type DraftStatus } from './report-draft';
 import { reportFormSchema, type ReportForm, type ReportFormOutput } from './report-schema';
 import { useReportAutosave } from './use-report-autosave';
@@ -69,7 +69,7 @@ export function useReportForm(detail: OrderDetail, site: LatLng, storedDraft: un
       showToast(t('harvest.form.unchanged'), 'info');
       return navigation.goBack();
     }
-    const report = { ...values, lines: restorePileIds(values.lines, currentReport?.lines ?? []) };
+    const report = { ...values, lines: restoreReaddedPiles(values.lines, currentReport?.lines ?? [], site) };
     // An untouched reference is omitted, so that it cannot overwrite one that the client entered meanwhile.
     const changedReference = eudrReference === initialEudrReference ? {} : { eudrReference };
     await submitChanges([{ kind: 'saveHarvestReport', orderId: order.id, report, ...changedReference }]);
