@@ -1,6 +1,7 @@
 import { readEldatFile } from '@stammweg/domain/eldat';
 import { editSample } from '../eldat/sample-files';
 import { buildFeedback, buildHarvestReport, buildLoad, getDateInDays } from '../support/change-builders';
+import type { Scenario } from '../support/scenario';
 import { openTab, setOffline, waitUntilSynced } from './support/app-actions';
 import { getButton, getShownByTestId, getShownText, pickFile, pickOption } from './support/controls';
 import { openDocument, openImport, pickSampleFile } from './support/document-actions';
@@ -42,15 +43,19 @@ test('a harvest report that is filed and sent on offline reaches the mill as an 
   expect(pdf.contentType).toBe('application/pdf');
 });
 
-test('a corrected report shows what changed, and its earlier revision stays readable', async ({
-  scenario,
-  openApp,
-}) => {
+async function createCorrectedReport(scenario: Scenario) {
   const { orderId, pile } = await scenario.createHarvestedOrder();
   await scenario.applyChanges(
     scenario.users.forester,
     buildHarvestReport(orderId, { lines: [{ ...pile, quantity: 92.5 }] }),
   );
+}
+
+test('a corrected report shows what changed, and its earlier revision stays readable', async ({
+  scenario,
+  openApp,
+}) => {
+  await createCorrectedReport(scenario);
   const page = await openApp(scenario.users.client);
   await openOrder(page, 'Müllerschlag');
   await openDocument(page, 'Harvest report');
@@ -61,11 +66,7 @@ test('a corrected report shows what changed, and its earlier revision stays read
 });
 
 test('the send sheet warns of a replaced revision', async ({ scenario, openApp }) => {
-  const { orderId, pile } = await scenario.createHarvestedOrder();
-  await scenario.applyChanges(
-    scenario.users.forester,
-    buildHarvestReport(orderId, { lines: [{ ...pile, quantity: 92.5 }] }),
-  );
+  await createCorrectedReport(scenario);
   const page = await openApp(scenario.users.client);
   await openOrder(page, 'Müllerschlag');
   await openDocument(page, 'Harvest report');

@@ -19,6 +19,15 @@ export function findFeedbackEntry(
   );
 }
 
+/** A cleared entry stays stored with empty values, and is treated as absent. */
+export function hasFeedbackContent({
+  quantityDone,
+  hours,
+  note,
+}: Pick<DailyFeedback, 'quantityDone' | 'hours' | 'note'>): boolean {
+  return quantityDone > 0 || hours > 0 || note !== '';
+}
+
 export function sumLineFeedback(
   line: OrderLine,
   feedback: readonly Pick<DailyFeedback, 'lineId' | 'quantityDone' | 'hours'>[],

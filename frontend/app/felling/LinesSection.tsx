@@ -1,11 +1,10 @@
-import { calculateLineProgress } from '@stammweg/domain';
+import { calculateLineProgress, hasFeedbackContent } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContentCard, KeyValueRow, Section } from '../../src/components';
 import { useFormatters } from '../../src/lib';
 import type { OrderDetail } from '../../src/services/order-detail';
 import { getArticleName } from '../shared/order/article-text';
-import { hasEntryContent } from './feedback/feedback-form';
 import { LineProgressView } from './LineProgressView';
 
 /** Renders nothing for an order with a report, or with one line and no feedback, which other sections cover. */
@@ -13,7 +12,7 @@ export function LinesSection({ detail }: { detail: OrderDetail }): ReactElement 
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const { aggregate } = detail;
-  const hasFeedback = aggregate.feedback.some(hasEntryContent);
+  const hasFeedback = aggregate.feedback.some(hasFeedbackContent);
   if (aggregate.report || (!hasFeedback && aggregate.lines.length === 1)) return null;
   return (
     <Section title={t(hasFeedback ? 'felling.lines.progressTitle' : 'felling.lines.title')}>

@@ -6,7 +6,7 @@ import { advanceStatus, flagIfLate, patchOrder, recordEvent, upsertById } from '
 import { authoriseFieldWork, authoriseStatusChange, listUnseenEvents, requireOrder } from '../authorisation';
 import type { ChangeContext } from '../context';
 import { listChangedFields } from '../order-fields';
-import { findFeedbackEntry } from '../progress';
+import { findFeedbackEntry, hasFeedbackContent } from '../progress';
 import { ConflictError, RejectionError } from '../rejection';
 import { assertReadyToSend, assertUnusedId, assertValidWindow, assertWholePieces } from '../validation';
 
@@ -59,8 +59,7 @@ export function saveFeedback(change: ChangeOfKind<'saveFeedback'>, context: Chan
   const { lineId, formerLine } = resolveFeedbackLine(change, line);
   const previousEntry = findFeedbackEntry(current, { lineId, userId, date });
   if (!previousEntry) {
-    if (quantityDone === 0 && hours === 0 && note === '')
-      throw new RejectionError('emptyFeedback', 'quantityDone');
+    if (!hasFeedbackContent(change)) throw new RejectionError('emptyFeedback', 'quantityDone');
     assertUnusedId(current.feedback, change.feedbackId, 'feedbackId');
   }
 

@@ -1,4 +1,10 @@
-import { findFeedbackEntry, type Change, type DailyFeedback, type OrderLine } from '@stammweg/domain';
+import {
+  findFeedbackEntry,
+  hasFeedbackContent,
+  type Change,
+  type DailyFeedback,
+  type OrderLine,
+} from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +33,6 @@ import {
   buildEntryInput,
   EMPTY_ENTRY,
   feedbackFormSchema,
-  hasEntryContent,
   hasSameValues,
   type EntryInput,
 } from './feedback-form';
@@ -54,7 +59,7 @@ function DailyFeedbackForm({
 
   function findSavedEntry(lineId: string, date: string): DailyFeedback | undefined {
     const entry = findFeedbackEntry(aggregate, { lineId, userId: user.id, date });
-    return entry && hasEntryContent(entry) ? entry : undefined;
+    return entry && hasFeedbackContent(entry) ? entry : undefined;
   }
 
   function buildSavedInput(line: OrderLine, date: string): EntryInput {
@@ -131,7 +136,7 @@ function DailyFeedbackForm({
       summary={
         <>
           <OrderOverviewCard detail={detail} />
-          {aggregate.feedback.some(hasEntryContent) && (
+          {aggregate.feedback.some(hasFeedbackContent) && (
             <Section title={t('felling.feedback.earlier')}>
               <FeedbackDayList detail={detail} onEditDay={changeDate} />
             </Section>

@@ -1,4 +1,4 @@
-import type { DailyFeedback } from '@stammweg/domain';
+import { hasFeedbackContent, type DailyFeedback } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,7 +13,6 @@ import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { getArticleName } from '../../shared/order/article-text';
-import { hasEntryContent } from './feedback-form';
 import { useEntryFormatter } from './use-entry-formatter';
 
 interface FeedbackDay extends Pick<DailyFeedback, 'date' | 'userId' | 'userName'> {
@@ -62,7 +61,7 @@ export function FeedbackDayList({ detail, onEditDay }: FeedbackDayListProps): Re
   const { formatWeekday } = useFormatters();
   const user = useCurrentUser();
   const canEdit = detail.availableActions.includes('addFeedback');
-  const days = groupEntriesByDay(detail.aggregate.feedback.filter(hasEntryContent));
+  const days = groupEntriesByDay(detail.aggregate.feedback.filter(hasFeedbackContent));
   return (
     <CollapsibleRowGroup>
       {days.map(({ key, date, userId, userName, entries }) => (

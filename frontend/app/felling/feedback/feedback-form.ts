@@ -69,8 +69,3 @@ export function hasSameValues<Amount>(first: EntryValues<Amount>, second: EntryV
     first.quantityDone === second.quantityDone && first.hours === second.hours && first.note === second.note
   );
 }
-
-/** A cleared entry stays stored with empty values, and is treated as absent. */
-export function hasEntryContent(entry: EntryValues<number>): boolean {
-  return !hasSameValues(entry, EMPTY_ENTRY);
-}
