@@ -1,9 +1,12 @@
 import { readHubSettings } from './common/settings';
 import { runEntryPoint } from './entry-point';
-import { startJobThread } from './job-thread';
 import { startHub } from './start-hub';
+import { startJobThread, startPushThread } from './worker-threads';
 
 runEntryPoint(async () => {
-  const hub = await startHub(readHubSettings(process.env), startJobThread);
+  const hub = await startHub(readHubSettings(process.env), {
+    startJobs: startJobThread,
+    startPushWriter: startPushThread,
+  });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void hub.stop());
 });

@@ -14,7 +14,7 @@ import { startHubJobs } from './jobs';
 import { HUB_ROUTES } from './routes';
 import { ChangeListener } from './sync/change-listener';
 import { pullOrderPage } from './sync/pull-service';
-import { createPushQueue } from './sync/push-service';
+import { createPushWriter, type PushWriter } from './sync/push-writer';
 import { ReadAhead } from './sync/read-ahead';
 import { WakeUpQueue } from './sync/wake-up-queue';
 
@@ -26,6 +26,13 @@ export interface RunningHub {
   stop(): Promise<void>;
 }
 
+interface HubWorkers {
+  startJobs: (context: JobContext) => JobRunner;
+  startPushWriter: (context: JobContext) => PushWriter;
+}
+
+const SAME_THREAD_WORKERS: HubWorkers = { startJobs: startHubJobs, startPushWriter: createPushWriter };
+
 async function prepareMediaDirectory(directory: string): Promise<void> {
   try {
     await mkdir(directory, { recursive: true, mode: 0o700 });
@@ -36,12 +43,12 @@ async function prepareMediaDirectory(directory: string): Promise<void> {
 }
 
 /**
- * Migrates the database, then starts the jobs and the HTTP server. By default the jobs share the calling thread,
- * which suits a hub inside another program. `server.ts` gives them their own.
+ * Migrates the database, then starts the jobs and the HTTP server. By default jobs and pushes share the calling
+ * thread, which suits a hub inside another program. `server.ts` gives them their own.
  */
 export async function startHub(
   settings: HubSettings,
-  startJobs: (context: JobContext) => JobRunner = startHubJobs,
+  { startJobs, startPushWriter }: HubWorkers = SAME_THREAD_WORKERS,
 ): Promise<RunningHub> {
   const jobContext = openJobContext(settings);
   const { database, logger } = jobContext;
@@ -53,7 +60,7 @@ export async function startHub(
     tokens: createTokenCodecs(settings.tokenSecret),
     runningRequests,
     changeListener,
-    pushQueue: createPushQueue(jobContext),
+    pushWriter: startPushWriter(jobContext),
     readAhead: new ReadAhead((request) => runningRequests.trackHandler(pullOrderPage(database, request))),
     wakeUpQueue: new WakeUpQueue(),
     exchangeThrottle: new ExchangeThrottle(),
@@ -66,7 +73,7 @@ export async function startHub(
     shutdown.abort();
     await Promise.all([closeServer(server), jobRunner?.stop(), changeListener.stop()]);
     await runningRequests.waitUntilSettled();
-    await closeJobContext(context);
+    await Promise.all([context.pushWriter.stop?.(), closeJobContext(context)]);
   }
 
   try {

@@ -1,5 +1,5 @@
 import { authenticateCaller } from '@stammweg/backend/src/auth/session-service';
-import { pushItems } from '@stammweg/backend/src/sync/push-service';
+import { createPushQueue, pushItems } from '@stammweg/backend/src/sync/push-service';
 import { validateItem } from '@stammweg/backend/src/sync/received-item';
 import type { HubSession } from '@stammweg/dev/sample-data/hub-session';
 import type { OutboxItem } from '@stammweg/domain';
@@ -20,8 +20,9 @@ async function pushAsGroup({ context }: TestHub, entries: [HubSession, OutboxIte
       restoredAt: undefined,
     })),
   );
-  const runningWrite = context.pushQueue.enqueuePush({ ...pushes[0], items: [] }, []);
-  const results = await Promise.all([runningWrite, ...pushes.map((push) => pushItems(context, push))]);
+  const queue = createPushQueue(context);
+  const runningWrite = queue.enqueuePush({ ...pushes[0], items: [] }, []);
+  const results = await Promise.all([runningWrite, ...pushes.map((push) => pushItems(context, queue, push))]);
   return listOutcomes(results.flat());
 }
 

@@ -1,23 +1,18 @@
-import type { SyncItemResult } from '@stammweg/domain';
 import type { TokenCodecs } from '../auth/tokens';
 import type { ExchangeThrottle } from '../exchange/exchange-throttle';
 import { createMailTransport, type MailTransport } from '../mail/mail-transport';
 import type { ChangeListener } from '../sync/change-listener';
 import type { OrderPage, PullRequest } from '../sync/pull-service';
-import type { PushQueue } from '../sync/push-queue';
-import type { Push } from '../sync/push-write-service';
+import type { PushWriter } from '../sync/push-writer';
 import type { ReadAhead } from '../sync/read-ahead';
 import type { WakeUpQueue } from '../sync/wake-up-queue';
-import { connectDatabase, REQUEST_PLANNER_OPTIONS, type Database } from './database';
-import { createLogger, type Logger } from './logger';
+import type { Database } from './database';
+import { openDatabaseContext, type DatabaseContext } from './database-context';
 import type { RunningRequests } from './running-requests';
 import type { CommandSettings, HubSettings } from './settings';
 
-/** The resources of one thread of a hub process, passed to every job. */
-export interface JobContext {
-  settings: HubSettings;
-  database: Database;
-  logger: Logger;
+/** The resources that are passed to every job. */
+export interface JobContext extends DatabaseContext {
   mailTransport: MailTransport;
 }
 
@@ -26,7 +21,7 @@ export interface HubContext extends JobContext {
   tokens: TokenCodecs;
   runningRequests: RunningRequests;
   changeListener: ChangeListener;
-  pushQueue: PushQueue<Push, SyncItemResult[]>;
+  pushWriter: PushWriter;
   readAhead: ReadAhead<PullRequest, OrderPage>;
   wakeUpQueue: WakeUpQueue;
   exchangeThrottle: ExchangeThrottle;
@@ -41,9 +36,7 @@ export interface CommandContext {
 }
 
 export function openJobContext(settings: HubSettings): JobContext {
-  const logger = createLogger(settings.logLevel);
-  const database = connectDatabase(settings, { logger, plannerOptions: REQUEST_PLANNER_OPTIONS });
-  return { settings, database, logger, mailTransport: createMailTransport(settings) };
+  return { ...openDatabaseContext(settings), mailTransport: createMailTransport(settings) };
 }
 
 export async function closeJobContext({ database, mailTransport }: JobContext): Promise<void> {

@@ -28,20 +28,20 @@ export async function insertNotifications(
     transaction,
     `with inserted as (
        insert into pending_notifications (user_id, order_id, kind)
-       select users.id, given."orderId", given.kind
+       select audience.id, given."orderId", given.kind
        from json_to_recordset(:notifications) as given (
          kind text, "orderId" uuid, "actorId" text, "userId" text, "haulierId" text, "dispatcherOrgId" text
        )
        cross join lateral (
-         select given."userId" as id
+         select id, email_notifications from users where id = given."userId"
          union
-         select id from users where org_id = given."dispatcherOrgId" and 'dispatcher' = any(roles)
+         select id, email_notifications from users
+         where org_id = given."dispatcherOrgId" and 'dispatcher' = any(roles)
          union
-         select users.id from hauliers join users using (org_id)
+         select users.id, email_notifications from hauliers join users using (org_id)
          where hauliers.id = given."haulierId" and 'haulier' = any(roles)
        ) as audience
-       join users on users.id = audience.id
-       where users.email_notifications and users.id is distinct from given."actorId"
+       where audience.email_notifications and audience.id is distinct from given."actorId"
        returning user_id
      )
      select graphile_worker.add_job(

@@ -7,7 +7,7 @@ import {
   type SyncItemResult,
 } from '@stammweg/domain';
 import type { Caller } from '../auth/caller';
-import type { JobContext } from '../common/hub-context';
+import type { DatabaseContext } from '../common/database-context';
 import { createWriteMetadata } from '../orders/order-write-service';
 import { writeBatches } from './batch-service';
 import { addReceiptInserts, hashContent, lockReceipts, type Receipt } from './receipt-repository';
@@ -68,7 +68,7 @@ function recallResentPostings(orders: OrderWorkingSet, restoredAt: string): void
 
 /** Decides and stores `pushes` in one transaction. Each must come from another user. */
 export function writePushes(
-  { database, settings }: JobContext,
+  { database, settings }: DatabaseContext,
   pushes: readonly Push[],
 ): Promise<Map<Push, SyncItemResult[]>> {
   return database.transaction(async (transaction) => {

@@ -13,9 +13,10 @@ import {
   type OrderPage,
   type PullRequest,
 } from './pull-service';
-import { pushItems } from './push-service';
-import { hasLocationChange, validateItem } from './received-item';
+import type { PushResult } from './push-writer';
 import { advanceStream, createStream, readMasterStamp, readSyncStatus } from './stream-repository';
+
+const EMPTY_PUSH_RESULT: PushResult = { results: [], hasLocationChange: false };
 
 async function readPage(
   { readAhead, shutdownSignal }: HubContext,
@@ -36,7 +37,7 @@ export async function synchroniseDevice(
   caller: Caller,
   request: z.infer<typeof syncRequestSchema>,
 ): Promise<SyncResponse> {
-  const { database } = context;
+  const { database, pushWriter } = context;
   const { user } = caller;
   const cursor = request.cursor === null ? null : decodeCursor(request.cursor);
   const status = await readSyncStatus(database, {
@@ -47,17 +48,17 @@ export async function synchroniseDevice(
   const { counters } = status;
   const reset = cursor && findResetReason(cursor, status.stream, caller);
 
-  const items = reset === 'hubRestored' ? [] : request.items.map(validateItem);
+  const hasPush = request.items.length > 0 && reset !== 'hubRestored';
   const restoredAt = status.restoredAt ?? undefined;
-  const results = await pushItems(context, { caller, items, blockedOrderIds: [], restoredAt });
-  const masterStamp = hasLocationChange(items)
-    ? await readMasterStamp(database, user.orgId)
-    : status.masterStamp;
+  const { results, hasLocationChange } = hasPush
+    ? await pushWriter.writePush({ caller, rawItems: request.items, restoredAt })
+    : EMPTY_PUSH_RESULT;
+  const masterStamp = hasLocationChange ? await readMasterStamp(database, user.orgId) : status.masterStamp;
 
   const continuedStream = reset ? null : status.stream;
   const stream = continuedStream ?? (await createStream(database, user.id, counters));
   const startProgress = cursor && continuedStream ? cursor.progress : createInitialProgress(user, counters);
-  const isIdle = items.length === 0 && !hasPendingEntries(user, startProgress, counters);
+  const isIdle = !hasPush && !hasPendingEntries(user, startProgress, counters);
   const pullRequest = {
     reader: user,
     progress: startProgress,
@@ -67,7 +68,7 @@ export async function synchroniseDevice(
   };
   const { progress, ...page } = isIdle
     ? createEmptyPage(startProgress)
-    : await readPage(context, stream.id, pullRequest, items.length > 0);
+    : await readPage(context, stream.id, pullRequest, hasPush);
   const revision = isIdle ? stream.revision : await advanceStream(database, stream.id);
 
   return {
