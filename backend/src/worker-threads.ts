@@ -15,7 +15,7 @@ import type { PushWriter } from './sync/push-writer';
 
 const RESOURCE_LIMITS: ResourceLimits = {
   // V8's default would add about 40 MB to the process for each thread.
-  maxYoungGenerationSizeMb: 6,
+  maxYoungGenerationSizeMb: 12,
   // From a limit of 2 GB, V8 lets a heap grow to four times its live size. Below, to at most twice.
   maxOldGenerationSizeMb: 1_536,
 };

@@ -18,7 +18,7 @@ test('syncs that share their queries get the same pages as separate syncs', asyn
   async function pullPage({ accessToken }: { accessToken: string }, index: number) {
     const caller = await authenticateCaller(hub.context, accessToken);
     const request = { cursor: cursors[index], items: [], pageSize: 10 };
-    const { orders, references } = await synchroniseDevice(hub.context, caller, request);
+    const { orders, references } = await synchroniseDevice(hub.context, caller, request, Promise.resolve());
     return { orders, references: new Set(Object.values(references).flat()) };
   }
 

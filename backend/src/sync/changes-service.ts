@@ -46,13 +46,13 @@ async function waitForChanges(
   { database, changeListener, wakeUpQueue, exchangeThrottle, shutdownSignal }: HubContext,
   caller: Caller,
   query: ChangesQuery,
-  disconnected: Promise<void>,
+  responseClosed: Promise<void>,
 ): Promise<DetectedChanges> {
   let hasEnded = false;
   let resume = (): void => undefined;
   let timeout: NodeJS.Timeout | undefined;
   const timedOut = new Promise((resolve) => (timeout = setTimeout(resolve, LIMITS.longPollTimeoutMs)));
-  const ended = Promise.race([timedOut, disconnected]).then(() => (hasEnded = true));
+  const ended = Promise.race([timedOut, responseClosed]).then(() => (hasEnded = true));
   const unsubscribe = changeListener.subscribe([...listReaderChannels(caller.user), MASTER_CHANNEL], () =>
     resume(),
   );
@@ -103,16 +103,16 @@ export async function answerLongPoll(
   context: HubContext,
   caller: Caller,
   query: ChangesQuery,
-  disconnected: Promise<void>,
+  responseClosed: Promise<void>,
 ): Promise<ChangesResponse> {
   const { cursor, pageSize } = query;
-  const { isCursorLatest, ...changes } = await waitForChanges(context, caller, query, disconnected);
+  const { isCursorLatest, ...changes } = await waitForChanges(context, caller, query, responseClosed);
   if (pageSize === undefined || !changes.needsSync || !isCursorLatest) return changes;
 
   // The session or a role may have ended while the poll waited.
   const currentCaller = await loadCaller(context.database, caller.sessionId);
   return {
     ...changes,
-    page: await synchroniseDevice(context, currentCaller, { cursor, items: [], pageSize }),
+    page: await synchroniseDevice(context, currentCaller, { cursor, items: [], pageSize }, responseClosed),
   };
 }

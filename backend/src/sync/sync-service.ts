@@ -22,13 +22,17 @@ async function readPage(
   { readAhead, shutdownSignal }: HubContext,
   streamId: string,
   request: PullRequest,
-  hasPushed: boolean,
+  { hasPushed, responseClosed }: { hasPushed: boolean; responseClosed: Promise<void> },
 ): Promise<OrderPage> {
   // `request.versions` were read before the push, so they cannot tell that it has outdated a prefetched page.
   if (hasPushed) readAhead.takePage(streamId);
   const page = await readAhead.readPage(streamId, request);
-  if (page.remainingCount > 0 && !hasPushed && !shutdownSignal.aborted)
-    readAhead.prefetchPage(streamId, { ...request, progress: page.progress });
+  if (page.remainingCount > 0 && !hasPushed) {
+    // An earlier start would compete with encoding this page.
+    void responseClosed.then(() => {
+      if (!shutdownSignal.aborted) readAhead.prefetchPage(streamId, { ...request, progress: page.progress });
+    });
+  }
   return page;
 }
 
@@ -36,6 +40,7 @@ export async function synchroniseDevice(
   context: HubContext,
   caller: Caller,
   request: z.infer<typeof syncRequestSchema>,
+  responseClosed: Promise<void>,
 ): Promise<SyncResponse> {
   const { database, pushWriter } = context;
   const { user } = caller;
@@ -68,7 +73,7 @@ export async function synchroniseDevice(
   };
   const { progress, ...page } = isIdle
     ? createEmptyPage(startProgress)
-    : await readPage(context, stream.id, pullRequest, hasPush);
+    : await readPage(context, stream.id, pullRequest, { hasPushed: hasPush, responseClosed });
   const revision = isIdle ? stream.revision : await advanceStream(database, stream.id);
 
   return {
