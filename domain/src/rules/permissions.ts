@@ -2,10 +2,10 @@ import type { Actor } from '../model/master-data';
 import type { Order, OrderAggregate } from '../model/order';
 import { ORDER_ACTIONS, type OrderAction } from '../model/status';
 import { ACTION_RULES, type ActionRule } from './action-rules';
-import { listParties, type OrderAudience, type Party } from './visibility';
+import { listParties, type OrderPartyFields, type Party } from './visibility';
 
 /** The order columns that permissions depend on, so that a list row can be checked without its children. */
-export type OrderPermissionFields = OrderAudience & Pick<Order, 'type' | 'isContainer'>;
+export type OrderPermissionFields = OrderPartyFields & Pick<Order, 'type' | 'isContainer'>;
 
 const CONTAINER_ACTIONS: readonly OrderAction[] = ['copy', 'share', 'sendDocument', 'reviewLateWork'];
 

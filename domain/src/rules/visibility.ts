@@ -6,9 +6,10 @@ import type { HaulierScoped } from '../model/order-children';
 export type Party = 'member' | 'client' | 'dispatcher' | 'forester' | 'haulier' | 'hub';
 
 type Reader = Omit<Actor, 'name'>;
-export type OrderAudience = Pick<Order, 'orgId' | 'status' | 'foresterId' | 'haulierId' | 'sharedWithOrgIds'>;
+export type OrderAudience = OrderPartyFields & Pick<Order, 'sharedWithOrgIds'>;
+export type OrderPartyFields = Pick<Order, 'orgId' | 'status' | 'foresterId' | 'haulierId'>;
 
-export function listParties(order: OrderAudience, reader: Reader): Party[] {
+export function listParties(order: OrderPartyFields, reader: Reader): Party[] {
   const parties: Party[] = [];
   if (order.orgId === reader.orgId) {
     parties.push('member');

@@ -15,7 +15,7 @@ import {
   joinConditions,
   type SqlCondition,
 } from './sql-condition';
-import { IN_LIST } from './sql-session';
+import { IN_LIST, NO_LIMIT } from './sql-session';
 
 /** An order must match every property that is set. A flag that is false does not filter. */
 export interface OrderFilter {
@@ -128,7 +128,29 @@ export interface OrderSort {
   direction: 'asc' | 'desc';
 }
 
-export function buildOrderByClause({ column, direction }: OrderSort): string {
+export interface OrderPage {
+  sort?: OrderSort;
+  limit?: number;
+  offset?: number;
+}
+
+const NEWEST_FIRST: OrderSort = { column: 'createdAt', direction: 'desc' };
+
+export function buildOrderByClause({ column, direction }: OrderSort = NEWEST_FIRST): string {
   const expressions = new Set([...SORT_EXPRESSIONS[column], 'r.created_at', 'r.rowid']);
   return [...expressions].map((expression) => `${expression} ${direction}`).join(', ');
+}
+
+/** Builds the condition that `r` is on `page`. Its subquery reads no more than an index or the narrow rows. */
+export function buildPageCondition(
+  filter: OrderFilter,
+  { sort, limit = NO_LIMIT, offset = 0 }: OrderPage,
+): SqlCondition {
+  const { text, parameters } = buildOrderCondition(filter);
+  // Without `limit` and `offset`, SQLite should choose its index for the condition instead of for the sorting.
+  const orderBy = limit === NO_LIMIT && offset === 0 ? '' : `ORDER BY ${buildOrderByClause(sort)}`;
+  return {
+    text: `r.rowid IN (SELECT r.rowid FROM order_rows r WHERE ${text} ${orderBy} LIMIT ? OFFSET ?)`,
+    parameters: [...parameters, limit, offset],
+  };
 }

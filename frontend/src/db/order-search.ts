@@ -1,6 +1,6 @@
 import { buildCountQuery, buildStatusCountQuery } from './order-counts';
-import { buildOrderCondition, type OrderFilter } from './order-filter';
-import { buildRowQuery, type OrderListRow, type OrderPage } from './order-list';
+import { buildOrderCondition, type OrderFilter, type OrderPage } from './order-filter';
+import { buildSummaryQuery, type OrderSummary } from './order-summaries';
 import type { JsonQueries, SqlSession } from './sql-session';
 
 /** With more matches than this, a scan fills a page early, and looking them up would save nothing. */
@@ -14,14 +14,14 @@ export interface OrderCounts {
 }
 
 type ResultValues = [
-  rows: OrderListRow[],
+  rows: OrderSummary[],
   storedCounts: Record<string, number>,
   splitCounts: Record<string, number>,
   unreadCount: number,
 ];
 
 interface SearchResult {
-  rows: OrderListRow[];
+  rows: OrderSummary[];
   counts: OrderCounts;
 }
 
@@ -40,7 +40,7 @@ function applySplitCounts(
 
 function buildResultQueries(filter: OrderFilter, page: OrderPage): JsonQueries<ResultValues> {
   return [
-    buildRowQuery(filter, page),
+    buildSummaryQuery(filter, page),
     buildStatusCountQuery({ ...filter, displayStatuses: [] }),
     buildStatusCountQuery({ ...filter, displayStatuses: ['split'] }),
     buildCountQuery({ ...filter, isUnread: true }),

@@ -1,8 +1,9 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useContext, useMemo } from 'react';
 import type { OrderFilter, OrderSort } from '../db/order-filter';
 import type { OrderListRow } from '../db/order-list';
 import type { OrderCounts } from '../db/order-search';
+import type { OrderSummary } from '../db/order-summaries';
 import type { Queries } from '../services/queries';
 import { buildQueryKey, ORDER_LIST_QUERY_NAME } from '../store/query-client';
 import { useServices } from '../store/services-context';
@@ -12,50 +13,34 @@ import { ORDER_TOPICS } from './use-orders';
 const DEFAULT_FIRST_PAGE_SIZE = 15;
 const NEXT_PAGE_SIZE = 30;
 
-interface OrderListOptions {
-  sort?: OrderSort;
+interface RowPage<Row> {
+  rows: Row[];
+}
+
+interface PageSource<Page> {
+  key: QueryKey;
   firstPageSize?: number;
-  /** Loads `counts` together with the first page, so that both show in one frame. */
-  includesCounts?: boolean;
+  loadPage: (queries: Queries, range: { offset: number; limit: number }) => Promise<Page>;
 }
 
-interface LoadedPage {
-  rows: OrderListRow[];
-  counts?: OrderCounts;
-  /** Identifies the filter and sorting of `rows`, which are the previous ones while the next are loading. */
-  resultKey?: string;
-}
-
-interface OrderListResult extends LoadedPage {
+interface PagedRows<Row> extends RowPage<Row> {
   isLoading: boolean;
   isError: boolean;
   loadMore: () => void;
   refetch: () => Promise<unknown>;
 }
 
-async function loadPage(
-  queries: Queries,
-  filter: OrderFilter,
-  { sort, includesCounts }: OrderListOptions,
-  range: { offset: number; limit: number },
-): Promise<LoadedPage> {
-  const page = { sort, ...range };
-  const resultKey = JSON.stringify([filter, sort]);
-  if (includesCounts && range.offset === 0)
-    return { resultKey, ...(await queries.searchOrders(filter, page)) };
-  return { resultKey, rows: await queries.listOrderRows(filter, page) };
-}
-
-export function useOrderList(
-  filter: OrderFilter,
-  { sort, firstPageSize = DEFAULT_FIRST_PAGE_SIZE, includesCounts }: OrderListOptions = {},
-): OrderListResult {
+/** Returns the rows of all loaded pages. They are those of the previous `key` while the next are loading. */
+function usePagedRows<Row, Page>({
+  key,
+  firstPageSize = DEFAULT_FIRST_PAGE_SIZE,
+  loadPage,
+}: PageSource<Page & RowPage<Row>>): PagedRows<Row> & { firstPage: Page | undefined } {
   const { createAbortableQueries } = useServices();
   const isTabHidden = useContext(IsTabHiddenContext);
-  const options = { sort, firstPageSize, includesCounts };
   const { data, isLoading, isError, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: buildQueryKey(ORDER_TOPICS, [ORDER_LIST_QUERY_NAME, filter, options]),
-    queryFn: ({ pageParam, signal }) => loadPage(createAbortableQueries(signal), filter, options, pageParam),
+    queryKey: buildQueryKey(ORDER_TOPICS, [ORDER_LIST_QUERY_NAME, key, firstPageSize]),
+    queryFn: ({ pageParam, signal }) => loadPage(createAbortableQueries(signal), pageParam),
     enabled: !isTabHidden,
     initialPageParam: { offset: 0, limit: firstPageSize },
     getNextPageParam: (lastPage, _pages, { offset, limit }) =>
@@ -70,5 +55,39 @@ export function useOrderList(
     do result = await fetchNextPage({ cancelRefetch: false });
     while (result.isSuccess && result.hasNextPage && result.data.pages.length === pageCount);
   }, [fetchNextPage, pageCount]);
-  return { ...data?.pages[0], rows, isLoading, isError, loadMore, refetch };
+  return { firstPage: data?.pages[0], rows, isLoading, isError, loadMore, refetch };
+}
+
+export function useOrderList(
+  filter: OrderFilter,
+  { sort, firstPageSize }: { sort?: OrderSort; firstPageSize?: number } = {},
+): PagedRows<OrderListRow> {
+  return usePagedRows({
+    key: ['rows', filter, sort],
+    firstPageSize,
+    loadPage: async (queries, range) => ({ rows: await queries.listOrderRows(filter, { sort, ...range }) }),
+  });
+}
+
+interface SearchPage extends RowPage<OrderSummary> {
+  /** Loaded together with the first page, so that both show in one frame. */
+  counts?: OrderCounts;
+  /** Identifies the filter and sorting of `rows`. */
+  resultKey?: string;
+}
+
+export function useOrderSearch(
+  filter: OrderFilter,
+  sort: OrderSort | undefined,
+): PagedRows<OrderSummary> & SearchPage {
+  const key = ['search', filter, sort];
+  const { firstPage, ...pagedRows } = usePagedRows<OrderSummary, SearchPage>({
+    key,
+    async loadPage(queries, range) {
+      const page = { sort, ...range };
+      if (range.offset > 0) return { rows: await queries.listOrderSummaries(filter, page) };
+      return { resultKey: JSON.stringify(key), ...(await queries.searchOrders(filter, page)) };
+    },
+  });
+  return { ...firstPage, ...pagedRows };
 }

@@ -1,10 +1,11 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useContext } from 'react';
 import type { OrderFacet, OrderTotal } from '../db/order-counts';
-import type { OrderFilter, OrderSort } from '../db/order-filter';
-import type { OrderListRow, OrderPage, TransportSuggestion } from '../db/order-list';
+import type { OrderFilter, OrderPage, OrderSort } from '../db/order-filter';
+import type { OrderListRow } from '../db/order-list';
 import type { PileFilter, PileTotal, ReadyPile } from '../db/pile-rows';
 import type { ChangeTopic } from '../db/sql-session';
+import type { TransportSuggestion } from '../db/transport-suggestion';
 import type { OrderDetail } from '../services/order-detail';
 import type { Queries } from '../services/queries';
 import { buildQueryKey } from '../store/query-client';

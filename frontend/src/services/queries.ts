@@ -8,11 +8,13 @@ import { findRecord, listAllRecords, listRecordsById, listSelectableRecords } fr
 import { listVisibleOrders } from '../db/order-aggregates';
 import { countOrders, countOrdersByColumn, countOrdersByFacet, listOrderTotals } from '../db/order-counts';
 import type { OrderFilter } from '../db/order-filter';
-import { findTransportSuggestion, listOrderRows } from '../db/order-list';
+import { listOrderRows } from '../db/order-list';
 import { searchOrders } from '../db/order-search';
+import { listOrderSummaries } from '../db/order-summaries';
 import { listPileTotals, listReadyPiles } from '../db/pile-rows';
 import { readReportDraft } from '../db/report-drafts';
 import type { SqlSession } from '../db/sql-session';
+import { findTransportSuggestion } from '../db/transport-suggestion';
 import {
   listDocumentRecipients,
   loadDraftDocument,
@@ -28,6 +30,7 @@ const OPEN_JOB_STATUSES: readonly OrderStatus[] = ['assigned', 'accepted', 'load
 
 const QUERY_FUNCTIONS = {
   listOrderRows,
+  listOrderSummaries,
   searchOrders,
   listVisibleOrders,
   countOrders,

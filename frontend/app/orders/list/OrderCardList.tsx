@@ -1,12 +1,12 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useRef, type ReactElement } from 'react';
 import { useAsyncPress, useResultList } from '../../../src/components';
-import type { OrderListRow } from '../../../src/db/order-list';
+import type { OrderSummary } from '../../../src/db/order-summaries';
 import { useSyncNow } from '../../../src/hooks/use-sync';
 import { SwipeableOrderRow, type SwipeableRef } from './SwipeableOrderRow';
 
 export interface OrderCollectionProps {
-  rows: OrderListRow[];
+  rows: OrderSummary[];
   selectedOrderId: string | null;
   /** Changing it scrolls to the first row. */
   scrollKey: string | undefined;
@@ -22,14 +22,14 @@ export const OrderCardList = memo(function OrderCardList({
   onEndReached,
   onDeleted,
 }: OrderCollectionProps & { onDeleted: (orderId: string) => void }): ReactElement {
-  const listProps = useResultList<OrderListRow>(scrollKey);
+  const listProps = useResultList<OrderSummary>(scrollKey);
   const { isPending: isRefreshing, handlePress: refresh } = useAsyncPress(useSyncNow());
   const revealedRow = useRef<SwipeableRef>(null);
   const closePreviousRow = useCallback((row: SwipeableRef) => {
     if (revealedRow.current !== row) revealedRow.current?.current?.close();
     revealedRow.current = row;
   }, []);
-  const renderRow = useCallback<ListRenderItem<OrderListRow>>(
+  const renderRow = useCallback<ListRenderItem<OrderSummary>>(
     ({ item: order }) => (
       <SwipeableOrderRow
         order={order}

@@ -12,7 +12,7 @@ import {
   ScreenFrame,
 } from '../../../src/components';
 import type { OrderSort } from '../../../src/db/order-filter';
-import { useOrderList } from '../../../src/hooks/use-order-list';
+import { useOrderSearch } from '../../../src/hooks/use-order-list';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useLayoutSize } from '../../../src/lib';
 import type { TabScreenProps } from '../../navigation/types';
@@ -35,10 +35,7 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
 
   const baseFilter = useMemo(() => ({ ...presetFilter, search }), [presetFilter, search]);
   const filter = applySelection(baseFilter, selection);
-  const { rows, counts, resultKey, isLoading, isError, loadMore, refetch } = useOrderList(filter, {
-    sort,
-    includesCounts: true,
-  });
+  const { rows, counts, resultKey, isLoading, isError, loadMore, refetch } = useOrderSearch(filter, sort);
   const { selectedOrderId, isPreselected, selectOrder, handleOrderRemoved } = useOrderSelection(rows);
   const isFiltered = presetFilter !== undefined || search !== '' || countActiveFilters(selection) > 0;
   const createButton = {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../constants';
 import { AppText, DataTable, HStack, SyncStateMark, VStack, type TableColumn } from '../../../src/components';
 import type { OrderSort } from '../../../src/db/order-filter';
-import type { OrderListRow } from '../../../src/db/order-list';
+import type { OrderSummary } from '../../../src/db/order-summaries';
 import { joinMetaParts, useContainerWidth, useFormatters, type Formatters } from '../../../src/lib';
 import { formatRowArticle } from '../../shared/order/article-text';
 import { OrderStatusChips, OrderTypeIcon } from '../../shared/order/OrderListItem';
@@ -14,7 +14,7 @@ import type { OrderCollectionProps } from './OrderCardList';
 /** A narrower table folds number, article, quantity and date into its other two columns. */
 const FULL_TABLE_MIN_WIDTH = 840;
 
-type OrderColumn = TableColumn<OrderListRow, OrderSort['column']>;
+type OrderColumn = TableColumn<OrderSummary, OrderSort['column']>;
 
 function TwoLineCell({
   title,
@@ -34,7 +34,7 @@ function TwoLineCell({
 }
 
 /** The queued mark replaces `meta`, so that the rows below do not move during each save. */
-function StatusCell({ order, meta }: { order: OrderListRow; meta?: string }): ReactElement {
+function StatusCell({ order, meta }: { order: OrderSummary; meta?: string }): ReactElement {
   return (
     <VStack gap="xs" align="flex-start" isFlexible>
       <OrderStatusChips order={order} />
@@ -153,7 +153,7 @@ export const OrderTable = memo(function OrderTable({
 }: OrderTableProps): ReactElement {
   const { width, ref, onLayout } = useContainerWidth();
   const columns = useOrderColumns(width >= FULL_TABLE_MIN_WIDTH);
-  const selectRow = useCallback((order: OrderListRow) => onSelect(order.id), [onSelect]);
+  const selectRow = useCallback((order: OrderSummary) => onSelect(order.id), [onSelect]);
   return (
     <View ref={ref} onLayout={onLayout} style={styles.container}>
       {width > 0 && (

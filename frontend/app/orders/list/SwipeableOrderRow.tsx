@@ -15,10 +15,10 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createThemedStyles, SPACE, usePalette } from '../../../constants';
 import { AppText, ContentCard, Icon, TouchTarget, useAsyncPress } from '../../../src/components';
-import type { OrderListRow } from '../../../src/db/order-list';
+import type { OrderSummary } from '../../../src/db/order-summaries';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { OrderListItem } from '../../shared/order/OrderListItem';
-import { useOrderCommands } from '../../shared/order/use-order-commands';
+import { useOrderCommands, type CommandTarget } from '../../shared/order/use-order-commands';
 
 const ACTION_WIDTH = 88;
 
@@ -29,13 +29,19 @@ const SWIPE_ACTIONS = {
 } as const;
 type SwipeActionName = keyof typeof SWIPE_ACTIONS;
 
-function listSwipeActions(order: OrderListRow, user: User): SwipeActionName[] {
+/** Only its own organisation can copy or cancel an order. */
+function toOwnOrder(summary: OrderSummary, { orgId }: User): (OrderSummary & CommandTarget) | null {
+  return summary.isOwn ? { ...summary, orgId } : null;
+}
+
+function listSwipeActions(order: OrderSummary & CommandTarget, user: User): SwipeActionName[] {
   if (!findActionRule(order, 'copy', user)) return [];
   if (order.isDeletable) return ['copyOrder', 'deleteDraft'];
   return findActionRule(order, 'cancel', user) ? ['copyOrder', 'cancelOrder'] : ['copyOrder'];
 }
 
-interface SwipeButtonProps extends Pick<SwipeableOrderRowProps, 'order' | 'onDeleted'> {
+interface SwipeButtonProps extends Pick<SwipeableOrderRowProps, 'onDeleted'> {
+  order: CommandTarget;
   name: SwipeActionName;
   onStart: () => void;
 }
@@ -63,7 +69,7 @@ function SwipeButton({ name, order, onDeleted, onStart }: SwipeButtonProps): Rea
 export type SwipeableRef = RefObject<SwipeableMethods | null>;
 
 interface SwipeableOrderRowProps {
-  order: OrderListRow;
+  order: OrderSummary;
   isSelected: boolean;
   onSelect: (orderId: string) => void;
   onDeleted: (orderId: string) => void;
@@ -119,7 +125,9 @@ export const SwipeableOrderRow = memo(function SwipeableOrderRow({
   const wasSwiped = useRef(false);
   const [renderedOrderId, setRenderedOrderId] = useState(order.id);
   const [isRevealed, setIsRevealed] = useState(false);
-  const actionNames = listSwipeActions(order, useCurrentUser());
+  const user = useCurrentUser();
+  const ownOrder = toOwnOrder(order, user);
+  const actionNames = ownOrder ? listSwipeActions(ownOrder, user) : [];
   const hasActions = actionNames.length > 0;
 
   // The list recycles this row for other orders.
@@ -151,11 +159,12 @@ export const SwipeableOrderRow = memo(function SwipeableOrderRow({
   const buttons = (
     <View style={[styles.actions, { width: actionNames.length * ACTION_WIDTH }]}>
       {isRevealed &&
+        ownOrder &&
         actionNames.map((name) => (
           <SwipeButton
             key={name}
             name={name}
-            order={order}
+            order={ownOrder}
             onDeleted={onDeleted}
             onStart={() => swipeable.current?.close()}
           />

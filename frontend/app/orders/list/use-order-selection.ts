@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { OrderListRow } from '../../../src/db/order-list';
+import type { OrderSummary } from '../../../src/db/order-summaries';
 import { useLayoutSize } from '../../../src/lib';
 
 interface OrderSelection {
@@ -13,7 +13,7 @@ interface OrderSelection {
 }
 
 /** In portrait the detail pane is always open, so the first row is selected whenever no other is. */
-export function useOrderSelection(rows: readonly OrderListRow[]): OrderSelection {
+export function useOrderSelection(rows: readonly OrderSummary[]): OrderSelection {
   const isFocused = useIsFocused();
   const isPortrait = useLayoutSize() === 'portrait';
   const [selection, setSelection] = useState<{ orderId: string; isPreselected: boolean } | null>(null);

@@ -14,12 +14,12 @@ import {
   useAsyncPress,
   VStack,
 } from '../../../src/components';
-import type { OrderListRow } from '../../../src/db/order-list';
+import type { OrderSummary } from '../../../src/db/order-summaries';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import { formatRowArticle } from './article-text';
 
 /** The type icon, with a dot while the order is unread. */
-export function OrderTypeIcon({ order, size }: { order: OrderListRow; size?: number }): ReactElement {
+export function OrderTypeIcon({ order, size }: { order: OrderSummary; size?: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatOrderType } = useFormatters();
@@ -33,21 +33,21 @@ export function OrderTypeIcon({ order, size }: { order: OrderListRow; size?: num
 }
 
 /** The status, followed by a chip for each reason why the order needs its owner's attention. */
-export function OrderStatusChips({ order }: { order: OrderListRow }): ReactElement {
+export function OrderStatusChips({ order }: { order: OrderSummary }): ReactElement {
   const { t } = useTranslation();
-  const { status, lastAction } = order;
-  const isReturned = status === 'draft' && lastAction !== null && RETURN_ACTIONS.includes(lastAction);
+  const { draftAction } = order;
+  const isReturned = draftAction !== null && RETURN_ACTIONS.includes(draftAction);
   return (
     <>
       <StatusChip status={getDisplayStatus(order)} />
-      {isReturned && <ToneChip tone="amber" label={t(`common.event.${lastAction}`)} />}
+      {isReturned && <ToneChip tone="amber" label={t(`common.event.${draftAction}`)} />}
       {order.needsReview && <ToneChip tone="amber" icon="flag" label={t('dispatch.attention.flagged')} />}
     </>
   );
 }
 
 /** One text is cheaper to lay out than one for each line. */
-function formatDetailLines(order: OrderListRow): string {
+function formatDetailLines(order: OrderSummary): string {
   const { number, destinationName, haulierName } = order;
   const lines = [
     joinMetaParts([number, formatRowArticle(order)]),
@@ -58,7 +58,7 @@ function formatDetailLines(order: OrderListRow): string {
 }
 
 interface OrderListItemProps {
-  order: OrderListRow;
+  order: OrderSummary;
   onPress: (orderId: string) => unknown;
   onLongPress?: () => void;
   isSelected?: boolean;

@@ -1,4 +1,4 @@
-import type { OrderListRow } from '../../../src/db/order-list';
+import type { OrderSummary } from '../../../src/db/order-summaries';
 import { joinMetaParts } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 
@@ -7,7 +7,7 @@ export function getArticleName({ articles }: OrderDetail, articleCode: string): 
 }
 
 /** Returns the first article, with its wood type unless the name contains it, and `+n` for the others. */
-export function formatRowArticle({ articleName, woodType, otherArticleCount }: OrderListRow): string {
+export function formatRowArticle({ articleName, woodType, otherArticleCount }: OrderSummary): string {
   const firstArticle = joinMetaParts([!articleName.includes(woodType) && woodType, articleName]);
   return otherArticleCount > 0 ? `${firstArticle} +${otherArticleCount}` : firstArticle;
 }

@@ -1,4 +1,4 @@
-import { findActionRule, type Order } from '@stammweg/domain';
+import { findActionRule, type Order, type OrderPermissionFields } from '@stammweg/domain';
 import { useTranslation } from 'react-i18next';
 import { confirmAction, confirmWithReason, showToast } from '../../../src/components';
 import { useCommands } from '../../../src/hooks/use-commands';
@@ -8,28 +8,30 @@ import { useAppNavigation } from '../../navigation/use-app-navigation';
 
 type OrderCommandName = 'editOrder' | 'copyOrder' | 'cancelOrder' | 'closeOrder' | 'deleteDraft';
 
+export type CommandTarget = OrderPermissionFields & Pick<Order, 'id' | 'number'>;
+
 /** The commands that both order types share, each with its confirmation and its toast. */
 export function useOrderCommands(
   onDeleted?: (orderId: string) => void,
-): Record<OrderCommandName, (order: Order) => void | Promise<void>> {
+): Record<OrderCommandName, (order: CommandTarget) => void | Promise<void>> {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const commands = useCommands();
   const submitChanges = useSubmitChanges();
 
-  function editOrder({ id: orderId, type }: Order): void {
+  function editOrder({ id: orderId, type }: CommandTarget): void {
     navigation.navigate(type === 'felling' ? 'FellingOrderForm' : 'TransportRequest', { orderId });
   }
 
-  async function copyOrder(order: Order): Promise<void> {
+  async function copyOrder(order: CommandTarget): Promise<void> {
     const { orderId, rejection } = await commands.copyOrder(order.id);
     throwIfRejected(rejection);
     showToast(t('orders.copy.done'));
     navigation.push('OrderDetail', { orderId });
   }
 
-  async function cancelOrder(order: Order): Promise<void> {
+  async function cancelOrder(order: CommandTarget): Promise<void> {
     const note = await confirmWithReason({
       icon: 'close-circle-outline',
       title: order.number
@@ -45,7 +47,7 @@ export function useOrderCommands(
     showToast(t('orders.cancel.done'));
   }
 
-  async function closeOrder(order: Order): Promise<void> {
+  async function closeOrder(order: CommandTarget): Promise<void> {
     const isConfirmed = await confirmAction({
       icon: 'checkmark-done-outline',
       title: t('orders.close.title'),
@@ -57,7 +59,7 @@ export function useOrderCommands(
     showToast(t('orders.close.done'));
   }
 
-  async function deleteDraft(order: Order): Promise<void> {
+  async function deleteDraft(order: CommandTarget): Promise<void> {
     const isConfirmed = await confirmAction({
       icon: 'trash-outline',
       title: t('orders.delete.title'),

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { QueryStateView, ScreenFrame } from '../../../src/components';
-import type { TransportSuggestion } from '../../../src/db/order-list';
+import type { TransportSuggestion } from '../../../src/db/transport-suggestion';
 import { useTransportSuggestion } from '../../../src/hooks/use-orders';
 import { toPlainDate, useCurrentTime, useFormatters, useSchemaForm } from '../../../src/lib';
 import type { StackScreenProps } from '../../navigation/types';

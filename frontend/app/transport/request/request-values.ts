@@ -1,5 +1,5 @@
 import type { Order, Pile, PileBalance } from '@stammweg/domain';
-import type { TransportSuggestion } from '../../../src/db/order-list';
+import type { TransportSuggestion } from '../../../src/db/transport-suggestion';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { createTargetChoice, EXCHANGE_RECIPIENT, type TargetChoice } from '../target/target-choice';
 import { getDefaultWindow } from './pickup-windows';
