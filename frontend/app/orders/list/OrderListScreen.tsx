@@ -12,30 +12,34 @@ import {
   ScreenFrame,
 } from '../../../src/components';
 import type { OrderSort } from '../../../src/db/order-filter';
-import { useOrderSearch } from '../../../src/hooks/use-order-list';
+import { useOrderSearch, usePrefetchOrderSearch } from '../../../src/hooks/use-order-list';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useLayoutSize } from '../../../src/lib';
 import type { TabScreenProps } from '../../navigation/types';
 import { FirstPullGuard } from '../../shared/order/FirstPullGuard';
 import { OrderDetailPane } from '../OrderDetailPane';
-import { applySelection, countActiveFilters, type FilterSelection } from './filter-selection';
+import { applySelection, countActiveFilters } from './filter-selection';
 import { OrderCardList } from './OrderCardList';
 import { OrderListToolbar } from './OrderListToolbar';
 import { OrderTable } from './OrderTable';
 import { useOrderSelection } from './use-order-selection';
+import { useSearchCriteria } from './use-search-criteria';
 
 function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactElement {
   const { t } = useTranslation();
   const layoutSize = useLayoutSize();
   const canCreate = canCreateOrders(useCurrentUser());
   const { filter: presetFilter, title: presetTitle = t('orders.filter.preset') } = route.params ?? {};
-  const [search, setSearch] = useState('');
-  const [selection, setSelection] = useState<FilterSelection>({});
   const [sort, setSort] = useState<OrderSort>();
+  const prefetchSearch = usePrefetchOrderSearch();
+  const { search, selection, setSearch, setSelection } = useSearchCriteria((criteria) =>
+    prefetchSearch(applySelection({ ...presetFilter, search: criteria.search }, criteria.selection), sort),
+  );
 
   const baseFilter = useMemo(() => ({ ...presetFilter, search }), [presetFilter, search]);
   const filter = applySelection(baseFilter, selection);
-  const { rows, counts, resultKey, isLoading, isError, loadMore, refetch } = useOrderSearch(filter, sort);
+  const { rows, firstPage, isLoading, isError, loadMore, refetch } = useOrderSearch(filter, sort);
+  const { counts, resultKey } = firstPage ?? {};
   const { selectedOrderId, isPreselected, selectOrder, handleOrderRemoved } = useOrderSelection(rows);
   const isFiltered = presetFilter !== undefined || search !== '' || countActiveFilters(selection) > 0;
   const createButton = {
