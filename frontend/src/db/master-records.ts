@@ -1,5 +1,6 @@
 import {
   buildSearchText,
+  parseSearchTerms,
   type Article,
   type Forester,
   type Haulier,
@@ -159,4 +160,20 @@ export async function listSelectableRecords<Kind extends Exclude<MasterKind, 'pe
     [kind],
   );
   return records.filter((record) => record.active);
+}
+
+/** Returns those of `kinds` that have a record whose name contains a term of `query`. */
+export async function listKindsWithMatchingName<Kind extends MasterKind>(
+  sql: SqlSession,
+  kinds: readonly Kind[],
+  query: string,
+): Promise<Kind[]> {
+  const [namesByKind] = await sql.selectCachedJson<Partial<Record<Kind, string>>>(
+    'master',
+    `SELECT json_group_object(kind, names) FROM (
+       SELECT kind, group_concat(search_text, ' ') AS names FROM master_records WHERE kind ${IN_LIST} GROUP BY kind)`,
+    [kinds],
+  );
+  const spellings = parseSearchTerms(query).flat();
+  return kinds.filter((kind) => spellings.some((spelling) => namesByKind?.[kind]?.includes(spelling)));
 }

@@ -13,16 +13,21 @@ import {
   buildFlagCondition,
   buildSearchCondition,
   joinConditions,
+  type SearchedKind,
   type SqlCondition,
 } from './sql-condition';
 import { IN_LIST, NO_LIMIT } from './sql-session';
 
+export const SEARCHED_KINDS: readonly SearchedKind[] = ['location', 'haulier'];
+
 /** An order must match every property that is set. A flag that is false does not filter. */
 export interface OrderFilter {
   search?: string;
+  /** The records whose names `search` is compared with. Defaults to `SEARCHED_KINDS`. */
+  searchedKinds?: readonly SearchedKind[];
   ids?: readonly string[];
-  /** The statement must define the table `search_matches`, which lists row ids. */
-  isSearchMatch?: boolean;
+  /** A table with the column `row_id`, which the statement must define. */
+  rowIdTable?: 'matches' | 'newest_matches' | 'open_matches';
   statuses?: readonly OrderStatus[];
   /** As `statuses`, but compares with `getDisplayStatus`. */
   displayStatuses?: readonly DisplayStatus[];
@@ -70,7 +75,10 @@ function buildDisplayStatusCondition(statuses: readonly DisplayStatus[] = []): S
 export function buildOrderCondition(filter: OrderFilter): SqlCondition {
   return joinConditions('AND', [
     buildCondition(`r.id ${IN_LIST}`, filter.ids),
-    buildFlagCondition('r.rowid IN search_matches', filter.isSearchMatch),
+    buildFlagCondition(
+      `r.rowid IN (SELECT row_id FROM ${filter.rowIdTable})`,
+      filter.rowIdTable !== undefined,
+    ),
     buildCondition(`r.status ${IN_LIST}`, filter.statuses?.length ? filter.statuses : undefined),
     buildDisplayStatusCondition(filter.displayStatuses),
     buildCondition('r.type = ?', filter.type),
@@ -102,7 +110,7 @@ export function buildOrderCondition(filter: OrderFilter): SqlCondition {
       filter.lacksFeedbackOn,
     ),
     buildFlagCondition(`${VISIBLE_AGGREGATE} ->> '$.report.readyForPickup' = 0`, filter.hasUnreleasedTimber),
-    buildSearchCondition(filter.search, { 'r.location_id': 'location', 'r.haulier_id': 'haulier' }),
+    buildSearchCondition(filter.search, filter.searchedKinds ?? SEARCHED_KINDS),
   ]);
 }
 

@@ -1,10 +1,21 @@
+import { OPEN_STATUSES } from '@stammweg/domain';
+import { listKindsWithMatchingName } from './master-records';
 import { buildCountQuery, buildStatusCountQuery } from './order-counts';
-import { buildOrderCondition, type OrderFilter, type OrderPage } from './order-filter';
+import { buildOrderCondition, SEARCHED_KINDS, type OrderFilter, type OrderPage } from './order-filter';
 import { buildSummaryQuery, type OrderSummary } from './order-summaries';
-import type { JsonQueries, SqlSession } from './sql-session';
+import { IN_LIST, NO_LIMIT, type JsonQueries, type JsonQuery, type SqlSession } from './sql-session';
 
 /** With more matches than this, a scan fills a page early, and looking them up would save nothing. */
 const MAX_SHARED_MATCH_COUNT = 1_000;
+
+const MATCH_STATUS_COUNT_QUERY: JsonQuery<Record<string, number>> = {
+  text: `SELECT json_group_object(status, orderCount)
+    FROM (SELECT status, count(*) AS orderCount FROM matches GROUP BY status)`,
+  parameters: [],
+  decode: JSON.parse,
+};
+
+type FirstPage = Omit<OrderPage, 'offset'>;
 
 export interface OrderCounts {
   /** Ignores `filter.displayStatuses`. A status without orders has no entry. */
@@ -60,28 +71,38 @@ function buildSearchResult(
 /** Scans the text once for all result queries. Returns null if there are too many matches for that. */
 async function selectWithSharedScan(
   sql: SqlSession,
-  { search, ...otherFilters }: OrderFilter,
-  page: OrderPage,
+  filter: OrderFilter,
+  page: FirstPage,
 ): Promise<ResultValues | null> {
-  const { text, parameters } = buildOrderCondition({ search });
+  const { displayStatuses = [] } = filter;
+  const searchedKinds = await listKindsWithMatchingName(sql, SEARCHED_KINDS, filter.search ?? '');
+  const { text, parameters } = buildOrderCondition({ ...filter, searchedKinds, displayStatuses: [] });
+  const isNewestFirst = page.sort === undefined && displayStatuses.length === 0;
   const [matchCount, ...values] = await sql.selectAll<[number, ...ResultValues]>(
     [
-      { text: 'SELECT count(*) FROM search_matches', parameters: [], decode: Number },
-      ...buildResultQueries({ ...otherFilters, isSearchMatch: true }, page),
+      { text: 'SELECT count(*) FROM matches', parameters: [], decode: Number },
+      buildSummaryQuery({ displayStatuses, rowIdTable: isNewestFirst ? 'newest_matches' : 'matches' }, page),
+      MATCH_STATUS_COUNT_QUERY,
+      buildStatusCountQuery({ displayStatuses: ['split'], rowIdTable: 'open_matches' }),
+      buildCountQuery({ displayStatuses, isUnread: true, rowIdTable: 'matches' }),
     ],
     {
-      text: `WITH search_matches AS MATERIALIZED (SELECT r.rowid FROM order_rows r WHERE ${text} LIMIT ?)`,
-      parameters: [...parameters, MAX_SHARED_MATCH_COUNT + 1],
+      // The scanned index has these columns, whereas each match's row is on another page of the file.
+      text: `WITH matches AS MATERIALIZED (
+          SELECT r.rowid AS row_id, r.status, r.created_at FROM order_rows r WHERE ${text} LIMIT ?),
+        newest_matches AS (SELECT row_id FROM matches ORDER BY created_at DESC, row_id DESC LIMIT ?),
+        open_matches AS (SELECT row_id FROM matches WHERE status ${IN_LIST})`,
+      parameters: [...parameters, MAX_SHARED_MATCH_COUNT + 1, page.limit ?? NO_LIMIT, OPEN_STATUSES],
     },
   );
   return matchCount > MAX_SHARED_MATCH_COUNT ? null : values;
 }
 
-/** Returns a page of the orders that match `filter`, and the counts of all of them. */
+/** Returns the first page of the orders that match `filter`, and the counts of all of them. */
 export async function searchOrders(
   sql: SqlSession,
   filter: OrderFilter,
-  page: OrderPage,
+  page: FirstPage,
 ): Promise<SearchResult> {
   const values = filter.search ? await selectWithSharedScan(sql, filter, page) : null;
   return buildSearchResult(filter, values ?? (await sql.selectAll(buildResultQueries(filter, page))));

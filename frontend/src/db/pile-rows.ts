@@ -67,7 +67,7 @@ function buildPileCondition(filter: PileFilter): SqlCondition {
     buildCondition('r.article_code = ?', filter.articleCode),
     buildCondition('r.location_id = ?', filter.locationId),
     buildCondition('r.order_id = ?', filter.orderId),
-    buildSearchCondition(filter.search, { 'r.location_id': 'location', 'r.article_code': 'article' }),
+    buildSearchCondition(filter.search, ['location', 'article']),
   ]);
 }
 
