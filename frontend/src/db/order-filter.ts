@@ -16,7 +16,7 @@ import {
   type SearchedKind,
   type SqlCondition,
 } from './sql-condition';
-import { IN_LIST, NO_LIMIT } from './sql-session';
+import { buildLimitClause, IN_LIST, NO_LIMIT } from './sql-session';
 
 export const SEARCHED_KINDS: readonly SearchedKind[] = ['location', 'haulier'];
 
@@ -158,7 +158,7 @@ export function buildPageCondition(
   // Without `limit` and `offset`, SQLite should choose its index for the condition instead of for the sorting.
   const orderBy = limit === NO_LIMIT && offset === 0 ? '' : `ORDER BY ${buildOrderByClause(sort)}`;
   return {
-    text: `r.rowid IN (SELECT r.rowid FROM order_rows r WHERE ${text} ${orderBy} LIMIT ? OFFSET ?)`,
-    parameters: [...parameters, limit, offset],
+    text: `r.rowid IN (SELECT r.rowid FROM order_rows r WHERE ${text} ${orderBy} ${buildLimitClause(limit)} OFFSET ?)`,
+    parameters: [...parameters, offset],
   };
 }

@@ -3,7 +3,7 @@ import { listKindsWithMatchingName } from './master-records';
 import { buildCountQuery, buildStatusCountQuery } from './order-counts';
 import { buildOrderCondition, SEARCHED_KINDS, type OrderFilter, type OrderPage } from './order-filter';
 import { buildSummaryQuery, type OrderSummary } from './order-summaries';
-import { IN_LIST, NO_LIMIT, type JsonQueries, type JsonQuery, type SqlSession } from './sql-session';
+import { buildLimitClause, IN_LIST, type JsonQueries, type JsonQuery, type SqlSession } from './sql-session';
 
 /** With more matches than this, a scan fills a page early, and looking them up would save nothing. */
 const MAX_SHARED_MATCH_COUNT = 1_000;
@@ -89,10 +89,12 @@ async function selectWithSharedScan(
     {
       // The scanned index has these columns, whereas each match's row is on another page of the file.
       text: `WITH matches AS MATERIALIZED (
-          SELECT r.rowid AS row_id, r.status, r.created_at FROM order_rows r WHERE ${text} LIMIT ?),
-        newest_matches AS (SELECT row_id FROM matches ORDER BY created_at DESC, row_id DESC LIMIT ?),
+          SELECT r.rowid AS row_id, r.status, r.created_at FROM order_rows r
+          WHERE ${text} ${buildLimitClause(MAX_SHARED_MATCH_COUNT + 1)}),
+        newest_matches AS (
+          SELECT row_id FROM matches ORDER BY created_at DESC, row_id DESC ${buildLimitClause(page.limit)}),
         open_matches AS (SELECT row_id FROM matches WHERE status ${IN_LIST})`,
-      parameters: [...parameters, MAX_SHARED_MATCH_COUNT + 1, page.limit ?? NO_LIMIT, OPEN_STATUSES],
+      parameters: [...parameters, OPEN_STATUSES],
     },
   );
   return matchCount > MAX_SHARED_MATCH_COUNT ? null : values;

@@ -7,7 +7,7 @@ import {
   joinConditions,
   type SqlCondition,
 } from './sql-condition';
-import { IN_LIST, NO_LIMIT, type SqlSession } from './sql-session';
+import { buildLimitClause, IN_LIST, type SqlSession } from './sql-session';
 
 export interface ReleasedPile {
   pile: Pile;
@@ -79,8 +79,8 @@ export async function listReadyPiles(sql: SqlSession, filter: PileFilter): Promi
        coalesce(${buildMasterSubquery('location', 'r.location_id')}, '') AS locationName,
        coalesce(${buildMasterSubquery('article', 'r.article_code')}, r.article_code) AS articleName,
        coalesce(${buildMasterSubquery('article', 'r.article_code', "confirmed_data ->> 'woodType'")}, '') AS woodType
-     FROM pile_rows r WHERE ${text} ORDER BY r.ready_since, r.order_id, r.line_index LIMIT ?`,
-    [...parameters, filter.limit ?? NO_LIMIT],
+     FROM pile_rows r WHERE ${text} ORDER BY r.ready_since, r.order_id, r.line_index ${buildLimitClause(filter.limit)}`,
+    parameters,
   );
   return rows.map(({ data, ...columns }) => ({ ...(JSON.parse(data) as ReleasedPile), ...columns }));
 }

@@ -24,6 +24,11 @@ export type JsonQueries<Results extends unknown[]> = { [Index in keyof Results]:
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 export const NO_LIMIT = -1;
 
+/** Writes `rowCount` into the SQL, because SQLite compiles a statement with a bound limit again on each use. */
+export function buildLimitClause(rowCount: number = NO_LIMIT): string {
+  return `LIMIT ${rowCount}`;
+}
+
 function bindParameters(parameters: readonly SqlParameter[]): SqlValue[] {
   return parameters.map((value) =>
     typeof value === 'object' && value !== null ? JSON.stringify(value) : value,
