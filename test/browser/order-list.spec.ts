@@ -103,6 +103,18 @@ test('each filter narrows the list', async ({ scenario, openApp }) => {
   }
 });
 
+test('a search that is typed without pauses keeps every letter', async ({ scenario, openApp }) => {
+  await createThreeOrders(scenario);
+  const page = await openApp(scenario.users.client);
+  await openTab(page, 'Orders');
+  const siteName = scenario.locations.pickup.name;
+
+  await page.getByRole('searchbox').pressSequentially(siteName);
+
+  await expect(getOrderRows(page)).toHaveCount(1);
+  await expect(page.getByRole('searchbox')).toHaveValue(siteName);
+});
+
 test('scrolling loads further pages, down to the oldest order', async ({ scenario, openApp }) => {
   for (let quantity = 101; quantity <= 150; quantity++) await scenario.createFellingOrder({ quantity });
   const page = await openApp(scenario.users.client);

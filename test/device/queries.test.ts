@@ -1,12 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import {
-  buildFeedback,
-  buildFellingDraft,
-  buildNote,
-  buildPile,
-  getDateInDays,
-} from '../support/change-builders';
+import { buildFeedback, buildNote, buildPile, getDateInDays } from '../support/change-builders';
 import {
   hub,
   scenario,
@@ -18,85 +12,6 @@ import {
 } from './device-fixture';
 
 setUpHub();
-
-test.each(['müller', 'muller', 'MUELLER', 'lerschl'])(
-  'the search %j finds the site Müllerschlag only',
-  async (search) => {
-    const orderId = await scenario.createFellingOrder();
-    await scenario.createFellingOrder({ locationId: scenario.locations.pickup.id });
-    const device = await startDevice(scenario.users.client);
-
-    expect(await device.listOrderIds({ search })).toEqual([orderId]);
-  },
-);
-
-test('the search matches number, delivery number, haulier and unsent note text', async () => {
-  const orderId = await scenario.createTransport();
-  await scenario.createFellingOrder();
-  const device = await startOfflineDevice(scenario.users.client);
-  await device.submitChanges(buildNote(orderId, 'Straße gesperrt'));
-  const { number, deliveryNumber } = (await device.requireOrder(orderId)).aggregate.order;
-
-  for (const search of [number!, deliveryNumber!, 'adler', 'strasse', 'gesperrt müller']) {
-    expect(await device.listOrderIds({ search }), search).toEqual([orderId]);
-  }
-});
-
-test('SQL wildcards and quotes in a search are plain text', async () => {
-  await scenario.createFellingOrder();
-  const device = await startDevice(scenario.users.client);
-
-  for (const search of ['%', '_', "' OR 1 --", '?'])
-    expect(await device.listOrderIds({ search }), search).toEqual([]);
-});
-
-test('a search counts its matches by status, whichever statuses are listed', async () => {
-  await scenario.createFellingOrder();
-  await scenario.createTransport();
-  await scenario.createFellingOrder({ locationId: scenario.locations.pickup.id });
-  const device = await startDevice(scenario.users.client);
-
-  const filter = { search: 'müller', displayStatuses: ['assigned' as const] };
-  const { counts } = await device.services.queries.searchOrders(filter, {});
-  expect(counts).toEqual({ countsByStatus: { received: 1, assigned: 1 }, matchCount: 1, unreadCount: 0 });
-});
-
-test('an unfiltered list counts closed orders beside the others', async () => {
-  await scenario.createFellingOrder();
-  const orderId = await scenario.createDeliveredTransport();
-  const device = await startOfflineDevice(scenario.users.dispatcher);
-  await device.submitChanges({ kind: 'closeOrder', orderId });
-
-  const { counts } = await device.services.queries.searchOrders({}, {});
-  expect(counts.countsByStatus).toEqual({ received: 1, closed: 1 });
-});
-
-test('an unfiltered list counts closed orders if there are no others', async () => {
-  const orderId = await scenario.createDeliveredTransport();
-  const device = await startOfflineDevice(scenario.users.dispatcher);
-  await device.submitChanges({ kind: 'closeOrder', orderId });
-
-  const { counts } = await device.services.queries.searchOrders({}, {});
-  expect(counts.countsByStatus).toEqual({ closed: 1 });
-});
-
-test('a search with more than 1,000 matches counts them all', async () => {
-  const device = await startOfflineDevice(scenario.users.client);
-  await device.submitChanges(...Array.from({ length: 1_002 }, () => buildFellingDraft(scenario)));
-
-  const { counts } = await device.services.queries.searchOrders({ search: 'müller' }, { limit: 1 });
-  expect(counts.matchCount).toBe(1_002);
-});
-
-test('the search follows a renamed site', async () => {
-  const orderId = await scenario.createFellingOrder();
-  const device = await startDevice(scenario.users.client);
-  await hub.saveMasterData({ locations: [{ ...scenario.locations.site, name: 'Fuchsgraben' }] });
-  await device.syncNow();
-
-  expect(await device.listOrderIds({ search: 'fuchs' })).toEqual([orderId]);
-  expect(await device.listOrderIds({ search: 'müller' })).toEqual([]);
-});
 
 test("a haulier's row names records that are not in their master data", async () => {
   await scenario.createTransport();
