@@ -23,11 +23,21 @@ export interface PushWriter {
 /** Writes pushes on the calling thread. */
 export function createPushWriter(context: DatabaseContext): PushWriter {
   const queue = createPushQueue(context);
+  let previousLocationPush: Promise<unknown> = Promise.resolve();
+
+  /** One at a time, or those that wait for the master clock during an import would exhaust the pool. */
+  function writeLocationPush(push: Push): Promise<SyncItemResult[]> {
+    const results = previousLocationPush.then(() => pushItems(context, queue, push));
+    previousLocationPush = results.catch(() => undefined);
+    return results;
+  }
+
   return {
     async writePush({ rawItems, caller, restoredAt }) {
-      const items = rawItems.map(validateItem);
-      const results = await pushItems(context, queue, { caller, items, blockedOrderIds: [], restoredAt });
-      return { results, hasLocationChange: hasLocationChange(items) };
+      const push: Push = { caller, items: rawItems.map(validateItem), blockedOrderIds: [], restoredAt };
+      return hasLocationChange(push.items)
+        ? { results: await writeLocationPush(push), hasLocationChange: true }
+        : { results: await pushItems(context, queue, push), hasLocationChange: false };
     },
   };
 }
