@@ -1,3 +1,4 @@
+import type { Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { createTokenCodecs } from './auth/tokens';
@@ -66,17 +67,18 @@ export async function startHub(
     exchangeThrottle: new ExchangeThrottle(),
     shutdownSignal: shutdown.signal,
   };
-  const server = createHttpServer(createHttpApp(context, HUB_ROUTES));
+  let server: Server | undefined;
   let jobRunner: JobRunner | undefined;
 
   async function releaseResources(): Promise<void> {
     shutdown.abort();
-    await Promise.all([closeServer(server), jobRunner?.stop(), changeListener.stop()]);
+    await Promise.all([server && closeServer(server), jobRunner?.stop(), changeListener.stop()]);
     await runningRequests.waitUntilSettled();
     await Promise.all([context.pushWriter.stop?.(), closeJobContext(context)]);
   }
 
   try {
+    server = createHttpServer(createHttpApp(context, HUB_ROUTES));
     await prepareMediaDirectory(settings.mediaDirectory);
     await migrateDatabase(database, settings.databaseUrl);
     await changeListener.connect();

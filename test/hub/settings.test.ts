@@ -36,6 +36,7 @@ describe('settings', () => {
     ['PORT', 'http'],
     ['ALLOWED_ORIGINS', '*'],
     ['TRUSTED_PROXIES', 'true'],
+    ['TRUSTED_PROXIES', '0.0.0.0/0'],
     ['HUB_TIME_ZONE', 'Berlin'],
     ['DATABASE_POOL_SIZE', '1'],
   ])('refuse %s=%s', (name, value) => {

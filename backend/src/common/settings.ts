@@ -31,10 +31,12 @@ const listSchema = z
   .default('')
   .transform((value) => value.split(/[\s,]+/).filter(Boolean));
 
-const proxySchema = z.union(
-  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-  'must list IP addresses, CIDR ranges or "loopback"',
-);
+const proxySchema = z
+  .union(
+    [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+    'must list IP addresses, CIDR ranges or "loopback"',
+  )
+  .refine((proxy) => !proxy.endsWith('/0'), 'must not list a /0 range, which would trust every client');
 
 /** All that the operator's commands need. */
 const commandEnvironmentSchema = z.object({
