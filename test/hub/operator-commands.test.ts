@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { inviteNewUsers } from '@stammweg/backend/src/people/access-service';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { runCommand, runHubCommand } from '../support/hub-command';
 import { createScenario } from '../support/scenario';
@@ -43,6 +44,19 @@ describe("the operator's commands", () => {
     await droppedDatabase.drop();
     const { stderr } = await runHubCommand(['migrate'], { DATABASE_URL: droppedDatabase.url });
     expect(stderr).toMatch(/^.*DATABASE_URL.*\n$/);
+  });
+
+  test('do not invite a new user again whose invitation is still queued', async () => {
+    const { email } = (await createScenario(hub)).users.client;
+    await hub.database('users').where({ email }).update({ passwordHash: null });
+
+    // The hub cannot run the first invitation's job before the commit.
+    const invitedEmails = await hub.database.transaction(async (transaction) => [
+      await inviteNewUsers(transaction),
+      await inviteNewUsers(transaction),
+    ]);
+
+    expect(invitedEmails).toEqual([[email], []]);
   });
 
   test('erase nobody without --confirm', async () => {

@@ -16,7 +16,7 @@ function registerAccessCommands(program: Command): void {
     .command('invite')
     .description('e-mail a code with which a user sets their password')
     .argument('[emails...]', 'the users to invite')
-    .option('--all', 'invite every user who has neither a password nor a valid invitation', false)
+    .option('--all', 'invite every user who has neither a password nor a valid or queued invitation', false)
     .action(async (emails: string[], { all }: { all: boolean }) => {
       const hasEmails = emails.length > 0;
       if (all === hasEmails) throw new OperatorError('Give either e-mail addresses or --all.');

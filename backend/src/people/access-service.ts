@@ -1,7 +1,7 @@
 import { emailSchema } from '@stammweg/domain';
 import { findAccount } from '../auth/account-repository';
 import { deleteSignInCodes } from '../auth/sign-in-code-repository';
-import { queueSignInCodes } from '../auth/sign-in-code-service';
+import { queueSignInCodes, sendSignInCodeJob } from '../auth/sign-in-code-service';
 import type { Database, Transaction } from '../common/database';
 import { OperatorError } from '../common/errors';
 import { lockMasterClock } from '../master/master-clock-repository';
@@ -46,7 +46,7 @@ export async function inviteUsers(database: Database, emails: string[]): Promise
 }
 
 export async function inviteNewUsers(database: Database): Promise<string[]> {
-  return inviteUsers(database, await listUninvitedEmails(database));
+  return inviteUsers(database, await listUninvitedEmails(database, sendSignInCodeJob.name));
 }
 
 /** Keeps the sessions, so that the user's devices are told of the deactivation and wipe their orders. */

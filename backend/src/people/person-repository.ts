@@ -18,8 +18,8 @@ export function findUserRecord(database: Database, email: string): Promise<UserR
   return database('users').where({ email, erasedAt: null }).first();
 }
 
-/** Returns the active users who have neither a password nor a valid invitation. */
-export async function listUninvitedEmails(database: Database): Promise<string[]> {
+/** Returns the active users who have no password, no valid invitation and no queued job named `jobName`. */
+export async function listUninvitedEmails(database: Database, jobName: string): Promise<string[]> {
   const rows = await queryRows<{ email: string }>(
     database,
     `select email from users join organisations on organisations.id = users.org_id
@@ -27,7 +27,13 @@ export async function listUninvitedEmails(database: Database): Promise<string[]>
        and not exists (
          select from sign_in_codes where user_id = users.id and purpose = 'invitation' and expires_at > now()
        )
+       and not exists (
+         select from graphile_worker.jobs
+         where task_identifier = :jobName and attempts < max_attempts
+           and flags @> jsonb_build_object(users.email, true)
+       )
      order by email`,
+    { jobName },
   );
   return rows.map(({ email }) => email);
 }
