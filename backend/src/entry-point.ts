@@ -6,8 +6,7 @@ import { OperatorError } from './common/errors';
 /** In the repository root, seen from both `src` and `dist`. */
 const ENV_FILE = path.join(__dirname, '../../.env');
 
-/** The SQLSTATEs for failed authentication, an unknown database and a missing privilege. */
-const DATABASE_ACCESS_ERROR_CODE = /^(28...|3D000|42501)$/;
+const MISSING_PRIVILEGE_SQLSTATE = '42501';
 
 /** Returns a message for an error that the operator can correct, or undefined for a defect. */
 function explainError(error: unknown): string | undefined {
@@ -15,7 +14,7 @@ function explainError(error: unknown): string | undefined {
   if (error instanceof OperatorError) return error.message;
   const code = 'code' in error ? String(error.code) : '';
   const isHandshakeError = /^SASL|\bSSL\b|certificate/.test(error.message);
-  if (isTransientDatabaseError(error) || DATABASE_ACCESS_ERROR_CODE.test(code) || isHandshakeError) {
+  if (isTransientDatabaseError(error) || code === MISSING_PRIVILEGE_SQLSTATE || isHandshakeError) {
     return `Cannot use the PostgreSQL database at DATABASE_URL: ${error.message || code}`;
   }
   return 'syscall' in error ? error.message : undefined;

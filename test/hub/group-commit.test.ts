@@ -1,9 +1,11 @@
 import { authenticateCaller } from '@stammweg/backend/src/auth/session-service';
+import { openDatabaseContext } from '@stammweg/backend/src/common/database-context';
 import { createPushQueue, pushItems } from '@stammweg/backend/src/sync/push-service';
+import { createPushWriter } from '@stammweg/backend/src/sync/push-writer';
 import { validateItem } from '@stammweg/backend/src/sync/received-item';
 import type { HubSession } from '@stammweg/dev/sample-data/hub-session';
 import type { OutboxItem } from '@stammweg/domain';
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 import { buildFellingDraft, buildItem, buildNote, buildTransportDraft } from '../support/change-builders';
 import type { TestHub } from '../support/test-hub';
 import { createHubTest, listOutcomes, reserveNumbers } from './hub-fixture';
@@ -82,4 +84,22 @@ describe('pushes of several users', () => {
     ]);
     expect(outcomes).toEqual(['processingFailed', 'ok']);
   });
+});
+
+test('a push whose database login is refused fails instead of rejecting its items', async ({
+  hub,
+  scenario,
+  client,
+}) => {
+  const databaseUrl = new URL(hub.context.settings.databaseUrl);
+  databaseUrl.searchParams.set('user', 'stammweg_unknown_role');
+  const context = openDatabaseContext({ ...hub.context.settings, databaseUrl: databaseUrl.href });
+  onTestFinished(() => context.database.destroy());
+
+  const result = createPushWriter(context).writePush({
+    caller: await authenticateCaller(hub.context, client.accessToken),
+    rawItems: [buildItem(buildFellingDraft(scenario))],
+    restoredAt: undefined,
+  });
+  await expect(result).rejects.toThrow('stammweg_unknown_role');
 });

@@ -151,11 +151,11 @@ export function readSnapshot<Result>(
 }
 
 /**
- * Socket errors, and the SQLSTATEs for connection failure, exhausted resources, shutdown, deadlock, and a
- * prepared statement that another process's migration has outdated.
+ * Socket errors, and the SQLSTATEs for connection failure, a refused login, an unknown database, exhausted
+ * resources, shutdown, deadlock, and a prepared statement that another process's migration has outdated.
  */
 const TRANSIENT_ERROR_CODE =
-  /^(ECONN[A-Z]+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|(08|40|53|57)...|55000|25006|25P03|0A000)$/;
+  /^(ECONN[A-Z]+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|(08|28|40|53|57)...|3D000|55000|25006|25P03|0A000)$/;
 /** pg and Knex report these without a code. */
 const TRANSIENT_ERROR_MESSAGE =
   /Connection terminated|Connection ended|is not queryable|timeout expired|Timeout acquiring a connection|Unable to acquire a connection/;
