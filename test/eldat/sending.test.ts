@@ -1,6 +1,6 @@
 import { startMailCatcher, type MailCatcher } from '@stammweg/dev/mail/mail-catcher';
 import type { ChangeOfKind } from '@stammweg/domain';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { buildHarvestReport } from '../support/change-builders';
 import { flushMailQueue } from '../support/job-queue';
 import { createScenario, type Scenario } from '../support/scenario';
@@ -40,6 +40,33 @@ test('mails the file and a PDF in the chosen language', async () => {
     '{"doc',
     '%PDF-',
   ]);
+});
+
+describe('the notice that a revision was replaced', () => {
+  const NOTICE = 'This revision has been replaced by revision 2.';
+
+  async function mailCorrectedReport(sequence: number) {
+    const { orderId, pile } = await scenario.createHarvestedOrder();
+    const correction = buildHarvestReport(orderId, { lines: [{ ...pile, quantity: 90 }] });
+    await scenario.applyChanges(scenario.users.forester, correction);
+    const change = buildSendChange(orderId, { sequence, language: 'en' });
+    await scenario.applyChanges(scenario.users.forester, change);
+    const [mail] = await receiveMail(change);
+    return mail;
+  }
+
+  test('is in the mail', async () => {
+    expect((await mailCorrectedReport(1)).text).toContain(NOTICE);
+  });
+
+  test('is in the PDF', async () => {
+    const [, pdf] = (await mailCorrectedReport(1)).parsed.attachments;
+    expect(pdf.content.includes(NOTICE)).toBe(true);
+  });
+
+  test('is omitted for the latest revision', async () => {
+    expect((await mailCorrectedReport(2)).text).not.toContain('replaced');
+  });
 });
 
 test('gives each transmission its own transaction id', async () => {

@@ -5,7 +5,7 @@ import { consumeRateLimits } from '../common/rate-limit';
 import type { AuthenticatedCall, HubRoute } from '../common/route';
 import { createDocumentLocale } from './document-locale';
 import { renderDocumentPdf } from './document-pdf';
-import type { StoredDocument } from './document-repository';
+import type { DocumentWithLatestSequence } from './document-repository';
 import { buildFileName, requireVisibleDocument } from './document-service';
 
 const REVISION_PATH = '/orders/:orderId/documents/:documentId/:sequence';
@@ -16,7 +16,11 @@ const parametersSchema = z.object({
   sequence: z.coerce.number().pipe(z.int32().min(1)),
 });
 
-function loadRequestedDocument({ context, caller, request }: AuthenticatedCall): Promise<StoredDocument> {
+function loadRequestedDocument({
+  context,
+  caller,
+  request,
+}: AuthenticatedCall): Promise<DocumentWithLatestSequence> {
   return requireVisibleDocument(context.database, caller.user, parseInput(parametersSchema, request.params));
 }
 

@@ -11,11 +11,11 @@ import { renderDocumentPdf } from './document-pdf';
 import {
   findDocument,
   findTransmission,
-  type StoredDocument,
+  type DocumentWithLatestSequence,
   type TransmissionWithSender,
 } from './document-repository';
 import { buildFileName } from './document-service';
-import { DOCUMENT_TEXTS } from './document-texts';
+import { buildReplacementNotice, DOCUMENT_TEXTS } from './document-texts';
 
 type TransmissionOutcome = Pick<DocumentTransmission, 'status' | 'sentAt'>;
 
@@ -24,7 +24,7 @@ const refusedRecipientSchema = z.object({ command: z.literal('RCPT TO'), respons
 
 async function composeDocumentMail(
   transmission: TransmissionWithSender,
-  document: StoredDocument,
+  document: DocumentWithLatestSequence,
   timeZone: string,
 ): Promise<MailMessage> {
   const { language, userName, senderOrganisationName } = transmission;
@@ -36,8 +36,9 @@ async function composeDocumentMail(
     texts.greeting,
     texts.describeSender(userName, senderOrganisationName),
     `${title} ${number} (${revision})`,
+    buildReplacementNotice(document, language),
     texts.attachmentHint,
-  ];
+  ].filter((paragraph) => paragraph !== null);
   const fileName = buildFileName(document);
   const pdf = await renderDocumentPdf(document, locale);
   return {

@@ -7,8 +7,8 @@ import {
   type ReadableRow,
   type ReadableSection,
 } from '@stammweg/domain/eldat';
-import type { StoredDocument } from './document-repository';
-import { DOCUMENT_TEXTS } from './document-texts';
+import type { DocumentWithLatestSequence, StoredDocument } from './document-repository';
+import { buildReplacementNotice, DOCUMENT_TEXTS } from './document-texts';
 
 type Pdf = PDFKit.PDFDocument;
 
@@ -175,6 +175,13 @@ function drawHeading(
   ]);
 }
 
+function drawReplacementNotice(pdf: Pdf, notice: string): void {
+  pdf.info.Subject = notice;
+  drawColumns(pdf, pdf.y + 2 * ROW_PADDING, [
+    { x: MARGIN, width: CONTENT_WIDTH, blocks: [{ text: notice, style: 'warning' }] },
+  ]);
+}
+
 function drawFooters(pdf: Pdf, documentName: string, { language }: DocumentLocale): void {
   const texts = DOCUMENT_TEXTS[language];
   const pageCount = pdf.bufferedPageRange().count;
@@ -198,7 +205,10 @@ function drawFooters(pdf: Pdf, documentName: string, { language }: DocumentLocal
   }
 }
 
-export async function renderDocumentPdf(document: StoredDocument, locale: DocumentLocale): Promise<Buffer> {
+export async function renderDocumentPdf(
+  document: DocumentWithLatestSequence,
+  locale: DocumentLocale,
+): Promise<Buffer> {
   // pdfkit is large, and neither the commands nor most hub processes need it.
   const { default: PDFDocument } = await import('pdfkit');
   const readable = describeDocument(document.content, locale);
@@ -212,6 +222,8 @@ export async function renderDocumentPdf(document: StoredDocument, locale: Docume
     info: { Title: documentName, Author: document.content.client.name, Creator: 'Stammweg' },
   });
   drawHeading(pdf, readable, document, locale);
+  const replacementNotice = buildReplacementNotice(document, locale.language);
+  if (replacementNotice) drawReplacementNotice(pdf, replacementNotice);
   for (const section of readable.sections) drawSection(pdf, section);
   drawFooters(pdf, documentName, locale);
   pdf.end();

@@ -21,6 +21,11 @@ export interface StoredDocument extends RevisionKey {
   eldatText: string;
 }
 
+export interface DocumentWithLatestSequence extends StoredDocument {
+  /** Greater than `sequence` if this revision has been replaced. */
+  latestSequence: number;
+}
+
 interface NewDocument extends Omit<StoredDocument, keyof DocumentRevision> {
   revision: DocumentRevision;
   sortIndex: number;
@@ -85,8 +90,12 @@ function selectDocuments(database: Database): Knex.QueryBuilder {
 export function findDocument(
   database: Database,
   { orderId, documentId, sequence }: RevisionKey,
-): Promise<StoredDocument | undefined> {
-  return selectDocuments(database).where({ orderId, documentId, sequence }).first();
+): Promise<DocumentWithLatestSequence | undefined> {
+  const latestSequence = database('documentRevisions').max('sequence').where({ orderId, documentId });
+  return selectDocuments(database)
+    .select(latestSequence.as('latestSequence'))
+    .where({ orderId, documentId, sequence })
+    .first();
 }
 
 /** Returns up to `limit` documents in key order, starting after `after`. */

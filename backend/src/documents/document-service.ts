@@ -6,7 +6,13 @@ import { getDocumentNumber } from '@stammweg/domain/eldat';
 import type { Database } from '../common/database';
 import { HubError } from '../common/errors';
 import { listVisibleOrders } from '../orders/order-read-service';
-import { findDocument, listDocumentPage, type RevisionKey, type StoredDocument } from './document-repository';
+import {
+  findDocument,
+  listDocumentPage,
+  type DocumentWithLatestSequence,
+  type RevisionKey,
+  type StoredDocument,
+} from './document-repository';
 
 /** Also the number of files that are open at once. */
 const EXPORT_PAGE_SIZE = 100;
@@ -33,7 +39,7 @@ export async function requireVisibleDocument(
   database: Database,
   reader: Actor,
   key: RevisionKey,
-): Promise<StoredDocument> {
+): Promise<DocumentWithLatestSequence> {
   const [aggregate] = await listVisibleOrders(database, reader, [key.orderId]);
   const isVisible = aggregate?.documents.some(
     ({ documentId, sequence }) => documentId === key.documentId && sequence === key.sequence,

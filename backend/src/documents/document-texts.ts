@@ -1,7 +1,9 @@
 import type { Language } from '@stammweg/domain';
+import type { DocumentWithLatestSequence } from './document-repository';
 
 interface DocumentTexts {
   revision: string;
+  describeReplacement: (latestSequence: number) => string;
   describePage: (pageNumber: number, pageCount: number) => string;
   pdfFooter: string;
   greeting: string;
@@ -12,6 +14,7 @@ interface DocumentTexts {
 export const DOCUMENT_TEXTS: Record<Language, DocumentTexts> = {
   en: {
     revision: 'Revision',
+    describeReplacement: (latestSequence) => `This revision has been replaced by revision ${latestSequence}.`,
     describePage: (pageNumber, pageCount) => `Page ${pageNumber} of ${pageCount}`,
     pdfFooter: 'Made with Stammweg from an ELDATsmart 1.0.3 document',
     greeting: 'Hello,',
@@ -22,6 +25,7 @@ export const DOCUMENT_TEXTS: Record<Language, DocumentTexts> = {
   },
   de: {
     revision: 'Fassung',
+    describeReplacement: (latestSequence) => `Diese Fassung wurde durch Fassung ${latestSequence} ersetzt.`,
     describePage: (pageNumber, pageCount) => `Seite ${pageNumber} von ${pageCount}`,
     pdfFooter: 'Erstellt mit Stammweg aus einem Dokument nach ELDATsmart 1.0.3',
     greeting: 'Guten Tag,',
@@ -31,3 +35,11 @@ export const DOCUMENT_TEXTS: Record<Language, DocumentTexts> = {
       'Das PDF ist zum Lesen. Die .eldat-Datei (ELDATsmart 1.0.3) ist für Ihre Software. Eine Antwort geht an den Absender.',
   },
 };
+
+/** Returns null for the latest revision. */
+export function buildReplacementNotice(
+  { sequence, latestSequence }: DocumentWithLatestSequence,
+  language: Language,
+): string | null {
+  return latestSequence > sequence ? DOCUMENT_TEXTS[language].describeReplacement(latestSequence) : null;
+}
