@@ -38,6 +38,7 @@ export * from './rules/pile-balance';
 export * from './rules/planning';
 export * from './rules/progress';
 export * from './rules/rejection';
+export * from './rules/report-effects';
 export { listMissingFields } from './rules/validation';
 export * from './rules/visibility';
 export * from './rules/working-set';

@@ -43,7 +43,7 @@ describe('an acceptance that reaches the hub after the reply deadline', () => {
     const target = buildHaulierTarget(data.hauliers.a, { fallbackToExchange: true, replyDeadline });
     const orderId = createTransport({ target });
     const baseVersion = getOrder(orderId).order.version;
-    orders.putOrder(applyReplyDeadline(getOrder(orderId), buildStepMetadata())!);
+    orders.putOrder(applyReplyDeadline(getOrder(orderId), orders, buildStepMetadata())!);
     const submitAcceptance = (createdAt: string) =>
       submitChange(users.driverA, { kind: 'acceptAssignment', orderId }, baseVersion, createdAt);
     return { orderId, submitAcceptance };

@@ -20,6 +20,7 @@ import { buildRejectedResult, buildStepMetadata, createRulesFixture } from './ru
 const {
   data,
   users,
+  orders,
   getOrder,
   getStatus,
   submitChange,
@@ -158,7 +159,7 @@ describe('fallback and expiry', () => {
     [replyDeadline, 'posted'],
   ])('at %s turns an unanswered assignment into %s', (now, expectedStatus) => {
     const aggregate = getOrder(createTransport({ target }));
-    expect(applyReplyDeadline(aggregate, buildStepMetadata(now))?.order.status).toBe(expectedStatus);
+    expect(applyReplyDeadline(aggregate, orders, buildStepMetadata(now))?.order.status).toBe(expectedStatus);
   });
 
   it.each([

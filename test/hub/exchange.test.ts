@@ -2,9 +2,14 @@ import { openSession } from '@stammweg/backend/src/auth/session-service';
 import { rescheduleJobs } from '@stammweg/backend/src/common/job-repository';
 import { postingExpiryJob, replyDeadlineJob } from '@stammweg/backend/src/exchange/exchange-jobs';
 import type { HubSession } from '@stammweg/dev/sample-data/hub-session';
-import { buildAmendChange, type ExchangeResponse } from '@stammweg/domain';
+import { buildAmendChange, type ExchangeResponse, type TransportSource } from '@stammweg/domain';
 import { describe, expect, onTestFinished } from 'vitest';
-import { buildDeliveredLoad, buildHaulierTarget, EXCHANGE_TARGET } from '../support/change-builders';
+import {
+  buildDeliveredLoad,
+  buildHarvestReport,
+  buildHaulierTarget,
+  EXCHANGE_TARGET,
+} from '../support/change-builders';
 import { sendRawRequest } from '../support/raw-http';
 import type { Scenario } from '../support/scenario';
 import { buildHaulier, buildOrganisation, buildUser } from '../support/scenario-data';
@@ -127,9 +132,13 @@ async function advanceJobs({ database }: TestHub, runAt: string) {
 describe('an assignment with a fallback', () => {
   const REPLY_DEADLINE = '2099-06-30T12:00:00.000Z';
 
-  function createAssignment(scenario: Scenario) {
+  function createAssignment(scenario: Scenario, source?: TransportSource) {
     const fallback = { fallbackToExchange: true, replyDeadline: REPLY_DEADLINE };
-    return scenario.createTransport({ target: buildHaulierTarget(scenario.hauliers.a, fallback), ...WINDOW });
+    return scenario.createTransport({
+      target: buildHaulierTarget(scenario.hauliers.a, fallback),
+      source,
+      ...WINDOW,
+    });
   }
 
   test('is posted when the haulier declines', async ({ scenario, driverA, driverB }) => {
@@ -157,6 +166,36 @@ describe('an assignment with a fallback', () => {
     await replyDeadlineJob.run(hub.context, { orderId, dueAt: REPLY_DEADLINE });
     expect((await driverA.pullOrder(orderId)).order.status).toBe('accepted');
   });
+
+  describe('whose timber is held back', () => {
+    async function createHeldBackAssignment(scenario: Scenario) {
+      const { source, pile } = await scenario.createHarvestedOrder();
+      const orderId = await createAssignment(scenario, source);
+      const correction = buildHarvestReport(source.orderId, { lines: [pile], readyForPickup: false });
+      await scenario.applyChanges(scenario.users.forester, correction);
+      return orderId;
+    }
+
+    test('returns to draft when the haulier declines', async ({ scenario, driverA }) => {
+      const orderId = await createHeldBackAssignment(scenario);
+      await driverA.applyChanges([{ kind: 'declineOrder', orderId, note: 'No truck' }]);
+      expect((await scenario.pullOrder(orderId)).order).toMatchObject({ status: 'draft', haulierId: null });
+    });
+
+    test('returns to draft at the reply deadline', async ({ hub, scenario }) => {
+      const orderId = await createHeldBackAssignment(scenario);
+      await replyDeadlineJob.run(hub.context, { orderId, dueAt: REPLY_DEADLINE });
+      expect((await scenario.pullOrder(orderId)).order).toMatchObject({ status: 'draft', haulierId: null });
+    });
+
+    test('goes back to a haulier who accepted offline in time', async ({ hub, scenario, driverA }) => {
+      const orderId = await createHeldBackAssignment(scenario);
+      await driverA.sync();
+      await replyDeadlineJob.run(hub.context, { orderId, dueAt: REPLY_DEADLINE });
+      await driverA.submitChanges([{ kind: 'acceptAssignment', orderId }]);
+      expect((await scenario.pullOrder(orderId)).order.status).toBe('accepted');
+    });
+  });
 });
 
 describe('at the midnight in Berlin that ends its window, a posting', () => {
@@ -170,6 +209,14 @@ describe('at the midnight in Berlin that ends its window, a posting', () => {
       action: 'expire',
       status: 'draft',
     });
+  });
+
+  test('stays with a haulier it was assigned to meanwhile', async ({ hub, scenario, dispatcher }) => {
+    const orderId = await createPosting(scenario);
+    const target = buildHaulierTarget(scenario.hauliers.a);
+    await dispatcher.applyChanges([{ kind: 'dispatchTransport', orderId, target }]);
+    await postingExpiryJob.run(hub.context, { orderId, dueAt: EXPIRY });
+    expect((await scenario.pullOrder(orderId)).order.status).toBe('assigned');
   });
 
   test('stays if the window was extended', async ({ hub, scenario, dispatcher, driverA }) => {

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { deleteJobs } from '@stammweg/backend/src/common/job-repository';
 import { enqueueJobs } from '@stammweg/backend/src/common/jobs';
+import { replyDeadlineJob } from '@stammweg/backend/src/exchange/exchange-jobs';
 import { bundleNotificationsJob } from '@stammweg/backend/src/notifications/notification-service';
 import { startMailCatcher, type MailCatcher } from '@stammweg/dev/mail/mail-catcher';
-import type { TransportTarget, User } from '@stammweg/domain';
+import type { ReportInput, TransportTarget, User } from '@stammweg/domain';
+import { addHours } from 'date-fns';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import {
   buildHarvestReport,
@@ -154,6 +156,87 @@ describe('order mail', () => {
     await reassignToHaulierB(await scenario.createTransport());
     const mail = (await receiveMail(scenario.users.driverA)).at(-1);
     expect(mail?.text).toMatch(/no longer assigned to you:\n- T-\d+\n/);
+  });
+});
+
+describe('mail after a report correction', () => {
+  const HELD_BACK = 'Timber is held back by the forester, no pickup for now';
+
+  /** Requests 80 fm of a pile of 100 fm. */
+  async function requestPile() {
+    const { orderId, source, pile } = await scenario.createHarvestedOrder();
+    const transportId = await scenario.createAcceptedTransport({ source, quantity: 80 });
+    async function correctReport(overrides: Partial<ReportInput>) {
+      await discardMail();
+      const correction = buildHarvestReport(orderId, { lines: [pile], ...overrides });
+      await scenario.applyChanges(scenario.users.forester, correction);
+    }
+    return { pile, transportId, correctReport };
+  }
+
+  test('tells the dispatcher and the haulier that timber is held back', async () => {
+    const { correctReport } = await requestPile();
+    await correctReport({ readyForPickup: false });
+    expect(await receiveSubjects()).toEqual({
+      dispatcher: HELD_BACK,
+      driverA: HELD_BACK,
+      otherDriverA: HELD_BACK,
+    });
+  });
+
+  test('is not sent for a cancelled transport', async () => {
+    const { transportId, correctReport } = await requestPile();
+    await scenario.applyChanges(scenario.users.dispatcher, { kind: 'cancelOrder', orderId: transportId });
+    await correctReport({ readyForPickup: false });
+    expect(await receiveSubjects()).toEqual({});
+  });
+
+  test('tells the haulier that timber is released again', async () => {
+    const { correctReport } = await requestPile();
+    await correctReport({ readyForPickup: false });
+    await correctReport({ readyForPickup: true });
+    expect(await receiveSubjects()).toMatchObject({ driverA: 'Timber is ready for pickup' });
+  });
+
+  test('tells the dispatcher that a pile no longer covers its requests', async () => {
+    const { pile, correctReport } = await requestPile();
+    await correctReport({ lines: [{ ...pile, quantity: 79 }] });
+    expect(await receiveSubjects()).toEqual({ dispatcher: 'Pile was corrected to less than is requested' });
+  });
+
+  test('is not sent while the pile covers its requests', async () => {
+    const { pile, correctReport } = await requestPile();
+    await correctReport({ lines: [{ ...pile, quantity: 80 }] });
+    expect(await receiveSubjects()).toEqual({});
+  });
+});
+
+describe('mail after a fallback says that the request was posted', () => {
+  const REPLY_DEADLINE = addHours(new Date(), 2).toISOString();
+
+  async function createAssignment() {
+    const fallback = { fallbackToExchange: true, replyDeadline: REPLY_DEADLINE };
+    const orderId = await scenario.createTransport({
+      target: buildHaulierTarget(scenario.hauliers.a, fallback),
+    });
+    await discardMail();
+    return orderId;
+  }
+
+  test('on a decline', async () => {
+    const orderId = await createAssignment();
+    await scenario.applyChanges(scenario.users.driverA, { kind: 'declineOrder', orderId, note: 'No truck' });
+    expect(await receiveSubjects()).toEqual({
+      dispatcher: 'Order declined, now on the freight exchange',
+      otherDriverA: 'Order is no longer assigned to you',
+    });
+  });
+
+  test('at the reply deadline', async () => {
+    await replyDeadlineJob.run(hub.context, { orderId: await createAssignment(), dueAt: REPLY_DEADLINE });
+    expect(await receiveSubjects()).toMatchObject({
+      dispatcher: 'Order not answered in time, now on the freight exchange',
+    });
   });
 });
 

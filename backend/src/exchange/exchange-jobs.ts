@@ -24,8 +24,8 @@ export const replyDeadlineJob: JobDefinition<ExchangeJobPayload> = {
     if (restoredAt !== undefined && dueAt < restoredAt) return;
 
     await database.transaction((transaction) =>
-      updateOrders({ transaction, settings }, [orderId], (aggregate) =>
-        applyReplyDeadline(aggregate, createJobMetadata(dueAt)),
+      updateOrders({ transaction, settings }, [orderId], (aggregate, orders) =>
+        applyReplyDeadline(aggregate, orders, createJobMetadata(dueAt)),
       ),
     );
   },

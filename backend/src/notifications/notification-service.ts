@@ -1,4 +1,4 @@
-import { canSeeOrder } from '@stammweg/domain';
+import { canSeeOrder, type OrderLookup } from '@stammweg/domain';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Transaction } from '../common/database';
 import type { JobDefinition } from '../common/jobs';
@@ -42,8 +42,9 @@ export const bundleNotificationsJob: JobDefinition<BundlePayload> = {
 export async function queueOrderNotifications(
   transaction: Transaction,
   writes: readonly OrderWrite[],
+  orders: OrderLookup,
 ): Promise<void> {
-  const notifications = writes.flatMap(listOrderNotifications);
+  const notifications = writes.flatMap((write) => listOrderNotifications(write, orders));
   if (notifications.length === 0) return;
   await insertNotifications(transaction, notifications, addSeconds(new Date(), BUNDLE_DELAY_SECONDS));
 }

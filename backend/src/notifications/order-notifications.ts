@@ -1,8 +1,11 @@
 import {
   listReleasedPiles,
+  listReportEffects,
   type Order,
   type OrderAction,
   type OrderAggregate,
+  type OrderLookup,
+  type ReportEffect,
   type StatusEvent,
 } from '@stammweg/domain';
 import type { OrderWrite } from '../orders/order-write';
@@ -15,8 +18,12 @@ export type NotificationKind =
   | 'split'
   | 'accepted'
   | 'declined'
+  | 'postedAfterDecline'
+  | 'postedAfterDeadline'
   | 'needsHaulier'
   | 'timberReady'
+  | 'timberHeldBack'
+  | 'pileReduced'
   | 'cancelled';
 
 /** These can go to somebody who has lost the order, so they name only its number, which that user has seen. */
@@ -79,6 +86,10 @@ function listOwnerNotifications({ before, after }: OrderWrite, events: StatusEve
   const hasAction = (action: OrderAction): boolean => events.some((event) => event.action === action);
 
   if (hasAction('cancel')) return [{ kind: 'cancelled', userId }];
+  if (hasAction('fallBack') && status === 'posted') {
+    const kind = hasAction('decline') ? 'postedAfterDecline' : 'postedAfterDeadline';
+    return [{ kind, userId, dispatcherOrgId }];
+  }
   if (hasAction('decline')) return [{ kind: 'declined', userId, dispatcherOrgId }];
   if (hasAction('accept') || hasAction('claim')) return [{ kind: 'accepted', userId, dispatcherOrgId }];
   const wasReturnedByHub = status === 'draft' && events.at(-1)?.userId === null;
@@ -93,13 +104,43 @@ function listContainerNotifications(before: Order | undefined): AddressedKind[] 
   return [addressAssignee(before, 'split')];
 }
 
+/** The owner learns of a release from the felling order's own notification. */
+function addressReportEffect({ kind, transport }: ReportEffect): AddressedKind {
+  const { creatorId: userId, orgId: dispatcherOrgId, haulierId } = transport;
+  switch (kind) {
+    case 'timberReleased':
+      return { kind: 'timberReady', haulierId };
+    case 'pileReduced':
+      return { kind, userId, dispatcherOrgId };
+    case 'timberHeldBack':
+      return { kind, userId, dispatcherOrgId, haulierId };
+  }
+}
+
+/** These name the transport, because a haulier cannot see its felling order. */
+function listLinkedTransportNotifications(
+  { before, after }: OrderWrite,
+  orders: OrderLookup,
+  actorId: string | null,
+): OrderNotification[] {
+  if (!before || before.report === after.report) return [];
+  return listReportEffects(before, after, orders.listLinkedTransports(after.order.id)).map((effect) => ({
+    ...addressReportEffect(effect),
+    orderId: effect.transport.id,
+    actorId,
+  }));
+}
+
 /** Decides who is told about a write. */
-export function listOrderNotifications(write: OrderWrite): OrderNotification[] {
+export function listOrderNotifications(write: OrderWrite, orders: OrderLookup): OrderNotification[] {
   const { before, after } = write;
   const events = after.events.slice(before?.events.length ?? 0);
   const actorId = events.find((event) => event.userId !== null)?.userId ?? null;
   const notifications = after.order.isContainer
     ? listContainerNotifications(before?.order)
     : [...listAssigneeNotifications(before?.order, after.order), ...listOwnerNotifications(write, events)];
-  return notifications.map((notification) => ({ ...notification, orderId: after.order.id, actorId }));
+  return [
+    ...notifications.map((notification) => ({ ...notification, orderId: after.order.id, actorId })),
+    ...listLinkedTransportNotifications(write, orders, actorId),
+  ];
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { OrderWorkingSet, type EventOrigin, type OrderAggregate } from '@stammweg/domain';
+import { OrderWorkingSet, type EventOrigin, type OrderAggregate, type OrderLookup } from '@stammweg/domain';
 import { awaitPipeline, type Transaction } from '../common/database';
 import type { CommandSettings } from '../common/settings';
 import { StatementBatch } from '../common/statement-batch';
@@ -53,7 +53,7 @@ export async function writeOrders<Result>(
     statements.executeStatements(),
     queueDocumentMail(transaction, writes),
     scheduleExchangeJobs(transaction, writes, settings.timeZone),
-    queueOrderNotifications(transaction, writes),
+    queueOrderNotifications(transaction, writes, orders),
     publishToFeed(transaction, writes),
   ]);
   return result;
@@ -63,12 +63,12 @@ export async function writeOrders<Result>(
 export function updateOrders(
   scope: WriteScope,
   orderIds: readonly string[],
-  update: (aggregate: OrderAggregate) => OrderAggregate | null,
+  update: (aggregate: OrderAggregate, orders: OrderLookup) => OrderAggregate | null,
 ): Promise<number> {
   return writeOrders(scope, orderIds, (orders) => {
     for (const orderId of orderIds) {
       const aggregate = orders.getOrder(orderId);
-      const updated = aggregate && update(aggregate);
+      const updated = aggregate && update(aggregate, orders);
       if (updated) orders.putOrder(updated);
     }
     return orders.listChangedOrders().length;

@@ -1,10 +1,11 @@
 import type { Actor } from '../model/master-data';
-import type { OrderAggregate } from '../model/order';
+import type { Order, OrderAggregate } from '../model/order';
 import { isEndedStatus, type OrderAction } from '../model/status';
 import { commitVersion, patchOrder, recordEvent, releaseAssignee } from './aggregate-updates';
 import type { EventOrigin, OrderLookup } from './context';
 import { advanceStatusToLoads } from './handlers/loads';
 import { canUseExchange, findRuleForParties } from './permissions';
+import { isTimberHeldBack } from './pile-balance';
 import { createRejection, type Rejection } from './rejection';
 import type { OrderWorkingSet } from './working-set';
 
@@ -22,11 +23,25 @@ function applyHubAction(
   return rule ? commitVersion(recordEvent(aggregate, rule, origin), origin) : null;
 }
 
-/** Posts an assignment whose reply deadline has passed at `metadata.createdAt`. */
-export function applyReplyDeadline(aggregate: OrderAggregate, metadata: StepMetadata): OrderAggregate | null {
+/** The hub does not offer timber on the exchange that the forester is holding back. */
+export function canFallBackToExchange(
+  { fallbackToExchange, sourceOrderId }: Order,
+  orders: OrderLookup,
+): boolean {
+  const source = sourceOrderId === null ? undefined : orders.getOrder(sourceOrderId);
+  return fallbackToExchange && !isTimberHeldBack(source);
+}
+
+/** Posts an assignment whose reply deadline has passed at `metadata.createdAt`, or else returns it to draft. */
+export function applyReplyDeadline(
+  aggregate: OrderAggregate,
+  orders: OrderLookup,
+  metadata: StepMetadata,
+): OrderAggregate | null {
   const { status, replyDeadline } = aggregate.order;
   if (status !== 'assigned' || replyDeadline === null || replyDeadline > metadata.createdAt) return null;
-  return applyHubAction(releaseAssignee(aggregate, { actor: null, metadata }), 'fallBack', metadata);
+  const action = canFallBackToExchange(aggregate.order, orders) ? 'fallBack' : 'expire';
+  return applyHubAction(releaseAssignee(aggregate, { actor: null, metadata }), action, metadata);
 }
 
 /** A request whose window has ended is not offered on the exchange. Both parameters are plain dates. */
@@ -40,8 +55,9 @@ export function expirePosting(
   today: string,
   metadata: StepMetadata,
 ): OrderAggregate | null {
-  const { plannedEnd } = aggregate.order;
-  return hasWindowEnded(plannedEnd, today) ? applyHubAction(aggregate, 'expire', metadata) : null;
+  const { status, plannedEnd } = aggregate.order;
+  const isDue = status === 'posted' && hasWindowEnded(plannedEnd, today);
+  return isDue ? applyHubAction(aggregate, 'expire', metadata) : null;
 }
 
 /** Returns a posting to its dispatcher after a restore, because the backup may lack its acceptance. */

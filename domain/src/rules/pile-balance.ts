@@ -42,8 +42,17 @@ export function calculatePileBalance(
   return { reported: pile.quantity, requested, hauled, writtenOff, remaining };
 }
 
+/** Returns by how much a pile's transports exceed it, or 0. A write-off takes no timber from them. */
+export function calculatePileShortfall({ reported, requested, hauled }: PileBalance): number {
+  return Math.max(0, subtractQuantity(sumQuantities([requested, hauled]), reported));
+}
+
 /** Returns the piles that transport can be requested for, also after the felling order has closed. */
 export function listReleasedPiles({ order, report }: OrderAggregate): Pile[] {
   const isHarvested = !order.isContainer && (order.status === 'harvested' || order.status === 'closed');
   return isHarvested && report?.readyForPickup ? report.lines : [];
+}
+
+export function isTimberHeldBack(source: OrderAggregate | undefined): boolean {
+  return source?.report?.readyForPickup === false;
 }

@@ -73,16 +73,17 @@ export function withdrawTransport(
   return [returnToDraft(current, context, change)];
 }
 
-/** Undoes the hub's fallback for a haulier who accepted offline before it, if nothing has happened since. */
+/** Undoes the reply deadline for a haulier who accepted offline before it, if nothing has happened since. */
 function restoreLapsedAssignment(
   aggregate: OrderAggregate,
   { actor, metadata }: ChangeContext,
 ): OrderAggregate {
   const lastEvent = aggregate.events.at(-1);
   const former = aggregate.order.formerAssignees.at(-1);
-  const precedesFallback = lastEvent?.action === 'fallBack' && metadata.createdAt < lastEvent.at;
-  const wasReleasedByHub = former?.assigneeId === actor.haulierId && former.releasedByUserId === null;
-  if (!precedesFallback || !wasReleasedByHub) return aggregate;
+  if (!lastEvent || !former) return aggregate;
+  const precedesRelease = lastEvent.orderVersion === former.orderVersion && metadata.createdAt < lastEvent.at;
+  const wasReleasedByHub = former.assigneeId === actor.haulierId && former.releasedByUserId === null;
+  if (!precedesRelease || !wasReleasedByHub) return aggregate;
   return patchOrder(aggregate, { status: 'assigned', haulierId: actor.haulierId, fallbackToExchange: true });
 }
 

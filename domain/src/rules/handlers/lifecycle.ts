@@ -5,6 +5,7 @@ import type { OrderAggregate } from '../../model/order';
 import { patchOrder, recordEvent, releaseAssignee } from '../aggregate-updates';
 import { authoriseAction, authoriseStatusChange, requireOrder } from '../authorisation';
 import type { ChangeContext } from '../context';
+import { canFallBackToExchange } from '../hub-steps';
 import { countLateRecords } from '../progress';
 import { RejectionError } from '../rejection';
 
@@ -12,7 +13,7 @@ export function declineOrder(change: ChangeOfKind<'declineOrder'>, context: Chan
   const current = requireOrder(change.orderId, context);
   const rule = authoriseStatusChange(current, 'decline', change.note, context);
   const declined = releaseAssignee(recordEvent(current, rule, context, change), context);
-  if (!current.order.fallbackToExchange) return [declined];
+  if (!canFallBackToExchange(current.order, context.orders)) return [declined];
   return [
     recordEvent(declined, { action: 'fallBack', to: 'posted' }, { actor: null, metadata: context.metadata }),
   ];

@@ -101,7 +101,7 @@ export const common: typeof english = {
     post: 'In die Frachtenbörse gestellt',
     withdraw: 'Zurückgezogen',
     fallBack: 'An die Frachtenbörse weitergegeben',
-    expire: 'Angebot abgelaufen',
+    expire: 'Anfrage abgelaufen',
     claim: 'In der Frachtenbörse angenommen',
     accept: 'Angenommen',
     decline: 'Abgelehnt',

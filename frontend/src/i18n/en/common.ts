@@ -126,7 +126,7 @@ export const common = {
     post: 'Posted to the exchange',
     withdraw: 'Withdrawn',
     fallBack: 'Passed on to the exchange',
-    expire: 'Posting expired',
+    expire: 'Request expired',
     claim: 'Accepted on the exchange',
     accept: 'Accepted',
     decline: 'Declined',
