@@ -1,6 +1,6 @@
-import { buildAmendChange, type OrderFields } from '@stammweg/domain';
+import { buildAmendChange, type OrderFields, type User } from '@stammweg/domain';
 import { expect, test } from 'vitest';
-import { buildLoad, buildNote, getDateInDays } from '../support/change-builders';
+import { buildHarvestReport, buildLoad, buildNote, getDateInDays } from '../support/change-builders';
 import { scenario, sendTransport, setUpHub, startDevice, startOfflineDevice } from './device-fixture';
 
 setUpHub();
@@ -121,4 +121,35 @@ test("a load that exceeds a colleague's known request raises no alert", async ()
   await device.goOnline();
 
   expect(await device.services.queries.listAlerts()).toEqual([]);
+});
+
+/** Returns the alerts of `user` after a correction of a pile of 100 fm, of which 80 fm are requested. */
+async function correctRequestedPile(user: User, { quantity = 100, readyForPickup = true }) {
+  const { source, pile } = await scenario.createHarvestedOrder();
+  const orderId = await scenario.createTransport({ source, quantity: 80 });
+  const device = await startOfflineDevice(user);
+  const correction = buildHarvestReport(source.orderId, { lines: [{ ...pile, quantity }], readyForPickup });
+  await scenario.applyChanges(scenario.users.forester, correction);
+  await device.goOnline();
+  return { orderId, alerts: await device.services.queries.listAlerts() };
+}
+
+test('a correction that cuts a pile below its requests alerts the dispatcher', async () => {
+  const { orderId, alerts } = await correctRequestedPile(scenario.users.dispatcher, { quantity: 60 });
+
+  expect(alerts).toMatchObject([{ kind: 'pileReduced', orderId }]);
+});
+
+test('holding back requested timber alerts the dispatcher', async () => {
+  const { orderId, alerts } = await correctRequestedPile(scenario.users.dispatcher, {
+    readyForPickup: false,
+  });
+
+  expect(alerts).toMatchObject([{ kind: 'timberHeldBack', orderId }]);
+});
+
+test('a correction does not alert a client who made no request', async () => {
+  const { alerts } = await correctRequestedPile(scenario.users.client, { quantity: 60 });
+
+  expect(alerts).toEqual([]);
 });

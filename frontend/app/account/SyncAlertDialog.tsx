@@ -24,6 +24,8 @@ const ALERT_ICONS: Record<SyncAlert['kind'], IconName> = {
   orderLost: 'swap-horizontal-outline',
   workInterrupted: 'call-outline',
   pileOverbooked: 'layers-outline',
+  pileReduced: 'layers-outline',
+  timberHeldBack: 'lock-closed-outline',
 };
 
 function describeChange(t: TFunction, change: Change): string {

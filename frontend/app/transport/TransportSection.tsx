@@ -1,4 +1,3 @@
-import type { Order } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../src/components';
@@ -9,11 +8,19 @@ import { WaypointCard } from '../map/WaypointCard';
 import { getJobStep, isOpenJob } from './job/job-step';
 import { LoadsSection } from './job/LoadsSection';
 
-function FallbackBanner({ order, isHaulier }: { order: Order; isHaulier: boolean }): ReactElement | null {
+function FallbackBanner({
+  detail,
+  isHaulier,
+}: {
+  detail: OrderDetail;
+  isHaulier: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { formatWeekday, formatTime } = useFormatters();
-  const { status, fallbackToExchange, replyDeadline } = order;
+  const { status, fallbackToExchange, replyDeadline } = detail.aggregate.order;
   if (status !== 'assigned' || !fallbackToExchange) return null;
+  if (detail.isSourceHeldBack && !isHaulier)
+    return <Banner icon="arrow-undo-outline" message={t('transport.target.heldBackHint')} />;
   if (replyDeadline === null)
     return isHaulier ? null : (
       <Banner icon="megaphone-outline" message={t('transport.target.noDeadlineHint')} />
@@ -54,7 +61,7 @@ export function TransportSection({ detail }: { detail: OrderDetail }): ReactElem
   const isHaulier = isOpenJob(detail);
   return (
     <>
-      <FallbackBanner order={order} isHaulier={isHaulier} />
+      <FallbackBanner detail={detail} isHaulier={isHaulier} />
       {isHaulier && <NextWaypoint detail={detail} />}
       {loads.length > 0 && <LoadsSection detail={detail} />}
     </>

@@ -8,8 +8,10 @@ export interface SyncAlert {
    * - `orderLost`: the user lost access to an order while they had unsent work on it, which is still sent.
    * - `workInterrupted`: the order was amended, split or cancelled while the user was working on it.
    * - `pileOverbooked`: a colleague requested the same pile meanwhile, and it does not cover both requests.
+   * - `pileReduced`: a corrected harvest report no longer covers what is requested from the transport's pile.
+   * - `timberHeldBack`: the forester is holding back timber that the transport has yet to load.
    */
-  kind: 'conflict' | 'orderLost' | 'workInterrupted' | 'pileOverbooked';
+  kind: 'conflict' | 'orderLost' | 'workInterrupted' | 'pileOverbooked' | 'pileReduced' | 'timberHeldBack';
   orderId: string;
   orderNumber: string | null;
   locationName: string;

@@ -1,9 +1,12 @@
 import {
   calculatePileBalance,
+  calculatePileShortfall,
+  isTimberHeldBack,
   listAvailableActions,
   type Article,
   type Haulier,
   type Location,
+  type Order,
   type OrderAction,
   type OrderAggregate,
   type Organisation,
@@ -40,6 +43,8 @@ export interface OrderDetail
   source: OrderListRow | null;
   /** The forester has not released the source's timber, or has taken the release back. */
   isSourceHeldBack: boolean;
+  /** What the source pile lacks for its transports, if its report was corrected. Otherwise 0. */
+  pileShortfall: number;
   children: OrderListRow[];
   linkedTransports: OrderListRow[];
   /** The balances count the transports that the user can see, so they are complete only for the owner. */
@@ -71,6 +76,14 @@ async function loadOrderRecords(
   };
 }
 
+async function loadPileShortfall(sql: SqlSession, transport: Order, source: OrderAggregate): Promise<number> {
+  const pile = source.report?.lines.find(({ id }) => id === transport.sourcePileId);
+  const wasCorrected = source.events.some(({ action }) => action === 'correctReport');
+  if (!pile || !wasCorrected) return 0;
+  const transports = await listLinkedTransports(sql, [source.order.id]);
+  return calculatePileShortfall(calculatePileBalance(source, pile, transports));
+}
+
 export async function loadOrderDetail(sql: SqlSession, orderId: string): Promise<OrderDetail | null> {
   const row = await findOrderRow(sql, orderId);
   const [aggregate] = await listVisibleOrders(sql, [orderId]);
@@ -93,7 +106,8 @@ export async function loadOrderDetail(sql: SqlSession, orderId: string): Promise
     failedItems: await listFailedItems(sql, [orderId]),
     parent: await findOrderRow(sql, order.parentOrderId),
     source: await findOrderRow(sql, order.sourceOrderId),
-    isSourceHeldBack: source?.report?.readyForPickup === false,
+    isSourceHeldBack: isTimberHeldBack(source),
+    pileShortfall: source ? await loadPileShortfall(sql, order, source) : 0,
     children: order.isContainer ? await listOrderRows(sql, { parentOrderId: orderId }, OLDEST_FIRST) : [],
     linkedTransports:
       order.type === 'felling' ? await listOrderRows(sql, { sourceOrderId: orderId }, OLDEST_FIRST) : [],

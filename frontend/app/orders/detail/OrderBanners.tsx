@@ -4,7 +4,9 @@ import {
   hasCancelledLoad,
   listParties,
   type OrderAction,
+  type OrderAggregate,
   type OrderStatus,
+  type StatusEvent,
 } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,15 +35,44 @@ function InterruptionBanner({ detail }: DetailProps): ReactElement | null {
   const event = events.filter(({ action }) => INTERRUPTING_ACTIONS.includes(action)).at(-1);
   if (event?.status !== order.status) return null;
   const isCancelled = order.status === 'cancelled';
-  const attribution = joinMetaParts([event.userName, formatInstant(event.at)]);
+  const lines = [
+    event.action === 'expire' && t('orders.banner.expired'),
+    event.note && t('orders.banner.reason', { reason: event.note }),
+    joinMetaParts([event.userName, formatInstant(event.at)]),
+  ];
   return (
     <Banner
       tone={isCancelled ? 'red' : 'amber'}
       icon={isCancelled ? STATUS_APPEARANCE.cancelled.icon : 'arrow-undo-outline'}
       title={t(`common.event.${event.action}`)}
-      message={
-        event.note ? `${t('orders.banner.reason', { reason: event.note })}\n${attribution}` : attribution
-      }
+      message={lines.filter(Boolean).join('\n')}
+    />
+  );
+}
+
+function findFallbackEvent({ order, events }: OrderAggregate): StatusEvent | undefined {
+  const postingEvent = events.findLast(({ action }) => action === 'post' || action === 'fallBack');
+  return order.onExchange && postingEvent?.action === 'fallBack' ? postingEvent : undefined;
+}
+
+/** Says why the hub posted an order that had been assigned. */
+function PostedByFallbackBanner({ detail, fallback }: DetailProps & { fallback: StatusEvent }): ReactElement {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormatters();
+  const decline = detail.aggregate.events.find(
+    ({ action, orderVersion }) => action === 'decline' && orderVersion === fallback.orderVersion,
+  );
+  const lines = [
+    t(decline ? 'orders.banner.postedAfterDecline' : 'orders.banner.postedAfterDeadline'),
+    decline?.note && t('orders.banner.reason', { reason: decline.note }),
+    joinMetaParts([decline?.userName, formatInstant(fallback.at)]),
+  ];
+  return (
+    <Banner
+      tone="amber"
+      icon={STATUS_APPEARANCE.posted.icon}
+      title={t('common.event.fallBack')}
+      message={lines.filter(Boolean).join('\n')}
     />
   );
 }
@@ -91,6 +122,8 @@ function SendStateBanner({ detail }: DetailProps): ReactElement | null {
     );
   }
   if (syncState !== 'synced' || !isAwaitingAnswer) return null;
+  const fallback = findFallbackEvent(detail.aggregate);
+  if (fallback) return <PostedByFallbackBanner detail={detail} fallback={fallback} />;
   const recipient = forester ?? haulier;
   return (
     <Banner
@@ -145,12 +178,14 @@ function CancelledTimberBanner(): ReactElement {
 
 export function OrderBanners({ detail }: DetailProps): ReactElement {
   const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
   const { order, report } = detail.aggregate;
   const user = useCurrentUser();
   const parties = listParties(order, user);
   const isOwner = parties.includes('client') || parties.includes('dispatcher');
   const hasCancelledTimber = order.status === 'cancelled' && report?.isLate;
   const isSharedReader = parties.length === 0;
+  const hasTimberToLoad = calculateOutstandingQuantity(detail.aggregate) > 0;
   return (
     <>
       {detail.availableActions.includes('reviewLateWork') && <ReviewBanner detail={detail} />}
@@ -168,8 +203,23 @@ export function OrderBanners({ detail }: DetailProps): ReactElement {
       {order.isContainer && report?.isLate && (
         <Banner tone="amber" icon="layers-outline" message={t('orders.banner.reportAfterSplit')} />
       )}
-      {detail.isSourceHeldBack && calculateOutstandingQuantity(detail.aggregate) > 0 && (
-        <Banner tone="amber" icon="lock-closed-outline" message={t('orders.banner.heldBack')} />
+      {hasTimberToLoad && detail.isSourceHeldBack && (
+        <Banner
+          tone="amber"
+          icon="lock-closed-outline"
+          message={t(
+            order.haulierId === null ? 'orders.banner.heldBackUnassigned' : 'orders.banner.heldBack',
+          )}
+        />
+      )}
+      {hasTimberToLoad && isOwner && detail.pileShortfall > 0 && (
+        <Banner
+          tone="amber"
+          icon="layers-outline"
+          message={t('orders.banner.pileShortfall', {
+            amount: formatAmount({ quantity: detail.pileShortfall, unit: order.unit }),
+          })}
+        />
       )}
       <SendStateBanner detail={detail} />
       {order.isContainer && <Banner {...STATUS_APPEARANCE.split} message={t('orders.banner.split')} />}

@@ -211,5 +211,17 @@ export const account: typeof english = {
       message:
         'Jemand war schneller, und nun ist mehr angefragt als gemeldet. Öffnen Sie Ihren Auftrag, um ihn zu verringern oder zu stornieren.',
     },
+    pileReduced: {
+      title_one: 'Der Polter reicht für diesen Transport nicht mehr',
+      title_other: 'Das Holz reicht für diese Transporte nicht mehr',
+      message:
+        'Der Förster hat seine Meldung korrigiert, und nun ist mehr angefragt als gemeldet. Öffnen Sie einen Transport, um ihn zu verringern oder zu stornieren.',
+    },
+    timberHeldBack: {
+      title_one: 'Das Holz für diesen Transport wird zurückgehalten',
+      title_other: 'Das Holz für diese Transporte wird zurückgehalten',
+      message:
+        'Laut Förster ist es nicht abfuhrbereit. Fragen Sie bei ihm nach, und verschieben Sie die Abfuhr oder ziehen Sie die Anfrage zurück.',
+    },
   },
 };

@@ -51,7 +51,7 @@ export const orders: typeof english = {
     title: 'Auftrag',
     missingTitle: 'Dieser Auftrag ist nicht mehr verfügbar',
     missingMessage:
-      'Er wurde gelöscht, abgelehnt oder anderweitig vergeben, oder er ist nicht mehr für Sie freigegeben.',
+      'Er wurde gelöscht, abgelehnt, nicht rechtzeitig beantwortet oder anderweitig vergeben, oder er ist nicht mehr für Sie freigegeben.',
     closePane: 'Details schließen',
     actions: 'Weitere Aktionen',
     window: { felling: 'Geplant', transport: 'Abfuhr' },
@@ -70,6 +70,10 @@ export const orders: typeof english = {
     queued: 'Wird automatisch gesendet, sobald eine Verbindung besteht.',
     sentTo: 'Der Auftrag liegt bei {{name}}. Die Antwort steht noch aus.',
     posted: 'Die Anfrage steht in der Frachtenbörse, bis ein Fuhrunternehmer sie annimmt.',
+    postedAfterDecline: 'Der Fuhrunternehmer hat abgelehnt. Nun kann jeder die Anfrage annehmen.',
+    postedAfterDeadline:
+      'Der Fuhrunternehmer hat nicht rechtzeitig geantwortet. Nun kann jeder die Anfrage annehmen.',
+    expired: 'Niemand hat rechtzeitig angenommen. Die Anfrage ist wieder ein Entwurf.',
     reason: '„{{reason}}“',
     termsChangedTitle: 'Seit Ihrer Zusage geändert',
     termsChanged: '{{fields}}. Prüfen Sie den Auftrag und nehmen Sie ihn erneut an oder lehnen Sie ihn ab.',
@@ -86,6 +90,8 @@ export const orders: typeof english = {
       'Die Meldung kam nach der Aufteilung. Ihr Holz gilt als abfuhrbereit, sobald der Förster es in den Teilaufträgen meldet.',
     heldBack:
       'Der Förster hält dieses Holz zurück. Fragen Sie vor der Abfuhr bei ihm nach und geben Sie dem Fuhrunternehmer Bescheid.',
+    heldBackUnassigned: 'Der Förster hält dieses Holz zurück. Fragen Sie vor der Vergabe bei ihm nach.',
+    pileShortfall: 'Die Meldung wurde korrigiert. Dem Polter fehlen {{amount}} zur angefragten Menge.',
     split: 'Dieser Auftrag wurde aufgeteilt. Die Arbeit läuft in den Teilaufträgen weiter.',
     shared: '{{name}} hat diesen Auftrag für Sie freigegeben. Sie können ihn lesen, aber nicht ändern.',
   },

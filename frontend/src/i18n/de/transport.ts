@@ -102,6 +102,7 @@ export const transport: typeof english = {
     },
     deadlineHint: 'Geht in die Börse, falls bis {{day}}, {{time}} Uhr nicht angenommen.',
     noDeadlineHint: 'Geht in die Börse, wenn der Fuhrunternehmer ablehnt.',
+    heldBackHint: 'Solange das Holz zurückgehalten wird, geht die Anfrage an Sie zurück statt in die Börse.',
   },
   amend: {
     title: 'Transport ändern',

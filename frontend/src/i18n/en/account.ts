@@ -206,5 +206,17 @@ export const account = {
       title_other: 'Colleagues requested the same piles',
       message: 'More is now requested than was reported. Open your order to reduce or cancel it.',
     },
+    pileReduced: {
+      title_one: 'The pile no longer covers this transport',
+      title_other: 'The timber no longer covers these transports',
+      message:
+        'The forester corrected the harvest report to less than is requested. Open a transport to reduce or cancel it.',
+    },
+    timberHeldBack: {
+      title_one: 'The timber for this transport is held back',
+      title_other: 'The timber for these transports is held back',
+      message:
+        'The forester says that it is not ready for pickup. Ask them when it will be, then reschedule or withdraw.',
+    },
   },
 };

@@ -44,7 +44,8 @@ export const orders = {
   detail: {
     title: 'Order',
     missingTitle: 'This order is no longer here',
-    missingMessage: 'It was deleted, declined or given to somebody else, or it is no longer shared with you.',
+    missingMessage:
+      'It was deleted, declined, not answered in time or given to somebody else, or it is no longer shared with you.',
     closePane: 'Close details',
     actions: 'More actions',
     window: { felling: 'Planned', transport: 'Pickup' },
@@ -63,6 +64,9 @@ export const orders = {
     queued: 'It is sent automatically as soon as there is a connection.',
     sentTo: '{{name}} has this order and has yet to answer.',
     posted: 'It is on the freight exchange until a haulier accepts.',
+    postedAfterDecline: 'The haulier declined, so any haulier can now accept it.',
+    postedAfterDeadline: 'The haulier did not answer in time, so any haulier can now accept it.',
+    expired: 'No haulier accepted in time, so it is a draft again.',
     reason: '“{{reason}}”',
     termsChangedTitle: 'Changed since you accepted',
     termsChanged: '{{fields}}. Check the order, and accept it again or decline it.',
@@ -78,6 +82,9 @@ export const orders = {
     reportAfterSplit:
       'The harvest report arrived after the split. Its timber is listed as ready once the forester reports it on the parts.',
     heldBack: 'The forester is holding this timber back. Ask them before it is hauled, and tell the haulier.',
+    heldBackUnassigned: 'The forester is holding this timber back. Ask them before a haulier gets it.',
+    pileShortfall:
+      'The harvest report was corrected. This pile is {{amount}} short of what is requested from it.',
     split: 'This order was split. The work continues in its parts.',
     shared: '{{name}} shares this order with you. You can read it, but not change it.',
   },

@@ -100,6 +100,8 @@ export const transport = {
     },
     deadlineHint: 'Goes to the exchange unless accepted by {{day}}, {{time}}.',
     noDeadlineHint: 'Goes to the exchange if the haulier declines.',
+    heldBackHint:
+      'While the timber is held back, the request returns to you instead of going to the exchange.',
   },
   amend: {
     title: 'Edit transport',

@@ -15,6 +15,7 @@ import { listConfirmedOrders, listVisibleOrders } from '../../db/order-aggregate
 import { listOutboxHeaders, listOutboxItems, UNCONFIRMED_STATES } from '../../db/outbox';
 import type { SqlSession } from '../../db/sql-session';
 import { listOverbookedOrderIds } from './pile-overbooking';
+import { listPulledReportEffects } from './pulled-report-effects';
 
 async function listDiscardedChanges(sql: SqlSession, { results }: SyncResponse): Promise<OrderChange[]> {
   const itemIds = results.filter(({ status }) => status === 'conflict').map(({ id }) => id);
@@ -87,7 +88,7 @@ export async function recordAlerts(
     const [stored] = await listConfirmedOrders(sql, [orderId]);
     const [visible] = await listVisibleOrders(sql, [orderId]);
     const pulled = response.orders.find((aggregate) => aggregate.order.id === orderId);
-    const order = (stored ?? visible)?.order;
+    const order = (stored ?? visible ?? pulled)?.order;
     const location = await findRecord(sql, 'location', order?.locationId ?? null);
     const creator = await findRecord(sql, 'person', order?.creatorId ?? null);
     return {
@@ -115,4 +116,7 @@ export async function recordAlerts(
   await saveAlertsOfKind('orderLost', await listLostOrderIds(sql, userId, response));
   await saveAlertsOfKind('workInterrupted', await listInterruptedOrderIds(sql, user, response));
   await saveAlertsOfKind('pileOverbooked', await listOverbookedOrderIds(sql, userId, response));
+  for (const { kind, transport } of await listPulledReportEffects(sql, user, response)) {
+    if (kind !== 'timberReleased') await saveAlertsOfKind(kind, [transport.id]);
+  }
 }

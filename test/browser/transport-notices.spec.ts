@@ -1,0 +1,72 @@
+import { postingExpiryJob, replyDeadlineJob } from '@stammweg/backend/src/exchange/exchange-jobs';
+import type { TransportSource } from '@stammweg/domain';
+import { addDays, addHours } from 'date-fns';
+import { buildHarvestReport, buildHaulierTarget, EXCHANGE_TARGET } from '../support/change-builders';
+import type { Scenario } from '../support/scenario';
+import { getShownText } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { openOrder } from './support/order-actions';
+
+const REPLY_DEADLINE = addHours(new Date(), 2).toISOString();
+
+function createAssignmentWithFallback(scenario: Scenario, source?: TransportSource) {
+  const fallback = { fallbackToExchange: true, replyDeadline: REPLY_DEADLINE };
+  return scenario.createTransport({ source, target: buildHaulierTarget(scenario.hauliers.a, fallback) });
+}
+
+test('a request that was posted after a decline shows the reason', async ({ scenario, openApp }) => {
+  const orderId = await createAssignmentWithFallback(scenario);
+  await scenario.applyChanges(scenario.users.driverA, { kind: 'declineOrder', orderId, note: 'No truck' });
+  const page = await openApp(scenario.users.dispatcher);
+
+  await openOrder(page, 'Müllerschlag');
+
+  await expect(getShownText(page, /declined, so any haulier can now accept it.\s“No truck”/)).toBeVisible();
+});
+
+test('a request that was posted at its reply deadline says so', async ({ servers, scenario, openApp }) => {
+  const orderId = await createAssignmentWithFallback(scenario);
+  await replyDeadlineJob.run(servers.hub.context, { orderId, dueAt: REPLY_DEADLINE });
+  const page = await openApp(scenario.users.dispatcher);
+
+  await openOrder(page, 'Müllerschlag');
+
+  await expect(getShownText(page, /The haulier did not answer in time/)).toBeVisible();
+});
+
+test('an assignment of held-back timber says that it will not be posted', async ({ scenario, openApp }) => {
+  const { source, pile } = await scenario.createHarvestedOrder();
+  await createAssignmentWithFallback(scenario, source);
+  const correction = buildHarvestReport(source.orderId, { lines: [pile], readyForPickup: false });
+  await scenario.applyChanges(scenario.users.forester, correction);
+  const page = await openApp(scenario.users.dispatcher);
+
+  await openOrder(page, 'Müllerschlag', 'Assigned');
+
+  await expect(getShownText(page, /returns to you instead of going to the exchange/)).toBeVisible();
+});
+
+test('an expired posting says why it is a draft again', async ({ servers, scenario, openApp }) => {
+  const orderId = await scenario.createTransport({ target: EXCHANGE_TARGET });
+  await postingExpiryJob.run(servers.hub.context, { orderId, dueAt: addDays(new Date(), 10).toISOString() });
+  const page = await openApp(scenario.users.dispatcher);
+
+  await openOrder(page, 'Müllerschlag');
+
+  await expect(getShownText(page, /No haulier accepted in time/)).toBeVisible();
+});
+
+test('the alert for a reduced pile opens the transport, which names the shortfall', async ({
+  scenario,
+  openApp,
+}) => {
+  const { source, pile } = await scenario.createHarvestedOrder();
+  await scenario.createTransport({ source, quantity: 80 });
+  const page = await openApp(scenario.users.dispatcher);
+  const correction = buildHarvestReport(source.orderId, { lines: [{ ...pile, quantity: 60 }] });
+  await scenario.applyChanges(scenario.users.forester, correction);
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Müllerschlag' }).click();
+
+  await expect(getShownText(page, /This pile is 20 fm short/)).toBeVisible();
+});
