@@ -235,6 +235,22 @@ test('bulk closing leaves out an order that is not delivered (tablet landscape)'
   await expect(page.getByTestId('bulk-item')).toContainText(['Left out', 'Closed']);
 });
 
+test("the bulk actions replace the open order's next step (tablet portrait)", async ({
+  scenario,
+  openApp,
+}) => {
+  await scenario.createDeliveredTransport();
+  const page = await openApp(scenario.users.dispatcher, { size: 'portrait' });
+  const closeButtons = page.getByRole('button', { name: /^Close orders?$/ });
+  await openTab(page, 'Dispatch');
+  await page.getByRole('radio', { name: 'Delivered' }).click();
+  await expect(closeButtons).toHaveAccessibleName('Close order');
+
+  await getSelectAll(page, 'Delivered').click();
+
+  await expect(closeButtons).toHaveText(['Close orders']);
+});
+
 test('select all posts every incomplete draft, also beyond the loaded page (phone)', async ({
   scenario,
   openApp,

@@ -28,6 +28,7 @@ import { useCommonActions } from './detail/use-common-actions';
 interface LoadedOrderPaneProps extends Pick<TitleBarProps, 'actions' | 'onBack'> {
   detail: OrderDetail;
   marksAsRead: boolean;
+  showsNextStep: boolean;
   onRemoved: () => void;
 }
 
@@ -42,6 +43,7 @@ function useMarkAsRead({ aggregate: { order }, isUnread }: OrderDetail, isEnable
 function LoadedOrderPane({
   detail,
   marksAsRead,
+  showsNextStep,
   actions,
   onBack,
   onRemoved,
@@ -58,6 +60,11 @@ function LoadedOrderPane({
     onDeleted: onRemoved,
   });
   useMarkAsRead(detail, marksAsRead);
+  const nextStep = hasTransportNextStep(detail) ? (
+    <TransportNextStep detail={detail} onDeclined={onRemoved} />
+  ) : (
+    felling.nextStep && <NextStepButton {...felling.nextStep} />
+  );
 
   return (
     <ScreenFrame
@@ -70,13 +77,7 @@ function LoadedOrderPane({
           {actions}
         </>
       }
-      footer={
-        hasTransportNextStep(detail) ? (
-          <TransportNextStep detail={detail} onDeclined={onRemoved} />
-        ) : (
-          felling.nextStep && <NextStepButton {...felling.nextStep} />
-        )
-      }
+      footer={showsNextStep && nextStep}
     >
       <OrderFailedItems detail={detail} onSchedule={openSchedule} onOrderDiscarded={onRemoved} />
       <OrderBanners detail={detail} />
@@ -91,6 +92,8 @@ interface OrderDetailPaneProps {
   orderId: string;
   /** The screen selected the order, not the user, so it stays unread. */
   isPreselected?: boolean;
+  /** False while the screen has a main action of its own beside the pane. */
+  showsNextStep?: boolean;
   /** Adds a close button on a tablet, and a back button on a phone. */
   onClose?: () => void;
   /** Runs after the user deleted, discarded or declined the order. Defaults to `onClose`, or else to going back. */
@@ -100,6 +103,7 @@ interface OrderDetailPaneProps {
 export function OrderDetailPane({
   orderId,
   isPreselected = false,
+  showsNextStep = true,
   onClose,
   onRemoved = onClose,
 }: OrderDetailPaneProps): ReactElement {
@@ -119,6 +123,7 @@ export function OrderDetailPane({
           detail={detail}
           // `detail` is the previous order's until that of `orderId` has loaded.
           marksAsRead={!isPreselected && detail.aggregate.order.id === orderId}
+          showsNextStep={showsNextStep}
           onRemoved={() => leavePane?.()}
           {...titleBarProps}
         />

@@ -23,7 +23,9 @@ export function BoardPaneContent({
 }: BoardPaneContentProps): ReactElement {
   const parentPane = getParentPane(pane);
   const closePane = (): void => onPaneChange(parentPane);
-  const closeItem = useLayoutSize() === 'portrait' && !parentPane ? undefined : closePane;
+  const layoutSize = useLayoutSize();
+  const closeItem = layoutSize === 'portrait' && !parentPane ? undefined : closePane;
+  const isBesideBulkActions = layoutSize !== 'phone' && selection.checkedItems.length > 0;
 
   switch (pane.kind) {
     case 'order':
@@ -31,6 +33,7 @@ export function BoardPaneContent({
         <OrderDetailPane
           orderId={pane.itemId}
           isPreselected={pane.isPreselected}
+          showsNextStep={!isBesideBulkActions}
           onClose={closeItem}
           onRemoved={onOrderRemoved}
         />
