@@ -5,7 +5,6 @@ import { replyDeadlineJob } from '@stammweg/backend/src/exchange/exchange-jobs';
 import { bundleNotificationsJob } from '@stammweg/backend/src/notifications/notification-service';
 import { startMailCatcher, type MailCatcher } from '@stammweg/dev/mail/mail-catcher';
 import type { ReportInput, TransportTarget, User } from '@stammweg/domain';
-import { addHours } from 'date-fns';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import {
   buildHarvestReport,
@@ -211,20 +210,23 @@ describe('mail after a report correction', () => {
   });
 });
 
-describe('mail after a fallback says that the request was posted', () => {
-  const REPLY_DEADLINE = addHours(new Date(), 2).toISOString();
+describe('mail on an assignment with a fallback', () => {
+  const REPLY_DEADLINE = '2099-06-30T12:00:00.000Z';
 
-  async function createAssignment() {
+  function createAssignment() {
     const fallback = { fallbackToExchange: true, replyDeadline: REPLY_DEADLINE };
-    const orderId = await scenario.createTransport({
-      target: buildHaulierTarget(scenario.hauliers.a, fallback),
-    });
-    await discardMail();
-    return orderId;
+    return scenario.createTransport({ target: buildHaulierTarget(scenario.hauliers.a, fallback) });
   }
 
-  test('on a decline', async () => {
+  test("gives the haulier the reply deadline in the hub's time zone", async () => {
+    await createAssignment();
+    const [mail] = await receiveMail(scenario.users.driverA);
+    expect(mail.text).toContain('answer by 30 Jun 2099, 14:00');
+  });
+
+  test('says that a decline has posted it', async () => {
     const orderId = await createAssignment();
+    await discardMail();
     await scenario.applyChanges(scenario.users.driverA, { kind: 'declineOrder', orderId, note: 'No truck' });
     expect(await receiveSubjects()).toEqual({
       dispatcher: 'Order declined, now on the freight exchange',
@@ -232,10 +234,13 @@ describe('mail after a fallback says that the request was posted', () => {
     });
   });
 
-  test('at the reply deadline', async () => {
-    await replyDeadlineJob.run(hub.context, { orderId: await createAssignment(), dueAt: REPLY_DEADLINE });
+  test('says that the reply deadline has passed', async () => {
+    const orderId = await createAssignment();
+    await discardMail();
+    await replyDeadlineJob.run(hub.context, { orderId, dueAt: REPLY_DEADLINE });
     expect(await receiveSubjects()).toMatchObject({
       dispatcher: 'Order not answered in time, now on the freight exchange',
+      driverA: 'Order not answered in time, no longer assigned to you',
     });
   });
 });

@@ -7,12 +7,14 @@ import { isNumberOnlyKind, type NotificationKind } from './order-notifications';
 interface LocaleFormats {
   numberFormat: Intl.NumberFormat;
   dateFormat: Intl.DateTimeFormat;
+  formatInstant: (instant: string, timeZone: string) => string;
 }
 
 interface NotificationTexts extends LocaleFormats {
   titles: Record<NotificationKind, string>;
   formatBundleSubject: (orderCount: number) => string;
   formatSplitOrigin: (parentNumber: string) => string;
+  formatReplyDeadline: (deadline: string) => string;
   pieces: string;
   footer: string;
 }
@@ -21,6 +23,8 @@ function createLocaleFormats(locale: string): LocaleFormats {
   return {
     numberFormat: new Intl.NumberFormat(locale),
     dateFormat: new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' }),
+    formatInstant: (instant, timeZone) =>
+      new Date(instant).toLocaleString(locale, { dateStyle: 'medium', timeStyle: 'short', timeZone }),
   };
 }
 
@@ -32,6 +36,7 @@ const TEXTS: Record<Language, NotificationTexts> = {
       assigned: 'New freight order, please accept or decline',
       termsChanged: 'Freight order changed, please confirm again',
       withdrawn: 'Order is no longer assigned to you',
+      deadlineMissed: 'Order not answered in time, no longer assigned to you',
       split: 'Order was split and no longer applies',
       accepted: 'Transport accepted',
       declined: 'Order declined',
@@ -45,6 +50,7 @@ const TEXTS: Record<Language, NotificationTexts> = {
     },
     formatBundleSubject: (orderCount) => `News on ${orderCount} orders`,
     formatSplitOrigin: (parentNumber) => `split from ${parentNumber}`,
+    formatReplyDeadline: (deadline) => `answer by ${deadline}`,
     pieces: 'pcs',
     footer: 'Open Stammweg for the details. You can switch these e-mails off in Settings.',
   },
@@ -55,6 +61,7 @@ const TEXTS: Record<Language, NotificationTexts> = {
       assigned: 'Neuer Transportauftrag, bitte annehmen oder ablehnen',
       termsChanged: 'Transportauftrag geändert, bitte erneut bestätigen',
       withdrawn: 'Auftrag ist Ihnen nicht mehr zugewiesen',
+      deadlineMissed: 'Antwortfrist abgelaufen, Auftrag ist Ihnen nicht mehr zugewiesen',
       split: 'Auftrag wurde aufgeteilt und gilt nicht mehr',
       accepted: 'Transport angenommen',
       declined: 'Auftrag abgelehnt',
@@ -68,6 +75,7 @@ const TEXTS: Record<Language, NotificationTexts> = {
     },
     formatBundleSubject: (orderCount) => `Neues zu ${orderCount} Aufträgen`,
     formatSplitOrigin: (parentNumber) => `Teil von ${parentNumber}`,
+    formatReplyDeadline: (deadline) => `Antwort bis ${deadline} Uhr`,
     pieces: 'Stk.',
     footer:
       'Die Einzelheiten finden Sie in Stammweg. Diese E-Mails können Sie in den Einstellungen abschalten.',
@@ -77,8 +85,10 @@ const TEXTS: Record<Language, NotificationTexts> = {
 /** Mail passes through other people's servers, so it holds no notes, descriptions or people's names. */
 function describeOrder(
   notification: PendingNotification,
-  { numberFormat, dateFormat, formatSplitOrigin, pieces }: NotificationTexts,
+  texts: NotificationTexts,
+  timeZone: string,
 ): string {
+  const { numberFormat, dateFormat, formatInstant, formatReplyDeadline, formatSplitOrigin, pieces } = texts;
   const { kind, number, parentNumber, locationName, amounts, plannedStart, plannedEnd } = notification;
   if (isNumberOnlyKind(kind)) return number;
   const totals = sumAmountsByUnit(amounts).map(
@@ -88,6 +98,9 @@ function describeOrder(
   if (plannedStart && plannedEnd) {
     parts.push(dateFormat.formatRange(new Date(plannedStart), new Date(plannedEnd)));
   }
+  if (kind === 'assigned' && notification.replyDeadline) {
+    parts.push(formatReplyDeadline(formatInstant(notification.replyDeadline, timeZone)));
+  }
   if (parentNumber) parts.push(formatSplitOrigin(parentNumber));
   return parts.join(' · ').replace(/\s+/g, ' ');
 }
@@ -95,12 +108,13 @@ function describeOrder(
 export function composeNotificationMail(
   recipient: Recipient,
   notifications: PendingNotification[],
+  timeZone: string,
 ): MailMessage {
   const texts = TEXTS[recipient.language];
   const sections = [...new Set(notifications.map(({ kind }) => kind))].map((kind) => {
     const lines = notifications
       .filter((notification) => notification.kind === kind)
-      .map((notification) => `- ${describeOrder(notification, texts)}`);
+      .map((notification) => `- ${describeOrder(notification, texts, timeZone)}`);
     return [`${texts.titles[kind]}:`, ...lines].join('\n');
   });
   const [first] = notifications;

@@ -5,7 +5,8 @@ import type { NotificationKind, OrderNotification } from './order-notifications'
 export const BUNDLE_JOB_NAME = 'bundleNotifications';
 
 /** A notification with the current state of its recipient and its order. */
-export interface PendingNotification extends OrderAudience, Pick<Order, 'plannedStart' | 'plannedEnd'> {
+export interface PendingNotification
+  extends OrderAudience, Pick<Order, 'plannedStart' | 'plannedEnd' | 'replyDeadline'> {
   recipient: Recipient;
   kind: NotificationKind;
   number: string;
@@ -84,7 +85,7 @@ export function takeNotifications(
               'orgId', users.org_id, 'roles', roles, 'haulierId', hauliers.id
             ) as recipient,
             taken.kind, number, orders.org_id, status, forester_id, haulier_id, shared_with_org_ids,
-            planned_start, planned_end, locations.name as location_name,
+            planned_start, planned_end, reply_deadline, locations.name as location_name,
             ${PARENT_NUMBER_SUBQUERY} as parent_number,
             coalesce(${buildAmountsSubquery('piles')}, ${buildAmountsSubquery('order_lines')}) as amounts
      from taken

@@ -26,13 +26,13 @@ function isReadable(notification: PendingNotification): boolean {
 
 export const bundleNotificationsJob: JobDefinition<BundlePayload> = {
   name: BUNDLE_JOB_NAME,
-  run: ({ database }, payload) =>
+  run: ({ database, settings }, payload) =>
     database.transaction(async (transaction) => {
       const userIds = 'userIds' in payload ? payload.userIds : [payload.userId];
       const notifications = (await takeNotifications(transaction, userIds)).filter(isReadable);
       const messages = userIds.flatMap((userId) => {
         const bundle = notifications.filter(({ recipient }) => recipient.id === userId);
-        return bundle[0] ? composeNotificationMail(bundle[0].recipient, bundle) : [];
+        return bundle[0] ? composeNotificationMail(bundle[0].recipient, bundle, settings.timeZone) : [];
       });
       await enqueueMail(transaction, ...messages);
     }),

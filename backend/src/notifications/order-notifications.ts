@@ -15,6 +15,7 @@ export type NotificationKind =
   | 'assigned'
   | 'termsChanged'
   | 'withdrawn'
+  | 'deadlineMissed'
   | 'split'
   | 'accepted'
   | 'declined'
@@ -28,7 +29,7 @@ export type NotificationKind =
 
 /** These can go to somebody who has lost the order, so they name only its number, which that user has seen. */
 export function isNumberOnlyKind(kind: NotificationKind): boolean {
-  return kind === 'withdrawn' || kind === 'split';
+  return kind === 'withdrawn' || kind === 'deadlineMissed' || kind === 'split';
 }
 
 /** The recipients are the union of the properties that are set. */
@@ -57,6 +58,12 @@ function addressAssignee({ foresterId, haulierId }: Order, kind: NotificationKin
   return { kind, userId: foresterId, haulierId };
 }
 
+/** The hub releases an assignee only at the reply deadline. */
+function getReleaseKind(before: Order, after: Order): NotificationKind {
+  const release = after.formerAssignees.at(before.formerAssignees.length);
+  return release?.releasedByUserId === null ? 'deadlineMissed' : 'withdrawn';
+}
+
 /** Compares the states around the write, so that steps which undo each other within it notify nobody. */
 function listAssigneeNotifications(before: Order | undefined, after: Order): AddressedKind[] {
   const previousId = getAssigneeId(before);
@@ -65,7 +72,8 @@ function listAssigneeNotifications(before: Order | undefined, after: Order): Add
   const notifications: AddressedKind[] = [];
 
   if (previousId !== currentId) {
-    if (before && previousId !== null) notifications.push(addressAssignee(before, 'withdrawn'));
+    if (before && previousId !== null)
+      notifications.push(addressAssignee(before, getReleaseKind(before, after)));
     if (after.status === 'assigned') notifications.push(addressAssignee(after, 'assigned'));
     if (after.type === 'felling' && currentId !== null && !isCancelled) {
       notifications.push(addressAssignee(after, 'fellingOrder'));
