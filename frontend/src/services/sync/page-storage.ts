@@ -19,6 +19,7 @@ import {
   saveItemResults,
   UNCONFIRMED_STATES,
 } from '../../db/outbox';
+import { deleteObsoleteReportDrafts } from '../../db/report-drafts';
 import type { SqlSession } from '../../db/sql-session';
 import { listChanges, projectLocations, projectOrders, projectOutbox } from '../outbox/projection';
 import { isFinalResult } from './item-results';
@@ -89,5 +90,7 @@ export async function storePage(sql: SqlSession, page: PulledPage): Promise<void
   if (orderIds.length > 0) await deleteUnreferencedLocations(sql);
 
   await writeState(sql, 'cursor', response.cursor);
-  if (response.remainingCount === 0) await writeState(sql, 'lastSyncAt', now);
+  if (response.remainingCount > 0) return;
+  await writeState(sql, 'lastSyncAt', now);
+  await deleteObsoleteReportDrafts(sql, now);
 }
