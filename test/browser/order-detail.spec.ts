@@ -1,6 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { buildAmendChange, getOrderFields } from '@stammweg/domain';
-import { buildFeedback, buildNote, getDateInDays } from '../support/change-builders';
+import {
+  buildFeedback,
+  buildHarvestReport,
+  buildItem,
+  buildNote,
+  getDateInDays,
+} from '../support/change-builders';
 import { setOffline, waitUntilSynced } from './support/app-actions';
 import { confirmDialog, getShownByTestId, getShownText, pickDate, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -104,6 +111,50 @@ test('a cleared day is no longer listed in the daily feedback', async ({ scenari
   await confirmDialog(page, 'Clear entry');
 
   await expect(getShownByTestId(page, 'feedback-day')).toHaveText([/40 fm/]);
+});
+
+test('feedback on a line that was removed meanwhile can be cleared', async ({ scenario, openApp }) => {
+  const aggregate = await scenario.pullOrder(await scenario.createFellingOrder());
+  const page = await openApp(scenario.users.forester);
+  await openOrderOffline(page);
+  await chooseOrderAction(page, 'Add daily feedback');
+  await page.getByRole('textbox', { name: 'Quantity done' }).fill('40');
+  await pressButton(page, 'Save');
+  const beechLine = {
+    id: randomUUID(),
+    articleCode: scenario.articles.beech.code,
+    quantity: 90,
+    unit: 'rm' as const,
+  };
+  await scenario.applyChanges(scenario.users.client, buildAmendChange(aggregate, { lines: [beechLine] })!);
+  await setOffline(page, false);
+  await confirmDialog(page, 'OK');
+  await setOffline(page, true);
+  await getShownByTestId(page, 'feedback-day').click();
+
+  await pressButton(page, 'Clear this day’s entry');
+  await confirmDialog(page, 'Clear entry');
+  await sendQueuedChanges(page);
+
+  expect((await scenario.pullOrder(aggregate.order.id)).feedback).toMatchObject([{ quantityDone: 0 }]);
+});
+
+test('a split order says that its harvest report arrived after the split', async ({ scenario, openApp }) => {
+  const { order } = await scenario.pullOrder(await scenario.createFellingOrder(), scenario.users.forester);
+  const parts = [60, 40].map((quantity) => ({
+    id: randomUUID(),
+    quantity,
+    deliveryNumber: null,
+    target: null,
+  }));
+  await scenario.applyChanges(scenario.users.client, { kind: 'splitOrder', orderId: order.id, parts });
+  const forester = await scenario.getSession(scenario.users.forester);
+  await forester.sync([buildItem(buildHarvestReport(order.id), order.version)]);
+  const page = await openApp(scenario.users.dispatcher);
+
+  await openOrder(page, 'Müllerschlag', '100 fm');
+
+  await expect(getShownText(page, 'The harvest report arrived after the split.')).toBeVisible();
 });
 
 test('the timeline does not claim a new article for a new quantity', async ({ scenario, openApp }) => {

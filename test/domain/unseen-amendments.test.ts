@@ -30,6 +30,22 @@ describe('feedback on a line whose article changed meanwhile', () => {
     const { feedback, lines } = submitFeedback();
     expect(feedback[0].lineId).not.toBe(lines[0].id);
   });
+
+  it('can be cleared', () => {
+    const { order, feedback } = submitFeedback();
+
+    applyChanges(users.forester, buildFeedback(order.id, feedback[0].lineId, { quantityDone: 0, hours: 0 }));
+
+    expect(getOrder(order.id).feedback).toMatchObject([{ id: feedback[0].id, quantityDone: 0, hours: 0 }]);
+  });
+
+  it('cannot be given a new quantity', () => {
+    const { order, feedback } = submitFeedback();
+
+    const result = submitChange(users.forester, buildFeedback(order.id, feedback[0].lineId), order.version);
+
+    expect(result).toMatchObject({ status: 'rejected', reason: { code: 'unknownLine' } });
+  });
 });
 
 it('scheduling conflicts with dates that the client changed meanwhile', () => {

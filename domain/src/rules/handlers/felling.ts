@@ -52,11 +52,15 @@ export function saveFeedback(change: ChangeOfKind<'saveFeedback'>, context: Chan
   const wereLinesAmended = listUnseenEvents(current, context).some((event) =>
     event.changedFields.includes('lines'),
   );
-  if (!line && !wereLinesAmended) throw new RejectionError('unknownLine', 'lineId');
+  // An entry outlives its line, and its author can still clear it.
+  const clearedEntry = hasFeedbackContent(change)
+    ? undefined
+    : findFeedbackEntry(current, { lineId: change.lineId, userId, date });
+  if (!line && !wereLinesAmended && !clearedEntry) throw new RejectionError('unknownLine', 'lineId');
   if (line && !wereLinesAmended)
     assertWholePieces({ quantity: quantityDone, unit: line.unit }, 'quantityDone');
 
-  const { lineId, formerLine } = resolveFeedbackLine(change, line);
+  const { lineId, formerLine } = clearedEntry ?? resolveFeedbackLine(change, line);
   const previousEntry = findFeedbackEntry(current, { lineId, userId, date });
   if (!previousEntry) {
     if (!hasFeedbackContent(change)) throw new RejectionError('emptyFeedback', 'quantityDone');

@@ -9,6 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  Banner,
   Button,
   confirmAction,
   ContentCard,
@@ -36,7 +37,7 @@ import {
   hasSameValues,
   type EntryInput,
 } from './feedback-form';
-import { FeedbackDayList } from './FeedbackDayList';
+import { FeedbackDayList, FeedbackEntryView } from './FeedbackDayList';
 import { FeedbackLineCard } from './FeedbackLineCard';
 
 function DailyFeedbackForm({
@@ -75,7 +76,10 @@ function DailyFeedbackForm({
   );
   const selectedDate = useWatch({ control, name: 'date' });
   const { allowLeaving } = useLeaveGuard(formState.isDirty);
-  const savedEntries = lines.flatMap((line) => findSavedEntry(line.id, selectedDate) ?? []);
+  const savedEntries = aggregate.feedback.filter(
+    (entry) => entry.userId === user.id && entry.date === selectedDate && hasFeedbackContent(entry),
+  );
+  const removedLineEntries = savedEntries.filter(({ lineId }) => !lines.some(({ id }) => id === lineId));
 
   /** A line that the user has typed in keeps its values. The others show what is saved for `date`. */
   function changeDate(date: string): void {
@@ -151,6 +155,10 @@ function DailyFeedbackForm({
           maximumDate={today}
           onChange={changeDate}
         />
+        {removedLineEntries.length > 0 && <Banner message={t('felling.feedback.removedLineHint')} />}
+        {removedLineEntries.map((entry) => (
+          <FeedbackEntryView key={entry.id} detail={detail} entry={entry} />
+        ))}
         {savedEntries.length > 0 && (
           <Button
             variant="dangerOutline"

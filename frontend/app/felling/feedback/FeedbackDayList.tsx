@@ -31,7 +31,13 @@ function groupEntriesByDay(feedback: readonly DailyFeedback[]): FeedbackDay[] {
   return [...days.values()].sort((first, second) => second.key.localeCompare(first.key));
 }
 
-function FeedbackEntryView({ detail, entry }: { detail: OrderDetail; entry: DailyFeedback }): ReactElement {
+export function FeedbackEntryView({
+  detail,
+  entry,
+}: {
+  detail: OrderDetail;
+  entry: DailyFeedback;
+}): ReactElement {
   const { t } = useTranslation();
   const formatEntry = useEntryFormatter();
   const line = entry.formerLine ?? detail.aggregate.lines.find(({ id }) => id === entry.lineId);

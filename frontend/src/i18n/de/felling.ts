@@ -71,6 +71,8 @@ export const felling: typeof english = {
     hoursValue: '{{hours}} Std.',
     replaces: 'Speichern ersetzt Ihre Meldung vom {{date}}: {{entry}}',
     removedLine: 'Entfernte Position',
+    removedLineHint:
+      'Sie haben eine Position gemeldet, die nicht mehr im Auftrag steht. Sie können diese Meldung löschen, aber nicht ändern.',
     done: 'Tagesmeldung gespeichert',
     clear: 'Meldung dieses Tages löschen',
     clearTitle: 'Ihre Meldung vom {{date}} löschen?',

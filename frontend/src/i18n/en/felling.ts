@@ -68,6 +68,8 @@ export const felling = {
     hoursValue: '{{hours}} h',
     replaces: 'Saving replaces your entry for {{date}}: {{entry}}',
     removedLine: 'Removed line',
+    removedLineHint:
+      'You reported on a line that is no longer on the order. You can clear that entry, but not change it.',
     done: 'Feedback saved',
     clear: 'Clear this day’s entry',
     clearTitle: 'Clear your entry for {{date}}?',
