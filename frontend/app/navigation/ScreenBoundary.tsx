@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BackActionContext, CrashBoundary } from '../../src/components';
+import { BackActionContext, CrashBoundary, PaneVisibilityContext } from '../../src/components';
 
 interface ScreenBoundaryProps {
   onBack: (() => void) | null;
@@ -20,7 +20,9 @@ export function ScreenBoundary({ onBack, children }: ScreenBoundaryProps): React
       style={styles.screen}
     >
       <BackActionContext value={onBack}>
-        <CrashBoundary>{children}</CrashBoundary>
+        <PaneVisibilityContext value={isFocused}>
+          <CrashBoundary>{children}</CrashBoundary>
+        </PaneVisibilityContext>
       </BackActionContext>
     </View>
   );

@@ -31,6 +31,7 @@ export * from './inputs/PickerChip';
 export * from './inputs/PickerInputs';
 export * from './inputs/SegmentedControl';
 export * from './layout/back-action-context';
+export * from './layout/pane-visibility-context';
 export * from './layout/ColumnGrid';
 export * from './layout/CrashBoundary';
 export * from './layout/InsetBoundary';

@@ -7,6 +7,7 @@ import { useAndroidBack, useLayoutSize } from '../../lib';
 import { BackActionContext } from './back-action-context';
 import { BackSwipeEdge } from './BackSwipeEdge';
 import { InsetBoundary } from './InsetBoundary';
+import { PaneVisibilityContext } from './pane-visibility-context';
 import { useTabPress } from './use-tab-press';
 
 const SLIDE_IN_ANIMATION = FadeInRight.duration(120);
@@ -50,7 +51,9 @@ export function ListDetailLayout({
         testID={isListCovered ? 'covered-screen' : 'list-pane'}
         style={hasTwoPanes ? styles.listPane : styles.fill}
       >
-        <InsetBoundary consumedEdge={hasTwoPanes ? 'right' : null}>{list}</InsetBoundary>
+        <InsetBoundary consumedEdge={hasTwoPanes ? 'right' : null}>
+          <PaneVisibilityContext value={isFocused && !isListCovered}>{list}</PaneVisibilityContext>
+        </InsetBoundary>
       </View>
       {(hasTwoPanes || Boolean(detail)) && (
         <Animated.View

@@ -46,7 +46,7 @@ export function ScreenFrame({
     <View
       style={[styles.frame, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View style={centeredStyle}>
+      <View style={[styles.header, centeredStyle]}>
         <TitleBar {...titleBarProps} />
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       </View>
@@ -87,6 +87,8 @@ export function NextStepButton(props: Omit<ButtonProps, 'isLarge'>): ReactElemen
 const useStyles = createThemedStyles((palette) => ({
   frame: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
+  // Keeps a long toast in the title bar above the content.
+  header: { zIndex: 1 },
   toolbar: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.sm },
   footer: { backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.line },
   footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },

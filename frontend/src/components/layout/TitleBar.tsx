@@ -5,8 +5,9 @@ import { SPACE } from '../../../constants';
 import { useLayoutSize } from '../../lib';
 import { AppText } from '../base/AppText';
 import { IconButton } from '../base/Button';
+import { ToastSlot } from '../overlays/ToastSlot';
 import { BackActionContext } from './back-action-context';
-import { HStack, VStack } from './Stacks';
+import { HStack } from './Stacks';
 
 export interface TitleBarProps {
   title: string;
@@ -25,18 +26,19 @@ export function TitleBar({ title, subtitle, actions, onBack }: TitleBarProps): R
   return (
     <HStack gap="xs" style={[styles.bar, backAction && styles.barWithBackButton]}>
       {backAction && <IconButton icon="arrow-back" label={t('common.button.back')} onPress={backAction} />}
-      <VStack gap="none" isFlexible>
+      <ToastSlot>
         <AppText role="heading" variant={isCompact ? 'heading' : 'title'}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-      </VStack>
+      </ToastSlot>
       {actions ? <HStack>{actions}</HStack> : null}
     </HStack>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 72, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  // `zIndex` keeps a long toast above the content that follows.
+  bar: { zIndex: 1, minHeight: 72, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   barWithBackButton: { paddingLeft: SPACE.xs },
 });
