@@ -65,6 +65,18 @@ test('a GPS point far from the site needs a confirmation', async ({ scenario, op
   await expect(page.getByText(/^You are 1\d\d km from this site$/)).toBeVisible();
 });
 
+test('with location denied, a GPS point explains how else to draw the route', async ({
+  scenario,
+  openApp,
+}) => {
+  const page = await openApp(scenario.users.dispatcher, { permissions: [] });
+  await selectSite(page, PICKUP_NAME);
+  await pressButton(page, 'Draw routes');
+  await pressButton(page, 'GPS point');
+
+  await expect(page.getByRole('dialog')).toContainText(/add a route point.*or tap the map/);
+});
+
 test('a route that an outside forester draws offline reaches the haulier', async ({ scenario, openApp }) => {
   await scenario.createFellingOrder();
   await scenario.createAcceptedTransport();

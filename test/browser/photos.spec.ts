@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 import { LIMITS } from '@stammweg/domain';
 import sharp from 'sharp';
 import { sendRawRequest, uploadPhoto } from '../support/raw-http';
+import type { Scenario } from '../support/scenario';
 import { setOffline } from './support/app-actions';
 import { CHECK_SIZES } from './support/app-devices';
-import { confirmDialog, getShownText, pressButton, takePhoto } from './support/controls';
+import { confirmDialog, getShownByTestId, getShownText, pressButton, takePhoto } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openOrder } from './support/order-actions';
 
@@ -140,4 +141,54 @@ test('the fiftieth photo replaces the camera button with an explanation', async 
 
   await expect(getShownText(page, 'This order has 50 photos')).toBeVisible();
   await expect(getCameraButton(page)).toBeHidden();
+});
+
+test.describe('a photo taken offline while a colleague reaches the limit', () => {
+  /** Returns the card of the failed change. */
+  async function takeExcessPhoto(page: Page, scenario: Scenario, orderId: string) {
+    await setOffline(page, true);
+    await openOrder(page, SITE_NAME);
+    await takePhoto(getCameraButton(page));
+    await getPhotoTiles(page, 'Pending').waitFor();
+    const client = await scenario.getSession(scenario.users.client);
+    for (let index = 0; index < LIMITS.maxPhotosPerOrder; index++) await uploadPhoto(client, orderId);
+    await setOffline(page, false);
+    return getShownByTestId(page, 'failed-item');
+  }
+
+  test('is shown on its failed change, with advice', async ({ scenario, openApp }) => {
+    const orderId = await scenario.createFellingOrder();
+    const page = await openApp(scenario.users.forester);
+
+    const failedItem = await takeExcessPhoto(page, scenario, orderId);
+
+    await expect(failedItem.getByRole('button', { name: 'Open photo' }).locator('img')).toBeAttached();
+    await expect(failedItem).toContainText('The order had 50 photos before this one arrived.');
+  });
+
+  test('counts as a failed change on the Home tab until it is discarded', async ({ scenario, openApp }) => {
+    const orderId = await scenario.createFellingOrder();
+    const page = await openApp(scenario.users.forester);
+    await takeExcessPhoto(page, scenario, orderId);
+    const homeTabCount = page.getByTestId('tab-Home').getByText(/^\d+$/);
+    await expect(homeTabCount).toHaveText('1');
+
+    await pressButton(page, 'Discard');
+    await confirmDialog(page, 'Discard');
+
+    await expect(homeTabCount).toBeHidden();
+  });
+});
+
+test('a photo that the hub refuses as invalid says what to do next', async ({ scenario, openApp }) => {
+  await scenario.createFellingOrder();
+  const page = await openApp(scenario.users.forester);
+  await page.route(`${scenario.hubUrl}/photos`, (route) =>
+    route.continue({ postData: 'not a multipart body' }),
+  );
+  await openOrder(page, SITE_NAME);
+
+  await takePhoto(getCameraButton(page));
+
+  await expect(getShownByTestId(page, 'failed-item')).toContainText('This photo could not be read.');
 });

@@ -1,9 +1,13 @@
 import type { Change, LineInput, OrderFields } from '@stammweg/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyValueRow } from '../../src/components';
+import { Image, StyleSheet } from 'react-native';
+import { CORNER } from '../../constants';
+import { KeyValueRow, TouchTarget } from '../../src/components';
 import { useArticles, useHauliers, useStoredLocation } from '../../src/hooks/use-master-data';
+import { usePhotoUri } from '../../src/hooks/use-photos';
 import { joinMetaParts, useFormatters } from '../../src/lib';
+import { useAppNavigation } from '../navigation/use-app-navigation';
 
 function LineDetail({ label, line }: { label: string; line: LineInput }): ReactElement {
   const { formatAmount } = useFormatters();
@@ -20,6 +24,22 @@ function HaulierDetail({ haulierId }: { haulierId: string }): ReactNode {
 function LocationDetail({ label, locationId }: { label: string; locationId?: string | null }): ReactNode {
   const { data: location } = useStoredLocation(locationId);
   return location && <KeyValueRow label={label} value={location.name} />;
+}
+
+function PhotoDetail({ orderId, photoId }: { orderId: string; photoId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { data: uri } = usePhotoUri({ id: photoId, orderId });
+  if (!uri) return null;
+  return (
+    <TouchTarget
+      aria-label={t('media.openPhoto')}
+      onPress={() => navigation.navigate('PhotoViewer', { orderId, photoId })}
+      style={styles.thumbnail}
+    >
+      <Image aria-hidden source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+    </TouchTarget>
+  );
 }
 
 function OrderFieldDetails({ fields }: { fields: Partial<OrderFields> }): ReactElement {
@@ -71,6 +91,8 @@ function KindSpecificDetails({ change }: { change: Change }): ReactNode {
       );
     case 'addNote':
       return <KeyValueRow isStacked label={t('common.term.note')} value={change.text} />;
+    case 'addPhoto':
+      return <PhotoDetail orderId={change.orderId} photoId={change.photoId} />;
     case 'saveFeedback':
       return (
         <>
@@ -115,3 +137,7 @@ export function ChangeDetails({ change }: { change: Change }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 96, height: 96, borderRadius: CORNER.md, overflow: 'hidden' },
+});

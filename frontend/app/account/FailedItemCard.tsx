@@ -1,4 +1,4 @@
-import type { ChangeKind } from '@stammweg/domain';
+import { LIMITS, type ChangeKind } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -40,8 +40,10 @@ export function FailedItemCard({
   const { retryFailedItem, discardFailedItem } = useFailedItemCommands();
   const { change, orderId } = item;
   const sourceProblem = findSourceProblem(item);
+  const exceedsPhotoLimit = item.rejection.code === 'tooManyPhotos';
+  const isUnreadablePhoto = change.kind === 'addPhoto' && item.rejection.code === 'invalidInput';
   const reasons = [
-    t(getErrorTextKey(item.rejection.code)),
+    t(isUnreadablePhoto ? 'media.unreadable' : getErrorTextKey(item.rejection.code)),
     ...item.pileAlterations.map(({ kind, number }) => t(`account.failedItems.pile.${kind}`, { number })),
   ];
 
@@ -79,6 +81,7 @@ export function FailedItemCard({
       </VStack>
       <Banner tone="red" message={reasons.join('\n')} />
       {sourceProblem && <AppText>{t(`account.failedItems.sourceAdvice.${sourceProblem}`)}</AppText>}
+      {exceedsPhotoLimit && <AppText>{t('media.limitAdvice', { limit: LIMITS.maxPhotosPerOrder })}</AppText>}
       <ChangeDetails change={change} />
       <ButtonRow>
         <Button variant="dangerOutline" label={t('common.button.discard')} onPress={confirmDiscardItem} />
@@ -90,7 +93,7 @@ export function FailedItemCard({
           />
         )}
         <Button
-          variant={onCorrect || sourceProblem === 'unavailable' ? 'outline' : 'filled'}
+          variant={onCorrect || exceedsPhotoLimit || sourceProblem === 'unavailable' ? 'outline' : 'filled'}
           label={t('common.button.retry')}
           onPress={retryItem}
         />

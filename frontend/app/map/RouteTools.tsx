@@ -59,7 +59,7 @@ interface RouteToolsProps {
 export function RouteTools({ site, draft, onAddPoint }: RouteToolsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const locateDevice = useLocateDevice('pin');
+  const locateDevice = useLocateDevice('routePoint');
 
   async function confirmDistance(position: LatLng): Promise<boolean> {
     const { distanceMeters } = calculateCourse(site, position);

@@ -3,7 +3,7 @@ import { confirmAction } from '../../src/components';
 import { useScreenAdapters } from '../../src/device/screen-adapters-context';
 
 /** What the user was doing. Every purpose but `photo` needs the location permission. */
-export type PermissionPurpose = 'photo' | 'photoPosition' | 'pin' | 'mapPosition' | 'distance';
+export type PermissionPurpose = 'photo' | 'photoPosition' | 'pin' | 'routePoint' | 'mapPosition' | 'distance';
 
 /** Explains why `purpose` needs the denied permission, and offers the device settings. */
 export function usePermissionNotice(): (purpose: PermissionPurpose) => Promise<void> {

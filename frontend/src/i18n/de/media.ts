@@ -4,10 +4,15 @@ export const media: typeof english = {
   title: 'Fotos',
   takePhoto: 'Foto aufnehmen',
   openGallery: 'Alle Fotos',
+  openPhoto: 'Foto öffnen',
   photoBy: 'Foto von {{name}}',
   emptyTitle: 'Noch keine Fotos',
   emptyMessage: 'Hier erscheinen Fotos von Poltern, Fuhren und Wegen.',
   limitReached: 'Dieser Auftrag hat {{limit}} Fotos. Mehr sind nicht möglich.',
+  limitAdvice:
+    'Der Auftrag hatte schon {{limit}} Fotos, als dieses ankam. Nur Sie sehen es auf diesem Gerät, bis Sie es verwerfen. Zeigt es Wichtiges, schreiben Sie eine Notiz.',
+  unreadable:
+    'Dieses Foto war nicht lesbar. Hilft ein neuer Versuch nicht, verwerfen Sie es und nehmen Sie ein neues auf.',
   recovered: 'Die App wurde beendet, während die Kamera geöffnet war. Ihr Foto ist gespeichert.',
   uploadState: { pending: 'Ausstehend', uploaded: 'Hochgeladen', failed: 'Fehlgeschlagen' },
   uploadCount: {
@@ -22,7 +27,7 @@ export const media: typeof english = {
     noPosition: 'Ohne Standort',
     pendingHint: 'Auf diesem Gerät gespeichert. Es wird hochgeladen, sobald eine Verbindung besteht.',
     failedHint:
-      'Der Hub hat dieses Foto nicht angenommen. Im Auftrag sehen Sie den Grund und können es erneut senden.',
+      'Der Hub hat dieses Foto nicht angenommen. Im Auftrag sehen Sie den Grund und was Sie tun können.',
     notDownloaded:
       'Dieses Foto ist noch nicht auf dem Gerät. Es wird geladen, sobald eine Verbindung besteht.',
     missingTitle: 'Dieses Foto ist nicht mehr verfügbar',
@@ -40,6 +45,8 @@ export const media: typeof english = {
       photoPosition:
         'Ihr Foto ist ohne Standort gespeichert. Um den Aufnahmeort festzuhalten, erlauben Sie den Standortzugriff in den Geräteeinstellungen.',
       pin: 'Stammweg braucht Ihren Standort, um den Punkt dort zu setzen, wo Sie stehen. Erlauben Sie den Zugriff in den Geräteeinstellungen oder nutzen Sie die Karte.',
+      routePoint:
+        'Stammweg braucht Ihren Standort, um dort einen Wegpunkt zu setzen. Erlauben Sie den Zugriff in den Geräteeinstellungen oder tippen Sie auf die Karte.',
       mapPosition:
         'Stammweg braucht Ihren Standort, um ihn auf der Karte zu zeigen. Erlauben Sie den Zugriff in den Geräteeinstellungen.',
       distance:

@@ -2,10 +2,14 @@ export const media = {
   title: 'Photos',
   takePhoto: 'Take photo',
   openGallery: 'All photos',
+  openPhoto: 'Open photo',
   photoBy: 'Photo by {{name}}',
   emptyTitle: 'No photos yet',
   emptyMessage: 'Photos of piles, loads and tracks appear here.',
   limitReached: 'This order has {{limit}} photos, the most that it can hold.',
+  limitAdvice:
+    'The order had {{limit}} photos before this one arrived. Only you see it, on this device, until you discard it. If it shows something important, add a note.',
+  unreadable: 'This photo could not be read. If trying again does not help, discard it and take another.',
   recovered: 'The app was closed while the camera was open. Your photo has been saved.',
   uploadState: { pending: 'Pending', uploaded: 'Uploaded', failed: 'Failed' },
   uploadCount: {
@@ -19,7 +23,7 @@ export const media = {
     next: 'Next photo',
     noPosition: 'No position',
     pendingHint: 'Saved on this device. It is uploaded as soon as you have a connection.',
-    failedHint: 'The hub did not accept this photo. The order shows why, and lets you try again.',
+    failedHint: 'The hub did not accept this photo. The order shows why, and what you can do.',
     notDownloaded: 'This photo is not on this device yet. It loads as soon as you have a connection.',
     missingTitle: 'This photo is no longer here',
     missingMessage: 'It was discarded, or you no longer have access to its order.',
@@ -36,6 +40,8 @@ export const media = {
       photoPosition:
         'Your photo is saved without a position. To record where photos are taken, allow location access in the device settings.',
       pin: 'Stammweg needs your location to place the pin where you stand. Allow it in the device settings, or use the map.',
+      routePoint:
+        'Stammweg needs your location to add a route point where you stand. Allow it in the device settings, or tap the map.',
       mapPosition:
         'Stammweg needs your location to show where you are on the map. Allow it in the device settings.',
       distance:
