@@ -8,17 +8,9 @@ import {
 } from '@stammweg/domain';
 import { buildMasterSubquery } from './master-records';
 import { VISIBLE_AGGREGATE } from './order-aggregates';
-import {
-  buildCondition,
-  buildFlagCondition,
-  buildSearchCondition,
-  joinConditions,
-  type SearchedKind,
-  type SqlCondition,
-} from './sql-condition';
+import { buildOrderSearchCondition, type SearchedKind } from './order-search-condition';
+import { buildCondition, buildFlagCondition, joinConditions, type SqlCondition } from './sql-condition';
 import { buildLimitClause, IN_LIST, NO_LIMIT } from './sql-session';
-
-export const SEARCHED_KINDS: readonly SearchedKind[] = ['location', 'haulier'];
 
 /** An order must match every property that is set. A flag that is false does not filter. */
 export interface OrderFilter {
@@ -110,7 +102,7 @@ export function buildOrderCondition(filter: OrderFilter): SqlCondition {
       filter.lacksFeedbackOn,
     ),
     buildFlagCondition(`${VISIBLE_AGGREGATE} ->> '$.report.readyForPickup' = 0`, filter.hasUnreleasedTimber),
-    buildSearchCondition(filter.search, filter.searchedKinds ?? SEARCHED_KINDS),
+    buildOrderSearchCondition(filter.search, filter.searchedKinds),
   ]);
 }
 

@@ -1,7 +1,8 @@
 import { OPEN_STATUSES } from '@stammweg/domain';
 import { listKindsWithMatchingName } from './master-records';
 import { buildCountQuery, buildStatusCountQuery } from './order-counts';
-import { buildOrderCondition, SEARCHED_KINDS, type OrderFilter, type OrderPage } from './order-filter';
+import { buildOrderCondition, type OrderFilter, type OrderPage } from './order-filter';
+import { SEARCHED_KINDS } from './order-search-condition';
 import { buildSummaryQuery, type OrderSummary } from './order-summaries';
 import { buildLimitClause, IN_LIST, type JsonQueries, type JsonQuery, type SqlSession } from './sql-session';
 

@@ -4,6 +4,7 @@ import {
   buildCondition,
   buildFlagCondition,
   buildSearchCondition,
+  createNameMatcher,
   joinConditions,
   type SqlCondition,
 } from './sql-condition';
@@ -67,7 +68,10 @@ function buildPileCondition(filter: PileFilter): SqlCondition {
     buildCondition('r.article_code = ?', filter.articleCode),
     buildCondition('r.location_id = ?', filter.locationId),
     buildCondition('r.order_id = ?', filter.orderId),
-    buildSearchCondition(filter.search, ['location', 'article']),
+    buildSearchCondition(filter.search, [
+      createNameMatcher('r.location_id', 'location'),
+      createNameMatcher('r.article_code', 'article'),
+    ]),
   ]);
 }
 

@@ -1,4 +1,5 @@
 import { parseSearchTerms } from '@stammweg/domain';
+import type { MasterKind } from './master-records';
 import type { SqlFragment, SqlParameter } from './sql-session';
 
 export type SqlCondition = SqlFragment;
@@ -9,9 +10,8 @@ export const ALWAYS_TRUE = 'true';
 /** Keeps a pasted paragraph within SQLite's limit on expression depth. */
 const MAX_SEARCH_TERM_COUNT = 20;
 
-const REFERENCE_COLUMNS = { location: 'r.location_id', haulier: 'r.haulier_id', article: 'r.article_code' };
-
-export type SearchedKind = keyof typeof REFERENCE_COLUMNS;
+/** Builds the condition that the row `r` matches one of a search term's spellings. */
+export type TermMatcher = (spellings: readonly string[]) => SqlCondition;
 
 /** Binds `value` to every placeholder in `text`. Returns null, which means no condition, if it is undefined. */
 export function buildCondition(text: string, value: SqlParameter | undefined): SqlCondition | null {
@@ -42,27 +42,32 @@ function buildTextMatch(column: string, spellings: readonly string[]): SqlCondit
   );
 }
 
-function buildNameMatch(kind: SearchedKind, spellings: readonly string[]): SqlCondition {
+/** Builds a subquery for the ids of the records of `kind` whose name contains one of `spellings`. */
+export function buildNameSubquery(kind: MasterKind, spellings: readonly string[]): SqlFragment {
   const { text, parameters } = buildTextMatch('m.search_text', spellings);
-  const matchingIds = `(SELECT m.id FROM master_records m WHERE m.kind = '${kind}' AND (${text}))`;
-  // SQLite evaluates `EXISTS` once, and then skips the lookup for every row if no name matches.
-  return {
-    text: `EXISTS ${matchingIds} AND ${REFERENCE_COLUMNS[kind]} IN ${matchingIds}`,
-    parameters: [...parameters, ...parameters],
+  return { text: `(SELECT m.id FROM master_records m WHERE m.kind = '${kind}' AND (${text}))`, parameters };
+}
+
+/** Matches the name of the record that `idColumn` refers to. */
+export function createNameMatcher(idColumn: string, kind: MasterKind): TermMatcher {
+  return (spellings) => {
+    const { text, parameters } = buildNameSubquery(kind, spellings);
+    // SQLite evaluates `EXISTS` once, and then skips the lookup for every row if no name matches.
+    return { text: `EXISTS ${text} AND ${idColumn} IN ${text}`, parameters: [...parameters, ...parameters] };
   };
 }
 
-/** Every term must occur in `r.search_text`, or in the name of a record of `kinds` that `r` refers to. */
+/** Every term must occur in `r.search_text`, or satisfy one of `matchers`. */
 export function buildSearchCondition(
   query: string | undefined,
-  kinds: readonly SearchedKind[],
+  matchers: readonly TermMatcher[],
 ): SqlCondition | null {
   const termConditions = parseSearchTerms(query ?? '')
     .slice(0, MAX_SEARCH_TERM_COUNT)
     .map((spellings) =>
       joinConditions('OR', [
         buildTextMatch('r.search_text', spellings),
-        ...kinds.map((kind) => buildNameMatch(kind, spellings)),
+        ...matchers.map((buildMatch) => buildMatch(spellings)),
       ]),
     );
   return termConditions.length > 0 ? joinConditions('AND', termConditions) : null;
