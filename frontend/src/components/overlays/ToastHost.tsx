@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../../constants';
@@ -15,6 +15,7 @@ export function ToastHost(): ReactElement | null {
   const { playHapticFeedback } = useScreenAdapters();
   const toast = useToastStore((state) => state.toast);
   const activeSlotId = useActiveToastSlotId();
+  const ownToast = useDeferredValue(activeSlotId === undefined ? toast : null);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -24,10 +25,10 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast, playHapticFeedback]);
 
-  if (!toast || activeSlotId !== undefined) return null;
+  if (!ownToast) return null;
   return (
     <View style={[styles.layer, { top: insets.top, left: insets.left, right: insets.right }]}>
-      <ToastView toast={toast} style={styles.toast} />
+      <ToastView toast={ownToast} style={styles.toast} />
     </View>
   );
 }

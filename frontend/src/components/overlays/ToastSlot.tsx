@@ -1,4 +1,4 @@
-import { useContext, useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { useContext, useDeferredValue, useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { SPACE } from '../../../constants';
@@ -30,7 +30,8 @@ export function ToastSlot({ children }: { children: ReactNode }): ReactElement {
   const id = useId();
   const isPaneVisible = useContext(PaneVisibilityContext);
   const isActive = useActiveToastSlotId() === id;
-  const toast = useToastStore((state) => (isActive ? state.toast : null));
+  // A form shows its toast as it closes. Deferring it paints the next screen first, and mounts the toast once.
+  const toast = useDeferredValue(useToastStore((state) => (isActive ? state.toast : null)));
 
   useEffect(() => {
     if (!isPaneVisible) return undefined;
