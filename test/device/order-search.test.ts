@@ -12,7 +12,7 @@ async function searchOrderIds(device: TestDevice, filter: OrderFilter, page: Ord
   return rows.map(({ id }) => id);
 }
 
-test.each(['müller', 'muller', 'MUELLER', 'lerschl'])(
+test.each(['müller', 'muller', 'MUELLER', 'lerschl', 'mül', 'mü'])(
   'the search %j finds the site Müllerschlag only',
   async (search) => {
     const orderId = await scenario.createFellingOrder();

@@ -8,6 +8,8 @@ import { buildLimitClause, IN_LIST, type JsonQueries, type JsonQuery, type SqlSe
 
 /** With more matches than this, a scan fills a page early, and looking them up would save nothing. */
 const MAX_SHARED_MATCH_COUNT = 1_000;
+/** A shorter search nearly always has more matches. */
+const MIN_SHARED_SEARCH_LENGTH = 3;
 
 const MATCH_STATUS_COUNT_QUERY: JsonQuery<Record<string, number>> = {
   text: `SELECT json_group_object(status, orderCount)
@@ -76,8 +78,7 @@ async function selectWithSharedScan(
   page: FirstPage,
 ): Promise<ResultValues | null> {
   const { displayStatuses = [] } = filter;
-  const searchedKinds = await listKindsWithMatchingName(sql, SEARCHED_KINDS, filter.search ?? '');
-  const { text, parameters } = buildOrderCondition({ ...filter, searchedKinds, displayStatuses: [] });
+  const { text, parameters } = buildOrderCondition({ ...filter, displayStatuses: [] });
   const isNewestFirst = page.sort === undefined && displayStatuses.length === 0;
   const [matchCount, ...values] = await sql.selectAll<[number, ...ResultValues]>(
     [
@@ -107,6 +108,10 @@ export async function searchOrders(
   filter: OrderFilter,
   page: FirstPage,
 ): Promise<SearchResult> {
-  const values = filter.search ? await selectWithSharedScan(sql, filter, page) : null;
-  return buildSearchResult(filter, values ?? (await sql.selectAll(buildResultQueries(filter, page))));
+  const search = filter.search?.trim() ?? '';
+  const searchedKinds = search ? await listKindsWithMatchingName(sql, SEARCHED_KINDS, search) : [];
+  const narrowedFilter = { ...filter, searchedKinds };
+  const values =
+    search.length >= MIN_SHARED_SEARCH_LENGTH ? await selectWithSharedScan(sql, narrowedFilter, page) : null;
+  return buildSearchResult(filter, values ?? (await sql.selectAll(buildResultQueries(narrowedFilter, page))));
 }
