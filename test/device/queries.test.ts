@@ -23,7 +23,7 @@ test("a haulier's row names records that are not in their master data", async ()
       destinationName: 'Sägewerk Talmühle',
       organisationName: 'Forstverein Tannberg',
       woodType: 'Spruce',
-      lastAction: 'assign',
+      draftAction: null,
     },
   ]);
 });

@@ -19,8 +19,8 @@ type AttentionReason = keyof typeof ATTENTION_APPEARANCE;
 export function listAttentionReasons(order: OrderListRow, today: string): AttentionReason[] {
   const reasons: AttentionReason[] = [];
   if (isOverdue(order, today)) reasons.push('overdue');
-  if (order.status === 'draft' && order.lastAction === 'decline') reasons.push('declined');
-  if (order.status === 'draft' && order.lastAction === 'expire') reasons.push('expired');
+  if (order.draftAction === 'decline') reasons.push('declined');
+  if (order.draftAction === 'expire') reasons.push('expired');
   if (order.needsReview) reasons.push('flagged');
   return reasons;
 }

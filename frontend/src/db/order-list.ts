@@ -1,4 +1,4 @@
-import type { Order, OrderAction } from '@stammweg/domain';
+import type { Order } from '@stammweg/domain';
 import { buildMasterSubquery } from './master-records';
 import { VISIBLE_AGGREGATE } from './order-aggregates';
 import { buildOrderByClause, buildPageCondition, type OrderFilter, type OrderPage } from './order-filter';
@@ -9,21 +9,19 @@ import type { JsonQuery, SqlSession } from './sql-session';
 export interface OrderListRow extends Order, OrderSummary {
   organisationName: string;
   hauledQuantity: number;
-  /** Of the newest timeline entry. */
-  lastAction: OrderAction | null;
 }
 
 interface StoredRow extends OrderSummary, Pick<OrderListRow, 'organisationName' | 'hauledQuantity'> {
-  header: [order: Order, lastAction: OrderAction | null];
+  header: Order;
 }
 
 const ROW_JSON = `json_object(${SUMMARY_JSON_ARGUMENTS},
   'header', json(header),
-  'organisationName', coalesce(${buildMasterSubquery('organisation', "header ->> '$[0].orgId'")}, ''),
+  'organisationName', coalesce(${buildMasterSubquery('organisation', "header ->> 'orgId'")}, ''),
   'hauledQuantity', r.hauled_quantity)`;
 
-function decodeRow({ header: [order, lastAction], ...columns }: StoredRow): OrderListRow {
-  return Object.assign(order, columns, { lastAction });
+function decodeRow({ header, ...columns }: StoredRow): OrderListRow {
+  return Object.assign(header, columns);
 }
 
 function buildRowQuery(filter: OrderFilter, page: OrderPage): JsonQuery<OrderListRow[]> {
@@ -31,7 +29,7 @@ function buildRowQuery(filter: OrderFilter, page: OrderPage): JsonQuery<OrderLis
   return {
     // Materialising the headers reads each aggregate of the page once.
     text: `WITH page AS MATERIALIZED (
-       SELECT r.rowid AS row_id, json_extract(${VISIBLE_AGGREGATE}, '$.order', '$.events[#-1].action') AS header
+       SELECT r.rowid AS row_id, json_extract(${VISIBLE_AGGREGATE}, '$.order') AS header
        FROM order_rows r WHERE ${text})
      SELECT json_group_array(${ROW_JSON} ORDER BY ${buildOrderByClause(page.sort)})
      FROM page CROSS JOIN order_rows r ON r.rowid = page.row_id`,
