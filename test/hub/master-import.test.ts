@@ -83,6 +83,52 @@ describe('an edited template', () => {
   });
 });
 
+describe('a name', () => {
+  function importName(name: string, encoding: BufferEncoding) {
+    const bytes = Buffer.from(`${LOCATION_HEADER}\nNEW;FBG;pickup;${name};50;13`, encoding);
+    return importMasterCsv(hub.context, 'locations', bytes, { dryRun: true });
+  }
+
+  test.each([
+    ['code page 850', 'Müller', 'M\x81ller'],
+    ['code page 850', 'Sägewerk', 'S\x84gewerk'],
+    ['code page 850', 'Förster', 'F\x94rster'],
+    ['code page 850', 'Österreich', '\x99sterreich'],
+    ['code page 850', 'Waldstraße', 'Waldstra\xE1e'],
+    ['code page 850', 'José', 'Jos\x82'],
+    ['Mac Roman', 'Müller', 'M\x9Fller'],
+    ['Mac Roman', 'Sägewerk', 'S\x8Agewerk'],
+    ['Mac Roman', 'Förster', 'F\x9Arster'],
+    ['Mac Roman', 'Österreich', '\x85sterreich'],
+    ['Mac Roman', 'Waldstraße', 'Waldstra\xA7e'],
+    ['Mac Roman', 'José', 'Jos\x8E'],
+  ])('in %s is refused: %s', async (_encoding, _name, byteString) => {
+    await expect(importName(byteString, 'latin1')).rejects.toThrow(/Row 2, column name: .*"CSV UTF-8"/);
+  });
+
+  test.each([
+    'O’Brien',
+    'Gasthof „Linde“',
+    'The “Oak” Inn',
+    'Šumava',
+    'Müller–Thurgau',
+    'José',
+    'Kovács',
+    'Gaál',
+    'Mšeno',
+    'Krško',
+    'KOŠICE',
+    'Biotop §30',
+  ])('is imported as written: %s', async (name) => {
+    expect((await importName(name, 'utf8')).changes).toMatchObject([{ record: { name } }]);
+  });
+
+  test('in Windows-1252 keeps its quotation marks and carons', async () => {
+    const { changes } = await importName('M\xFChle \x84\x8Aumava\x93', 'latin1');
+    expect(changes).toMatchObject([{ record: { name: 'Mühle „Šumava“' } }]);
+  });
+});
+
 describe('an import', () => {
   function renamePickup(options = {}) {
     const { id, lat, lng } = scenario.locations.pickup;
