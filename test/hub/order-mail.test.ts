@@ -12,6 +12,7 @@ import {
   buildPile,
   buildTransportDraft,
   EXCHANGE_TARGET,
+  getDateInDays,
 } from '../support/change-builders';
 import { flushMailQueue } from '../support/job-queue';
 import { createScenario, type Scenario } from '../support/scenario';
@@ -170,7 +171,17 @@ describe('mail after a report correction', () => {
       const correction = buildHarvestReport(orderId, { lines: [pile], ...overrides });
       await scenario.applyChanges(scenario.users.forester, correction);
     }
-    return { pile, transportId, correctReport };
+    return { orderId, pile, transportId, correctReport };
+  }
+
+  async function extendWindow(orderId: string) {
+    const { plannedEnd } = (await scenario.pullOrder(orderId)).order;
+    await scenario.applyChanges(scenario.users.dispatcher, {
+      kind: 'amendOrder',
+      orderId,
+      fields: { plannedEnd: getDateInDays(20) },
+      baseFields: { plannedEnd },
+    });
   }
 
   test('tells the dispatcher and the haulier that timber is held back', async () => {
@@ -201,6 +212,46 @@ describe('mail after a report correction', () => {
     const { pile, correctReport } = await requestPile();
     await correctReport({ lines: [{ ...pile, quantity: 79 }] });
     expect(await receiveSubjects()).toEqual({ dispatcher: 'Pile was corrected to less than is requested' });
+  });
+
+  test('keeps a hold-back that is followed by new terms', async () => {
+    const { transportId, correctReport } = await requestPile();
+    await correctReport({ readyForPickup: false });
+    await extendWindow(transportId);
+    const [mail] = await receiveMail(scenario.users.driverA);
+    expect(mail.text).toContain(HELD_BACK);
+  });
+
+  test('keeps a request to confirm that is followed by a release', async () => {
+    const { orderId, transportId, correctReport } = await requestPile();
+    await correctReport({ readyForPickup: false });
+    await extendWindow(transportId);
+    await scenario.applyChanges(scenario.users.forester, { kind: 'releaseTimber', orderId });
+    const [mail] = await receiveMail(scenario.users.driverA);
+    expect(mail.text).toContain('please confirm again');
+  });
+
+  test('names both a reduced pile and a hold-back in its subject', async () => {
+    const { pile, correctReport } = await requestPile();
+    await correctReport({ lines: [{ ...pile, quantity: 79 }], readyForPickup: false });
+    expect(await receiveSubjects()).toMatchObject({
+      dispatcher: `Pile was corrected to less than is requested; ${HELD_BACK}`,
+    });
+  });
+
+  test('does not tell the haulier of a hold-back that has ended', async () => {
+    const { orderId, correctReport } = await requestPile();
+    await correctReport({ readyForPickup: false });
+    await scenario.applyChanges(scenario.users.forester, { kind: 'releaseTimber', orderId });
+    expect(await receiveSubjects()).toMatchObject({ driverA: 'Timber is ready for pickup' });
+  });
+
+  test('announces no timber for a transport that was cancelled meanwhile', async () => {
+    const { transportId, correctReport } = await requestPile();
+    await correctReport({ readyForPickup: false });
+    await correctReport({ readyForPickup: true });
+    await scenario.applyChanges(scenario.users.dispatcher, { kind: 'cancelOrder', orderId: transportId });
+    expect(await receiveSubjects()).toMatchObject({ driverA: 'Order cancelled' });
   });
 
   test('is not sent while the pile covers its requests', async () => {

@@ -117,10 +117,10 @@ export function composeNotificationMail(
       .map((notification) => `- ${describeOrder(notification, texts, timeZone)}`);
     return [`${texts.titles[kind]}:`, ...lines].join('\n');
   });
-  const [first] = notifications;
+  const orderNumbers = [...new Set(notifications.map(({ number }) => number))];
   const subject =
-    first && notifications.length === 1
-      ? `${first.number}: ${texts.titles[first.kind]}`
-      : texts.formatBundleSubject(notifications.length);
+    orderNumbers.length === 1
+      ? `${orderNumbers[0]}: ${notifications.map(({ kind }) => texts.titles[kind]).join('; ')}`
+      : texts.formatBundleSubject(orderNumbers.length);
   return composeMail(recipient, subject, [...sections, texts.footer]);
 }

@@ -65,7 +65,7 @@ const PARENT_NUMBER_SUBQUERY = `(select parent.number from orders as parent
   ))`;
 
 /**
- * Deletes the notifications of `userIds`, and returns each user's newest one of each order. Returns none for a
+ * Deletes the notifications of `userIds`, and returns them by order number, oldest first. Returns none for a
  * user who is deactivated or has switched mail off.
  */
 export function takeNotifications(
@@ -79,8 +79,7 @@ export function takeNotifications(
          select id from pending_notifications where user_id = any(:userIds) order by id for update
        )) returning *
      )
-     select distinct on (users.id, number)
-            json_build_object(
+     select json_build_object(
               'id', users.id, 'email', email, 'name', users.name, 'language', language,
               'orgId', users.org_id, 'roles', roles, 'haulierId', hauliers.id
             ) as recipient,
@@ -95,7 +94,7 @@ export function takeNotifications(
      join organisations on organisations.id = users.org_id
      left join hauliers on hauliers.org_id = users.org_id
      where users.active and organisations.active and users.email_notifications
-     order by users.id, number, taken.id desc`,
+     order by number, taken.id`,
     { userIds },
   );
 }

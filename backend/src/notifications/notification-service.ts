@@ -11,7 +11,7 @@ import {
   takeNotifications,
   type PendingNotification,
 } from './notification-repository';
-import { isNumberOnlyKind, listOrderNotifications } from './order-notifications';
+import { getNotificationTopic, isNumberOnlyKind, listOrderNotifications } from './order-notifications';
 
 /** Long enough for the several syncs of one bulk action to end up in one mail. */
 const BUNDLE_DELAY_SECONDS = 10;
@@ -24,6 +24,17 @@ function isReadable(notification: PendingNotification): boolean {
   return isNumberOnlyKind(notification.kind) || canSeeOrder(notification, notification.recipient);
 }
 
+/** Keeps one user's newest notification per order and topic. For a cancelled order only the status matters. */
+function selectCurrentNotifications(notifications: PendingNotification[]): PendingNotification[] {
+  const newestByKey = new Map<string, PendingNotification>();
+  for (const notification of notifications) {
+    const topic = getNotificationTopic(notification.kind);
+    if (notification.status === 'cancelled' && topic !== 'status') continue;
+    newestByKey.set(`${notification.number} ${topic}`, notification);
+  }
+  return [...newestByKey.values()];
+}
+
 export const bundleNotificationsJob: JobDefinition<BundlePayload> = {
   name: BUNDLE_JOB_NAME,
   run: ({ database, settings }, payload) =>
@@ -31,7 +42,9 @@ export const bundleNotificationsJob: JobDefinition<BundlePayload> = {
       const userIds = 'userIds' in payload ? payload.userIds : [payload.userId];
       const notifications = (await takeNotifications(transaction, userIds)).filter(isReadable);
       const messages = userIds.flatMap((userId) => {
-        const bundle = notifications.filter(({ recipient }) => recipient.id === userId);
+        const bundle = selectCurrentNotifications(
+          notifications.filter(({ recipient }) => recipient.id === userId),
+        );
         return bundle[0] ? composeNotificationMail(bundle[0].recipient, bundle, settings.timeZone) : [];
       });
       await enqueueMail(transaction, ...messages);

@@ -32,6 +32,12 @@ export function isNumberOnlyKind(kind: NotificationKind): boolean {
   return kind === 'withdrawn' || kind === 'deadlineMissed' || kind === 'split';
 }
 
+/** A notification supersedes only the earlier ones of its order that have the same topic. */
+export function getNotificationTopic(kind: NotificationKind): 'status' | 'pickup' | 'quantity' {
+  if (kind === 'timberReady' || kind === 'timberHeldBack') return 'pickup';
+  return kind === 'pileReduced' ? 'quantity' : 'status';
+}
+
 /** The recipients are the union of the properties that are set. */
 interface Audience {
   userId?: string | null;
