@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
+import { queryRows } from '@stammweg/backend/src/common/database';
 import { listFailedJobs } from '@stammweg/backend/src/common/job-repository';
-import { enqueueMail } from '@stammweg/backend/src/mail/mail-service';
+import { enqueueMail, MAX_MAIL_ATTEMPTS } from '@stammweg/backend/src/mail/mail-service';
 import { startMailCatcher, type MailCatcher } from '@stammweg/dev/mail/mail-catcher';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { buildSendChange } from '../eldat/send-change';
 import { runHubCommand } from '../support/hub-command';
 import { flushMailQueue } from '../support/job-queue';
 import { createScenario } from '../support/scenario';
@@ -63,6 +65,43 @@ describe('while SMTP is down', () => {
     await waitForFailedJob();
     const { stdout } = await runHubCommand(['jobs'], hub.environment);
     expect(stdout).toMatch(/sendMail[^]*421 Try again later/);
+  });
+
+  test('the jobs command names the recipient', async () => {
+    await enqueueMail(hub.database, MESSAGE);
+    await waitForFailedJob();
+    expect((await runHubCommand(['jobs'], hub.environment)).stdout).toContain(MESSAGE.to);
+  });
+
+  /** Waits until the job has failed, uses up its remaining attempts, and returns its id. */
+  function exhaustJob(jobName: string) {
+    return vi.waitUntil(async () => {
+      const [job] = await queryRows<{ id: number }>(
+        hub.database,
+        `select id from graphile_worker.reschedule_jobs(
+           array(select id from graphile_worker.jobs where task_identifier = :jobName and last_error is not null),
+           attempts => :attempts
+         )`,
+        { jobName, attempts: MAX_MAIL_ATTEMPTS },
+      );
+      return job && String(job.id);
+    }, POLL_OPTIONS);
+  }
+
+  test('mail without attempts left is delivered by a retry afterwards', async () => {
+    await enqueueMail(hub.database, MESSAGE);
+    const jobId = await exhaustJob('sendMail');
+    handleSmtpConnection = forwardConnection;
+    await runHubCommand(['jobs', 'retry', jobId], hub.environment);
+    await expect.poll(() => mailCatcher.messages, POLL_OPTIONS).toHaveLength(1);
+  });
+
+  test('a document whose job is discarded shows as failed', async () => {
+    const scenario = await createScenario(hub);
+    const { orderId } = await scenario.createHarvestedOrder();
+    await scenario.applyChanges(scenario.users.dispatcher, buildSendChange(orderId));
+    await runHubCommand(['jobs', 'discard', await exhaustJob('sendDocument')], hub.environment);
+    expect((await scenario.pullOrder(orderId)).transmissions).toMatchObject([{ status: 'failed' }]);
   });
 });
 

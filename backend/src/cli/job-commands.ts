@@ -2,10 +2,12 @@ import type { Command } from 'commander';
 import { deleteJobs, listFailedJobs, rescheduleJobs, type FailedJob } from '../common/job-repository';
 import type { Database } from '../common/database';
 import { OperatorError } from '../common/errors';
+import { failDiscardedTransmissions } from '../documents/document-mail-service';
 import { runWithDatabase } from './with-database';
 
-function describeJob({ id, name, attempts, nextAttemptAt, lastError }: FailedJob): string {
-  return `${id}  ${name}  attempts: ${attempts}  next attempt: ${nextAttemptAt ?? 'none'}\n    ${lastError}`;
+function describeJob({ id, name, flags, attempts, nextAttemptAt, lastError }: FailedJob): string {
+  const label = [id, name, ...flags].join('  ');
+  return `${label}  attempts: ${attempts}  next attempt: ${nextAttemptAt ?? 'none'}\n    ${lastError}`;
 }
 
 /** Returns the ids of all failed jobs if `requestedIds` is empty. */
@@ -43,8 +45,12 @@ export function registerJobCommands(program: Command): void {
     .description('delete failed jobs, such as mail to an address that does not exist')
     .argument('<ids...>', 'the jobs to delete')
     .action((ids: string[]) =>
-      runWithDatabase(async (database) => {
-        const jobCount = await deleteJobs(database, await selectFailedJobIds(database, ids));
+      runWithDatabase(async (database, settings) => {
+        const jobCount = await database.transaction(async (transaction) => {
+          const payloads = await deleteJobs(transaction, await selectFailedJobIds(transaction, ids));
+          await failDiscardedTransmissions({ transaction, settings }, payloads);
+          return payloads.length;
+        });
         console.log(`Jobs discarded: ${jobCount}.`);
       }),
     );

@@ -3,6 +3,8 @@ import { queryRows, type Database } from './database';
 export interface FailedJob {
   id: number;
   name: string;
+  /** The recipient of a mail, or the order number of a document. */
+  flags: string[];
   attempts: number;
   /** Null once the job has used all of its attempts. */
   nextAttemptAt: string | null;
@@ -12,7 +14,7 @@ export interface FailedJob {
 export function listFailedJobs(database: Database): Promise<FailedJob[]> {
   return queryRows(
     database,
-    `select id, task_identifier as name, attempts, last_error,
+    `select id, task_identifier as name, array(select jsonb_object_keys(flags)) as flags, attempts, last_error,
             case when attempts < max_attempts then run_at end as next_attempt_at
      from graphile_worker.jobs where last_error is not null order by id`,
   );
@@ -24,10 +26,11 @@ export async function rescheduleJobs(database: Database, jobIds: number[]): Prom
   return (await queryRows(database, sql, { jobIds })).length;
 }
 
-/** Returns the number of deleted jobs. Skips running jobs. */
-export async function deleteJobs(database: Database, jobIds: number[]): Promise<number> {
-  const sql = 'select id from graphile_worker.complete_jobs(:jobIds)';
-  return (await queryRows(database, sql, { jobIds })).length;
+/** Returns the payloads of the deleted jobs. Skips running jobs. */
+export async function deleteJobs(database: Database, jobIds: number[]): Promise<unknown[]> {
+  const sql = 'select payload from graphile_worker.complete_jobs(:jobIds)';
+  const rows = await queryRows<{ payload: unknown }>(database, sql, { jobIds });
+  return rows.map(({ payload }) => payload);
 }
 
 export function listPoolIdsLockedBefore(database: Database, cutoff: Date): Promise<string[]> {

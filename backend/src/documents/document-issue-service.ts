@@ -107,6 +107,9 @@ export async function addDocumentStatements(
 }
 
 export function queueDocumentMail(transaction: Transaction, writes: readonly OrderWrite[]): Promise<void> {
-  const jobRequests = writes.flatMap(listNewTransmissions).map((payload) => ({ payload }));
+  const jobRequests = writes.flatMap((write) => {
+    const { number } = write.after.order;
+    return listNewTransmissions(write).map((payload) => ({ payload, flags: number ? [number] : [] }));
+  });
   return enqueueJobs(transaction, SEND_DOCUMENT_JOB, jobRequests);
 }

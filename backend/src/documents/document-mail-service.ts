@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { JobContext } from '../common/hub-context';
 import type { JobDefinition } from '../common/jobs';
 import { sendMail, type MailMessage } from '../mail/mail-service';
-import { updateOrders } from '../orders/order-write-service';
+import { updateOrders, type WriteScope } from '../orders/order-write-service';
 import { SEND_DOCUMENT_JOB, type SendDocumentPayload } from './document-issue-service';
 import { createDocumentLocale } from './document-locale';
 import { renderDocumentPdf } from './document-pdf';
@@ -21,6 +21,8 @@ type TransmissionOutcome = Pick<DocumentTransmission, 'status' | 'sentAt'>;
 
 /** nodemailer's error when the server refuses the address for good. Any other failure may pass. */
 const refusedRecipientSchema = z.object({ command: z.literal('RCPT TO'), responseCode: z.number().min(500) });
+
+const sendDocumentPayloadSchema = z.object({ orderId: z.string(), transmissionId: z.string() });
 
 async function composeDocumentMail(
   transmission: TransmissionWithSender,
@@ -72,6 +74,19 @@ async function deliverMail(context: JobContext, message: MailMessage): Promise<T
   }
 }
 
+async function saveOutcome(
+  scope: WriteScope,
+  { orderId, transmissionId }: SendDocumentPayload,
+  outcome: TransmissionOutcome,
+): Promise<void> {
+  await updateOrders(scope, [orderId], (aggregate) => ({
+    ...aggregate,
+    transmissions: aggregate.transmissions.map((entry) =>
+      entry.id === transmissionId ? { ...entry, ...outcome } : entry,
+    ),
+  }));
+}
+
 async function sendDocument(
   context: JobContext,
   { orderId, transmissionId }: SendDocumentPayload,
@@ -86,13 +101,16 @@ async function sendDocument(
     await composeDocumentMail(transmission, document, settings.timeZone),
   );
   await database.transaction((transaction) =>
-    updateOrders({ transaction, settings }, [orderId], (aggregate) => ({
-      ...aggregate,
-      transmissions: aggregate.transmissions.map((entry) =>
-        entry.id === transmissionId ? { ...entry, ...outcome } : entry,
-      ),
-    })),
+    saveOutcome({ transaction, settings }, { orderId, transmissionId }, outcome),
   );
+}
+
+/** Marks the transmissions of discarded jobs as failed. Ignores the `payloads` of other jobs. */
+export async function failDiscardedTransmissions(scope: WriteScope, payloads: unknown[]): Promise<void> {
+  for (const payload of payloads) {
+    const result = sendDocumentPayloadSchema.safeParse(payload);
+    if (result.success) await saveOutcome(scope, result.data, { status: 'failed', sentAt: null });
+  }
 }
 
 export const sendDocumentJob: JobDefinition<SendDocumentPayload> = {
