@@ -61,6 +61,7 @@ function reassignToHaulierB(orderId: string) {
 
 describe('mail goes to whoever has to act', () => {
   const ASSIGNED = 'New freight order, please accept or decline';
+  const DECLINED = 'Order declined, please reassign it';
 
   test('on a new felling order', async () => {
     await scenario.createFellingOrder();
@@ -99,7 +100,7 @@ describe('mail goes to whoever has to act', () => {
       orderId,
       note: 'Too steep',
     });
-    expect(await receiveSubjects()).toEqual({ client: 'Order declined', dispatcher: 'Order declined' });
+    expect(await receiveSubjects()).toEqual({ client: DECLINED, dispatcher: DECLINED });
   });
 
   test('on a cancellation', async () => {
@@ -128,7 +129,7 @@ describe('order mail', () => {
     await session.fetchBody('/account/preferences', { language: 'de' });
     await scenario.createFellingOrder({ quantity: 12.5 });
     const [mail] = await receiveMail(session.user);
-    expect(mail.text).toMatch(/Neuer Einschlagsauftrag:\n- F-\d+ · Müllerschlag · 12,5 fm/);
+    expect(mail.text).toMatch(/Neuer Einschlagsauftrag:\n- F-\d+ · Müllerschlag · 12,5 Fm/);
   });
 
   test('on ready timber gives the reported quantity', async () => {
@@ -137,6 +138,12 @@ describe('order mail', () => {
     });
     const [mail] = await receiveMail(scenario.users.dispatcher);
     expect(mail.text).toContain('Müllerschlag · 125.25 fm');
+  });
+
+  test('on ready timber omits the dates of the felling', async () => {
+    await scenario.createHarvestedOrder();
+    const [mail] = await receiveMail(scenario.users.dispatcher);
+    expect(mail.text).toContain('Müllerschlag · 100 fm\n');
   });
 
   test('can be switched off', async () => {
@@ -161,6 +168,7 @@ describe('order mail', () => {
 
 describe('mail after a report correction', () => {
   const HELD_BACK = 'Timber is held back by the forester, no pickup for now';
+  const PILE_REDUCED = 'Pile is now smaller than requested, please reduce or cancel the transport';
 
   /** Requests 80 fm of a pile of 100 fm. */
   async function requestPile() {
@@ -211,7 +219,7 @@ describe('mail after a report correction', () => {
   test('tells the dispatcher that a pile no longer covers its requests', async () => {
     const { pile, correctReport } = await requestPile();
     await correctReport({ lines: [{ ...pile, quantity: 79 }] });
-    expect(await receiveSubjects()).toEqual({ dispatcher: 'Pile was corrected to less than is requested' });
+    expect(await receiveSubjects()).toEqual({ dispatcher: PILE_REDUCED });
   });
 
   test('keeps a hold-back that is followed by new terms', async () => {
@@ -235,7 +243,7 @@ describe('mail after a report correction', () => {
     const { pile, correctReport } = await requestPile();
     await correctReport({ lines: [{ ...pile, quantity: 79 }], readyForPickup: false });
     expect(await receiveSubjects()).toMatchObject({
-      dispatcher: `Pile was corrected to less than is requested; ${HELD_BACK}`,
+      dispatcher: `${PILE_REDUCED}; ${HELD_BACK}`,
     });
   });
 

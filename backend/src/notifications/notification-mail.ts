@@ -1,4 +1,4 @@
-import { sumAmountsByUnit, type Language } from '@stammweg/domain';
+import { sumAmountsByUnit, type Language, type Unit } from '@stammweg/domain';
 import { composeMail } from '../mail/compose-mail';
 import type { MailMessage } from '../mail/mail-service';
 import type { PendingNotification, Recipient } from './notification-repository';
@@ -15,7 +15,7 @@ interface NotificationTexts extends LocaleFormats {
   formatBundleSubject: (orderCount: number) => string;
   formatSplitOrigin: (parentNumber: string) => string;
   formatReplyDeadline: (deadline: string) => string;
-  pieces: string;
+  units: Record<Unit, string>;
   footer: string;
 }
 
@@ -39,19 +39,19 @@ const TEXTS: Record<Language, NotificationTexts> = {
       deadlineMissed: 'Order not answered in time, no longer assigned to you',
       split: 'Order was split and no longer applies',
       accepted: 'Transport accepted',
-      declined: 'Order declined',
+      declined: 'Order declined, please reassign it',
       postedAfterDecline: 'Order declined, now on the freight exchange',
       postedAfterDeadline: 'Order not answered in time, now on the freight exchange',
       needsHaulier: 'Transport request needs a haulier',
       timberReady: 'Timber is ready for pickup',
       timberHeldBack: 'Timber is held back by the forester, no pickup for now',
-      pileReduced: 'Pile was corrected to less than is requested',
+      pileReduced: 'Pile is now smaller than requested, please reduce or cancel the transport',
       cancelled: 'Order cancelled',
     },
     formatBundleSubject: (orderCount) => `News on ${orderCount} orders`,
     formatSplitOrigin: (parentNumber) => `split from ${parentNumber}`,
     formatReplyDeadline: (deadline) => `answer by ${deadline}`,
-    pieces: 'pcs',
+    units: { fm: 'fm', rm: 'rm', srm: 'srm', t: 't', pcs: 'pcs' },
     footer: 'Open Stammweg for the details. You can switch these e-mails off in Settings.',
   },
   de: {
@@ -64,19 +64,19 @@ const TEXTS: Record<Language, NotificationTexts> = {
       deadlineMissed: 'Antwortfrist abgelaufen, Auftrag ist Ihnen nicht mehr zugewiesen',
       split: 'Auftrag wurde aufgeteilt und gilt nicht mehr',
       accepted: 'Transport angenommen',
-      declined: 'Auftrag abgelehnt',
+      declined: 'Auftrag abgelehnt, bitte neu vergeben',
       postedAfterDecline: 'Auftrag abgelehnt, jetzt in der Frachtenbörse',
       postedAfterDeadline: 'Auftrag nicht rechtzeitig beantwortet, jetzt in der Frachtenbörse',
       needsHaulier: 'Transportanfrage braucht einen Fuhrunternehmer',
       timberReady: 'Holz ist abfuhrbereit',
       timberHeldBack: 'Förster hält das Holz zurück, vorerst keine Abfuhr',
-      pileReduced: 'Polter ist nach Korrektur kleiner als die angefragte Menge',
+      pileReduced: 'Polter ist jetzt kleiner als angefragt, bitte Transportmenge verringern oder stornieren',
       cancelled: 'Auftrag storniert',
     },
     formatBundleSubject: (orderCount) => `Neues zu ${orderCount} Aufträgen`,
     formatSplitOrigin: (parentNumber) => `Teil von ${parentNumber}`,
     formatReplyDeadline: (deadline) => `Antwort bis ${deadline} Uhr`,
-    pieces: 'Stk.',
+    units: { fm: 'Fm', rm: 'Rm', srm: 'Srm', t: 't', pcs: 'Stk.' },
     footer:
       'Die Einzelheiten finden Sie in Stammweg. Diese E-Mails können Sie in den Einstellungen abschalten.',
   },
@@ -88,14 +88,16 @@ function describeOrder(
   texts: NotificationTexts,
   timeZone: string,
 ): string {
-  const { numberFormat, dateFormat, formatInstant, formatReplyDeadline, formatSplitOrigin, pieces } = texts;
+  const { numberFormat, dateFormat, formatInstant, formatReplyDeadline, formatSplitOrigin, units } = texts;
   const { kind, number, parentNumber, locationName, amounts, plannedStart, plannedEnd } = notification;
   if (isNumberOnlyKind(kind)) return number;
   const totals = sumAmountsByUnit(amounts).map(
-    ({ quantity, unit }) => `${numberFormat.format(quantity)} ${unit === 'pcs' ? pieces : unit}`,
+    ({ quantity, unit }) => `${numberFormat.format(quantity)} ${units[unit]}`,
   );
   const parts = [number, locationName, ...totals];
-  if (plannedStart && plannedEnd) {
+  // Under this title, a felling order's work dates would be read as a pickup window.
+  const isHarvestNotice = kind === 'timberReady' && notification.type === 'felling';
+  if (plannedStart && plannedEnd && !isHarvestNotice) {
     parts.push(dateFormat.formatRange(new Date(plannedStart), new Date(plannedEnd)));
   }
   if (kind === 'assigned' && notification.replyDeadline) {

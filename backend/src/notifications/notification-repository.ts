@@ -6,7 +6,7 @@ export const BUNDLE_JOB_NAME = 'bundleNotifications';
 
 /** A notification with the current state of its recipient and its order. */
 export interface PendingNotification
-  extends OrderAudience, Pick<Order, 'plannedStart' | 'plannedEnd' | 'replyDeadline'> {
+  extends OrderAudience, Pick<Order, 'type' | 'plannedStart' | 'plannedEnd' | 'replyDeadline'> {
   recipient: Recipient;
   kind: NotificationKind;
   number: string;
@@ -83,7 +83,7 @@ export function takeNotifications(
               'id', users.id, 'email', email, 'name', users.name, 'language', language,
               'orgId', users.org_id, 'roles', roles, 'haulierId', hauliers.id
             ) as recipient,
-            taken.kind, number, orders.org_id, status, forester_id, haulier_id, shared_with_org_ids,
+            taken.kind, number, orders.type, orders.org_id, status, forester_id, haulier_id, shared_with_org_ids,
             planned_start, planned_end, reply_deadline, locations.name as location_name,
             ${PARENT_NUMBER_SUBQUERY} as parent_number,
             coalesce(${buildAmountsSubquery('piles')}, ${buildAmountsSubquery('order_lines')}) as amounts
