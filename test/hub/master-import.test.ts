@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { windows1252fromString } from '@exodus/bytes/single-byte.js';
 import { exportMasterCsv, importMasterCsv } from '@stammweg/backend/src/master-csv/master-csv-service';
 import { readMasterStamp } from '@stammweg/backend/src/master/master-clock-repository';
 import { MASTER_KINDS, type MasterKind } from '@stammweg/backend/src/master/master-records';
@@ -84,8 +85,12 @@ describe('an edited template', () => {
 });
 
 describe('a name', () => {
-  function importName(name: string, encoding: BufferEncoding) {
-    const bytes = Buffer.from(`${LOCATION_HEADER}\nNEW;FBG;pickup;${name};50;13`, encoding);
+  function importName(nameBytes: Uint8Array) {
+    const bytes = Buffer.concat([
+      Buffer.from(`${LOCATION_HEADER}\nNEW;FBG;pickup;`),
+      nameBytes,
+      Buffer.from(';50;13'),
+    ]);
     return importMasterCsv(hub.context, 'locations', bytes, { dryRun: true });
   }
 
@@ -95,15 +100,19 @@ describe('a name', () => {
     ['code page 850', 'Förster', 'F\x94rster'],
     ['code page 850', 'Österreich', '\x99sterreich'],
     ['code page 850', 'Waldstraße', 'Waldstra\xE1e'],
+    ['code page 850', 'Groß', 'Gro\xE1'],
     ['code page 850', 'José', 'Jos\x82'],
     ['Mac Roman', 'Müller', 'M\x9Fller'],
     ['Mac Roman', 'Sägewerk', 'S\x8Agewerk'],
     ['Mac Roman', 'Förster', 'F\x9Arster'],
     ['Mac Roman', 'Österreich', '\x85sterreich'],
     ['Mac Roman', 'Waldstraße', 'Waldstra\xA7e'],
+    ['Mac Roman', 'Schön', 'Sch\x9An'],
     ['Mac Roman', 'José', 'Jos\x8E'],
   ])('in %s is refused: %s', async (_encoding, _name, byteString) => {
-    await expect(importName(byteString, 'latin1')).rejects.toThrow(/Row 2, column name: .*"CSV UTF-8"/);
+    await expect(importName(Buffer.from(byteString, 'latin1'))).rejects.toThrow(
+      /Row 2, column name: .*"CSV UTF-8"/,
+    );
   });
 
   test.each([
@@ -119,13 +128,13 @@ describe('a name', () => {
     'Krško',
     'KOŠICE',
     'Biotop §30',
-  ])('is imported as written: %s', async (name) => {
-    expect((await importName(name, 'utf8')).changes).toMatchObject([{ record: { name } }]);
+  ])('in Windows-1252 is imported as written: %s', async (name) => {
+    expect((await importName(windows1252fromString(name))).changes).toMatchObject([{ record: { name } }]);
   });
 
-  test('in Windows-1252 keeps its quotation marks and carons', async () => {
-    const { changes } = await importName('M\xFChle \x84\x8Aumava\x93', 'latin1');
-    expect(changes).toMatchObject([{ record: { name: 'Mühle „Šumava“' } }]);
+  test('in UTF-8 is imported as written, even if it looks garbled', async () => {
+    const name = 'Biotop§30';
+    expect((await importName(Buffer.from(name))).changes).toMatchObject([{ record: { name } }]);
   });
 });
 

@@ -13,21 +13,6 @@ const undamagedTextSchema = z
     'The spreadsheet has rounded this as a number. Format the column as text and enter it again',
   );
 
-/** What the letters of code page 850 and Mac Roman become in Windows-1252, in positions where no name has them. */
-const GARBLED_TEXT_PATTERNS = [
-  /\p{Cc}/u,
-  /\p{L}[„‚§]|\p{L}[”‡¢¤›]\p{L}|[™€…†]\p{L}/u, // S„ge, Gro§, F”rster, ™sterreich
-  /\p{Ll}[ŠŽŸ]|\p{L}[ŠŽŸ]\p{Ll}/u, // JosŽ, MŸller
-  /[BDFGHJKLMNRSTW]š[b-df-hj-np-tv-xz]|aáe/u, // Kšnig, Straáe
-];
-
-export const textCellSchema = z
-  .string()
-  .refine(
-    (text) => !GARBLED_TEXT_PATTERNS.some((pattern) => pattern.test(text)),
-    'An umlaut or accent is garbled. Check the cell and save the sheet as "CSV UTF-8"',
-  );
-
 export const keyCellSchema = undamagedTextSchema.pipe(masterIdSchema);
 
 /** Keys match in any letter case, and without the leading zeros that a spreadsheet removes from a number. */

@@ -2,6 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { OperatorError } from '../common/errors';
+import { isGarbledText } from './garbled-text';
 
 /** The text of one row, by column name. */
 export type Cells = Record<string, string>;
@@ -105,6 +106,14 @@ function buildRow(values: string[], rowNumber: number, { titles, columns }: Head
   return { rowNumber, cells };
 }
 
+function assertNoGarbledCell({ rowNumber, cells }: CsvRow): void {
+  const column = Object.entries(cells).find(([, text]) => isGarbledText(text))?.[0];
+  if (!column) return;
+  throw new OperatorError(
+    `Row ${rowNumber}, column ${column}: An umlaut or accent is garbled. Save the sheet as "CSV UTF-8".`,
+  );
+}
+
 /** Reads CSV as a spreadsheet saves it. Rows above the header and empty rows are skipped. */
 export function readCsvTable(bytes: Buffer, knownColumns: string[], requiredColumns: string[]): CsvTable {
   const text = decodeText(bytes);
@@ -123,6 +132,7 @@ export function readCsvTable(bytes: Buffer, knownColumns: string[], requiredColu
       throw new OperatorError(`The file has more than ${MAX_ROW_COUNT} rows.`);
     rows.push(buildRow(values, rowIndex + 1, header));
   });
+  if (!isUtf8(bytes)) rows.forEach(assertNoGarbledCell);
   return { rows, ignoredColumns: header.titles.filter((title, index) => title && !header.columns[index]) };
 }
 

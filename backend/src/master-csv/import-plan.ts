@@ -1,14 +1,12 @@
 import type { MasterDataProblem } from '@stammweg/domain/eldat';
 import { z } from 'zod';
 import { OperatorError } from '../common/errors';
-import { foldKey, textCellSchema } from './cell-schemas';
+import { foldKey } from './cell-schemas';
 import type { CsvFormat } from './csv-format';
 import { normaliseCell, type Cells, type CsvRow } from './csv-table';
 
 const MAX_REPORTED_PROBLEMS = 100;
 const MAX_QUOTED_CELL_LENGTH = 60;
-
-const textCellsSchema = z.record(z.string(), textCellSchema);
 
 export interface StoredRow<MasterRecord> {
   record: MasterRecord;
@@ -70,7 +68,7 @@ function parseCells<MasterRecord>(
   stored: MasterRecord | undefined,
 ): { record?: MasterRecord; problems: MasterDataProblem[] } {
   try {
-    const record = format.parseRecord(textCellsSchema.parse(cells), stored);
+    const record = format.parseRecord(cells, stored);
     return { record, problems: format.listProblems(record, stored) };
   } catch (error) {
     if (!(error instanceof z.ZodError)) throw error;
