@@ -76,13 +76,15 @@ async function deliverMail(context: JobContext, message: MailMessage): Promise<T
 
 async function saveOutcome(
   scope: WriteScope,
-  { orderId, transmissionId }: SendDocumentPayload,
+  payloads: SendDocumentPayload[],
   outcome: TransmissionOutcome,
 ): Promise<void> {
-  await updateOrders(scope, [orderId], (aggregate) => ({
+  const orderIds = payloads.map(({ orderId }) => orderId);
+  const transmissionIds = payloads.map(({ transmissionId }) => transmissionId);
+  await updateOrders(scope, orderIds, (aggregate) => ({
     ...aggregate,
     transmissions: aggregate.transmissions.map((entry) =>
-      entry.id === transmissionId ? { ...entry, ...outcome } : entry,
+      transmissionIds.includes(entry.id) ? { ...entry, ...outcome } : entry,
     ),
   }));
 }
@@ -101,16 +103,16 @@ async function sendDocument(
     await composeDocumentMail(transmission, document, settings.timeZone),
   );
   await database.transaction((transaction) =>
-    saveOutcome({ transaction, settings }, { orderId, transmissionId }, outcome),
+    saveOutcome({ transaction, settings }, [{ orderId, transmissionId }], outcome),
   );
 }
 
 /** Marks the transmissions of discarded jobs as failed. Ignores the `payloads` of other jobs. */
 export async function failDiscardedTransmissions(scope: WriteScope, payloads: unknown[]): Promise<void> {
-  for (const payload of payloads) {
-    const result = sendDocumentPayloadSchema.safeParse(payload);
-    if (result.success) await saveOutcome(scope, result.data, { status: 'failed', sentAt: null });
-  }
+  const documentPayloads = payloads.flatMap(
+    (payload) => sendDocumentPayloadSchema.safeParse(payload).data ?? [],
+  );
+  await saveOutcome(scope, documentPayloads, { status: 'failed', sentAt: null });
 }
 
 export const sendDocumentJob: JobDefinition<SendDocumentPayload> = {

@@ -64,7 +64,7 @@ export const documents: typeof english = {
     title: 'An Partner gesendet',
     sender: 'von {{name}}',
     status: { queued: 'Wartet', sent: 'Verschickt', failed: 'Nicht zugestellt' },
-    failedHint: 'Der Mailserver hat diese Adresse abgelehnt. Prüfen Sie sie und senden Sie erneut.',
+    failedHint: 'Die E-Mail wurde nicht zugestellt. Prüfen Sie die Adresse und senden Sie erneut.',
   },
   import: {
     title: 'ELDAT-Import',

@@ -67,7 +67,7 @@ export const documents = {
     title: 'Sent to partners',
     sender: 'by {{name}}',
     status: { queued: 'Waiting', sent: 'E-mailed', failed: 'Not delivered' },
-    failedHint: 'The mail server refused this address. Check it and send again.',
+    failedHint: 'The e-mail was not delivered. Check the address and send again.',
   },
   import: {
     title: 'Import ELDAT file',
