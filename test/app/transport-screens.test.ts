@@ -4,7 +4,7 @@ import {
   type LocatedPosting,
 } from '@stammweg/frontend/app/exchange/posting-query';
 import { buildSiteMarkers, findNextItemAtSite } from '@stammweg/frontend/app/shared/map-list/site-markers';
-import { calculateReplyDeadline } from '@stammweg/frontend/app/transport/target/target-choice';
+import { calculateReplyDeadline } from '@stammweg/frontend/app/shared/order/target-choice';
 import { describe, expect, test } from 'vitest';
 
 const POSITION = { lat: 49, lng: 13 };

@@ -14,13 +14,13 @@ import {
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useFormatters, useSchemaForm, useToday } from '../../../src/lib';
 import { PlannedDateFields } from '../../shared/fields/PlannedDateFields';
-import { getDefaultWindow } from '../../transport/request/pickup-windows';
-import { WindowPresetChips } from '../../transport/request/WindowPresetChips';
 import {
   buildTransportTarget,
   createTargetChoice,
   EXCHANGE_RECIPIENT,
-} from '../../transport/target/target-choice';
+} from '../../shared/order/target-choice';
+import { getDefaultWindow } from '../../transport/request/pickup-windows';
+import { WindowPresetChips } from '../../transport/request/WindowPresetChips';
 import { TargetPicker } from '../../transport/target/TargetPicker';
 import type { BoardItem } from '../board/board-items';
 import { PaneFrame } from '../PaneFrame';

@@ -1,7 +1,7 @@
 import { hasWindowEnded, plainDateSchema } from '@stammweg/domain';
 import { z } from 'zod';
 import type { TextKey } from '../../../src/i18n';
-import { targetChoiceSchema } from '../../transport/target/target-choice';
+import { targetChoiceSchema } from '../../shared/order/target-choice';
 import type { BulkAction } from './bulk-plan';
 
 const bulkFieldsSchema = z.object({

@@ -9,7 +9,7 @@ import { readQuantityText, useFormValues } from '../../../src/lib';
 import { DocumentPreview } from '../../documents/DocumentPreview';
 import { PostingAmount, PostingSummary } from '../../exchange/PostingCard';
 import { useSelectedLocation } from '../../shared/fields/use-selected-location';
-import { EXCHANGE_RECIPIENT } from '../target/target-choice';
+import { EXCHANGE_RECIPIENT } from '../../shared/order/target-choice';
 import { draftRequestSchema, type RequestFormValues } from './request-schema';
 import { useRequestSource } from './use-request-source';
 

@@ -14,7 +14,7 @@ import {
 } from '../../../src/components';
 import { joinMetaParts, readQuantityText, useAndroidBack, useFormatters } from '../../../src/lib';
 import { useSelectedLocation } from '../../shared/fields/use-selected-location';
-import { EXCHANGE_RECIPIENT } from '../target/target-choice';
+import { EXCHANGE_RECIPIENT } from '../../shared/order/target-choice';
 import { useSentToast } from '../target/use-sent-toast';
 import { RecipientStep } from './RecipientStep';
 import {

@@ -8,6 +8,7 @@ import { toPlainDate, useCurrentTime, useFormatters, useSchemaForm } from '../..
 import type { StackScreenProps } from '../../navigation/types';
 import { MasterDataGuard } from '../../shared/order/MasterDataGuard';
 import { OrderLoader } from '../../shared/order/OrderLoader';
+import { useDraftTargets } from '../../shared/order/use-draft-targets';
 import { AmendmentForm } from './AmendmentForm';
 import { createStepSchema, type RequestStep } from './request-schema';
 import {
@@ -18,7 +19,6 @@ import {
   type RequestTimber,
 } from './request-values';
 import { RequestWizard } from './RequestWizard';
-import { useDraftTargets } from './use-draft-targets';
 import type { RequestEditorProps } from './use-request-submission';
 
 interface RequestFormProps extends RequestEditorProps {

@@ -6,10 +6,10 @@ import {
   type PlannedWindow,
   type TransportTarget,
 } from '@stammweg/domain';
-import { buildTransportTarget, type TargetChoice } from '../target/target-choice';
+import { buildTransportTarget, type TargetChoice } from '../../shared/order/target-choice';
+import type { DraftTarget } from '../../shared/order/use-draft-targets';
 import type { ParsedRequest } from './request-schema';
 import { getPileTimber, type RequestTimber, type SourcePile } from './request-values';
-import type { DraftTarget } from './use-draft-targets';
 
 type RequestTerms = RequestTimber &
   Pick<

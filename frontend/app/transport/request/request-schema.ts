@@ -12,8 +12,8 @@ import {
 import { z } from 'zod';
 import type { TextKey } from '../../../src/i18n';
 import { createDecimalSchema } from '../../../src/lib';
+import { targetChoiceSchema } from '../../shared/order/target-choice';
 import { partsFormSchema, validateParts } from '../split/split-parts';
-import { targetChoiceSchema } from '../target/target-choice';
 
 export const REQUEST_STEPS = ['timber', 'schedule', 'recipient'] as const;
 export type RequestStep = (typeof REQUEST_STEPS)[number];

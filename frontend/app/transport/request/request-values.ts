@@ -1,7 +1,7 @@
 import type { Order, Pile, PileBalance } from '@stammweg/domain';
 import type { TransportSuggestion } from '../../../src/db/transport-suggestion';
 import type { OrderDetail } from '../../../src/services/order-detail';
-import { createTargetChoice, EXCHANGE_RECIPIENT, type TargetChoice } from '../target/target-choice';
+import { createTargetChoice, EXCHANGE_RECIPIENT, type TargetChoice } from '../../shared/order/target-choice';
 import { getDefaultWindow } from './pickup-windows';
 import type { RequestFormValues } from './request-schema';
 

@@ -6,9 +6,9 @@ import { confirmAction, useLeaveGuard } from '../../../src/components';
 import { useCommands } from '../../../src/hooks/use-commands';
 import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import { useFormatters } from '../../../src/lib';
+import { useDraftTargets } from '../../shared/order/use-draft-targets';
 import { buildRequestChanges, listDraftTargets } from './request-changes';
 import type { ParsedRequest } from './request-schema';
-import { useDraftTargets } from './use-draft-targets';
 import { useRequestSource } from './use-request-source';
 
 export interface RequestEditorProps {

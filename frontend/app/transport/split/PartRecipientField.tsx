@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../../src/components';
-import { EXCHANGE_RECIPIENT } from '../target/target-choice';
+import { EXCHANGE_RECIPIENT } from '../../shared/order/target-choice';
 import { useRecipientOptions } from '../target/use-recipient-options';
 import type { PartsFormValues } from './split-parts';
 

@@ -22,8 +22,12 @@ import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { OrderLoader } from '../../shared/order/OrderLoader';
 import { OrderOverviewCard } from '../../shared/order/OrderOverviewCard';
+import {
+  buildTransportTarget,
+  createTargetChoice,
+  EXCHANGE_RECIPIENT,
+} from '../../shared/order/target-choice';
 import { TimelineSection } from '../../shared/order/TimelineSection';
-import { buildTransportTarget, createTargetChoice, EXCHANGE_RECIPIENT } from '../target/target-choice';
 import { PartRecipientField } from './PartRecipientField';
 import { divideInHalf, partsFormSchema, validateParts } from './split-parts';
 import { SplitPartsEditor } from './SplitPartsEditor';

@@ -20,13 +20,13 @@ import type { StackScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { OrderLoader } from '../../shared/order/OrderLoader';
 import { OrderOverviewCard } from '../../shared/order/OrderOverviewCard';
-import { TimelineSection } from '../../shared/order/TimelineSection';
 import {
   buildTransportTarget,
   createTargetChoice,
   EXCHANGE_RECIPIENT,
   targetChoiceSchema,
-} from './target-choice';
+} from '../../shared/order/target-choice';
+import { TimelineSection } from '../../shared/order/TimelineSection';
 import { TargetPicker } from './TargetPicker';
 import { useSentToast } from './use-sent-toast';
 

@@ -19,7 +19,7 @@ import {
   EXCHANGE_RECIPIENT,
   REPLY_PERIODS,
   type TargetChoice,
-} from './target-choice';
+} from '../../shared/order/target-choice';
 import { useRecipientOptions } from './use-recipient-options';
 
 const MAX_INLINE_OPTION_COUNT = 6;

@@ -4,7 +4,7 @@ import type { PickerOption } from '../../../src/components';
 import { useHauliers } from '../../../src/hooks/use-master-data';
 import { useOpenJobCounts } from '../../../src/hooks/use-orders';
 import { joinMetaParts } from '../../../src/lib';
-import { EXCHANGE_RECIPIENT } from './target-choice';
+import { EXCHANGE_RECIPIENT } from '../../shared/order/target-choice';
 
 /** The exchange, followed by every haulier with their open jobs and vehicle types. */
 export function useRecipientOptions(): PickerOption[] {

@@ -1,5 +1,5 @@
 import { useSettings, useUpdateSettings } from '../../../src/hooks/use-settings';
-import { targetChoiceSchema, type TargetChoice } from '../target/target-choice';
+import { targetChoiceSchema, type TargetChoice } from './target-choice';
 
 /** Limits the entries left by drafts that were deleted, or sent from another screen. */
 const MAX_DRAFT_TARGET_COUNT = 500;
