@@ -13,6 +13,7 @@ export const SIZE = {
   listDrawDistance: 150,
   /** One readable column of fields or text. */
   columnMaxWidth: 680,
+  floatingPaneWidth: 460,
   contentMaxWidth: 1180,
 } as const;
 

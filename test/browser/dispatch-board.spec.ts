@@ -347,3 +347,19 @@ for (const { size, closeLabel } of [
     await expect(getShownByTestId(page, 'detail-pane').getByTestId('order-row')).toHaveCount(1);
   });
 }
+
+test('the selection can be cleared beside an open order (tablet landscape)', async ({
+  scenario,
+  openApp,
+}) => {
+  await scenario.createTransport();
+  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+  await openTab(page, 'Dispatch');
+  await getSelectAll(page, 'Awaiting answer').click();
+  await getCards(page).getByRole('button').first().click();
+  await getOrderOverview(page).waitFor();
+
+  await pressButton(page, 'Clear selection');
+
+  await expect(page.getByTestId('bulk-action-bar')).toBeHidden();
+});

@@ -94,6 +94,7 @@ export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispa
             pane?.kind !== 'bulkForm' && (
               <BulkActionBar
                 items={selection.checkedItems}
+                isBesidePane={isLandscape && pane !== null}
                 onChoose={(action) => setPane({ kind: 'bulkForm', action })}
                 onClear={selection.clearSelection}
               />

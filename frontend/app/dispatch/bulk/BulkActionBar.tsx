@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { STATUS_APPEARANCE, type IconName } from '../../../constants';
+import { SIZE, STATUS_APPEARANCE, type IconName } from '../../../constants';
 import { AppText, Button, ButtonRow, HStack, IconButton, VStack } from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useFormatters, useLayoutSize } from '../../../src/lib';
@@ -18,24 +18,30 @@ export const BULK_ACTION_ICONS: Record<BulkAction, IconName> = {
 
 interface BulkActionBarProps {
   items: readonly BoardItem[];
+  /** True while a floating detail pane covers the right part of the footer. */
+  isBesidePane: boolean;
   onChoose: (action: BulkAction) => void;
   onClear: () => void;
 }
 
 /** Sums up the checked cards, and offers each action that applies to at least one of them. */
-export function BulkActionBar({ items, onChoose, onClear }: BulkActionBarProps): ReactElement {
+export function BulkActionBar({ items, isBesidePane, onChoose, onClear }: BulkActionBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmounts } = useFormatters();
   const user = useCurrentUser();
-  const isLandscape = useLayoutSize() === 'landscape';
+  const isSingleRow = useLayoutSize() === 'landscape' && !isBesidePane;
   const actions = BULK_ACTIONS.filter((action) =>
     items.some((item) => isActionApplicable(action, item, user)),
   );
 
   return (
-    <VStack gap="sm" style={isLandscape && styles.singleRow} testID="bulk-action-bar">
-      <HStack isFlexible={isLandscape} style={styles.summary}>
-        <VStack gap="none" isFlexible align={isLandscape ? 'flex-end' : undefined}>
+    <VStack
+      gap="sm"
+      style={[isSingleRow && styles.singleRow, isBesidePane && styles.besidePane]}
+      testID="bulk-action-bar"
+    >
+      <HStack isFlexible={isSingleRow} style={isSingleRow && styles.summary}>
+        <VStack gap="none" isFlexible align={isSingleRow ? 'flex-end' : undefined}>
           <AppText variant="strong">{t('dispatch.bulk.selectedCount', { count: items.length })}</AppText>
           <AppText variant="caption">{formatAmounts(calculateTotals(items))}</AppText>
         </VStack>
@@ -47,7 +53,7 @@ export function BulkActionBar({ items, onChoose, onClear }: BulkActionBarProps):
             <Button
               key={action}
               variant={index === 0 ? 'filled' : 'outline'}
-              icon={isLandscape ? BULK_ACTION_ICONS[action] : undefined}
+              icon={isSingleRow ? BULK_ACTION_ICONS[action] : undefined}
               label={t(`dispatch.bulk.action.${action}`)}
               onPress={() => onChoose(action)}
             />
@@ -59,8 +65,9 @@ export function BulkActionBar({ items, onChoose, onClear }: BulkActionBarProps):
 }
 
 const styles = StyleSheet.create({
-  // The buttons are on the left, where an open detail pane does not cover them.
+  // The buttons are on the left, where they stay when a detail pane opens.
   singleRow: { flexDirection: 'row-reverse', alignItems: 'center' },
+  besidePane: { marginRight: SIZE.floatingPaneWidth },
   summary: { minWidth: 200 },
   buttons: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
-import { createThemedStyles } from '../../../constants';
+import { createThemedStyles, SIZE } from '../../../constants';
 import { useAndroidBack, useLayoutSize } from '../../lib';
 import { BackActionContext } from './back-action-context';
 import { BackSwipeEdge } from './BackSwipeEdge';
@@ -87,7 +87,7 @@ const useStyles = createThemedStyles((palette) => ({
     top: 0,
     right: 0,
     bottom: 0,
-    width: 460,
+    width: SIZE.floatingPaneWidth,
     borderLeftWidth: 1,
     borderLeftColor: palette.line,
     boxShadow: `-12px 0 32px -16px ${palette.scrim}`,
