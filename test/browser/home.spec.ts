@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { postingExpiryJob } from '@stammweg/backend/src/exchange/exchange-jobs';
 import { buildFeedback, buildLoad, EXCHANGE_TARGET, getDateInDays } from '../support/change-builders';
 import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -61,6 +62,21 @@ test('Home shows a dispatcher what needs attention (tablet)', async ({ scenario,
   await expect(getSection(page, 'overdue')).toContainText('22 fm');
   await expect(getSection(page, 'delivered')).toContainText('33 fm');
   await expect(getSection(page, 'readyTimber')).toContainText('Pile 001');
+});
+
+test('Home shows an expired request once', async ({ servers, scenario, openApp }) => {
+  const orderId = await scenario.createTransport({
+    quantity: 11,
+    target: EXCHANGE_TARGET,
+    plannedStart: getDateInDays(-5),
+    plannedEnd: getDateInDays(-2),
+  });
+  await postingExpiryJob.run(servers.hub.context, { orderId, dueAt: new Date().toISOString() });
+
+  const page = await openApp(scenario.users.dispatcher);
+
+  await expect(getSection(page, 'returned')).toContainText('11 fm');
+  await expect(page.getByTestId('order-row')).toHaveCount(1);
 });
 
 test('a client’s tile opens the list that it counts', async ({ scenario, openApp }) => {

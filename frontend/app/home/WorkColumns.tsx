@@ -6,7 +6,10 @@ import { WorkSection } from './WorkSection';
 
 /** A heading is about half as high as a row. */
 function estimateHeight(sections: readonly WorkList[]): number {
-  return sections.reduce((sum, { count }) => sum + 0.5 + Math.min(count, PREVIEW_ROW_COUNT), 0);
+  return sections.reduce(
+    (sum, { count, rows }) => sum + 0.5 + Math.min(rows?.length ?? count, PREVIEW_ROW_COUNT),
+    0,
+  );
 }
 
 /** Returns the number of leading sections that makes both columns most nearly equal in height. */

@@ -110,6 +110,7 @@ export function WorkSection({ list }: WorkListProps): ReactElement {
   const { t } = useTranslation();
   const openWorkList = useOpenWorkList();
   const { name, count } = list;
+  const previewRowCount = list.rows?.length ?? PREVIEW_ROW_COUNT;
   const title = t(`home.list.${name}`);
 
   return (
@@ -123,7 +124,7 @@ export function WorkSection({ list }: WorkListProps): ReactElement {
         <AppText variant="subheading" style={styles.title}>
           {title}
         </AppText>
-        {count > PREVIEW_ROW_COUNT && (
+        {count > previewRowCount && (
           <AppText variant="label" color="primary">
             {t('home.showAll', { count })}
           </AppText>

@@ -14,6 +14,7 @@ import {
 
 export const PREVIEW_ROW_COUNT = 3;
 const LATEST_CHANGE_FIRST: OrderSort = { column: 'updatedAt', direction: 'desc' };
+const LISTS_WITH_RETURNED_ORDERS: readonly WorkListName[] = ['overdue', 'drafts'];
 
 export interface WorkList {
   name: WorkListName;
@@ -35,6 +36,22 @@ interface HomeContentResult {
   refetch: () => Promise<unknown>;
 }
 
+function getRowLimit(name: WorkListName): number {
+  // The extra rows replace those that `omitReturnedRows` removes.
+  return LISTS_WITH_RETURNED_ORDERS.includes(name) ? 2 * PREVIEW_ROW_COUNT : PREVIEW_ROW_COUNT;
+}
+
+/** Removes the rows of the `returned` section from the lists that overlap it, and drops a section left empty. */
+function omitReturnedRows(sections: readonly WorkList[]): WorkList[] {
+  const returnedRows = sections.find(({ name }) => name === 'returned')?.rows ?? [];
+  const returnedIds = new Set(returnedRows.map(({ id }) => id));
+  return sections.flatMap((section) => {
+    if (!LISTS_WITH_RETURNED_ORDERS.includes(section.name)) return [section];
+    const rows = (section.rows ?? []).filter(({ id }) => !returnedIds.has(id)).slice(0, PREVIEW_ROW_COUNT);
+    return rows.length > 0 ? [{ ...section, rows }] : [];
+  });
+}
+
 export function useHomeContent({ roles }: User, today: string): HomeContentResult {
   const roleContents = ROLE_CONTENTS.filter(({ role }) => roles.includes(role));
   const sectionNames = [...new Set(roleContents.flatMap(({ sections }) => sections))];
@@ -49,7 +66,7 @@ export function useHomeContent({ roles }: User, today: string): HomeContentResul
       name,
       filter: filters[name],
       sort: name === 'latestChanges' || name === 'drafts' ? LATEST_CHANGE_FIRST : EARLIEST_END_FIRST,
-      limit: sectionNames.includes(name) ? PREVIEW_ROW_COUNT : 0,
+      limit: sectionNames.includes(name) ? getRowLimit(name) : 0,
     })),
   );
   const { data: pileTotals = [] } = useReadyTimberTotals();
@@ -67,6 +84,6 @@ export function useHomeContent({ roles }: User, today: string): HomeContentResul
   }
 
   const tileGroups = roleContents.map(({ role, tiles }) => ({ role, lists: selectLists(tiles) }));
-  const sections = selectLists(sectionNames).filter(({ count }) => count > 0);
+  const sections = omitReturnedRows(selectLists(sectionNames).filter(({ count }) => count > 0));
   return { content: { tileGroups, sections }, error, refetch };
 }
