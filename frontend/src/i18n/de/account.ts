@@ -132,7 +132,7 @@ export const account: typeof english = {
     title: 'Abgewiesene Änderungen',
     hint: 'Was der Hub nicht angenommen hat',
     explanation:
-      'Der Hub hat diese Änderungen nicht angenommen. Spätere Änderungen am selben Auftrag warten, bis Sie diese korrigieren, erneut senden oder verwerfen.',
+      'Der Hub hat diese Änderungen nicht angenommen. Spätere Änderungen am selben Auftrag warten, bis Sie diese korrigieren, erneut senden oder verwerfen. Ein abgewiesenes Foto hält nichts auf.',
     emptyTitle: 'Nichts abgewiesen',
     emptyMessage: 'Weist der Hub eine Änderung ab, bleibt sie mit dem Grund hier stehen.',
     retried: 'Wird erneut gesendet',

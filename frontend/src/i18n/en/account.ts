@@ -130,7 +130,7 @@ export const account = {
     title: 'Failed changes',
     hint: 'Changes that the hub did not accept',
     explanation:
-      'The hub did not accept these changes. Later changes to the same order wait until you correct, retry or discard them.',
+      'The hub did not accept these changes. Later changes to the same order wait until you correct, retry or discard them. A failed photo holds nothing up.',
     emptyTitle: 'No failed changes',
     emptyMessage: 'If the hub refuses a change, it is kept here with the reason.',
     retried: 'Queued again',
