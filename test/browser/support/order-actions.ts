@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { openTab } from './app-actions';
+import { openTab, waitUntilStable } from './app-actions';
 import { getShownByTestId } from './controls';
 
 /** The rows of the order list, or of the order table in landscape. */
@@ -24,6 +24,18 @@ export async function openOrder(page: Page, search: string, rowText: string | Re
     .filter({ hasText: search })
     .getByTestId('order-overview')
     .waitFor();
+}
+
+/** As `openOrder`, but filters by `statusLabel` first, because the list renders only the rows near the viewport. */
+export async function openOrderWithStatus(page: Page, search: string, statusLabel: string) {
+  await openTab(page, 'Orders');
+  const statusChip = page.getByRole('checkbox', { name: statusLabel });
+  // A scroll event of the chip bar cancels a press, so the scrolling has to end first.
+  await statusChip.scrollIntoViewIfNeeded();
+  await waitUntilStable(page);
+  await statusChip.click();
+  await expect(statusChip).toBeChecked();
+  await openOrder(page, search, statusLabel);
 }
 
 /** Presses an entry of the open order's actions sheet. */

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openTab } from '../../browser/support/app-actions';
 import { getShownByTestId, pressButton } from '../../browser/support/controls';
-import { openOrder } from '../../browser/support/order-actions';
+import { openOrderWithStatus } from '../../browser/support/order-actions';
 import type { CatalogueScreen } from '../catalogue-screen';
 
 const SITE_NAME = 'Windwurf Nordhang';
@@ -36,7 +36,7 @@ export const MAP_SCREENS: CatalogueScreen[] = [
     name: 'map-order',
     user: 'dispatcher',
     async open(page, { t }) {
-      await openOrder(page, SITE_NAME, t('common.status.harvested'));
+      await openOrderWithStatus(page, SITE_NAME, t('common.status.harvested'));
       await pressButton(page, t('map.snippet.open'));
       await getShownByTestId(page, 'waypoint').waitFor();
     },

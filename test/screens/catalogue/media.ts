@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { getShownByTestId, pressButton } from '../../browser/support/controls';
-import { openOrder } from '../../browser/support/order-actions';
+import { openOrderWithStatus } from '../../browser/support/order-actions';
 import type { CatalogueScreen, ScreenContext } from '../catalogue-screen';
 
 async function openGallery(page: Page, { t }: ScreenContext) {
-  await openOrder(page, 'Windwurf Nordhang', t('common.status.harvested'));
+  await openOrderWithStatus(page, 'Windwurf Nordhang', t('common.status.harvested'));
   await pressButton(page, t('media.openGallery'));
   await page.getByText(t('media.uploadState.uploaded'), { exact: true }).first().waitFor();
 }
