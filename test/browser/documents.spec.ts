@@ -10,6 +10,10 @@ import { sendReport } from './support/harvest-actions';
 import { getOrderOverview, openOrder } from './support/order-actions';
 
 const MILL_ADDRESS = 'purchasing@mill.example';
+const FUTURE_VALIDITY_PERIOD = {
+  from: `${getDateInDays(1)}T06:00:00Z`,
+  until: `${getDateInDays(8)}T16:00:00Z`,
+};
 
 test('a harvest report that is filed and sent on offline reaches the mill as an ELDAT file with a PDF', async ({
   scenario,
@@ -96,10 +100,7 @@ test('a revision that arrives while its document is open shows what changed', as
 
 test('an imported freight order becomes a request that a haulier accepts', async ({ scenario, openApp }) => {
   const fileText = editSample('freight-order', ({ transfer_inf }) => {
-    transfer_inf.validity_period = {
-      from: `${getDateInDays(1)}T06:00:00Z`,
-      until: `${getDateInDays(8)}T16:00:00Z`,
-    };
+    transfer_inf.validity_period = FUTURE_VALIDITY_PERIOD;
   });
   const dispatcher = await openApp(scenario.users.dispatcher, { size: 'landscape' });
   await openImport(dispatcher);
@@ -122,6 +123,25 @@ test('an imported freight order becomes a request that a haulier accepts', async
   await openOrder(driver, 'Müllerschlag', '62.4 fm');
   await getButton(driver, 'Accept').click();
   await expect(getOrderOverview(dispatcher)).toContainText('Accepted');
+});
+
+test('an imported freight order preselects the haulier that it names', async ({ scenario, openApp }) => {
+  const haulierName = scenario.hauliers.b.name;
+  const fileText = editSample('freight-order', ({ transfer_inf, transfer_address }) => {
+    transfer_inf.validity_period = FUTURE_VALIDITY_PERIOD;
+    transfer_address.shipper.business.business_data.name = haulierName;
+  });
+  const page = await openApp(scenario.users.dispatcher);
+  await openImport(page);
+  await pickFile(getButton(page, 'Choose file'), 'order.eldat', fileText);
+  await getButton(page, 'Import').click();
+
+  await getButton(page, 'Review and send').click();
+  await getButton(page, 'Next').click();
+  await page.getByRole('button', { name: /^Destination:/ }).waitFor();
+  await getButton(page, 'Next').click();
+
+  await expect(page.getByRole('radio', { name: haulierName })).toBeChecked();
 });
 
 test('a report in UTM with an unknown article becomes a ready pile offline', async ({

@@ -23,6 +23,7 @@ import { useDocumentLocale } from '../use-document-locale';
 import { ImportEntryList } from './ImportEntryList';
 import { ArticleMatches, PartnerMatches, PlaceMatches } from './ImportMatches';
 import { ImportNotices } from './ImportNotices';
+import { useHaulierPreselection } from './use-haulier-preselection';
 
 interface ImportPreviewProps {
   fileName: string;
@@ -40,6 +41,7 @@ export function ImportPreview({
   const { t } = useTranslation();
   const user = useCurrentUser();
   const submitChanges = useSubmitChanges();
+  const preselectHaulier = useHaulierPreselection();
   const { language } = useDocumentLocale();
   const planQuery = useImportPlan(file, language);
   const plan = planQuery.data;
@@ -54,6 +56,7 @@ export function ImportPreview({
     );
   }
 
+  const { partners } = plan;
   const choices = { ...getDefaultChoices(plan), ...userChoices };
   const resolution = resolveImport(plan, choices, user);
   const { entries, changes, requiredKeys, openKeys } = resolution;
@@ -65,6 +68,7 @@ export function ImportPreview({
 
   async function confirmImport(): Promise<void> {
     await submitChanges(changes);
+    preselectHaulier(partners, entries);
     allowLeaving();
     onImported(entries.filter(({ change }) => change !== null));
   }
@@ -109,7 +113,7 @@ export function ImportPreview({
         {...choiceProps}
       />
       <PlaceMatches matches={plan.places.filter(({ key }) => requiredKeys.includes(key))} {...choiceProps} />
-      <PartnerMatches matches={plan.partners} />
+      <PartnerMatches matches={partners} />
     </ScreenFrame>
   );
 }

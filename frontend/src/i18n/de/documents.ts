@@ -100,7 +100,7 @@ export const documents: typeof english = {
     partnerKnown: 'Bekannt',
     partnerOwn: 'Sie',
     partnerUnknown: 'Nicht hinterlegt',
-    haulierHint: 'Den Fuhrunternehmer wählen Sie, wenn Sie einen Entwurf senden.',
+    haulierHint: 'Ein bekannter Fuhrunternehmer ist vorausgewählt, wenn Sie einen Entwurf senden.',
     outcome: {
       create: 'Neu',
       amend: 'Änderung',

@@ -103,7 +103,7 @@ export const documents = {
     partnerKnown: 'Known',
     partnerOwn: 'You',
     partnerUnknown: 'Not in your list',
-    haulierHint: 'You choose the haulier when you send each draft.',
+    haulierHint: 'A known haulier is preselected when you send each draft.',
     outcome: {
       create: 'New',
       amend: 'Amendment',
