@@ -1,5 +1,5 @@
 import { postingExpiryJob, replyDeadlineJob } from '@stammweg/backend/src/exchange/exchange-jobs';
-import type { TransportSource } from '@stammweg/domain';
+import { getOrderFields, type TransportSource } from '@stammweg/domain';
 import { addDays, addHours } from 'date-fns';
 import { buildHarvestReport, buildHaulierTarget, EXCHANGE_TARGET } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
@@ -12,6 +12,16 @@ const REPLY_DEADLINE = addHours(new Date(), 2).toISOString();
 function createAssignmentWithFallback(scenario: Scenario, source?: TransportSource) {
   const fallback = { fallbackToExchange: true, replyDeadline: REPLY_DEADLINE };
   return scenario.createTransport({ source, target: buildHaulierTarget(scenario.hauliers.a, fallback) });
+}
+
+async function amendQuantity(scenario: Scenario, orderId: string, quantity: number) {
+  const { lines } = getOrderFields(await scenario.pullOrder(orderId));
+  await scenario.applyChanges(scenario.users.dispatcher, {
+    kind: 'amendOrder',
+    orderId,
+    fields: { lines: [{ ...lines[0], quantity }] },
+    baseFields: { lines },
+  });
 }
 
 test('a request that was posted after a decline shows the reason', async ({ scenario, openApp }) => {
@@ -69,4 +79,18 @@ test('the alert for a reduced pile opens the transport, which names the shortfal
   await page.getByRole('dialog').getByRole('button', { name: 'Müllerschlag' }).click();
 
   await expect(getShownText(page, /This pile is 20 fm short/)).toBeVisible();
+});
+
+test('an order that was amended twice compares its terms with those that the haulier accepted', async ({
+  scenario,
+  openApp,
+}) => {
+  const orderId = await scenario.createAcceptedTransport({ quantity: 100 });
+  await amendQuantity(scenario, orderId, 80);
+  await amendQuantity(scenario, orderId, 60);
+  const page = await openApp(scenario.users.driverA);
+
+  await openOrder(page, 'Müllerschlag');
+
+  await expect(page.getByTestId('changed-terms')).toContainText(/100 fm.*60 fm/);
 });

@@ -17,6 +17,7 @@ import { useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import { useIsOnline } from '../../../src/hooks/use-sync';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
+import { ChangedTerms } from '../../documents/ChangedTerms';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatFieldNames } from '../../shared/order/field-names';
 
@@ -95,7 +96,9 @@ function ChangedTermsBanner({ detail }: DetailProps): ReactElement | null {
       icon="create-outline"
       title={t('orders.banner.termsChangedTitle')}
       message={t('orders.banner.termsChanged', { fields })}
-    />
+    >
+      <ChangedTerms order={order} />
+    </Banner>
   );
 }
 
