@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { createThemedStyles, SPACE, type IconName } from '../../constants';
 import { AppText, ContentCard, HStack, IconSquare, KeyValueRow, VStack } from '../../src/components';
 import { joinMetaParts } from '../../src/lib';
+import { DOCUMENT_TITLES } from './document-titles';
 import { useDocumentLocale } from './use-document-locale';
 
 export const DOCUMENT_ICONS: Record<DocumentKind, IconName> = {
@@ -49,13 +50,14 @@ interface DocumentCardProps {
 export function DocumentCard({ content, caption, children }: DocumentCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { title, number, sections } = describeDocument(content, useDocumentLocale());
+  const locale = useDocumentLocale();
+  const { number, sections } = describeDocument(content, locale);
   return (
     <ContentCard isFlush testID="document">
       <HStack gap="md" align="flex-start" style={styles.header}>
         <IconSquare icon={DOCUMENT_ICONS[content.kind]} />
         <VStack gap="none" isFlexible>
-          <AppText variant="subheading">{title}</AppText>
+          <AppText variant="subheading">{DOCUMENT_TITLES[content.kind][locale.language]}</AppText>
           <AppText variant="caption">{joinMetaParts([number, caption ?? t('documents.format')])}</AppText>
           {children ? (
             <HStack isWrapping style={styles.chips}>

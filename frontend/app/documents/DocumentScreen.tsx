@@ -1,5 +1,5 @@
 import { findDeliveryNoteLoadId } from '@stammweg/domain';
-import { DOCUMENT_KIND_NAMES, getDocumentNumber } from '@stammweg/domain/eldat';
+import { getDocumentNumber } from '@stammweg/domain/eldat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,6 +17,7 @@ import { joinMetaParts, useLayoutSize } from '../../src/lib';
 import type { OrderDocument, ReadableRevision } from '../../src/services/document-queries';
 import type { StackScreenProps } from '../navigation/types';
 import { useAppNavigation } from '../navigation/use-app-navigation';
+import { DOCUMENT_TITLES } from './document-titles';
 import { DocumentCard } from './DocumentCard';
 import { DocumentLoader } from './DocumentLoader';
 import { RevisionChanges } from './RevisionChanges';
@@ -85,7 +86,7 @@ function DocumentRevisions({ document }: { document: OrderDocument }): ReactElem
 
   return (
     <ScreenFrame
-      title={DOCUMENT_KIND_NAMES[revision.kind][language]}
+      title={DOCUMENT_TITLES[revision.kind][language]}
       subtitle={joinMetaParts([
         getDocumentNumber(revision.content),
         t('documents.revision', { sequence: revision.sequence }),

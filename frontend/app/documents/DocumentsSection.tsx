@@ -1,4 +1,3 @@
-import { DOCUMENT_KIND_NAMES } from '@stammweg/domain/eldat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CollapsibleRowGroup, ErrorView, Section, VStack } from '../../src/components';
@@ -6,6 +5,7 @@ import { useOrderDocuments } from '../../src/hooks/use-documents';
 import { useLanguage } from '../../src/i18n';
 import { joinMetaParts } from '../../src/lib';
 import { useAppNavigation } from '../navigation/use-app-navigation';
+import { DOCUMENT_TITLES } from './document-titles';
 import { DOCUMENT_ICONS } from './DocumentCard';
 import { RevisionRow } from './RevisionRow';
 import { TransmissionList } from './TransmissionList';
@@ -28,7 +28,7 @@ export function DocumentsSection({ orderId }: { orderId: string }): ReactElement
               key={latest.documentId}
               revision={latest}
               icon={DOCUMENT_ICONS[latest.kind]}
-              title={DOCUMENT_KIND_NAMES[latest.kind][language]}
+              title={DOCUMENT_TITLES[latest.kind][language]}
               meta={joinMetaParts([
                 latest.kind === 'deliveryNote' ? latest.content.deliveryNumber : latest.content.haulier?.name,
                 t('documents.revision', { sequence: latest.sequence }),

@@ -39,6 +39,7 @@ export function JobNextStep({ detail, onDeclined }: NextStepProps): ReactElement
   const declineJob = useDeclineOrder(detail.aggregate.order, onDeclined);
   const step = getJobStep(detail, useCurrentUser().id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isAcceptStep = step.name === 'accept';
   const label = t(`transport.job.step.${step.name}`);
 
   async function performStep(note?: string): Promise<void> {
@@ -67,17 +68,16 @@ export function JobNextStep({ detail, onDeclined }: NextStepProps): ReactElement
   }
 
   return (
-    <HStack align="stretch">
-      {step.name === 'accept' && (
+    <HStack align="stretch" isWrapping={isAcceptStep}>
+      {isAcceptStep && (
         <NextStepButton variant="dangerOutline" label={t('transport.job.decline')} onPress={declineJob} />
       )}
-      <VStack isFlexible>
+      <VStack isFlexible={!isAcceptStep} style={isAcceptStep && styles.acceptButton}>
         <NextStepButton
           // A new button starts with a cooldown, so a late second tap cannot take the following step.
           key={step.name}
           icon={STEP_ICONS[step.name]}
           label={label}
-
           onPress={performStep}
         />
       </VStack>
@@ -96,5 +96,7 @@ export function JobNextStep({ detail, onDeclined }: NextStepProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  // Keeps its content width, so that with large text it wraps below the decline button.
+  acceptButton: { flexGrow: 1 },
   noteButton: { width: SIZE.nextStepButton, height: SIZE.nextStepButton, borderRadius: CORNER.lg },
 });

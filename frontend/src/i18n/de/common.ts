@@ -65,7 +65,7 @@ export const common: typeof english = {
     destinationId: 'Lieferort',
     foresterId: 'Förster',
     lines: 'Sortiment oder Menge',
-    serviceDescription: 'Leistungsbeschreibung',
+    serviceDescription: 'Leistungs\u00ADbeschreibung',
     plannedStart: 'Geplanter Beginn',
     plannedEnd: 'Geplantes Ende',
     eudrReference: 'EUDR-Referenz',

@@ -1,7 +1,8 @@
 import type { harvest as english } from '../en/harvest';
 
 export const harvest: typeof english = {
-  title: 'Bereitstellungsmeldung',
+  // The soft hyphen is for large text, because iOS does not hyphenate by itself.
+  title: 'Bereitstellungs\u00ADmeldung',
   completedOn: 'Abgeschlossen am',
   completedDay: 'abgeschlossen am {{date}}',
   form: {
