@@ -119,3 +119,18 @@ test('a haulier who must confirm again is told what changed', async ({ scenario,
 
   await expect(getShownText(page, 'Planned end. Check the order')).toBeVisible();
 });
+
+test('the copy of a transport warns that it is not linked to the ready pile at its site', async ({
+  scenario,
+  openApp,
+}) => {
+  const { source } = await scenario.createHarvestedOrder();
+  const { order } = await scenario.pullOrder(await scenario.createTransport({ source, quantity: 20 }));
+  const page = await openApp(scenario.users.client);
+  await openOrder(page, order.number!);
+
+  await chooseOrderAction(page, 'Copy order');
+  await pressButton(page, 'Review and send');
+
+  await expect(getShownText(page, 'This request names no pile')).toBeVisible();
+});

@@ -9,6 +9,7 @@ import { SplitPartsEditor } from '../split/SplitPartsEditor';
 import type { RequestFormValues } from './request-schema';
 import { SourcePileField } from './SourcePileField';
 import { TimberFields } from './TimberFields';
+import { UnlinkedPileWarning } from './UnlinkedPileWarning';
 
 interface TimberStepProps {
   base: OrderAggregate | null;
@@ -20,6 +21,12 @@ export function TimberStep({ base, sourceOrderId }: TimberStepProps): ReactEleme
   const { formatDecimalInput } = useFormatters();
   const { control, setValue } = useFormContext<RequestFormValues>();
   const [quantityText, unit, parts] = useWatch({ control, name: ['quantity', 'unit', 'parts'] });
+  const [source, locationId, articleCode] = useWatch({
+    control,
+    name: ['source', 'locationId', 'articleCode'],
+  });
+  // An imported freight order has a `pileNumber` but no `source`.
+  const hasPile = Boolean(source ?? base?.order.pileNumber);
   const total = { quantity: readQuantityText(quantityText), unit };
   const isSplit = parts.length > 0;
 
@@ -38,6 +45,9 @@ export function TimberStep({ base, sourceOrderId }: TimberStepProps): ReactEleme
         {!base && <SourcePileField sourceOrderId={sourceOrderId} />}
         <TimberFields base={base} />
       </ContentCard>
+      {!hasPile && locationId && articleCode ? (
+        <UnlinkedPileWarning locationId={locationId} articleCode={articleCode} canSelectPile={!base} />
+      ) : null}
       <ContentCard>
         <SwitchRow
           isFlush

@@ -46,6 +46,13 @@ export const transport: typeof english = {
       recipient: 'Vergabe',
     },
     noSource: 'Kein Polter',
+    unlinked: {
+      title: 'Diese Anfrage nennt keinen Polter',
+      newMessage:
+        'Hier liegt ein Polter dieses Sortiments, der doppelt angefragt werden könnte. Wenn Sie ihn meinen, wählen Sie ihn oben aus.',
+      draftMessage:
+        'Hier liegt ein Polter dieses Sortiments, der doppelt angefragt werden könnte. Wenn Sie ihn meinen, fragen Sie ihn stattdessen unter „Holz“ an.',
+    },
     available: '{{amount}} verfügbar',
     loadEstimate_one: 'etwa {{count}} Fuhre',
     loadEstimate_other: 'etwa {{count}} Fuhren',

@@ -44,6 +44,13 @@ export const transport = {
       recipient: 'Who',
     },
     noSource: 'No pile',
+    unlinked: {
+      title: 'This request names no pile',
+      newMessage:
+        'A pile of this article is ready here, and could be requested twice. If you mean it, choose it above.',
+      draftMessage:
+        'A pile of this article is ready here, and could be requested twice. If you mean it, request it under Timber instead.',
+    },
     available: '{{amount}} available',
     loadEstimate_one: 'about {{count}} truck load',
     loadEstimate_other: 'about {{count}} truck loads',
