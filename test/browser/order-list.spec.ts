@@ -260,3 +260,21 @@ test('rotating a tablet keeps the search, the selected order and a half-written 
   await expect(getOrderOverview(page)).toContainText('100 fm');
   await expectRowsFromTop(page, [/75 fm/, /100 fm/]);
 });
+
+for (const size of ['phone', 'landscape'] as const) {
+  test(`only the rows of finished orders mark their quantity as planned or ordered (${size})`, async ({
+    scenario,
+    openApp,
+  }) => {
+    await scenario.createFellingOrder();
+    await scenario.createHarvestedOrder();
+    await scenario.createDeliveredTransport();
+    const page = await openApp(scenario.users.dispatcher, { size });
+
+    await openTab(page, 'Orders');
+
+    await expect(getOrderRows(page)).toHaveCount(3);
+    await expect(getOrderRows(page).filter({ hasText: 'planned' })).toHaveText([/Harvested/]);
+    await expect(getOrderRows(page).filter({ hasText: 'ordered' })).toHaveText([/Delivered/]);
+  });
+}

@@ -9,6 +9,7 @@ import type { OrderSummary } from '../../../src/db/order-summaries';
 import { joinMetaParts, useContainerWidth, useFormatters, type Formatters } from '../../../src/lib';
 import { formatRowArticle } from '../../shared/order/article-text';
 import { OrderStatusChips, OrderTypeIcon } from '../../shared/order/OrderListItem';
+import { formatQuantityQualifier } from '../../shared/order/quantity-qualifier';
 import type { OrderCollectionProps } from './OrderCardList';
 
 /** A narrower table folds number, article, quantity and date into its other two columns. */
@@ -29,6 +30,15 @@ function TwoLineCell({
     <VStack gap="none" isFlexible>
       <AppText variant={isStrong ? 'strong' : 'body'}>{title}</AppText>
       {meta ? <AppText variant="caption">{meta}</AppText> : null}
+    </VStack>
+  );
+}
+
+function QuantityCell({ amount, qualifier }: { amount: string; qualifier: string | null }): ReactElement {
+  return (
+    <VStack gap="none" align="flex-end" isFlexible>
+      <AppText isTabular>{amount}</AppText>
+      {qualifier ? <AppText variant="caption">{qualifier}</AppText> : null}
     </VStack>
   );
 }
@@ -80,7 +90,9 @@ function buildFullColumns(t: TFunction, { formatAmount, formatWindow }: Formatte
       title: t('common.term.quantity'),
       width: 92,
       isNumeric: true,
-      renderCell: formatAmount,
+      renderCell: (order) => (
+        <QuantityCell amount={formatAmount(order)} qualifier={formatQuantityQualifier(t, order)} />
+      ),
     },
     {
       key: 'plannedStart',
@@ -100,6 +112,11 @@ function buildFullColumns(t: TFunction, { formatAmount, formatWindow }: Formatte
 }
 
 function buildCompactColumns(t: TFunction, { formatAmount, formatWindow }: Formatters): OrderColumn[] {
+  function formatQualifiedAmount(order: OrderSummary): string {
+    const qualifier = formatQuantityQualifier(t, order);
+    return qualifier ? `${formatAmount(order)} ${qualifier}` : formatAmount(order);
+  }
+
   return [
     {
       key: 'location',
@@ -110,7 +127,7 @@ function buildCompactColumns(t: TFunction, { formatAmount, formatWindow }: Forma
           <TwoLineCell
             isStrong
             title={order.locationName}
-            meta={`${joinMetaParts([order.number, formatAmount(order)])}\n${formatRowArticle(order)}`}
+            meta={`${joinMetaParts([order.number, formatQualifiedAmount(order)])}\n${formatRowArticle(order)}`}
           />
         </HStack>
       ),

@@ -17,6 +17,7 @@ import {
 import type { OrderSummary } from '../../../src/db/order-summaries';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import { formatRowArticle } from './article-text';
+import { formatQuantityQualifier } from './quantity-qualifier';
 
 /** The type icon, with a dot while the order is unread. */
 export function OrderTypeIcon({ order, size }: { order: OrderSummary; size?: number }): ReactElement {
@@ -46,15 +47,32 @@ export function OrderStatusChips({ order }: { order: OrderSummary }): ReactEleme
   );
 }
 
-/** One text is cheaper to lay out than one for each line. */
-function formatDetailLines(order: OrderSummary): string {
+/** A quantity qualifier shares its line only with the order number, so that the other lines keep their width. */
+function DetailLines({ order }: { order: OrderSummary }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
   const { number, destinationName, haulierName } = order;
+  const quantityQualifier = formatQuantityQualifier(t, order);
   const lines = [
-    joinMetaParts([number, formatRowArticle(order)]),
+    joinMetaParts([!quantityQualifier && number, formatRowArticle(order)]),
     destinationName && `→ ${destinationName}`,
     haulierName,
   ];
-  return lines.filter(Boolean).join('\n');
+  // One text is cheaper to lay out than one for each line.
+  const text = lines.filter(Boolean).join('\n');
+  return (
+    <>
+      {quantityQualifier ? (
+        <HStack isWrapping>
+          <AppText variant="caption">{number}</AppText>
+          <AppText variant="caption" style={styles.trailing}>
+            {quantityQualifier}
+          </AppText>
+        </HStack>
+      ) : null}
+      <AppText variant="caption">{text}</AppText>
+    </>
+  );
 }
 
 interface OrderListItemProps {
@@ -89,7 +107,7 @@ export function OrderListItem({ order, onPress, onLongPress, isSelected }: Order
               {formatAmount(order)}
             </AppText>
           </HStack>
-          <AppText variant="caption">{formatDetailLines(order)}</AppText>
+          <DetailLines order={order} />
         </VStack>
       </HStack>
       <HStack isWrapping>

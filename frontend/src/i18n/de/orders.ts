@@ -6,6 +6,7 @@ export const orders: typeof english = {
     count_other: '{{count, number}} Aufträge',
     searchPlaceholder: 'Ort, Nummer, Notiz…',
     number: 'Nummer',
+    quantityQualifier: { felling: 'geplant', transport: 'beauftragt' },
     unread: 'Ungelesen',
     cancel: 'Stornieren',
     create: 'Auftrag anlegen',

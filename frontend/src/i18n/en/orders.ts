@@ -4,6 +4,7 @@ export const orders = {
     count_other: '{{count, number}} orders',
     searchPlaceholder: 'Site, number, note…',
     number: 'Number',
+    quantityQualifier: { felling: 'planned', transport: 'ordered' },
     unread: 'Unread',
     cancel: 'Cancel',
     create: 'Create order',
