@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { buildAmendChange } from '@stammweg/domain';
 import { buildDeliveredLoad, buildHaulierTarget, buildLoad } from '../support/change-builders';
 import { openTab, setOffline } from './support/app-actions';
-import { confirmDialog, getShownByTestId, pressButton } from './support/controls';
+import { confirmDialog, getShownByTestId, getShownText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getOrderOverview, openOrder } from './support/order-actions';
 import { getPostingCards } from './support/transport-actions';
@@ -197,4 +197,19 @@ test('a driver at the pile is told so instead of a distance', async ({ scenario,
   await openOrder(page, 'Müllerschlag');
 
   await expect(getShownByTestId(page, 'waypoint')).toContainText('You are here');
+});
+
+test('a driver sees the service description without scrolling past the loads', async ({
+  scenario,
+  openApp,
+}) => {
+  const serviceDescription = 'The bridge takes 30 t at most.';
+  await scenario.createDeliveredTransport({ serviceDescription });
+  const page = await openApp(scenario.users.driverA, { size: 'phone' });
+
+  await openOrder(page, 'Müllerschlag');
+
+  const descriptionBox = await getShownText(page, serviceDescription).boundingBox();
+  const loadBox = await getShownByTestId(page, 'load-row').boundingBox();
+  expect(descriptionBox!.y).toBeLessThan(loadBox!.y);
 });

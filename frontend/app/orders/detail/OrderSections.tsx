@@ -22,14 +22,20 @@ interface SectionsProps {
   detail: OrderDetail;
 }
 
+function useIsHaulier({ aggregate }: OrderDetail): boolean {
+  return listParties(aggregate.order, useCurrentUser()).includes('haulier');
+}
+
 const WorkSections = memo(function WorkSections({ detail }: SectionsProps): ReactElement {
+  const isHaulier = useIsHaulier(detail);
   return (
     <>
       <RelatedOrdersSection detail={detail} relation="children" />
+      {isHaulier && <DescriptionSection detail={detail} />}
       <TransportSection detail={detail} />
       <HarvestReportSection detail={detail} />
       <LinesSection detail={detail} />
-      <DescriptionSection detail={detail} />
+      {!isHaulier && <DescriptionSection detail={detail} />}
       <MapSection detail={detail} />
       <ContactsSection detail={detail} />
     </>
@@ -38,7 +44,7 @@ const WorkSections = memo(function WorkSections({ detail }: SectionsProps): Reac
 
 const RecordSections = memo(function RecordSections({ detail }: SectionsProps): ReactElement {
   const { order } = detail.aggregate;
-  const isHaulier = listParties(order, useCurrentUser()).includes('haulier');
+  const isHaulier = useIsHaulier(detail);
   return (
     <>
       <RelatedOrdersSection detail={detail} relation="linkedTransports" />
