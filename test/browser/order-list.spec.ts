@@ -4,7 +4,7 @@ import { getDateInDays } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
 import { openTab, resizeWindow, setOffline, waitUntilSynced } from './support/app-actions';
 import { CHECK_SIZES } from './support/app-devices';
-import { pickDate, pickOption, pressButton } from './support/controls';
+import { getShownByTestId, pickDate, pickOption, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseOrderAction, getOrderOverview, getOrderRows, openOrder } from './support/order-actions';
 
@@ -278,3 +278,17 @@ for (const size of ['phone', 'landscape'] as const) {
     await expect(getOrderRows(page).filter({ hasText: 'ordered' })).toHaveText([/Delivered/]);
   });
 }
+
+test('Back leads from the copy of a recent order to the order list', async ({ scenario, openApp }) => {
+  await scenario.createFellingOrder();
+  const page = await openApp(scenario.users.client);
+  await openTab(page, 'Orders');
+  await pressButton(page, 'New order');
+  await expect(page.getByRole('heading', { name: 'Or copy a recent order' })).toBeVisible();
+  await getShownByTestId(page, 'order-row').click();
+  await expect(getOrderOverview(page)).toContainText('Draft');
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('heading', { name: 'Orders' })).toBeVisible();
+});

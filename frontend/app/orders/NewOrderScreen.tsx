@@ -27,9 +27,9 @@ const CHOICES = [
 
 const RECENT_ORDER_COUNT = { phone: 3, portrait: 10, landscape: 9 };
 
-function RecentOrdersSection(): ReactElement | null {
+function RecentOrdersSection({ onCopied }: { onCopied: (orderId: string) => void }): ReactElement | null {
   const { t } = useTranslation();
-  const { copyOrder } = useOrderCommands();
+  const { copyOrder } = useOrderCommands({ onCopied });
   const firstPageSize = RECENT_ORDER_COUNT[useLayoutSize()];
   const { rows } = useOrderList({ scope: 'ownOrganisation', excludeContainers: true }, { firstPageSize });
   if (rows.length === 0) return null;
@@ -70,7 +70,7 @@ export function NewOrderScreen({ navigation }: StackScreenProps<'NewOrder'>): Re
               </ContentCard>
             ))}
           </ColumnGrid>
-          <RecentOrdersSection />
+          <RecentOrdersSection onCopied={(orderId) => navigation.replace('OrderDetail', { orderId })} />
         </VStack>
       </ScreenFrame>
     </MasterDataGuard>

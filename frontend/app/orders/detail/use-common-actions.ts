@@ -24,7 +24,7 @@ export function useCommonActions(
 ): OrderMenuAction[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { editOrder, copyOrder, closeOrder, cancelOrder, deleteDraft } = useOrderCommands(onDeleted);
+  const { editOrder, copyOrder, closeOrder, cancelOrder, deleteDraft } = useOrderCommands({ onDeleted });
   const { order } = detail.aggregate;
   const params = { orderId: order.id };
   const actions = [

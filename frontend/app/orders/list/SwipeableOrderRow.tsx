@@ -51,7 +51,7 @@ function SwipeButton({ name, order, onDeleted, onStart }: SwipeButtonProps): Rea
   const styles = useStyles();
   const { labelKey, icon, tone } = SWIPE_ACTIONS[name];
   const backgroundColor = usePalette().tones[tone].background;
-  const commands = useOrderCommands(onDeleted);
+  const commands = useOrderCommands({ onDeleted });
   const { handlePress } = useAsyncPress(() => {
     onStart();
     return commands[name](order);

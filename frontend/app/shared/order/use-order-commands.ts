@@ -10,10 +10,17 @@ type OrderCommandName = 'editOrder' | 'copyOrder' | 'cancelOrder' | 'closeOrder'
 
 export type CommandTarget = OrderPermissionFields & Pick<Order, 'id' | 'number'>;
 
+interface OrderCommandCallbacks {
+  onDeleted?: (orderId: string) => void;
+  /** Receives the id of the copy. Without it, the copy's detail screen is pushed. */
+  onCopied?: (orderId: string) => void;
+}
+
 /** The commands that both order types share, each with its confirmation and its toast. */
-export function useOrderCommands(
-  onDeleted?: (orderId: string) => void,
-): Record<OrderCommandName, (order: CommandTarget) => void | Promise<void>> {
+export function useOrderCommands({ onDeleted, onCopied }: OrderCommandCallbacks = {}): Record<
+  OrderCommandName,
+  (order: CommandTarget) => void | Promise<void>
+> {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const user = useCurrentUser();
@@ -28,7 +35,8 @@ export function useOrderCommands(
     const { orderId, rejection } = await commands.copyOrder(order.id);
     throwIfRejected(rejection);
     showToast(t('orders.copy.done'));
-    navigation.push('OrderDetail', { orderId });
+    if (onCopied) onCopied(orderId);
+    else navigation.push('OrderDetail', { orderId });
   }
 
   async function cancelOrder(order: CommandTarget): Promise<void> {
