@@ -28,15 +28,17 @@ export function LoadRow({ load, loadNumber, children }: LoadRowProps): ReactElem
           </AppText>
           <StatusChip status={load.status} />
         </HStack>
-        <AppText variant="caption">
-          {joinMetaParts([
-            load.isLast && t('transport.load.last'),
-            load.noteNumber,
-            load.plate,
-            load.userName,
-            formatInstant(load.arrivedAt ?? load.departedAt ?? load.loadedAt),
-          ])}
-        </AppText>
+        <VStack gap="none">
+          <AppText variant="caption">
+            {joinMetaParts([load.isLast && t('transport.load.last'), load.noteNumber, load.plate])}
+          </AppText>
+          <AppText variant="caption">
+            {joinMetaParts([
+              load.userName,
+              formatInstant(load.arrivedAt ?? load.departedAt ?? load.loadedAt),
+            ])}
+          </AppText>
+        </VStack>
         {load.isLate && (
           <HStack>
             <ToneChip tone="amber" icon="flag-outline" label={t('transport.load.late')} />
