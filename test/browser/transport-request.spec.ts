@@ -312,3 +312,17 @@ test('the load estimate names the entered quantity', async ({ scenario, openApp 
 
   await expect(getShownText(page, '5 fm available')).toContainText('50 fm is about 2 truck loads');
 });
+
+test('the recipient step of a split shows the quantity of each part', async ({ scenario, openApp }) => {
+  await createReadyPile(scenario);
+  const page = await openApp(scenario.users.dispatcher);
+  await startPileRequest(page);
+  await getTextField(page, 'Quantity').fill('40');
+  await page.getByRole('switch', { name: 'Split the quantity' }).click();
+  await pressButton(page, 'Into truck loads');
+
+  await continueToRecipient(page, 'Bauer');
+
+  await expect(page.getByText('25 fm', { exact: true })).toBeVisible();
+  await expect(page.getByText('15 fm', { exact: true })).toBeVisible();
+});

@@ -4,7 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ContentCard, KeyValueRow, SelectInput } from '../../../src/components';
 import { useDeliveryNumbers } from '../../../src/hooks/use-delivery-numbers';
-import { useFormatters } from '../../../src/lib';
+import { readQuantityText, useFormatters } from '../../../src/lib';
 import { PartRecipientField } from '../split/PartRecipientField';
 import { TargetPicker } from '../target/TargetPicker';
 import type { RequestFormValues } from './request-schema';
@@ -35,15 +35,23 @@ function DeliveryNumberField({ fixedNumber }: { fixedNumber: string | null | und
 }
 
 export function RecipientStep({ base }: { base: OrderAggregate | null }): ReactElement {
+  const { formatAmount } = useFormatters();
   const { field, fieldState } = useController<RequestFormValues, 'target'>({ name: 'target' });
   const parts = useWatch<RequestFormValues, 'parts'>({ name: 'parts' });
+  const unit = useWatch<RequestFormValues, 'unit'>({ name: 'unit' });
   return (
     <>
       <TargetPicker value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
       {parts.length > 0 && (
         <ContentCard>
-          {parts.map((_part, index) => (
-            <PartRecipientField key={index} index={index} defaultRecipient={field.value.recipient} canPost />
+          {parts.map((part, index) => (
+            <PartRecipientField
+              key={index}
+              index={index}
+              defaultRecipient={field.value.recipient}
+              hint={formatAmount({ quantity: readQuantityText(part.quantity), unit })}
+              canPost
+            />
           ))}
         </ContentCard>
       )}

@@ -11,12 +11,14 @@ interface PartRecipientFieldProps {
   /** Who gets the part unless the user chooses another recipient. */
   defaultRecipient: string | null;
   canPost: boolean;
+  hint?: string;
 }
 
 export function PartRecipientField({
   index,
   defaultRecipient,
   canPost,
+  hint,
 }: PartRecipientFieldProps): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<PartsFormValues>();
@@ -26,6 +28,7 @@ export function PartRecipientField({
       control={control}
       name={`parts.${index}.recipient`}
       label={t('transport.split.partRecipient', { number: index + 1 })}
+      hint={hint}
       placeholder={options.find(({ value }) => value === defaultRecipient)?.label}
       options={options.filter(({ value }) => canPost || value !== EXCHANGE_RECIPIENT)}
       isOptional
