@@ -10,6 +10,7 @@ export const exchangeRoutes: HubRoute[] = [
   {
     method: 'get',
     path: '/exchange',
+    isBackground: true,
     handle: ({ context, caller }) => loadExchange(context.database, caller.user),
   },
   {
