@@ -3,7 +3,13 @@ import { dependencies } from './package.json';
 
 buildSync({
   absWorkingDir: __dirname,
-  entryPoints: ['src/server.ts', 'src/job-worker.ts', 'src/push-worker.ts', 'src/hub-cli.ts'],
+  entryPoints: [
+    'src/server.ts',
+    'src/request-worker.ts',
+    'src/job-worker.ts',
+    'src/push-worker.ts',
+    'src/hub-cli.ts',
+  ],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

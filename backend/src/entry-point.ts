@@ -1,10 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { isTransientDatabaseError } from './common/database';
 import { OperatorError } from './common/errors';
-
-/** In the repository root, seen from both `src` and `dist`. */
-const ENV_FILE = path.join(__dirname, '../../.env');
 
 const MISSING_PRIVILEGE_SQLSTATE = '42501';
 
@@ -20,9 +15,8 @@ function explainError(error: unknown): string | undefined {
   return 'syscall' in error ? error.message : undefined;
 }
 
-/** Loads `.env` without overriding the environment, runs `main`, and reports its failure. */
+/** Runs `main`, and reports its failure. */
 export function runEntryPoint(main: () => Promise<void>): void {
-  if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
   main().catch((error: unknown) => {
     console.error(explainError(error) ?? error);
     process.exitCode = 1;

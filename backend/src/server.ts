@@ -1,12 +1,15 @@
-import { readHubSettings } from './common/settings';
-import { runEntryPoint } from './entry-point';
-import { startHub } from './start-hub';
-import { startJobThread, startPushThread } from './worker-threads';
+// With glibc, the main thread must keep sharp's shared libraries loaded until the other threads have exited.
+import 'sharp';
+import { loadEnvFile } from './env-file';
+import { startWorker } from './start-worker';
 
-runEntryPoint(async () => {
-  const hub = await startHub(readHubSettings(process.env), {
-    startJobs: startJobThread,
-    startPushWriter: startPushThread,
-  });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void hub.stop());
+/** A page of a first pull is 8 MB of JSON, and should be collected before it reaches the old generation. */
+const YOUNG_GENERATION_SIZE_MB = 48;
+
+// The main thread only relays signals, because a program cannot limit that thread's heap.
+loadEnvFile();
+const requestThread = startWorker('request-worker', {
+  resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_SIZE_MB },
 });
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, requestThread.stop);
+void requestThread.exitCode.then((exitCode) => (process.exitCode = exitCode));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import type { Environment } from '@stammweg/backend/src/common/settings';
 import { lockMasterClock } from '@stammweg/backend/src/master/master-clock-repository';
 import type { HubSession } from '@stammweg/dev/sample-data/hub-session';
@@ -6,7 +7,7 @@ import type { Change } from '@stammweg/domain';
 import { describe, expect, onTestFinished } from 'vitest';
 import { buildFellingDraft, buildItem, buildNote } from '../support/change-builders';
 import { sendRawRequest } from '../support/raw-http';
-import { startHubProcess, type TestHub } from '../support/test-hub';
+import { spawnHubProcess, startHubProcess, type TestHub } from '../support/test-hub';
 import {
   createHubTest,
   listBlockedProcessIds,
@@ -135,6 +136,18 @@ describe('on SIGTERM, a hub process', () => {
     await waitForBlockedQueries(hub, 1);
 
     expect(await hubProcess.stop()).toBe(0);
+  });
+
+  test("exits while its start waits for another process's migration", async ({ hub, blocker }) => {
+    await blocker.raw(`select pg_advisory_xact_lock(hashtext('stammweg:migrate'))`);
+    const child = spawnHubProcess(hub.environment);
+    onTestFinished(() => void child.kill('SIGKILL'));
+    await waitForBlockedQueries(hub, 1);
+
+    child.kill('SIGTERM');
+
+    const [exitCode] = await once(child, 'exit');
+    expect(exitCode).toBe(1);
   });
 });
 

@@ -72,14 +72,19 @@ export type TestHub = Awaited<ReturnType<typeof startTestHub>>;
 /** Unlike `--import tsx`, this also applies to the hub's job thread. */
 const SOURCE_ENTRY_ARGUMENTS = ['--require', 'tsx/cjs', 'backend/src/server.ts'];
 
-/** Starts a hub as a child process. Several can share one `environment`. */
-export async function startHubProcess(environment: Environment, nodeArguments = SOURCE_ENTRY_ARGUMENTS) {
-  const child = spawn(process.execPath, nodeArguments, {
+/** Returns without waiting until the hub listens. */
+export function spawnHubProcess(environment: Environment, nodeArguments = SOURCE_ENTRY_ARGUMENTS) {
+  return spawn(process.execPath, nodeArguments, {
     cwd: REPOSITORY_ROOT,
     // The URL is read from an info line of the log.
     env: { ...process.env, ...environment, LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
+}
+
+/** Starts a hub as a child process. Several can share one `environment`. */
+export async function startHubProcess(environment: Environment, nodeArguments?: string[]) {
+  const child = spawnHubProcess(environment, nodeArguments);
   const logLines: string[] = [];
   const exited = new Promise<number | null>((resolve) => child.once('close', resolve));
   createInterface(child.stderr).on('line', (line) => logLines.push(line));
