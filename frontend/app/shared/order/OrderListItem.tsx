@@ -15,6 +15,7 @@ import {
   VStack,
 } from '../../../src/components';
 import type { OrderSummary } from '../../../src/db/order-summaries';
+import { useCurrentUser } from '../../../src/hooks/use-session';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import { formatRowArticle } from './article-text';
 import { formatQuantityQualifier } from './quantity-qualifier';
@@ -51,12 +52,13 @@ export function OrderStatusChips({ order }: { order: OrderSummary }): ReactEleme
 function DetailLines({ order }: { order: OrderSummary }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { number, destinationName, haulierName } = order;
+  const user = useCurrentUser();
+  const { number, destinationName, haulierId, haulierName } = order;
   const quantityQualifier = formatQuantityQualifier(t, order);
   const lines = [
     joinMetaParts([!quantityQualifier && number, formatRowArticle(order)]),
     destinationName && `→ ${destinationName}`,
-    haulierName,
+    haulierId !== user.haulierId && haulierName,
   ];
   // One text is cheaper to lay out than one for each line.
   const text = lines.filter(Boolean).join('\n');
