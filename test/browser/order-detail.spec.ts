@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { buildAmendChange, getOrderFields } from '@stammweg/domain';
 import {
+  buildDeliveredLoad,
   buildFeedback,
   buildHarvestReport,
   buildItem,
@@ -260,4 +261,16 @@ test('a dispatcher marks late work as reviewed', async ({ scenario, openApp }) =
   await sendQueuedChanges(page);
 
   expect((await scenario.pullOrder(orderId)).order.needsReview).toBe(false);
+});
+
+test('closing a short delivery names the hauled quantity', async ({ scenario, openApp }) => {
+  const { order } = await scenario.pullOrder(await scenario.createAcceptedTransport({ quantity: 50 }));
+  const lastLoad = buildDeliveredLoad(order, { quantity: 20, isLast: true });
+  await scenario.applyChanges(scenario.users.driverA, ...lastLoad);
+  const page = await openApp(scenario.users.dispatcher);
+  await openOrder(page, order.number!);
+
+  await pressButton(page, 'Close order');
+
+  await expect(page.getByText('Only 20 fm of the 50 fm ordered were delivered.')).toBeVisible();
 });

@@ -24,7 +24,3 @@ export function listAttentionReasons(order: OrderListRow, today: string): Attent
   if (order.needsReview) reasons.push('flagged');
   return reasons;
 }
-
-export function hasShortfall({ status, quantity, hauledQuantity }: OrderListRow): boolean {
-  return status === 'delivered' && hauledQuantity < quantity;
-}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NextStepButton } from '../../src/components';
 import type { OrderDetail } from '../../src/services/order-detail';
+import { useCloseOrder } from '../shared/order/use-close-order';
 import { useOrderCommands } from '../shared/order/use-order-commands';
 import { isOpenJob } from './job/job-step';
 import { JobNextStep, type NextStepProps } from './job/JobNextStep';
@@ -18,7 +19,8 @@ export function hasTransportNextStep(detail: OrderDetail): boolean {
 /** The footer of a transport's detail. Render it only if `hasTransportNextStep`. */
 export function TransportNextStep({ detail, onDeclined }: NextStepProps): ReactElement {
   const { t } = useTranslation();
-  const { editOrder, closeOrder } = useOrderCommands();
+  const { editOrder } = useOrderCommands();
+  const closeOrder = useCloseOrder(detail.aggregate);
   const { order } = detail.aggregate;
 
   if (isOpenJob(detail)) return <JobNextStep detail={detail} onDeclined={onDeclined} />;
@@ -32,10 +34,6 @@ export function TransportNextStep({ detail, onDeclined }: NextStepProps): ReactE
     );
   }
   return (
-    <NextStepButton
-      icon="checkmark-done-outline"
-      label={t('orders.action.close')}
-      onPress={() => closeOrder(order)}
-    />
+    <NextStepButton icon="checkmark-done-outline" label={t('orders.action.close')} onPress={closeOrder} />
   );
 }

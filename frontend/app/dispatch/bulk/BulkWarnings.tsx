@@ -2,7 +2,7 @@ import { getMoveConsequence, type PlannedWindow } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../src/components';
-import { hasShortfall } from '../attention';
+import { hasShortfall } from '../../shared/order/shortfall';
 import { listItemOrders, type BoardItem } from '../board/board-items';
 import { isDispatchAction, isAssignedToHaulier, type BulkAction } from './bulk-plan';
 

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OrderListRow } from '../../../src/db/order-list';
 import { useFormatters } from '../../../src/lib';
-import { ATTENTION_APPEARANCE, hasShortfall } from '../attention';
+import { hasShortfall } from '../../shared/order/shortfall';
+import { ATTENTION_APPEARANCE } from '../attention';
 import { IconLabel } from '../IconLabel';
 
 /** Marks what the dispatcher should check before closing `order`. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { OrderMenuAction } from '../../shared/order/order-menu-action';
+import { useCloseOrder } from '../../shared/order/use-close-order';
 import { useOrderCommands } from '../../shared/order/use-order-commands';
 
 type CommonActionId = OrderAction | 'delete';
@@ -24,7 +25,8 @@ export function useCommonActions(
 ): OrderMenuAction[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { editOrder, copyOrder, closeOrder, cancelOrder, deleteDraft } = useOrderCommands({ onDeleted });
+  const { editOrder, copyOrder, cancelOrder, deleteDraft } = useOrderCommands({ onDeleted });
+  const closeOrder = useCloseOrder(detail.aggregate);
   const { order } = detail.aggregate;
   const params = { orderId: order.id };
   const actions = [
@@ -33,7 +35,7 @@ export function useCommonActions(
     { id: 'copy', icon: 'copy-outline', onPress: () => copyOrder(order) },
     { id: 'split', icon: 'git-branch-outline', onPress: () => navigation.navigate('SplitOrder', params) },
     { id: 'share', icon: 'people-outline', onPress: () => navigation.navigate('Sharing', params) },
-    { id: 'close', icon: 'checkmark-done-outline', onPress: () => closeOrder(order) },
+    { id: 'close', icon: 'checkmark-done-outline', onPress: closeOrder },
     { id: 'cancel', icon: 'close-circle-outline', isDestructive: true, onPress: () => cancelOrder(order) },
     { id: 'delete', icon: 'trash-outline', isDestructive: true, onPress: () => deleteDraft(order) },
   ] as const;

@@ -6,7 +6,7 @@ import { useCurrentUser } from '../../../src/hooks/use-session';
 import { throwIfRejected, useSubmitChanges } from '../../../src/hooks/use-submit-changes';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 
-type OrderCommandName = 'editOrder' | 'copyOrder' | 'cancelOrder' | 'closeOrder' | 'deleteDraft';
+type OrderCommandName = 'editOrder' | 'copyOrder' | 'cancelOrder' | 'deleteDraft';
 
 export type CommandTarget = OrderPermissionFields & Pick<Order, 'id' | 'number'>;
 
@@ -55,18 +55,6 @@ export function useOrderCommands({ onDeleted, onCopied }: OrderCommandCallbacks 
     showToast(t('orders.cancel.done'));
   }
 
-  async function closeOrder(order: CommandTarget): Promise<void> {
-    const isConfirmed = await confirmAction({
-      icon: 'checkmark-done-outline',
-      title: t('orders.close.title'),
-      message: t('orders.close.message'),
-      confirmLabel: t('orders.action.close'),
-    });
-    if (!isConfirmed) return;
-    await submitChanges([{ kind: 'closeOrder', orderId: order.id }]);
-    showToast(t('orders.close.done'));
-  }
-
   async function deleteDraft(order: CommandTarget): Promise<void> {
     const isConfirmed = await confirmAction({
       icon: 'trash-outline',
@@ -81,5 +69,5 @@ export function useOrderCommands({ onDeleted, onCopied }: OrderCommandCallbacks 
     onDeleted?.(order.id);
   }
 
-  return { editOrder, copyOrder, cancelOrder, closeOrder, deleteDraft };
+  return { editOrder, copyOrder, cancelOrder, deleteDraft };
 }

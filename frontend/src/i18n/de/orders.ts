@@ -69,6 +69,7 @@ export const orders: typeof english = {
     local: 'Dieser Entwurf liegt nur auf diesem Gerät. Bis Sie ihn senden, sieht ihn niemand sonst.',
     queuedTitle: 'Auf diesem Gerät gespeichert',
     queued: 'Wird automatisch gesendet, sobald eine Verbindung besteht.',
+    sending: 'Wird gerade gesendet.',
     sentTo: 'Der Auftrag liegt bei {{name}}. Die Antwort steht noch aus.',
     posted: 'Die Anfrage steht in der Frachtenbörse, bis ein Fuhrunternehmer sie annimmt.',
     postedAfterDecline: 'Der Fuhrunternehmer hat abgelehnt. Nun kann jeder die Anfrage annehmen.',
@@ -138,6 +139,7 @@ export const orders: typeof english = {
   close: {
     title: 'Diesen Auftrag abschließen?',
     message: 'Ein abgeschlossener Auftrag lässt sich nicht mehr korrigieren oder stornieren.',
+    shortfall: 'Von den beauftragten {{ordered}} wurden nur {{hauled}} geliefert.',
     done: 'Auftrag abgeschlossen',
   },
   delete: {

@@ -63,6 +63,7 @@ export const orders = {
     local: 'This draft is only on this device. Nobody else sees it until you send it.',
     queuedTitle: 'Saved on this device',
     queued: 'It is sent automatically as soon as there is a connection.',
+    sending: 'It is being sent.',
     sentTo: '{{name}} has this order and has yet to answer.',
     posted: 'It is on the freight exchange until a haulier accepts.',
     postedAfterDecline: 'The haulier declined, so any haulier can now accept it.',
@@ -131,6 +132,7 @@ export const orders = {
   close: {
     title: 'Close this order?',
     message: 'A closed order can no longer be corrected or cancelled.',
+    shortfall: 'Only {{hauled}} of the {{ordered}} ordered were delivered.',
     done: 'Order closed',
   },
   delete: {
