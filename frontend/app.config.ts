@@ -60,8 +60,15 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    // Before Android 10 (API 29), expo-image-picker opens the camera only with the storage permission.
-    ['expo-build-properties', { android: { minSdkVersion: 29, usesCleartextTraffic: false } }],
+    [
+      'expo-build-properties',
+      {
+        // Before Android 10 (API 29), expo-image-picker opens the camera only with the storage permission.
+        android: { minSdkVersion: 29, usesCleartextTraffic: false },
+        // Without the scene life cycle, an app built with the iOS 27 SDK is terminated at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },

@@ -99,6 +99,14 @@ describe('the iOS project', () => {
     );
   });
 
+  test('declares the scene delegate that the iOS 27 SDK requires', () => {
+    expect(readInfoPlist().UIApplicationSceneManifest).toMatchObject({
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+      },
+    });
+  });
+
   test('excludes the documents directory from backups', () => {
     expect(readProjectFile('ios/Stammweg/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
   });
