@@ -3,17 +3,25 @@ import { version } from './package.json';
 
 const BRAND_COLOR = '#0B5C56';
 
+/**
+ * The app never requests the motion or photo library permission. App Store Connect rejects a build without
+ * their texts (ITMS-90683), because expo-location and expo-image-picker link those APIs.
+ */
 const PERMISSION_TEXTS = {
   en: {
     NSCameraUsageDescription: 'Stammweg uses the camera to add photos of piles, loads and roads to an order.',
     NSLocationWhenInUseUsageDescription:
       'Stammweg uses your location to record where piles and photos are, and to show how far away a pickup is.',
+    NSMotionUsageDescription: 'Stammweg does not use your motion and fitness data.',
+    NSPhotoLibraryUsageDescription: 'Stammweg does not use your photo library.',
   },
   de: {
     NSCameraUsageDescription:
       'Stammweg nutzt die Kamera, um einem Auftrag Fotos von Poltern, Fuhren und Wegen hinzuzufügen.',
     NSLocationWhenInUseUsageDescription:
       'Stammweg nutzt Ihren Standort, um Polter und Fotos zu verorten und die Entfernung zum Ladeort anzuzeigen.',
+    NSMotionUsageDescription: 'Stammweg nutzt Ihre Bewegungs- und Fitnessdaten nicht.',
+    NSPhotoLibraryUsageDescription: 'Stammweg nutzt Ihre Fotomediathek nicht.',
   },
 };
 
@@ -74,15 +82,8 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
     ],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
-    ['expo-image-picker', { photosPermission: false, microphonePermission: false }],
-    [
-      'expo-location',
-      {
-        locationAlwaysPermission: false,
-        locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
-      },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-location', { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false }],
     // Its backup rules keep files and databases out of a transfer to a new device, which ignores `allowBackup`.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     [

@@ -84,18 +84,26 @@ describe('the Android project', () => {
 
 describe('the iOS project', () => {
   const PERMISSION_KEYS = ['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription'];
+  const LINKED_API_KEYS = ['NSMotionUsageDescription', 'NSPhotoLibraryUsageDescription'];
   const readInfoPlist = () => plist.parse(readProjectFile('ios/Stammweg/Info.plist'));
 
-  test('asks for the camera and the foreground location only', () => {
+  test('has usage descriptions only for the requested permissions and the linked APIs', () => {
     const permissionKeys = Object.keys(readInfoPlist()).filter((key) => key.endsWith('UsageDescription'));
 
-    expect(permissionKeys.sort()).toEqual(PERMISSION_KEYS);
+    expect(permissionKeys.sort()).toEqual([...PERMISSION_KEYS, ...LINKED_API_KEYS]);
   });
 
   test.each(PERMISSION_KEYS)('has %s in English and German', (key) => {
     expect(readInfoPlist()[key]).toMatch(/^Stammweg uses/);
     expect(readProjectFile('ios/Stammweg/Supporting/de.lproj/InfoPlist.strings')).toMatch(
       new RegExp(`${key}"? = "Stammweg nutzt`),
+    );
+  });
+
+  test.each(LINKED_API_KEYS)('states in English and German that the API of %s is unused', (key) => {
+    expect(readInfoPlist()[key]).toMatch(/^Stammweg does not use/);
+    expect(readProjectFile('ios/Stammweg/Supporting/de.lproj/InfoPlist.strings')).toMatch(
+      new RegExp(`${key}"? = "Stammweg nutzt .+ nicht`),
     );
   });
 
