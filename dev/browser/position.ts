@@ -1,3 +1,4 @@
+import { toPositionResult } from '@stammweg/frontend/src/device/position-fix';
 import type { ScreenAdapters } from '@stammweg/frontend/src/device/screen-adapters';
 
 export const readPosition: ScreenAdapters['readPosition'] = async ({ mayRequestPermission, timeoutMs }) => {
@@ -6,7 +7,7 @@ export const readPosition: ScreenAdapters['readPosition'] = async ({ mayRequestP
 
   return new Promise((resolve) => {
     navigator.geolocation.getCurrentPosition(
-      ({ coords }) => resolve({ status: 'found', position: { lat: coords.latitude, lng: coords.longitude } }),
+      ({ coords }) => resolve(toPositionResult(coords)),
       (error) => resolve({ status: error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable' }),
       { maximumAge: 0, timeout: timeoutMs },
     );

@@ -95,6 +95,19 @@ test('an order with a new map pin and two lines, made offline, reaches the hub',
   expect(location).toMatchObject({ name: 'Dachsbau', kind: 'harvestSite', ...geolocation });
 });
 
+test('an approximate position does not place a pin', async ({ scenario, openApp }) => {
+  const page = await openApp(scenario.users.client);
+  await page.context().setGeolocation({ latitude: 49.05, longitude: 13.3, accuracy: 2_000 });
+  await openNewFellingOrder(page);
+  await page.getByRole('button', { name: 'Site:' }).click();
+  await pressButton(page, 'New map pin');
+
+  await pressButton(page, 'Use my position');
+
+  await expect(getShownText(page, 'Your position is only approximate')).toBeVisible();
+  await expect(page.getByText('49.05000° N, 13.30000° E')).toHaveCount(0);
+});
+
 test('a saved draft can be edited, and stays off the hub', async ({ scenario, openApp }) => {
   const page = await openApp(scenario.users.client);
   await fillFellingOrder(page);

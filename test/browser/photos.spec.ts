@@ -79,6 +79,18 @@ test('a photo reaches the hub at 1,600 px, with its time and position', async ({
   expect(Date.parse(photo.takenAt)).toBeGreaterThanOrEqual(startTime);
 });
 
+test('a photo is not tagged with an approximate position', async ({ scenario, openApp }) => {
+  const orderId = await scenario.createFellingOrder();
+  const page = await openApp(scenario.users.forester);
+  await page.context().setGeolocation({ latitude: 49.05, longitude: 13.3, accuracy: 2_000 });
+  await openOrder(page, SITE_NAME);
+
+  await takePhoto(getCameraButton(page));
+
+  await getPhotoTiles(page, 'Uploaded').waitFor();
+  expect((await scenario.pullOrder(orderId)).photos).toMatchObject([{ lat: null, lng: null }]);
+});
+
 test('a photo within 1,600 px keeps its size and is encoded at quality 0.7', async ({
   scenario,
   openApp,

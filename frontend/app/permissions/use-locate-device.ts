@@ -16,6 +16,7 @@ export function useLocateDevice(purpose: PermissionPurpose): () => Promise<LatLn
     const result = await readPosition({ mayRequestPermission: true, timeoutMs: FIX_TIMEOUT_MS });
     if (result.status === 'found') return result.position;
     if (result.status === 'denied') await showPermissionNotice(purpose);
+    else if (result.status === 'approximate') await showPermissionNotice('precisePosition');
     else showToast(t('media.permission.positionUnavailable'), 'error');
     return null;
   };

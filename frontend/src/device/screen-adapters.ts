@@ -13,8 +13,9 @@ export interface InterruptedCapture {
   temporaryUri: string;
 }
 
+/** An `approximate` position is good enough for a distance, but must not be stored. */
 export type PositionResult =
-  { status: 'found'; position: LatLng } | { status: 'denied' } | { status: 'unavailable' };
+  { status: 'found' | 'approximate'; position: LatLng } | { status: 'denied' } | { status: 'unavailable' };
 
 export interface PickedFile {
   name: string;

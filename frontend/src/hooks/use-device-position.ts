@@ -34,7 +34,7 @@ export function useDevicePosition(): DevicePosition {
     return result;
   }
 
-  const position = data?.status === 'found' ? data.position : null;
+  const position = data && 'position' in data ? data.position : null;
   return { position, status: data?.status ?? 'pending', requestPosition };
 }
 

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { toPositionResult } from '../position-fix';
 import type { ScreenAdapters } from '../screen-adapters';
 
 /** An older fix could put a pile or a photo at the previous stop. */
@@ -27,6 +28,5 @@ export const readPosition: ScreenAdapters['readPosition'] = async ({ mayRequestP
   const fix =
     (await requestFix(timeoutMs, mayRequestPermission)) ??
     (await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS }).catch(() => null));
-  if (!fix) return { status: 'unavailable' };
-  return { status: 'found', position: { lat: fix.coords.latitude, lng: fix.coords.longitude } };
+  return fix ? toPositionResult(fix.coords) : { status: 'unavailable' };
 };

@@ -36,6 +36,7 @@ export const media: typeof english = {
   permission: {
     cameraTitle: 'Kamerazugriff ist aus',
     locationTitle: 'Standortzugriff ist aus',
+    precisionTitle: 'Ihr Standort ist zu ungenau',
     openSettings: 'Einstellungen öffnen',
     notNow: 'Nicht jetzt',
     positionUnavailable: 'Ihr Standort wurde nicht gefunden. Versuchen Sie es unter freiem Himmel erneut.',
@@ -49,6 +50,8 @@ export const media: typeof english = {
         'Stammweg braucht Ihren Standort, um dort einen Wegpunkt zu setzen. Erlauben Sie den Zugriff in den Geräteeinstellungen oder tippen Sie auf die Karte.',
       mapPosition:
         'Stammweg braucht Ihren Standort, um ihn auf der Karte zu zeigen. Erlauben Sie den Zugriff in den Geräteeinstellungen.',
+      precisePosition:
+        'Er könnte einen Fahrer an die falsche Stelle führen. Erlauben Sie in den Geräteeinstellungen den genauen Standort, oder versuchen Sie es unter freiem Himmel erneut.',
       distance:
         'Stammweg braucht Ihren Standort, um die Entfernung zum Holz zu zeigen. Alles andere funktioniert auch ohne.',
     },

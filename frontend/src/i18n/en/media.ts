@@ -31,6 +31,7 @@ export const media = {
   permission: {
     cameraTitle: 'Camera access is off',
     locationTitle: 'Location access is off',
+    precisionTitle: 'Your position is only approximate',
     openSettings: 'Open settings',
     notNow: 'Not now',
     positionUnavailable: 'Your position could not be found. Try again under open sky.',
@@ -44,6 +45,8 @@ export const media = {
         'Stammweg needs your location to add a route point where you stand. Allow it in the device settings, or tap the map.',
       mapPosition:
         'Stammweg needs your location to show where you are on the map. Allow it in the device settings.',
+      precisePosition:
+        'It could send a driver to the wrong place. Allow precise location in the device settings, or try again under open sky.',
       distance:
         'Stammweg needs your position to show how far away the timber is. Everything else works without it.',
     },
