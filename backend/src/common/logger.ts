@@ -1,6 +1,9 @@
+import { isMainThread } from 'node:worker_threads';
 import pino, { type Logger } from 'pino';
 
 export type { Logger };
+
+const STDOUT_FILE_DESCRIPTOR = 1;
 
 /**
  * Keeps only what cannot hold users' data. A PostgreSQL error quotes values in `detail` and `where`, and
@@ -18,5 +21,11 @@ function serialiseError(error: unknown): Record<string, unknown> {
 }
 
 export function createLogger(level: string): Logger {
-  return pino({ level, timestamp: pino.stdTimeFunctions.isoTime, serializers: { err: serialiseError } });
+  const destination = pino.destination({ dest: STDOUT_FILE_DESCRIPTOR, sync: false });
+  // pino flushes its buffer at exit only on the main thread.
+  if (!isMainThread) process.once('exit', () => destination.flushSync());
+  return pino(
+    { level, timestamp: pino.stdTimeFunctions.isoTime, serializers: { err: serialiseError } },
+    destination,
+  );
 }
