@@ -1,4 +1,5 @@
 import { sumAmountsByUnit, type Language, type Unit } from '@stammweg/domain';
+import { UNIT_LABELS } from '../common/unit-labels';
 import { composeMail } from '../mail/compose-mail';
 import type { MailMessage } from '../mail/mail-service';
 import type { PendingNotification, Recipient } from './notification-repository';
@@ -51,7 +52,7 @@ const TEXTS: Record<Language, NotificationTexts> = {
     formatBundleSubject: (orderCount) => `News on ${orderCount} orders`,
     formatSplitOrigin: (parentNumber) => `split from ${parentNumber}`,
     formatReplyDeadline: (deadline) => `answer by ${deadline}`,
-    units: { fm: 'fm', rm: 'rm', srm: 'srm', t: 't', pcs: 'pcs' },
+    units: UNIT_LABELS.en,
     footer: 'Open Stammweg for the details. You can switch these e-mails off in Settings.',
   },
   de: {
@@ -76,7 +77,7 @@ const TEXTS: Record<Language, NotificationTexts> = {
     formatBundleSubject: (orderCount) => `Neues zu ${orderCount} Aufträgen`,
     formatSplitOrigin: (parentNumber) => `Teil von ${parentNumber}`,
     formatReplyDeadline: (deadline) => `Antwort bis ${deadline} Uhr`,
-    units: { fm: 'Fm', rm: 'Rm', srm: 'Srm', t: 't', pcs: 'Stk.' },
+    units: UNIT_LABELS.de,
     footer:
       'Die Einzelheiten finden Sie in Stammweg. Diese E-Mails können Sie in den Einstellungen abschalten.',
   },
