@@ -45,7 +45,7 @@ async function prepareMediaDirectory(directory: string): Promise<void> {
 
 /**
  * Migrates the database, then starts the jobs and the HTTP server. By default jobs and pushes share the calling
- * thread, which suits a hub inside another program. `server.ts` gives them their own.
+ * thread, which suits a hub inside another program. `request-worker.ts` gives them their own.
  */
 export async function startHub(
   settings: HubSettings,

@@ -69,7 +69,7 @@ export async function startTestHub(overrides: Environment = {}) {
 
 export type TestHub = Awaited<ReturnType<typeof startTestHub>>;
 
-/** Unlike `--import tsx`, this also applies to the hub's job thread. */
+/** Unlike `--import tsx`, this also applies to the hub's worker threads. */
 const SOURCE_ENTRY_ARGUMENTS = ['--require', 'tsx/cjs', 'backend/src/server.ts'];
 
 /** Returns without waiting until the hub listens. */

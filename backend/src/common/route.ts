@@ -20,7 +20,7 @@ interface RouteBase {
   maxBodyBytes?: number;
   /** The handler reads the body itself. */
   isMultipart?: boolean;
-  /** No user waits for it, so it starts with the others of its batch window and shares their queries. */
+  /** It tolerates a short delay, so it starts with the others of its batch window and shares their queries. */
   isBackground?: boolean;
 }
 
