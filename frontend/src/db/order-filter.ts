@@ -38,7 +38,6 @@ export interface OrderFilter {
   foresterId?: string;
   parentOrderId?: string;
   sourceOrderId?: string;
-  sourcePileId?: string;
   importProcessId?: string;
   scope?: 'ownOrganisation' | 'assignedToMe';
   needsReview?: boolean;
@@ -88,7 +87,6 @@ export function buildOrderCondition(filter: OrderFilter): SqlCondition {
     buildCondition('r.forester_id = ?', filter.foresterId),
     buildCondition('r.parent_order_id = ?', filter.parentOrderId),
     buildCondition('r.source_order_id = ?', filter.sourceOrderId),
-    buildCondition('r.source_pile_id = ?', filter.sourcePileId),
     buildCondition('r.import_process_id = ?', filter.importProcessId),
     buildFlagCondition('r.is_own = 1', filter.scope === 'ownOrganisation'),
     buildFlagCondition('r.is_assigned = 1', filter.scope === 'assignedToMe'),
