@@ -112,9 +112,10 @@ function buildFullColumns(t: TFunction, { formatAmount, formatWindow }: Formatte
 }
 
 function buildCompactColumns(t: TFunction, { formatAmount, formatWindow }: Formatters): OrderColumn[] {
-  function formatQualifiedAmount(order: OrderSummary): string {
+  function formatNumberAndAmount(order: OrderSummary): string {
     const qualifier = formatQuantityQualifier(t, order);
-    return qualifier ? `${formatAmount(order)} ${qualifier}` : formatAmount(order);
+    if (!qualifier) return joinMetaParts([order.number, formatAmount(order)]);
+    return [order.number, `${formatAmount(order)} ${qualifier}`].filter(Boolean).join('\n');
   }
 
   return [
@@ -127,7 +128,7 @@ function buildCompactColumns(t: TFunction, { formatAmount, formatWindow }: Forma
           <TwoLineCell
             isStrong
             title={order.locationName}
-            meta={`${joinMetaParts([order.number, formatQualifiedAmount(order)])}\n${formatRowArticle(order)}`}
+            meta={`${formatNumberAndAmount(order)}\n${formatRowArticle(order)}`}
           />
         </HStack>
       ),
