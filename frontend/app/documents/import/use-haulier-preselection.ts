@@ -3,11 +3,7 @@ import { useHauliers } from '../../../src/hooks/use-master-data';
 import { createTargetChoice } from '../../shared/order/target-choice';
 import { useDraftTargets } from '../../shared/order/use-draft-targets';
 
-function isImportedAsDraft({ outcome, existing }: ImportEntry): boolean {
-  return outcome === 'create' || (outcome === 'amend' && existing?.order.status === 'draft');
-}
-
-/** Returns a function that stores the file's haulier as the recipient of its drafts, if exactly one haulier matches. */
+/** Returns a function that stores the file's haulier as the recipient of its new drafts, if exactly one haulier matches. */
 export function useHaulierPreselection(): (
   partners: readonly PartnerMatch[],
   entries: readonly ImportEntry[],
@@ -20,6 +16,7 @@ export function useHaulierPreselection(): (
     const [haulier, ...otherHauliers] = hauliers.filter(({ orgId }) => orgId === organisation?.id);
     if (!haulier || otherHauliers.length > 0) return;
     const choice = createTargetChoice(haulier.id);
-    saveDraftTargets(entries.filter(isImportedAsDraft).map(({ orderId }) => ({ orderId, choice })));
+    const newEntries = entries.filter(({ outcome }) => outcome === 'create');
+    saveDraftTargets(newEntries.map(({ orderId }) => ({ orderId, choice })));
   };
 }
