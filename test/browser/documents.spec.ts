@@ -175,6 +175,50 @@ test('a revised freight order is previewed as an amendment', async ({ scenario, 
   await expect(page.getByTestId('import-entry')).toContainText(/Amendment.*62\.4 fm.*48 fm/);
 });
 
+test('the preview warns of a freight order whose window has ended', async ({ scenario, openApp }) => {
+  const fileText = editSample('freight-order', ({ transfer_inf }) => {
+    transfer_inf.validity_period = {
+      from: `${getDateInDays(-8)}T06:00:00Z`,
+      until: `${getDateInDays(-2)}T16:00:00Z`,
+    };
+  });
+  const page = await openApp(scenario.users.dispatcher);
+  await openImport(page);
+
+  await pickFile(getButton(page, 'Choose file'), 'order.eldat', fileText);
+
+  await expect(getShownText(page, /The pickup window in this file has ended/)).toBeVisible();
+});
+
+test('the preview warns that a revision needs the confirmation of a haulier who has accepted', async ({
+  scenario,
+  openApp,
+}) => {
+  const fileText = editSample('freight-order', ({ transfer_inf }) => {
+    transfer_inf.validity_period = FUTURE_VALIDITY_PERIOD;
+  });
+  const dispatcher = await openApp(scenario.users.dispatcher);
+  await openImport(dispatcher);
+  await pickFile(getButton(dispatcher, 'Choose file'), 'order.eldat', fileText);
+  await getButton(dispatcher, 'Import').click();
+  await getButton(dispatcher, 'Review and send').click();
+  await getButton(dispatcher, 'Next').click();
+  await dispatcher.getByRole('button', { name: /^Destination:/ }).waitFor();
+  await getButton(dispatcher, 'Next').click();
+  await dispatcher.getByRole('radio', { name: scenario.hauliers.a.name }).click();
+  await getButton(dispatcher, 'Send').click();
+  const driver = await openApp(scenario.users.driverA);
+  await openOrder(driver, 'Müllerschlag', '62.4 fm');
+  await getButton(driver, 'Accept').click();
+  await expect(getOrderOverview(dispatcher)).toContainText('Accepted');
+  await getButton(dispatcher, 'Back').click();
+  await openImport(dispatcher);
+
+  await pickSampleFile(dispatcher, 'freight-order-amended');
+
+  await expect(getShownText(dispatcher, /The haulier has already accepted/)).toBeVisible();
+});
+
 test('an invoice is refused with a message that says what it is', async ({ scenario, openApp }) => {
   const page = await openApp(scenario.users.dispatcher);
   await openImport(page);

@@ -1,4 +1,5 @@
-import type { ImportPlan, ImportResolution } from '@stammweg/domain/eldat';
+import { hasWindowEnded } from '@stammweg/domain';
+import type { ImportEntry, ImportPlan, ImportResolution } from '@stammweg/domain/eldat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../src/components';
@@ -6,6 +7,14 @@ import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useFormatters, useToday } from '../../../src/lib';
 
 const OUTCOMES_WITHOUT_EFFECT = ['duplicate', 'outdated', 'locked', 'ignored'] as const;
+
+function writesTransport({ change }: ImportEntry): boolean {
+  return change?.kind === 'createOrder' || change?.kind === 'amendOrder';
+}
+
+function amendsAcceptedOrder({ outcome, existing }: ImportEntry): boolean {
+  return outcome === 'amend' && existing?.order.status === 'accepted';
+}
 
 /** What the user should know before they confirm an import. */
 export function ImportNotices({
@@ -33,6 +42,10 @@ export function ImportNotices({
     clearanceDate !== null &&
       clearanceDate > today &&
       t('documents.import.notice.laterClearance', { date: formatDay(clearanceDate) }),
+    hasWindowEnded(content.windowEnd, today) &&
+      resolution.entries.some(writesTransport) &&
+      t('documents.import.notice.windowEnded'),
+    resolution.entries.some(amendsAcceptedOrder) && t('documents.import.notice.reconfirmation'),
     isOwnDocument && outcomes.includes('create') && t('documents.import.notice.ownDocument'),
   ].filter((warning) => warning !== false);
 

@@ -125,6 +125,9 @@ export const documents: typeof english = {
       notReady:
         'Der Absender hat das Holz noch nicht freigegeben. Es wird abfuhrbereit, wenn Sie die Freigabe importieren.',
       laterClearance: 'Der Absender erlaubt die Abfuhr ab {{date}}.',
+      windowEnded: 'Der Abfuhrzeitraum dieser Datei ist vorbei. Wählen Sie nach dem Import einen neuen.',
+      reconfirmation:
+        'Der Fuhrunternehmer hat bereits angenommen. Ändern sich Ort, Sortiment, Menge oder Zeitraum, muss er erneut bestätigen.',
       ownDocument:
         'Dieses Dokument nennt Ihren eigenen Betrieb als Absender. Prüfen Sie, ob Sie den Auftrag schon haben.',
     },

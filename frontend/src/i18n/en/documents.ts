@@ -126,9 +126,15 @@ export const documents = {
       offer: 'The sender marked this as an offer, not as timber that is yours to collect.',
       notReady: 'The sender has not released this timber. It becomes ready when you import the release.',
       laterClearance: 'The sender allows pickup from {{date}}.',
+      windowEnded: 'The pickup window in this file has ended. Set a new one after the import.',
+      reconfirmation:
+        'The haulier has already accepted. If the place, article, quantity or window changes, they must confirm again.',
       ownDocument:
         'This document names your own organisation as its sender. Check that you do not have the order already.',
-    } satisfies Record<ReadNotice | 'notReady' | 'laterClearance' | 'ownDocument', string>,
+    } satisfies Record<
+      ReadNotice | 'notReady' | 'laterClearance' | 'windowEnded' | 'reconfirmation' | 'ownDocument',
+      string
+    >,
     imported: 'File imported',
     importedMessage: 'Open an order to carry on with it.',
     error: {
