@@ -86,6 +86,20 @@ test('a driver corrects an arrived load and marks it as the last', async ({ scen
     .toMatchObject({ order: { status: 'delivered' }, loads: [{ quantity: 24, isLast: true }] });
 });
 
+test('the confirmation for finishing a job names the hauled and the ordered quantity', async ({
+  scenario,
+  openApp,
+}) => {
+  const { order } = await scenario.pullOrder(await scenario.createAcceptedTransport({ quantity: 48 }));
+  await scenario.applyChanges(scenario.users.driverA, ...buildDeliveredLoad(order));
+  const page = await openApp(scenario.users.driverA);
+  await openOrder(page, 'Müllerschlag');
+
+  await pressButton(page, 'That was the last load');
+
+  await expect(page.getByRole('dialog')).toContainText(/25 of 48 fm hauled.*cannot be reopened/);
+});
+
 test('an implausible load is saved only after a confirmation', async ({ scenario, openApp }) => {
   const orderId = await scenario.createAcceptedTransport();
   const page = await openApp(scenario.users.driverA);

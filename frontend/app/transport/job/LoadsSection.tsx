@@ -24,8 +24,14 @@ import { LoadSheet } from './LoadSheet';
 const INITIAL_ROW_COUNT = 4;
 const ROW_COUNT_INCREMENT = 20;
 
+interface MarkLastLoadButtonProps {
+  load: Load;
+  /** The hauled and the ordered quantity, for the confirmation. */
+  progressText: string;
+}
+
 /** Lets a driver end a job whose pile turned out smaller than ordered. */
-function MarkLastLoadButton({ load }: { load: Load }): ReactElement {
+function MarkLastLoadButton({ load, progressText }: MarkLastLoadButtonProps): ReactElement {
   const { t } = useTranslation();
   const submitChanges = useSubmitChanges();
 
@@ -33,13 +39,13 @@ function MarkLastLoadButton({ load }: { load: Load }): ReactElement {
     const isConfirmed = await confirmAction({
       icon: 'flag-outline',
       title: t('transport.load.markLastTitle'),
-      message: t('transport.load.markLastMessage'),
+      message: t('transport.load.markLastMessage', { progress: progressText }),
       confirmLabel: t('transport.load.markLastConfirm'),
     });
     if (!isConfirmed) return;
     const { orderId, id: loadId, quantity, plate } = load;
     await submitChanges([{ kind: 'correctLoad', orderId, loadId, quantity, plate, isLast: true }]);
-    showToast(t('transport.load.saved'));
+    showToast(t('transport.load.markLastDone'));
   }
 
   return (
@@ -101,7 +107,7 @@ export function LoadsSection({ detail }: { detail: OrderDetail }): ReactElement 
             {progressText}
           </AppText>
           <ProgressBar label={progressText} fraction={hauled / order.quantity} />
-          {canFinish && newestLoad && <MarkLastLoadButton load={newestLoad} />}
+          {canFinish && newestLoad && <MarkLastLoadButton load={newestLoad} progressText={progressText} />}
         </VStack>
         {loads
           .slice(-rowCount)
