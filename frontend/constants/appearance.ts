@@ -36,6 +36,8 @@ export const ORDER_TYPE_APPEARANCE: Record<OrderType, Appearance> = {
   transport: { tone: 'blue', icon: 'material:truck-outline' },
 };
 
+export const OVERDUE_APPEARANCE: Appearance = { tone: 'red', icon: 'alarm-outline' };
+
 export const SYNC_STATE_APPEARANCE: Record<SyncState, Appearance> = {
   local: { tone: 'grey', icon: 'phone-portrait-outline' },
   queued: { tone: 'amber', icon: 'cloud-upload-outline' },

@@ -274,3 +274,12 @@ test('closing a short delivery names the hauled quantity', async ({ scenario, op
 
   await expect(page.getByText('Only 20 fm of the 50 fm ordered were delivered.')).toBeVisible();
 });
+
+test('an open order whose window has ended is marked as overdue', async ({ scenario, openApp }) => {
+  await scenario.createTransport({ plannedStart: getDateInDays(-5), plannedEnd: getDateInDays(-2) });
+  const page = await openApp(scenario.users.driverA);
+
+  await openOrder(page, 'Müllerschlag');
+
+  await expect(getOrderOverview(page)).toContainText('Overdue');
+});

@@ -1,10 +1,10 @@
 import { isOverdue } from '@stammweg/domain';
-import type { Appearance } from '../../constants';
+import { OVERDUE_APPEARANCE, type Appearance } from '../../constants';
 import type { OrderFilter } from '../../src/db/order-filter';
 import type { OrderListRow } from '../../src/db/order-list';
 
 export const ATTENTION_APPEARANCE = {
-  overdue: { tone: 'red', icon: 'alarm-outline' },
+  overdue: OVERDUE_APPEARANCE,
   declined: { tone: 'amber', icon: 'arrow-undo-outline' },
   expired: { tone: 'amber', icon: 'megaphone-outline' },
   flagged: { tone: 'amber', icon: 'flag' },

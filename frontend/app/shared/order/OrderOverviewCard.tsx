@@ -1,8 +1,8 @@
-import { getDisplayStatus, sumAmountsByUnit, type Order } from '@stammweg/domain';
+import { getDisplayStatus, isOverdue, sumAmountsByUnit, type Order } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CORNER, createThemedStyles, ORDER_TYPE_APPEARANCE } from '../../../constants';
+import { CORNER, createThemedStyles, ORDER_TYPE_APPEARANCE, OVERDUE_APPEARANCE } from '../../../constants';
 import {
   AppText,
   ContentCard,
@@ -12,10 +12,11 @@ import {
   KeyValueRow,
   StatusChip,
   SyncStateMark,
+  ToneChip,
   VStack,
 } from '../../../src/components';
 import type { TextKey } from '../../../src/i18n';
-import { joinMetaParts, useFormatters } from '../../../src/lib';
+import { joinMetaParts, useFormatters, useToday } from '../../../src/lib';
 import type { OrderDetail } from '../../../src/services/order-detail';
 import { getArticleName } from './article-text';
 import { partitionStatusSteps } from './status-steps';
@@ -37,7 +38,10 @@ function StatusProgress({ order }: { order: Order }): ReactElement {
 export function OrderOverviewCard({ detail }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatAmounts, formatWindow } = useFormatters();
+  const today = useToday();
   const { order, lines, report } = detail.aggregate;
+  // A container keeps the status and window that it had when it was split.
+  const showsOverdue = !order.isContainer && isOverdue(order, today);
   const articleNames = new Set(lines.map((line) => getArticleName(detail, line.articleCode)));
   const facts: [TextKey, string | null | undefined][] = [
     ['orders.detail.reported', report && formatAmounts(sumAmountsByUnit(report.lines))],
@@ -63,7 +67,10 @@ export function OrderOverviewCard({ detail }: { detail: OrderDetail }): ReactEle
         </VStack>
       </HStack>
       <HStack justify="space-between" isWrapping>
-        <StatusChip status={getDisplayStatus(order)} />
+        <HStack isWrapping>
+          <StatusChip status={getDisplayStatus(order)} />
+          {showsOverdue && <ToneChip {...OVERDUE_APPEARANCE} label={t('dispatch.attention.overdue')} />}
+        </HStack>
         <SyncStateMark syncState={detail.syncState} />
       </HStack>
       <StatusProgress order={order} />
