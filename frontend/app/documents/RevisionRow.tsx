@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../constants';
-import { HStack, ListRow, ToneChip } from '../../src/components';
-import { joinMetaParts, useFormatters } from '../../src/lib';
+import { AppText, HStack, ListRow, ToneChip } from '../../src/components';
+import { useFormatters } from '../../src/lib';
 import type { ReadableRevision } from '../../src/services/document-queries';
 import { DocumentStatusChip } from './DocumentStatusChip';
 
@@ -21,17 +21,18 @@ export function RevisionChips({ revision }: { revision: ReadableRevision }): Rea
 interface RevisionRowProps {
   revision: ReadableRevision;
   title: string;
-  /** Precedes the revision's time. */
+  /** The line above the revision's time. */
   meta?: string;
   icon?: IconName;
   isSelected?: boolean;
   onPress: () => void;
 }
 
-export function RevisionRow({ revision, meta, ...rowProps }: RevisionRowProps): ReactElement {
+export function RevisionRow({ revision, ...rowProps }: RevisionRowProps): ReactElement {
   const { formatInstant } = useFormatters();
   return (
-    <ListRow {...rowProps} meta={joinMetaParts([meta, formatInstant(revision.createdAt)])}>
+    <ListRow {...rowProps}>
+      <AppText variant="caption">{formatInstant(revision.createdAt)}</AppText>
       <HStack isWrapping gap="xs">
         <RevisionChips revision={revision} />
       </HStack>
