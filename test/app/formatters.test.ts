@@ -20,6 +20,7 @@ test('a day is written in the language’s own format', () => {
 test('a short day includes the year only if it is not the current one', () => {
   expect(en.formatShortDay('2027-03-08')).toBe('8 Mar');
   expect(en.formatShortDay('2026-03-08')).toBe('8 Mar 2026');
+  expect(de.formatShortDay('2026-12-27')).toBe('27. Dez. 2026');
 });
 
 test.each([

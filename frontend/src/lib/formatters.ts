@@ -63,7 +63,8 @@ function createFormatters(language: Language): Formatters {
   }
 
   function formatShortDay(date: string): string {
-    return formatDatePattern(date, isSameYear(parseISO(date), new Date()) ? patterns.shortDay : patterns.day);
+    const isCurrentYear = isSameYear(parseISO(date), new Date());
+    return formatDatePattern(date, isCurrentYear ? patterns.shortDay : `${patterns.shortDay} yyyy`);
   }
 
   function formatTime(instant: string): string {
