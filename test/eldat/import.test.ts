@@ -1,3 +1,4 @@
+import { buildAmendChange, type OrderFields } from '@stammweg/domain';
 import {
   getDefaultChoices,
   resolveImport,
@@ -221,6 +222,44 @@ describe('a freight order', () => {
       transfer_inf.delivery_no_range = [{ delivery_no: '0047111' }];
     });
     expect(await listOrders(await startDeviceWithImports(FREIGHT_ORDER, secondOrder))).toHaveLength(2);
+  });
+});
+
+describe('a freight order that was edited after its import', () => {
+  const EDITS = { serviceDescription: 'The bridge takes 30 t at most.', plannedEnd: '2030-01-31' };
+
+  async function sendEditedImport(edits: Partial<OrderFields>) {
+    const device = await startDeviceWithImports(FREIGHT_ORDER);
+    const [{ id: orderId }] = await listOrders(device);
+    await device.submitChanges(buildDispatch(orderId));
+    await device.goOnline();
+    await device.submitChanges(buildAmendChange(await scenario.pullOrder(orderId), edits)!);
+    await device.syncNow();
+    return { device, orderId };
+  }
+
+  test('keeps the edits when a revision changes only the quantity', async () => {
+    const { device, orderId } = await sendEditedImport(EDITS);
+    await importFile(device, AMENDED_FREIGHT_ORDER);
+    await device.syncNow();
+    expect((await scenario.pullOrder(orderId)).order).toMatchObject({ ...EDITS, quantity: 48 });
+  });
+
+  test('keeps the edits when a device that lacks the order imports the revision', async () => {
+    const secondDevice = await startDeviceWithImports(AMENDED_FREIGHT_ORDER);
+    const { orderId } = await sendEditedImport(EDITS);
+    await secondDevice.goOnline();
+    await secondDevice.syncNow();
+    expect((await scenario.pullOrder(orderId)).order).toMatchObject({ ...EDITS, quantity: 48 });
+  });
+
+  test('takes the window of a revision that changes it', async () => {
+    const revision = reviseSample('freight-order', ({ transfer_inf }) => {
+      transfer_inf.validity_period.until = '2029-06-30T12:00:00Z';
+    });
+    const { device } = await sendEditedImport(EDITS);
+    await importFile(device, revision);
+    expect(await listOrders(device)).toMatchObject([{ plannedEnd: '2029-06-30' }]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../model/limits';
+import { IMPORTED_TERMS } from '../model/order';
 import {
   createTextSchema,
   instantSchema,
@@ -107,5 +108,6 @@ export const importReferenceSchema = z.strictObject({
   isRevision: z.boolean(),
   issuedAt: instantSchema.nullable(),
   placeKeys: z.array(uuidSchema).max(2),
+  termChecksums: z.record(z.enum(IMPORTED_TERMS), z.hex().length(8)).optional(),
   senderName: createTextSchema(LIMITS.maxNameLength),
 });

@@ -3,7 +3,7 @@ export * from './content';
 export * from './draft';
 export * from './import/compare-amendment';
 export { getImportProcessId } from './import/identity';
-export { getDefaultChoices, type ImportChoices } from './import/import-changes';
+export { getDefaultChoices, type ImportChoices } from './import/import-choices';
 export * from './import/import-limits';
 export * from './import/plan-import';
 export * from './import/resolve-import';

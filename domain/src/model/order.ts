@@ -27,6 +27,9 @@ export interface FormerAssignee {
   releasedByUserId: string | null;
 }
 
+export const IMPORTED_TERMS = ['timber', 'window', 'description', 'eudrReference'] as const;
+export type ImportedTerm = (typeof IMPORTED_TERMS)[number];
+
 /** The partner's ELDAT document that an order was imported from. */
 export interface ImportReference {
   processId: string;
@@ -41,6 +44,8 @@ export interface ImportReference {
   issuedAt: string | null;
   /** The file's places, so that a revision keeps what the user chose for those that it repeats. */
   placeKeys: string[];
+  /** Of a freight order's terms as the file gives them. Without these, a revision replaces all terms. */
+  termChecksums?: Record<ImportedTerm, string>;
   senderName: string;
 }
 

@@ -1,7 +1,15 @@
-import { MAX_EARLIER_MODULE_IDS } from '../changes/inputs';
-import type { ImportReference, OrderAggregate } from '../model/order';
+import { MAX_EARLIER_MODULE_IDS, type OrderFieldName, type OrderFields } from '../changes/inputs';
+import { IMPORTED_TERMS, type ImportedTerm, type ImportReference, type OrderAggregate } from '../model/order';
 import type { ChangeContext } from './context';
+import { ORDER_FIELD_NAMES, pickOrderFields } from './order-fields';
 import { RejectionError } from './rejection';
+
+const FIELD_NAMES_BY_TERM: Record<ImportedTerm, OrderFieldName[]> = {
+  timber: ['lines'],
+  window: ['plannedStart', 'plannedEnd'],
+  description: ['serviceDescription'],
+  eudrReference: ['eudrReference'],
+};
 
 type RevisionMarks = Pick<ImportReference, 'moduleId' | 'earlierModuleIds' | 'isRevision' | 'issuedAt'>;
 
@@ -32,6 +40,22 @@ export function advanceImportReference(
   if (compareImportRevisions(incoming, stored) !== 'newer') return null;
   const earlierModuleIds = new Set([...listKnownModuleIds(stored), ...incoming.earlierModuleIds]);
   return { ...incoming, earlierModuleIds: [...earlierModuleIds].slice(-MAX_EARLIER_MODULE_IDS) };
+}
+
+/** Leaves out the terms that `incoming` only repeats, so that a revision keeps what users have made of them. */
+export function omitRepeatedTerms(
+  fields: OrderFields,
+  incoming: ImportReference | undefined,
+  stored: ImportReference | null,
+): Partial<OrderFields> {
+  const storedChecksums = stored?.termChecksums;
+  if (!storedChecksums) return fields;
+  const repeatedTerms = IMPORTED_TERMS.filter(
+    (term) => incoming?.termChecksums?.[term] === storedChecksums[term],
+  );
+  const repeatedNames = repeatedTerms.flatMap((term) => FIELD_NAMES_BY_TERM[term]);
+  const revisedNames = ORDER_FIELD_NAMES.filter((name) => !repeatedNames.includes(name));
+  return pickOrderFields(fields, revisedNames);
 }
 
 /** Returns the order that another import, perhaps on another device, has made of the same document. */

@@ -1,38 +1,19 @@
-import type { Change, ChangeOfKind, OrderChange } from '../../changes/change';
+import type { OrderChange } from '../../changes/change';
 import type { OrderFields, PileInput, TransportSource } from '../../changes/inputs';
 import { roundQuantity, sumQuantities } from '../../lib/quantity';
 import { LIMITS } from '../../model/limits';
-import type { ImportReference } from '../../model/order';
+import type { ImportedTerm, ImportReference } from '../../model/order';
 import type { LatLng } from '../../model/primitives';
+import { omitRepeatedTerms } from '../../rules/import-revisions';
 import { buildAmendChange } from '../../rules/order-fields';
-import type { DocumentItem, DocumentRoute } from '../content';
-import { deriveUuid } from '../derived-id';
+import type { DocumentItem } from '../content';
+import { calculateChecksum, deriveUuid } from '../derived-id';
 import { groupBy } from '../group-by';
 import { describeCertificate } from '../readable/describe-document';
 import { DOCUMENT_LABELS } from '../readable/labels';
 import { shortenText } from '../remarks';
-import { getArticleMatchKey, type ImportPlan, type PlaceMatch, type PlannedUnit } from './plan-import';
-
-/** The chosen location id or article code for the `key` of each match. A place's own key means a new location. */
-export type ImportChoices = Readonly<Record<string, string | undefined>>;
-
-/** Returns the matches, with a new location for each unmatched place that has a position. */
-export function getDefaultChoices({ places, articles }: ImportPlan): ImportChoices {
-  return Object.fromEntries([
-    ...places.map(({ key, matchedId, place }) => [key, matchedId ?? (place.position ? key : undefined)]),
-    ...articles.map(({ key, matchedCode }) => [key, matchedCode ?? undefined]),
-  ]);
-}
-
-export function listChoiceKeys({ siteKey, destinationKey, items }: PlannedUnit): string[] {
-  return [siteKey, ...(destinationKey ? [destinationKey] : []), ...items.map(getArticleMatchKey)];
-}
-
-function getChoice(choices: ImportChoices, key: string): string {
-  const choice = choices[key];
-  if (choice === undefined) throw new Error(`choices has no entry for key ${key}`);
-  return choice;
-}
+import { getChoice, type ImportChoices } from './import-choices';
+import { getArticleMatchKey, type ImportPlan, type PlannedUnit } from './plan-import';
 
 function buildReference({ reference, siteKey, destinationKey }: PlannedUnit): ImportReference {
   return { ...reference, placeKeys: destinationKey ? [siteKey, destinationKey] : [siteKey] };
@@ -139,6 +120,22 @@ function buildTransportFields(plan: ImportPlan, unit: PlannedUnit, choices: Impo
   };
 }
 
+function calculateTermChecksums(
+  plan: ImportPlan,
+  unit: PlannedUnit,
+  choices: ImportChoices,
+): Record<ImportedTerm, string> {
+  const { windowStart, windowEnd, eudrReference } = plan.file.content;
+  const [item] = unit.items;
+  return {
+    timber: calculateChecksum([getChoice(choices, getArticleMatchKey(item)), item.quantity, item.unit]),
+    window: calculateChecksum([windowStart, windowEnd]),
+    // A colleague may import the next revision in another language.
+    description: calculateChecksum(buildDescription({ ...plan, language: 'en' }, unit)),
+    eudrReference: calculateChecksum(eudrReference),
+  };
+}
+
 /** Returns the link to the pile with the unit's site, pile number, article and unit, if exactly one has them. */
 function findPileSource(
   plan: ImportPlan,
@@ -163,13 +160,17 @@ function buildTransportChange(plan: ImportPlan, unit: PlannedUnit, choices: Impo
     items: [item],
   } = unit;
   const fields = buildTransportFields(plan, unit, choices);
-  const importReference = buildReference(unit);
+  const importReference = {
+    ...buildReference(unit),
+    termChecksums: calculateTermChecksums(plan, unit, choices),
+  };
   const externalPile = { number: item.pileNumber ?? '#1', ...findPosition(item, plan, unit, choices) };
   if (!existing) {
     const source = findPileSource(plan, unit, choices) ?? { type: 'externalPile' as const, ...externalPile };
     return { kind: 'createOrder', orderId, type: 'transport', fields, source, importReference };
   }
-  const amendment = buildAmendChange(existing, fields) ?? {
+  const revisedFields = omitRepeatedTerms(fields, importReference, existing.order.importReference);
+  const amendment = buildAmendChange(existing, revisedFields) ?? {
     kind: 'amendOrder',
     orderId,
     fields: {},
@@ -184,43 +185,4 @@ function buildTransportChange(plan: ImportPlan, unit: PlannedUnit, choices: Impo
 export function buildUnitChange(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices): OrderChange {
   const buildChange = plan.file.content.kind === 'harvestReport' ? buildReportChange : buildTransportChange;
   return buildChange(plan, unit, choices);
-}
-
-/** Thins out a recorded track evenly, and keeps both ends. */
-function fitPath(route: DocumentRoute | null): LatLng[] | undefined {
-  if (!route) return undefined;
-  const step = Math.ceil((route.path.length - 1) / (LIMITS.maxRoutePoints - 1));
-  return route.path.filter((_, index) => index % step === 0 || index === route.path.length - 1);
-}
-
-/** The file's routes belong to its first site. They never replace a route that somebody here has drawn. */
-function buildRouteChange(
-  plan: ImportPlan,
-  match: PlaceMatch,
-  locationId: string,
-): ChangeOfKind<'saveRoutes'> | null {
-  const stored = match.candidates.find(({ id }) => id === locationId);
-  const isEditable = stored ? stored.orgId !== null : locationId === match.key;
-  if (match !== plan.places[0] || !isEditable) return null;
-  const approachPath = stored?.approachPath.length ? undefined : fitPath(plan.file.content.approachRoute);
-  const exitPath = stored?.exitPath.length ? undefined : fitPath(plan.file.content.exitRoute);
-  return approachPath || exitPath ? { kind: 'saveRoutes', locationId, approachPath, exitPath } : null;
-}
-
-export function buildPlaceChanges(plan: ImportPlan, match: PlaceMatch, choices: ImportChoices): Change[] {
-  const { key, kind, place, candidates } = match;
-  const locationId = getChoice(choices, key);
-  const changes: Change[] = [];
-  if (locationId === key && place.position && !candidates.some(({ id }) => id === key)) {
-    const fields = {
-      kind,
-      name: place.name,
-      ...place.position,
-      forestDistrict: place.district,
-      defaultForesterId: null,
-    };
-    changes.push({ kind: 'createLocation', locationId, fields });
-  }
-  const routeChange = buildRouteChange(plan, match, locationId);
-  return routeChange ? [...changes, routeChange] : changes;
 }

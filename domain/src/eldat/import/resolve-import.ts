@@ -7,7 +7,9 @@ import { compareImportRevisions } from '../../rules/import-revisions';
 import { listChangedFields, listEditableFields } from '../../rules/order-fields';
 import { findActionRule } from '../../rules/permissions';
 import type { DocumentItem } from '../content';
-import { buildPlaceChanges, buildUnitChange, listChoiceKeys, type ImportChoices } from './import-changes';
+import { buildUnitChange } from './import-changes';
+import { listChoiceKeys, type ImportChoices } from './import-choices';
+import { buildPlaceChanges } from './place-changes';
 import type { ImportPlan, PlannedUnit } from './plan-import';
 
 /** `locked` means that the order has moved on too far to take the revision, or that the revision would break the link of a transport to its pile. */

@@ -4,7 +4,7 @@ import type { Order, OrderAggregate } from '../../model/order';
 import type { OrderType } from '../../model/status';
 import { patchOrder, recordEvent } from '../aggregate-updates';
 import type { ChangeContext } from '../context';
-import { findImportedOrder } from '../import-revisions';
+import { findImportedOrder, omitRepeatedTerms } from '../import-revisions';
 import { getOrderFields, ORDER_FIELD_NAMES, summariseLines } from '../order-fields';
 import { canCreateOrders, findActionRule } from '../permissions';
 import { RejectionError } from '../rejection';
@@ -93,10 +93,11 @@ function resolveSource(transport: Order, source: TransportSource, context: Chang
 
 /** Another device imported the document first, so this import counts only if it has a later revision. */
 function reviseImportedOrder(
-  { orderId, fields, source, importReference }: ChangeOfKind<'createOrder'>,
+  { orderId, fields: fileFields, source, importReference }: ChangeOfKind<'createOrder'>,
   current: OrderAggregate,
   context: ChangeContext,
 ): OrderAggregate[] {
+  const fields = omitRepeatedTerms(fileFields, importReference, current.order.importReference);
   const baseFields = getOrderFields(current);
   const externalPile = source?.type === 'externalPile' ? source : undefined;
   return amendOrder(
