@@ -157,7 +157,13 @@ export function BulkFormPane({ action, items, onSubmitted, onClose }: BulkFormPa
       {(action === 'reschedule' || undatedCount > 0) && (
         <ContentCard>
           <WindowPresetChips {...window} onSelect={selectWindow} />
-          <PlannedDateFields control={control} startName="plannedStart" endName="plannedEnd" />
+          <PlannedDateFields
+            control={control}
+            startName="plannedStart"
+            endName="plannedEnd"
+            startLabel={t('transport.request.windowStart')}
+            endLabel={t('transport.request.windowEnd')}
+          />
           {undatedCount < dispatchedItems.length && (
             <AppText variant="caption">{t('dispatch.bulk.ownWindowKept')}</AppText>
           )}
