@@ -22,7 +22,8 @@ function applyAmendment(current: OrderAggregate, change: OrderChange): OrderAggr
     return { ...amended, order: { ...amended.order, ...pile } };
   }
   if (change.kind !== 'importHarvestReport' || !current.report) return current;
-  const { orderId, locationId, eudrReference } = change;
+  const { orderId, locationId } = change;
+  const eudrReference = change.eudrReference ?? current.order.eudrReference;
   const lines = mergeImportedPiles(change, current).map((pile) => ({ ...pile, orderId }));
   return {
     ...current,

@@ -53,10 +53,10 @@ function buildOrderFields(
     destinationId: null,
     foresterId: null,
     lines: sumPilesByArticle(piles),
-    serviceDescription: '',
+    serviceDescription: current?.order.serviceDescription ?? '',
     plannedStart: change.report.completedOn,
     plannedEnd: change.report.completedOn,
-    eudrReference: change.eudrReference,
+    eudrReference: change.eudrReference ?? current?.order.eudrReference ?? null,
   };
 }
 
