@@ -36,7 +36,12 @@ export function ScheduleSheet({ order, onClose }: { order: Order; onClose: () =>
       onClose={onClose}
       footer={<Button label={t('felling.schedule.confirm')} onPress={submitForm} />}
     >
-      <PlannedDateFields control={control} startName="plannedStart" endName="plannedEnd" />
+      <PlannedDateFields
+        control={control}
+        startName="plannedStart"
+        endName="plannedEnd"
+        orderType="felling"
+      />
       <TextField control={control} name="note" label={t('common.term.note')} isOptional multiline />
     </AdaptiveSheet>
   );

@@ -161,8 +161,7 @@ export function BulkFormPane({ action, items, onSubmitted, onClose }: BulkFormPa
             control={control}
             startName="plannedStart"
             endName="plannedEnd"
-            startLabel={t('transport.request.windowStart')}
-            endLabel={t('transport.request.windowEnd')}
+            orderType="transport"
           />
           {undatedCount < dispatchedItems.length && (
             <AppText variant="caption">{t('dispatch.bulk.ownWindowKept')}</AppText>

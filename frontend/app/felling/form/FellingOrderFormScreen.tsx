@@ -126,7 +126,12 @@ function FellingOrderForm({ title, detail }: { title: string; detail: OrderDetai
       <Section title={t('felling.form.workSection')}>
         <ContentCard>
           {editableFields.includes('plannedStart') && (
-            <PlannedDateFields control={control} startName="plannedStart" endName="plannedEnd" />
+            <PlannedDateFields
+              control={control}
+              startName="plannedStart"
+              endName="plannedEnd"
+              orderType="felling"
+            />
           )}
           <TextField
             control={control}

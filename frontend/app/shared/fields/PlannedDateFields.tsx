@@ -1,14 +1,19 @@
+import type { OrderType } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ColumnGrid, DateField } from '../../../src/components';
 
+const LABEL_KEYS = {
+  felling: { start: 'common.orderField.plannedStart', end: 'common.orderField.plannedEnd' },
+  transport: { start: 'transport.request.windowStart', end: 'transport.request.windowEnd' },
+} as const;
+
 interface PlannedDateFieldsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   startName: FieldPath<Values>;
   endName: FieldPath<Values>;
-  startLabel?: string;
-  endLabel?: string;
+  orderType: OrderType;
   minimumStartDate?: string;
 }
 
@@ -17,8 +22,7 @@ export function PlannedDateFields<Values extends FieldValues, Output>({
   control,
   startName,
   endName,
-  startLabel,
-  endLabel,
+  orderType,
   minimumStartDate,
 }: PlannedDateFieldsProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
@@ -35,14 +39,14 @@ export function PlannedDateFields<Values extends FieldValues, Output>({
       <DateField
         control={control}
         name={startName}
-        label={startLabel ?? t('common.orderField.plannedStart')}
+        label={t(LABEL_KEYS[orderType].start)}
         minimumDate={minimumStartDate}
         onValueChange={adjustEndDate}
       />
       <DateField
         control={control}
         name={endName}
-        label={endLabel ?? t('common.orderField.plannedEnd')}
+        label={t(LABEL_KEYS[orderType].end)}
         minimumDate={startDate}
       />
     </ColumnGrid>

@@ -31,8 +31,7 @@ function WindowFields(): ReactElement {
         control={control}
         startName="plannedStart"
         endName="plannedEnd"
-        startLabel={t('transport.request.windowStart')}
-        endLabel={t('transport.request.windowEnd')}
+        orderType="transport"
         minimumStartDate={today}
       />
     </>
