@@ -113,7 +113,9 @@ describe('a harvest report', () => {
     const device = await startDeviceWithImports(REPORT);
     await device.goOnline();
     const [{ id: orderId }] = await listOrders(device);
-    await device.submitChanges(buildAmendChange(await scenario.pullOrder(orderId), edits)!);
+    // `amendOrder` rejects a harvested order without a `foresterId`.
+    const fields = { ...edits, foresterId: scenario.users.forester.id };
+    await device.submitChanges(buildAmendChange(await scenario.pullOrder(orderId), fields)!);
     await importFile(device, REVISED_REPORT);
     await device.syncNow();
     expect((await scenario.pullOrder(orderId)).order).toMatchObject({ ...edits, quantity: 70 });
