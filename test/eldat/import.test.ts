@@ -1,22 +1,11 @@
 import { buildAmendChange, type OrderFields } from '@stammweg/domain';
-import {
-  getDefaultChoices,
-  resolveImport,
-  type ImportChoices,
-  type ImportPlan,
-} from '@stammweg/domain/eldat';
+import { getDefaultChoices, resolveImport } from '@stammweg/domain/eldat';
 import { describe, expect, test } from 'vitest';
-import {
-  buildDispatch,
-  listHubOrderIds,
-  scenario,
-  setUpHub,
-  startDevice,
-  startOfflineDevice,
-} from '../device/device-fixture';
+import { buildDispatch, listHubOrderIds, scenario, setUpHub, startDevice } from '../device/device-fixture';
 import { buildPile } from '../support/change-builders';
 import type { TestDevice } from '../support/test-device';
-import { editSample, loadSample, readText } from './sample-files';
+import { importFile, listOrders, listReadyPiles, planImport, startDeviceWithImports } from './import-fixture';
+import { editSample, loadSample, reviseSample } from './sample-files';
 
 setUpHub();
 
@@ -24,53 +13,10 @@ const REPORT = loadSample('harvest-report');
 const FREIGHT_ORDER = loadSample('freight-order');
 const AMENDED_FREIGHT_ORDER = loadSample('freight-order-amended');
 
-function reviseSample(name: string, edit: Parameters<typeof editSample>[1]) {
-  return editSample(name, (message, meta) => {
-    meta.status_tech = { code: 200, reference_module_id: meta.module_id };
-    meta.module_id = 'revision';
-    edit(message, meta);
-  });
-}
-
 const REVISED_REPORT = reviseSample('harvest-report', ({ wood_data }) => {
   wood_data.allocated_pile.pop();
   wood_data.allocated_pile[0].product_data[0].amount.amount_value = 70;
 });
-
-async function planImport(device: TestDevice, fileText: string) {
-  return device.services.queries.loadImportPlan(readText(fileText), 'en');
-}
-
-/** Imports as the screen does, and returns the outcome for each order. */
-async function importFile(
-  device: TestDevice,
-  fileText: string,
-  choose?: (plan: ImportPlan) => ImportChoices,
-) {
-  const plan = await planImport(device, fileText);
-  const { entries, changes } = resolveImport(
-    plan,
-    { ...getDefaultChoices(plan), ...choose?.(plan) },
-    device.getSession().user!,
-  );
-  await device.submitChanges(...changes);
-  return entries.map(({ outcome }) => outcome);
-}
-
-async function startDeviceWithImports(...fileTexts: string[]) {
-  const device = await startOfflineDevice(scenario.users.dispatcher);
-  for (const fileText of fileTexts) await importFile(device, fileText);
-  return device;
-}
-
-function listOrders(device: TestDevice) {
-  return device.services.queries.listOrderRows({});
-}
-
-async function listReadyPiles(device: TestDevice) {
-  const piles = await device.services.queries.listReadyPiles({});
-  return piles.map(({ pile }) => `${pile.number}: ${pile.quantity} ${pile.unit} ${pile.articleCode}`).sort();
-}
 
 describe('a harvest report', () => {
   test('becomes ready piles offline', async () => {

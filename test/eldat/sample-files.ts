@@ -17,6 +17,14 @@ export function editSample(name: string, edit: (message: JsonValue, meta: JsonVa
   return JSON.stringify(file);
 }
 
+export function reviseSample(name: string, edit: Parameters<typeof editSample>[1]) {
+  return editSample(name, (message, meta) => {
+    meta.status_tech = { code: 200, reference_module_id: meta.module_id };
+    meta.module_id = 'revision';
+    edit(message, meta);
+  });
+}
+
 export function readText(fileText: string) {
   return readEldatFile(Buffer.from(fileText));
 }
