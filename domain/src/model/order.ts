@@ -42,9 +42,9 @@ export interface ImportReference {
   earlierModuleIds: string[];
   isRevision: boolean;
   issuedAt: string | null;
-  /** The file's places, so that a revision keeps what the user chose for those that it repeats. */
+  /** The file's site, then its destination. A revision keeps the order's location for a key that it repeats. */
   placeKeys: string[];
-  /** Of a freight order's terms as the file gives them. Without these, a revision replaces all terms. */
+  /** Of a freight order's terms as the file gives them. Without these, a revision replaces those terms. */
   termChecksums?: Record<ImportedTerm, string>;
   senderName: string;
 }

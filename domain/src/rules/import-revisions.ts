@@ -42,18 +42,30 @@ export function advanceImportReference(
   return { ...incoming, earlierModuleIds: [...earlierModuleIds].slice(-MAX_EARLIER_MODULE_IDS) };
 }
 
+/** A file without a destination does not revise the stored one. */
+function listRepeatedLocationFields(incoming: ImportReference, stored: ImportReference): OrderFieldName[] {
+  const [storedSiteKey, storedDestinationKey] = stored.placeKeys;
+  const [siteKey, destinationKey = storedDestinationKey] = incoming.placeKeys;
+  const fieldNames: OrderFieldName[] = [];
+  if (siteKey === storedSiteKey) fieldNames.push('locationId');
+  if (destinationKey === storedDestinationKey) fieldNames.push('destinationId');
+  return fieldNames;
+}
+
 /** Leaves out the terms that `incoming` only repeats, so that a revision keeps what users have made of them. */
 export function omitRepeatedTerms(
   fields: OrderFields,
   incoming: ImportReference | undefined,
   stored: ImportReference | null,
 ): Partial<OrderFields> {
-  const storedChecksums = stored?.termChecksums;
-  if (!storedChecksums) return fields;
+  if (!incoming || !stored) return fields;
   const repeatedTerms = IMPORTED_TERMS.filter(
-    (term) => incoming?.termChecksums?.[term] === storedChecksums[term],
+    (term) => stored.termChecksums && incoming.termChecksums?.[term] === stored.termChecksums[term],
   );
-  const repeatedNames = repeatedTerms.flatMap((term) => FIELD_NAMES_BY_TERM[term]);
+  const repeatedNames = [
+    ...repeatedTerms.flatMap((term) => FIELD_NAMES_BY_TERM[term]),
+    ...listRepeatedLocationFields(incoming, stored),
+  ];
   const revisedNames = ORDER_FIELD_NAMES.filter((name) => !repeatedNames.includes(name));
   return pickOrderFields(fields, revisedNames);
 }

@@ -1,18 +1,18 @@
 import type { OrderChange } from '../../changes/change';
-import type { OrderFields, PileInput, TransportSource } from '../../changes/inputs';
+import type { OrderFieldName, OrderFields, PileInput, TransportSource } from '../../changes/inputs';
 import { roundQuantity, sumQuantities } from '../../lib/quantity';
 import { LIMITS } from '../../model/limits';
 import type { ImportedTerm, ImportReference } from '../../model/order';
 import type { LatLng } from '../../model/primitives';
 import { omitRepeatedTerms } from '../../rules/import-revisions';
-import { buildAmendChange } from '../../rules/order-fields';
+import { buildAmendChange, pickOrderFields } from '../../rules/order-fields';
 import type { DocumentItem } from '../content';
 import { calculateChecksum, deriveUuid } from '../derived-id';
 import { groupBy } from '../group-by';
 import { describeCertificate } from '../readable/describe-document';
 import { DOCUMENT_LABELS } from '../readable/labels';
 import { shortenText } from '../remarks';
-import { getChoice, type ImportChoices } from './import-choices';
+import { getChoice, getDefaultChoices, type ImportChoices } from './import-choices';
 import { getArticleMatchKey, type ImportPlan, type PlannedUnit } from './plan-import';
 
 function buildReference({ reference, siteKey, destinationKey }: PlannedUnit): ImportReference {
@@ -153,6 +153,16 @@ function findPileSource(
   return { type: 'order', orderId: match.orderId, pileId: match.pile.id };
 }
 
+/** Returns the fields for which `choices` overrides the plan's default. They apply even if the file repeats them. */
+function listOverriddenFields(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices): OrderFieldName[] {
+  const defaultChoices = getDefaultChoices(plan);
+  const isOverridden = (key: string): boolean => choices[key] !== defaultChoices[key];
+  const fieldNames: OrderFieldName[] = [];
+  if (isOverridden(unit.siteKey)) fieldNames.push('locationId');
+  if (unit.destinationKey && isOverridden(unit.destinationKey)) fieldNames.push('destinationId');
+  return fieldNames;
+}
+
 function buildTransportChange(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices): OrderChange {
   const {
     orderId,
@@ -169,7 +179,10 @@ function buildTransportChange(plan: ImportPlan, unit: PlannedUnit, choices: Impo
     const source = findPileSource(plan, unit, choices) ?? { type: 'externalPile' as const, ...externalPile };
     return { kind: 'createOrder', orderId, type: 'transport', fields, source, importReference };
   }
-  const revisedFields = omitRepeatedTerms(fields, importReference, existing.order.importReference);
+  const revisedFields = {
+    ...omitRepeatedTerms(fields, importReference, existing.order.importReference),
+    ...pickOrderFields(fields, listOverriddenFields(plan, unit, choices)),
+  };
   const amendment = buildAmendChange(existing, revisedFields) ?? {
     kind: 'amendOrder',
     orderId,

@@ -1,0 +1,73 @@
+import { buildAmendChange, type OrderFields } from '@stammweg/domain';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { buildDispatch, buildMapPin, hub, scenario, setUpHub } from '../device/device-fixture';
+import type { TestDevice } from '../support/test-device';
+import { importFile, listOrders, startDeviceWithImports } from './import-fixture';
+import { editSample, loadSample, reviseSample, type SampleEdit } from './sample-files';
+
+setUpHub();
+
+beforeEach(async () => {
+  await hub.saveMasterData({ articles: [{ ...scenario.articles.spruce, code: 'FI-D', quality: 'd' }] });
+});
+
+const FREIGHT_ORDER = loadSample('freight-order');
+const AMENDED_FREIGHT_ORDER = loadSample('freight-order-amended');
+
+const addSecondPile: SampleEdit = ({ pile_data }) =>
+  pile_data.push({ ...pile_data[0], wood_id: [{ wood_id_type: 'pol', wood_id_no: '002' }] });
+const TWO_PILE_ORDER = editSample('freight-order', addSecondPile);
+const TWO_PILE_REVISION = reviseSample('freight-order', addSecondPile);
+
+async function loadTransport(device: TestDevice, pileNumber = '001') {
+  const row = (await listOrders(device)).find((order) => order.pileNumber === pileNumber)!;
+  const [aggregate] = await device.services.queries.listVisibleOrders([row.id]);
+  return aggregate;
+}
+
+async function amendTransport(device: TestDevice, pileNumber: string, fields: Partial<OrderFields>) {
+  await device.submitChanges(buildAmendChange(await loadTransport(device, pileNumber), fields)!);
+}
+
+async function createDestination(device: TestDevice) {
+  const pin = buildMapPin();
+  await device.submitChanges({ ...pin, fields: { ...pin.fields, kind: 'destination' } });
+  return pin.locationId;
+}
+
+describe('a revision that repeats the locations', () => {
+  test('keeps the edited destination of its second transport', async () => {
+    const device = await startDeviceWithImports(TWO_PILE_ORDER);
+    const destinationId = await createDestination(device);
+    await amendTransport(device, '002', { destinationId });
+    await importFile(device, TWO_PILE_REVISION);
+    expect((await loadTransport(device, '002')).order.destinationId).toBe(destinationId);
+  });
+
+  test('does not copy the edited site of its first transport to the second', async () => {
+    const device = await startDeviceWithImports(TWO_PILE_ORDER);
+    await amendTransport(device, '001', { locationId: scenario.locations.pickup.id });
+    await importFile(device, TWO_PILE_REVISION);
+    expect((await loadTransport(device, '002')).order.locationId).toBe(scenario.locations.site.id);
+  });
+
+  test('keeps an edited destination when a device that lacks the order imports it', async () => {
+    const secondDevice = await startDeviceWithImports(AMENDED_FREIGHT_ORDER);
+    const device = await startDeviceWithImports(FREIGHT_ORDER);
+    const [{ id: orderId }] = await listOrders(device);
+    const destinationId = await createDestination(device);
+    await amendTransport(device, '001', { destinationId });
+    await device.submitChanges(buildDispatch(orderId));
+    await device.goOnline();
+    await secondDevice.goOnline();
+    await secondDevice.syncNow();
+    expect((await scenario.pullOrder(orderId)).order).toMatchObject({ destinationId, quantity: 48 });
+  });
+
+  test('takes a site that the user chooses in the preview', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER);
+    const locationId = scenario.locations.pickup.id;
+    await importFile(device, AMENDED_FREIGHT_ORDER, ({ places }) => ({ [places[0].key]: locationId }));
+    expect(await listOrders(device)).toMatchObject([{ locationId }]);
+  });
+});
