@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { buildAmendChange, type OrderFields } from '@stammweg/domain';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildDispatch, buildMapPin, hub, scenario, setUpHub } from '../device/device-fixture';
@@ -69,5 +70,39 @@ describe('a revision that repeats the locations', () => {
     const locationId = scenario.locations.pickup.id;
     await importFile(device, AMENDED_FREIGHT_ORDER, ({ places }) => ({ [places[0].key]: locationId }));
     expect(await listOrders(device)).toMatchObject([{ locationId }]);
+  });
+});
+
+describe('a revision that repeats timber without a matching article', () => {
+  const removeArticleMatch = (fileText: string) => fileText.replaceAll('"bc"', '"c"');
+  const REVISION = removeArticleMatch(TWO_PILE_REVISION);
+
+  async function startDeviceWithEditedLine() {
+    const device = await startDeviceWithImports();
+    await importFile(device, removeArticleMatch(TWO_PILE_ORDER), ({ articles }) => ({
+      [articles[0].key]: 'FI-SG',
+    }));
+    await amendTransport(device, '001', {
+      lines: [{ id: randomUUID(), articleCode: 'FI-D', quantity: 30, unit: 'fm' }],
+    });
+    return device;
+  }
+
+  test('keeps the quantity of a draft whose article was edited too', async () => {
+    const device = await startDeviceWithEditedLine();
+    await importFile(device, REVISION);
+    expect((await loadTransport(device, '001')).order).toMatchObject({ articleCode: 'FI-D', quantity: 30 });
+  });
+
+  test('does not copy the edited article of its first transport to the second', async () => {
+    const device = await startDeviceWithEditedLine();
+    await importFile(device, REVISION);
+    expect((await loadTransport(device, '002')).order.articleCode).toBe('FI-SG');
+  });
+
+  test('takes an article that the user chooses in the preview', async () => {
+    const device = await startDeviceWithEditedLine();
+    await importFile(device, REVISION, ({ articles }) => ({ [articles[0].key]: 'FI-SG' }));
+    expect((await loadTransport(device, '001')).order.articleCode).toBe('FI-SG');
   });
 });

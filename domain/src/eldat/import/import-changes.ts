@@ -120,15 +120,11 @@ function buildTransportFields(plan: ImportPlan, unit: PlannedUnit, choices: Impo
   };
 }
 
-function calculateTermChecksums(
-  plan: ImportPlan,
-  unit: PlannedUnit,
-  choices: ImportChoices,
-): Record<ImportedTerm, string> {
+function calculateTermChecksums(plan: ImportPlan, unit: PlannedUnit): Record<ImportedTerm, string> {
   const { windowStart, windowEnd, eudrReference } = plan.file.content;
   const [item] = unit.items;
   return {
-    timber: calculateChecksum([getChoice(choices, getArticleMatchKey(item)), item.quantity, item.unit]),
+    timber: calculateChecksum([getArticleMatchKey(item), item.quantity]),
     window: calculateChecksum([windowStart, windowEnd]),
     // A colleague may import the next revision in another language.
     description: calculateChecksum(buildDescription({ ...plan, language: 'en' }, unit)),
@@ -160,6 +156,10 @@ function listOverriddenFields(plan: ImportPlan, unit: PlannedUnit, choices: Impo
   const fieldNames: OrderFieldName[] = [];
   if (isOverridden(unit.siteKey)) fieldNames.push('locationId');
   if (unit.destinationKey && isOverridden(unit.destinationKey)) fieldNames.push('destinationId');
+  const articleKey = getArticleMatchKey(unit.items[0]);
+  if (isOverridden(articleKey) && choices[articleKey] !== unit.existing?.order.articleCode) {
+    fieldNames.push('lines');
+  }
   return fieldNames;
 }
 
@@ -172,7 +172,7 @@ function buildTransportChange(plan: ImportPlan, unit: PlannedUnit, choices: Impo
   const fields = buildTransportFields(plan, unit, choices);
   const importReference = {
     ...buildReference(unit),
-    termChecksums: calculateTermChecksums(plan, unit, choices),
+    termChecksums: calculateTermChecksums(plan, unit),
   };
   const externalPile = { number: item.pileNumber ?? '#1', ...findPosition(item, plan, unit, choices) };
   if (!existing) {
