@@ -106,3 +106,10 @@ describe('a revision that repeats timber without a matching article', () => {
     expect((await loadTransport(device, '001')).order.articleCode).toBe('FI-SG');
   });
 });
+
+describe('an older file after a newer one', () => {
+  test('adds no transport for a pile that the revision removed', async () => {
+    const device = await startDeviceWithImports(AMENDED_FREIGHT_ORDER);
+    expect(await importFile(device, TWO_PILE_ORDER)).toEqual(['outdated', 'outdated']);
+  });
+});

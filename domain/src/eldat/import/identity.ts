@@ -1,6 +1,6 @@
 import type { ImportReference, OrderAggregate } from '../../model/order';
 import { LIMITS } from '../../model/limits';
-import { listKnownModuleIds } from '../../rules/import-revisions';
+import { compareImportRevisions, listKnownModuleIds } from '../../rules/import-revisions';
 import type { DocumentItem } from '../content';
 import { deriveUuid } from '../derived-id';
 import { groupBy } from '../group-by';
@@ -15,6 +15,8 @@ export interface ImportUnit {
   items: [DocumentItem, ...DocumentItem[]];
   /** The order that an earlier import made of this part. */
   existing: OrderAggregate | undefined;
+  /** Whether an imported revision has replaced the whole file, so that this part must not become a new order. */
+  isSuperseded: boolean;
 }
 
 function listOwnNumbers({ content }: EldatFile): string[] {
@@ -108,6 +110,11 @@ export function identifyImportUnits(
     ) ??
     (isFurtherReport(file, listOrdersOf(derivedKey)) ? deriveUuid(derivedKey, file.moduleId) : derivedKey);
   const documentOrders = listOrdersOf(documentKey);
+  const replacesAllParts = ({ isRevision }: Pick<ImportReference, 'isRevision'>): boolean =>
+    isRevision && (orderType === 'transport' || file.processId !== null);
+  const storedRevisions = documentOrders
+    .flatMap(({ order }) => order.importReference ?? [])
+    .filter(replacesAllParts);
 
   const units = divideItems(file).map(({ itemKey, items }) => {
     const existing = documentOrders.find(({ order }) => order.importReference?.itemKey === itemKey);
@@ -121,11 +128,14 @@ export function identifyImportUnits(
       issuedAt: file.issuedAt,
       senderName: shortenText(file.content.client.name, LIMITS.maxNameLength),
     };
-    return { orderId: deriveUuid('import', orgId, documentKey, itemKey), reference, items, existing };
+    const orderId = deriveUuid('import', orgId, documentKey, itemKey);
+    const isSuperseded = storedRevisions.some(
+      (stored) => compareImportRevisions(reference, stored) === 'older',
+    );
+    return { orderId, reference, items, existing, isSuperseded };
   });
-  const replacesAllParts = file.isRevision && (orderType === 'transport' || file.processId !== null);
   const unlistedOrders = documentOrders.filter(
     (aggregate) => !units.some(({ existing }) => existing === aggregate),
   );
-  return { units, droppedOrders: replacesAllParts ? unlistedOrders : [] };
+  return { units, droppedOrders: replacesAllParts(file) ? unlistedOrders : [] };
 }

@@ -38,8 +38,12 @@ export interface ImportResolution {
 
 type Decision = Pick<ImportEntry, 'outcome' | 'change'>;
 
-function findRepetition(existing: OrderAggregate | undefined, { reference }: PlannedUnit): Decision | null {
-  const storedReference = existing?.order.importReference;
+function findRepetition(
+  existing: OrderAggregate | undefined,
+  { reference, isSuperseded }: PlannedUnit,
+): Decision | null {
+  if (!existing) return isSuperseded ? { outcome: 'outdated', change: null } : null;
+  const storedReference = existing.order.importReference;
   const sequence = storedReference ? compareImportRevisions(reference, storedReference) : 'newer';
   return sequence === 'newer'
     ? null
