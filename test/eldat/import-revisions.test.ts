@@ -12,6 +12,7 @@ beforeEach(async () => {
   await hub.saveMasterData({ articles: [{ ...scenario.articles.spruce, code: 'FI-D', quality: 'd' }] });
 });
 
+const REPORT = loadSample('harvest-report');
 const FREIGHT_ORDER = loadSample('freight-order');
 const AMENDED_FREIGHT_ORDER = loadSample('freight-order-amended');
 
@@ -111,5 +112,21 @@ describe('an older file after a newer one', () => {
   test('adds no transport for a pile that the revision removed', async () => {
     const device = await startDeviceWithImports(AMENDED_FREIGHT_ORDER);
     expect(await importFile(device, TWO_PILE_ORDER)).toEqual(['outdated', 'outdated']);
+  });
+});
+
+describe('a further report with the same pile numbers in another lot', () => {
+  const SECOND_LOT = [{ wood_id_type: 'los', wood_id_no: '2026-0413' }];
+
+  test('is revised without cancelling the first lot', async () => {
+    const secondReport = editSample('harvest-report', ({ wood_data }, meta) => {
+      meta.module_id = 'second-report';
+      wood_data.wood_id = SECOND_LOT;
+    });
+    const revision = reviseSample('harvest-report', ({ wood_data }, meta) => {
+      meta.status_tech.reference_module_id = 'second-report';
+      wood_data.wood_id = SECOND_LOT;
+    });
+    expect(await importFile(await startDeviceWithImports(REPORT, secondReport), revision)).toEqual(['amend']);
   });
 });

@@ -33,11 +33,15 @@ export function getImportProcessId(file: EldatFile): string {
   return deriveUuid('transport', client.name, numbers.length > 0 ? numbers : piles);
 }
 
+function deriveLotKey({ lotNumber }: DocumentItem): string {
+  return deriveUuid(lotNumber);
+}
+
 function divideItems({ content }: EldatFile): { itemKey: string; items: ImportUnit['items'] }[] {
   if (content.kind === 'harvestReport') {
     // A pile number is unique only within its lot.
     const lots = groupBy(content.items, (item) => item.lotNumber);
-    return lots.map((items) => ({ itemKey: deriveUuid(items[0].lotNumber), items }));
+    return lots.map((items) => ({ itemKey: deriveLotKey(items[0]), items }));
   }
   return groupBy(content.items, (item) => `${item.lotNumber}/${item.pileNumber}`).flatMap((pileItems) =>
     pileItems.map((item, index) => {
@@ -79,9 +83,11 @@ function findChainKey(file: EldatFile, references: readonly ImportReference[]): 
 
 /** A further report of the same process that repeats none of the piles is a document of its own. */
 function isFurtherReport(file: EldatFile, sameKeyOrders: readonly OrderAggregate[]): boolean {
-  const knownPiles = sameKeyOrders.flatMap(({ report }) => report?.lines ?? []);
+  const knownPiles = sameKeyOrders.flatMap(({ order, report }) =>
+    (report?.lines ?? []).map(({ number }) => ({ number, lotKey: order.importReference?.itemKey })),
+  );
   const repeatsPile = file.content.items.some((item) =>
-    knownPiles.some(({ number }) => number === item.pileNumber),
+    knownPiles.some(({ number, lotKey }) => number === item.pileNumber && lotKey === deriveLotKey(item)),
   );
   return knownPiles.length > 0 && !repeatsPile && !file.isRevision;
 }
