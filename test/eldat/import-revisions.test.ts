@@ -3,7 +3,7 @@ import { buildAmendChange, type OrderFields } from '@stammweg/domain';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildDispatch, buildMapPin, hub, scenario, setUpHub } from '../device/device-fixture';
 import type { TestDevice } from '../support/test-device';
-import { importFile, listOrders, startDeviceWithImports } from './import-fixture';
+import { importFile, listOrders, listReadyPiles, startDeviceWithImports } from './import-fixture';
 import { editSample, loadSample, reviseSample, type SampleEdit } from './sample-files';
 
 setUpHub();
@@ -128,5 +128,37 @@ describe('a further report with the same pile numbers in another lot', () => {
       wood_data.wood_id = SECOND_LOT;
     });
     expect(await importFile(await startDeviceWithImports(REPORT, secondReport), revision)).toEqual(['amend']);
+  });
+});
+
+describe('a pile that was written off', () => {
+  async function startDeviceWithWriteOff() {
+    const device = await startDeviceWithImports(REPORT);
+    const piles = await device.services.queries.listReadyPiles({});
+    const { id: pileId, orderId, quantity } = piles.find(({ pile }) => pile.number === '001')!.pile;
+    await device.submitChanges({ kind: 'writeOffPile', orderId, pileId, quantity, note: 'Sold' });
+    await device.goOnline();
+    return device;
+  }
+
+  test('stays written off when a revision repeats it', async () => {
+    const device = await startDeviceWithWriteOff();
+    await importFile(device, reviseSample('harvest-report'));
+    await device.syncNow();
+    expect(await listReadyPiles(device)).toEqual(['002: 38 rm BU-IS']);
+  });
+
+  test('stays written off when a revision changes its article', async () => {
+    const revision = reviseSample('harvest-report', ({ wood_data }) => {
+      wood_data.allocated_pile[0].product_data[0].quality[0].qual_type = 'd';
+    });
+    const device = await startDeviceWithWriteOff();
+    await importFile(device, revision);
+    await device.syncNow();
+    const piles = await device.services.queries.listReadyPiles({ includeExhausted: true });
+    expect(piles.find(({ pile }) => pile.number === '001')).toMatchObject({
+      pile: { articleCode: 'FI-D' },
+      balance: { writtenOff: 62.4, remaining: 0 },
+    });
   });
 });

@@ -3,7 +3,7 @@ import type { LineInput, OrderFields, PileInput } from '../../changes/inputs';
 import { sumQuantities } from '../../lib/quantity';
 import { LIMITS } from '../../model/limits';
 import type { OrderAggregate } from '../../model/order';
-import type { HarvestReport } from '../../model/order-children';
+import type { HarvestReport, WriteOff } from '../../model/order-children';
 import { patchOrder, recordEvent } from '../aggregate-updates';
 import type { ChangeContext } from '../context';
 import { advanceImportReference, findImportedOrder } from '../import-revisions';
@@ -38,6 +38,21 @@ function sumPilesByArticle(piles: readonly PileInput[]): LineInput[] {
     lines.set(key, { ...line, quantity: sumQuantities([line.quantity, quantity]) });
   }
   return [...lines.values()];
+}
+
+/** An imported pile's id derives from its article, so a revised article needs a new `pileId` in its write-offs. */
+function relinkWriteOffs({ report, writeOffs }: OrderAggregate, piles: readonly PileInput[]): WriteOff[] {
+  const storedPiles = report?.lines ?? [];
+  const removedPiles = storedPiles.filter((stored) => !piles.some(({ id }) => id === stored.id));
+  const addedPiles = piles.filter((pile) => !storedPiles.some(({ id }) => id === pile.id));
+  return writeOffs.map((writeOff) => {
+    const removedPile = removedPiles.find(({ id }) => id === writeOff.pileId);
+    if (!removedPile) return writeOff;
+    const replacement = addedPiles.find(
+      ({ number, unit }) => number === removedPile.number && unit === removedPile.unit,
+    );
+    return replacement ? { ...writeOff, pileId: replacement.id } : writeOff;
+  });
 }
 
 function buildOrderFields(
@@ -92,7 +107,10 @@ export function importHarvestReport(change: ImportChange, context: ChangeContext
   const base = current
     ? setOrderFields(current, fields)
     : buildDraftAggregate(orderId, 'felling', fields, context);
-  const imported = patchOrder({ ...base, report }, { importReference });
+  const imported = patchOrder(
+    { ...base, report, writeOffs: relinkWriteOffs(base, piles) },
+    { importReference },
+  );
   return [
     recordEvent(imported, { action: current ? 'correctReport' : 'importReport', to: 'harvested' }, context),
     ...updateLinkedTransports(current ?? imported, imported, context),
