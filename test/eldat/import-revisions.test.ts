@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildAmendChange, type OrderFields } from '@stammweg/domain';
+import { buildAmendChange, buildCopyChange, type OrderFields } from '@stammweg/domain';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildDispatch, buildMapPin, hub, scenario, setUpHub } from '../device/device-fixture';
 import type { TestDevice } from '../support/test-device';
@@ -160,5 +160,44 @@ describe('a pile that was written off', () => {
       pile: { articleCode: 'FI-D' },
       balance: { writtenOff: 62.4, remaining: 0 },
     });
+  });
+});
+
+describe('a revision', () => {
+  test('is refused for an order that was split', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER);
+    const [{ id: orderId }] = await listOrders(device);
+    const parts = [40, 22.4].map((quantity) => ({
+      id: randomUUID(),
+      quantity,
+      deliveryNumber: null,
+      target: null,
+    }));
+    await device.submitChanges({ kind: 'splitOrder', orderId, parts });
+    expect(await importFile(device, AMENDED_FREIGHT_ORDER)).toEqual(['locked']);
+  });
+
+  test('keeps the haulier of a reassigned order', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER);
+    const [{ id: orderId }] = await listOrders(device);
+    await device.submitChanges(buildDispatch(orderId), buildDispatch(orderId, scenario.hauliers.b));
+    await importFile(device, AMENDED_FREIGHT_ORDER);
+    expect(await listOrders(device)).toMatchObject([{ haulierId: scenario.hauliers.b.id, quantity: 48 }]);
+  });
+
+  test('does not amend a copy of the order', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER);
+    const copy = buildCopyChange(await loadTransport(device), randomUUID);
+    await device.submitChanges(copy);
+    await importFile(device, AMENDED_FREIGHT_ORDER);
+    expect((await listOrders(device)).find(({ id }) => id === copy.orderId)?.quantity).toBe(62.4);
+  });
+
+  test('releases the timber of a held-back report', async () => {
+    const heldBackReport = editSample('harvest-report', (message) => {
+      message.delivery_inf = { del_inf_text: 'Abfuhrbereit: nein' };
+    });
+    const device = await startDeviceWithImports(heldBackReport, reviseSample('harvest-report'));
+    expect(await listReadyPiles(device)).toHaveLength(2);
   });
 });
