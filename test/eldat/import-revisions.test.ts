@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { buildAmendChange, buildCopyChange, type OrderFields } from '@stammweg/domain';
+import {
+  compareAmendment,
+  getDefaultChoices,
+  resolveImport,
+  type DocumentLocale,
+} from '@stammweg/domain/eldat';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildDispatch, buildMapPin, hub, scenario, setUpHub } from '../device/device-fixture';
 import type { TestDevice } from '../support/test-device';
-import { importFile, listOrders, listReadyPiles, startDeviceWithImports } from './import-fixture';
+import { importFile, listOrders, listReadyPiles, planImport, startDeviceWithImports } from './import-fixture';
 import { editSample, loadSample, reviseSample, type SampleEdit } from './sample-files';
 
 setUpHub();
@@ -199,5 +205,23 @@ describe('a revision', () => {
     });
     const device = await startDeviceWithImports(heldBackReport, reviseSample('harvest-report'));
     expect(await listReadyPiles(device)).toHaveLength(2);
+  });
+});
+
+describe('the preview of a revised report', () => {
+  const LOCALE: DocumentLocale = {
+    language: 'en',
+    formatDay: String,
+    formatTime: String,
+    formatDistance: String,
+    formatAmount: JSON.stringify,
+    formatCoordinates: JSON.stringify,
+  };
+
+  test('lists no change of site once the report has transports', async () => {
+    const device = await startDeviceWithImports(REPORT, FREIGHT_ORDER);
+    const plan = await planImport(device, reviseSample('harvest-report').replaceAll('49.04', '48.04'));
+    const [entry] = resolveImport(plan, getDefaultChoices(plan), scenario.users.dispatcher).entries;
+    expect(compareAmendment(plan, entry, LOCALE).map(({ label }) => label)).toEqual(['Pile 001', 'Pile 002']);
   });
 });

@@ -12,7 +12,7 @@ import type { ImportPlan } from './plan-import';
 import type { ImportEntry } from './resolve-import';
 
 /** Applies only the values that a document shows. */
-function applyAmendment(current: OrderAggregate, change: OrderChange): OrderAggregate {
+function applyAmendment(plan: ImportPlan, current: OrderAggregate, change: OrderChange): OrderAggregate {
   if (change.kind === 'amendOrder') {
     const amended = setOrderFields(current, { ...getOrderFields(current), ...change.fields });
     const pile = change.externalPile && {
@@ -22,7 +22,9 @@ function applyAmendment(current: OrderAggregate, change: OrderChange): OrderAggr
     return { ...amended, order: { ...amended.order, ...pile } };
   }
   if (change.kind !== 'importHarvestReport' || !current.report) return current;
-  const { orderId, locationId } = change;
+  const { orderId } = change;
+  const hasTransports = plan.linkedTransports.some(({ order }) => order.sourceOrderId === orderId);
+  const locationId = hasTransports ? current.order.locationId : change.locationId;
   const eudrReference = change.eudrReference ?? current.order.eudrReference;
   const lines = mergeImportedPiles(change, current).map((pile) => ({ ...pile, orderId }));
   return {
@@ -66,6 +68,6 @@ export function compareAmendment(
   if (!existing || !change) return [];
   const master = createPlanLookup(plan);
   const before = buildMainContent(existing, master);
-  const after = buildMainContent(applyAmendment(existing, change), master);
+  const after = buildMainContent(applyAmendment(plan, existing, change), master);
   return before && after ? compareDocuments(before, after, locale) : [];
 }
