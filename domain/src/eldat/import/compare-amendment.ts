@@ -22,10 +22,9 @@ function applyAmendment(plan: ImportPlan, current: OrderAggregate, change: Order
     return { ...amended, order: { ...amended.order, ...pile } };
   }
   if (change.kind !== 'importHarvestReport' || !current.report) return current;
-  const { orderId } = change;
+  const { orderId, eudrReference } = change;
   const hasTransports = plan.linkedTransports.some(({ order }) => order.sourceOrderId === orderId);
   const locationId = hasTransports ? current.order.locationId : change.locationId;
-  const eudrReference = change.eudrReference ?? current.order.eudrReference;
   const lines = mergeImportedPiles(change, current).map((pile) => ({ ...pile, orderId }));
   return {
     ...current,

@@ -21,7 +21,7 @@ import {
   TERM_FIELD_NAMES,
 } from '../order-fields';
 import { ConflictError, RejectionError } from '../rejection';
-import { assertMatchesPile, assertValidOrderFields, listMissingFields } from '../validation';
+import { assertMatchesPile, assertReadyToSend, assertValidOrderFields } from '../validation';
 
 function assertFieldsEditable(
   aggregate: OrderAggregate,
@@ -33,12 +33,6 @@ function assertFieldsEditable(
   if (!lockedField) return;
   const hasConcurrentChange = listUnseenEvents(aggregate, context).some((event) => event.userId !== null);
   throw hasConcurrentChange ? new ConflictError() : new RejectionError('fieldLocked', lockedField);
-}
-
-/** Checks only `changedFields`, because an imported harvest report has no forester. */
-function assertNoRequiredFieldCleared(order: Order, changedFields: OrderFieldName[]): void {
-  const clearedField = listMissingFields(order).find((name) => changedFields.includes(name));
-  if (clearedField) throw new RejectionError('fieldRequired', clearedField);
 }
 
 function assertStillMatchesPile(order: Order, context: ChangeContext): void {
@@ -102,7 +96,7 @@ export function amendOrder(change: ChangeOfKind<'amendOrder'>, context: ChangeCo
   assertValidOrderFields(type, fields, changedFields, context);
   const replacesForester = status !== 'draft' && changedFields.includes('foresterId');
   const amended = setOrderFields(replacesForester ? releaseAssignee(current, context) : current, fields);
-  if (status !== 'draft') assertNoRequiredFieldCleared(amended.order, changedFields);
+  if (status !== 'draft') assertReadyToSend(amended.order);
   assertStillMatchesPile(amended.order, context);
 
   const step = { action: 'amend' as const, to: getStatusAfterAmendment(status, changedFields) };

@@ -68,10 +68,10 @@ function buildOrderFields(
     destinationId: null,
     foresterId: null,
     lines: sumPilesByArticle(piles),
-    serviceDescription: current?.order.serviceDescription ?? '',
+    serviceDescription: '',
     plannedStart: change.report.completedOn,
     plannedEnd: change.report.completedOn,
-    eudrReference: change.eudrReference ?? current?.order.eudrReference ?? null,
+    eudrReference: change.eudrReference,
   };
 }
 
