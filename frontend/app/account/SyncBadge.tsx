@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createThemedStyles, CORNER, SPACE } from '../../constants';
 import {
@@ -56,12 +56,17 @@ function SyncSummary({ status }: { status: SyncStatus }): ReactElement {
   );
 }
 
+/** A save starts a sync, and the saved order should be painted before the sync state. */
+function useDeferredSyncStatus(): SyncStatus {
+  return useDeferredValue(useSyncStatus());
+}
+
 /** The sync state, the pending count, the time of the last sync, and "Sync now". */
 export function SyncBadge(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const status = useSyncStatus();
+  const status = useDeferredSyncStatus();
   const syncNow = useSyncNow();
   const state = summariseSyncStatus(status);
   return (
@@ -96,7 +101,7 @@ export function SyncIndicator({ isCompact }: { isCompact: boolean }): ReactEleme
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const status = useSyncStatus();
+  const status = useDeferredSyncStatus();
   const state = summariseSyncStatus(status);
   const syncNow = useSyncNow();
   return (
