@@ -3,12 +3,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  EmptyView,
   ErrorView,
   IconButton,
   ListDetailLayout,
   LoadingView,
-  NoMatchView,
   ScreenFrame,
 } from '../../../src/components';
 import type { OrderSort } from '../../../src/db/order-filter';
@@ -16,8 +14,8 @@ import { useOrderSearch, usePrefetchOrderSearch } from '../../../src/hooks/use-o
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { useLayoutSize } from '../../../src/lib';
 import type { TabScreenProps } from '../../navigation/types';
-import { FirstPullGuard } from '../../shared/order/FirstPullGuard';
 import { OrderDetailPane } from '../OrderDetailPane';
+import { EmptyOrderList } from './EmptyOrderList';
 import { applySelection, countActiveFilters } from './filter-selection';
 import { OrderCardList } from './OrderCardList';
 import { OrderListToolbar } from './OrderListToolbar';
@@ -42,12 +40,11 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
   const { counts, resultKey } = firstPage ?? {};
   const { selectedOrderId, isPreselected, selectOrder, handleOrderRemoved } = useOrderSelection(rows);
   const isFiltered = presetFilter !== undefined || search !== '' || countActiveFilters(selection) > 0;
-  const createButton = {
-    label: t('orders.new.title'),
-    icon: 'add',
-    onPress: () => navigation.navigate('NewOrder'),
-  } as const;
   const CreateButton = layoutSize === 'landscape' && !selectedOrderId ? Button : IconButton;
+
+  function openNewOrder(): void {
+    navigation.navigate('NewOrder');
+  }
 
   function removePreset(): void {
     navigation.setParams({ filter: undefined, title: undefined });
@@ -62,23 +59,14 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
   function renderContent(): ReactElement {
     if (isLoading) return <LoadingView />;
     if (isError) return <ErrorView error={null} onRetry={refetch} />;
-    if (rows.length === 0 && isFiltered) {
-      return (
-        <NoMatchView
-          action={{ label: t('orders.list.showAll'), variant: 'outline', onPress: showAllOrders }}
-        />
-      );
-    }
     if (rows.length === 0) {
       return (
-        <FirstPullGuard>
-          <EmptyView
-            icon="document-text-outline"
-            title={t('orders.list.emptyTitle')}
-            message={t(canCreate ? 'orders.list.emptyForCreator' : 'orders.list.emptyForRecipient')}
-            action={canCreate ? { ...createButton, label: t('orders.list.create') } : undefined}
-          />
-        </FirstPullGuard>
+        <EmptyOrderList
+          isFiltered={isFiltered}
+          canCreate={canCreate}
+          onShowAll={showAllOrders}
+          onCreate={openNewOrder}
+        />
       );
     }
     const collectionProps = {
@@ -103,7 +91,16 @@ function OrderBrowser({ route, navigation }: TabScreenProps<'Orders'>): ReactEle
           title={t('common.tab.orders')}
           subtitle={counts && t('orders.list.count', { count: counts.matchCount })}
           isScrollable={false}
-          actions={canCreate && <CreateButton variant="filled" {...createButton} />}
+          actions={
+            canCreate && (
+              <CreateButton
+                variant="filled"
+                icon="add"
+                label={t('orders.new.title')}
+                onPress={openNewOrder}
+              />
+            )
+          }
           toolbar={
             <OrderListToolbar
               search={search}
