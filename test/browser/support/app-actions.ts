@@ -18,6 +18,8 @@ export async function submitSignIn(page: Page, { email, password }: Credentials)
 
 /** Waits until the sync badge reports that nothing is pending. After a write, first assert its visible effect. */
 export async function waitUntilSynced(page: Page) {
+  // The badge renders after the write's effect. A background task runs only once that render has ended.
+  await page.evaluate(() => scheduler.postTask(() => undefined, { priority: 'background' }));
   // Every test waits here, and a locator's polling interval grows to half a second.
   await page.waitForFunction(() => document.querySelector('[data-testid="sync-badge-synced"]'), null, {
     polling: 25,
