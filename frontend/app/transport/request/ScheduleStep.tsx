@@ -14,7 +14,6 @@ import { WindowPresetChips } from './WindowPresetChips';
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
 function WindowFields(): ReactElement {
-  const { t } = useTranslation();
   const today = useToday();
   const { control, setValue } = useFormContext<RequestFormValues>();
   const [plannedStart, plannedEnd] = useWatch({ control, name: ['plannedStart', 'plannedEnd'] });
