@@ -120,7 +120,7 @@ function SendStateBanner({ detail }: DetailProps): ReactElement | null {
       <Banner
         {...SYNC_STATE_APPEARANCE.queued}
         title={t('orders.banner.queuedTitle')}
-        message={t(isOnline ? 'orders.banner.sending' : 'orders.banner.queued')}
+        message={t(isOnline ? 'orders.banner.queuedOnline' : 'orders.banner.queued')}
       />
     );
   }

@@ -69,7 +69,7 @@ export const orders: typeof english = {
     local: 'Dieser Entwurf liegt nur auf diesem Gerät. Bis Sie ihn senden, sieht ihn niemand sonst.',
     queuedTitle: 'Auf diesem Gerät gespeichert',
     queued: 'Wird automatisch gesendet, sobald eine Verbindung besteht.',
-    sending: 'Wird gerade gesendet.',
+    queuedOnline: 'Wird automatisch gesendet.',
     sentTo: 'Der Auftrag liegt bei {{name}}. Die Antwort steht noch aus.',
     posted: 'Die Anfrage steht in der Frachtenbörse, bis ein Fuhrunternehmer sie annimmt.',
     postedAfterDecline: 'Der Fuhrunternehmer hat abgelehnt. Nun kann jeder die Anfrage annehmen.',

@@ -63,7 +63,7 @@ export const orders = {
     local: 'This draft is only on this device. Nobody else sees it until you send it.',
     queuedTitle: 'Saved on this device',
     queued: 'It is sent automatically as soon as there is a connection.',
-    sending: 'It is being sent.',
+    queuedOnline: 'It is sent automatically.',
     sentTo: '{{name}} has this order and has yet to answer.',
     posted: 'It is on the freight exchange until a haulier accepts.',
     postedAfterDecline: 'The haulier declined, so any haulier can now accept it.',
