@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { readEldatFile } from '@stammweg/domain/eldat';
 import { editSample } from '../eldat/sample-files';
 import { buildFeedback, buildHarvestReport, buildLoad, getDateInDays } from '../support/change-builders';
@@ -14,6 +15,16 @@ const FUTURE_VALIDITY_PERIOD = {
   from: `${getDateInDays(1)}T06:00:00Z`,
   until: `${getDateInDays(8)}T16:00:00Z`,
 };
+
+async function importAndOpenRecipientStep(page: Page, fileText: string) {
+  await openImport(page);
+  await pickFile(getButton(page, 'Choose file'), 'order.eldat', fileText);
+  await getButton(page, 'Import').click();
+  await getButton(page, 'Review and send').click();
+  await getButton(page, 'Next').click();
+  await page.getByRole('button', { name: /^Destination:/ }).waitFor();
+  await getButton(page, 'Next').click();
+}
 
 test('a harvest report that is filed and sent on offline reaches the mill as an ELDAT file with a PDF', async ({
   scenario,
@@ -103,14 +114,7 @@ test('an imported freight order becomes a request that a haulier accepts', async
     transfer_inf.validity_period = FUTURE_VALIDITY_PERIOD;
   });
   const dispatcher = await openApp(scenario.users.dispatcher, { size: 'landscape' });
-  await openImport(dispatcher);
-  await pickFile(getButton(dispatcher, 'Choose file'), 'order.eldat', fileText);
-  await getButton(dispatcher, 'Import').click();
-
-  await getButton(dispatcher, 'Review and send').click();
-  await getButton(dispatcher, 'Next').click();
-  await dispatcher.getByRole('button', { name: /^Destination:/ }).waitFor();
-  await getButton(dispatcher, 'Next').click();
+  await importAndOpenRecipientStep(dispatcher, fileText);
   await dispatcher.getByRole('radio', { name: scenario.hauliers.a.name }).click();
   await expect(dispatcher.getByTestId('document-preview')).toContainText(
     /meets the ELDAT standard.*Freight order/,
@@ -132,14 +136,7 @@ test('an imported freight order preselects the haulier that it names', async ({ 
     transfer_address.shipper.business.business_data.name = haulierName;
   });
   const page = await openApp(scenario.users.dispatcher);
-  await openImport(page);
-  await pickFile(getButton(page, 'Choose file'), 'order.eldat', fileText);
-  await getButton(page, 'Import').click();
-
-  await getButton(page, 'Review and send').click();
-  await getButton(page, 'Next').click();
-  await page.getByRole('button', { name: /^Destination:/ }).waitFor();
-  await getButton(page, 'Next').click();
+  await importAndOpenRecipientStep(page, fileText);
 
   await expect(page.getByRole('radio', { name: haulierName })).toBeChecked();
 });
@@ -198,13 +195,7 @@ test('the preview warns that a revision needs the confirmation of a haulier who 
     transfer_inf.validity_period = FUTURE_VALIDITY_PERIOD;
   });
   const dispatcher = await openApp(scenario.users.dispatcher);
-  await openImport(dispatcher);
-  await pickFile(getButton(dispatcher, 'Choose file'), 'order.eldat', fileText);
-  await getButton(dispatcher, 'Import').click();
-  await getButton(dispatcher, 'Review and send').click();
-  await getButton(dispatcher, 'Next').click();
-  await dispatcher.getByRole('button', { name: /^Destination:/ }).waitFor();
-  await getButton(dispatcher, 'Next').click();
+  await importAndOpenRecipientStep(dispatcher, fileText);
   await dispatcher.getByRole('radio', { name: scenario.hauliers.a.name }).click();
   await getButton(dispatcher, 'Send').click();
   const driver = await openApp(scenario.users.driverA);

@@ -31,6 +31,12 @@ async function pullPileTransports(scenario: Scenario) {
     .sort((a, b) => b.quantity - a.quantity);
 }
 
+async function splitIntoTruckLoads(page: Page, quantity: string) {
+  await getTextField(page, 'Quantity').fill(quantity);
+  await page.getByRole('switch', { name: 'Split the quantity' }).click();
+  await pressButton(page, 'Into truck loads');
+}
+
 for (const { size, device } of CHECK_SIZES) {
   test(`check 10: two requests leave 3 of 5 reserved numbers (${device})`, async ({ scenario, openApp }) => {
     await createReadyPile(scenario);
@@ -132,9 +138,7 @@ test('split lines go to their own recipients, and the preview shows only the pos
   await createReadyPile(scenario);
   const page = await openApp(scenario.users.dispatcher);
   await startPileRequest(page);
-  await getTextField(page, 'Quantity').fill('40');
-  await page.getByRole('switch', { name: 'Split the quantity' }).click();
-  await pressButton(page, 'Into truck loads');
+  await splitIntoTruckLoads(page, '40');
   await continueToRecipient(page, 'Bauer');
   await pickOption(page, 'Recipient of part 2', 'Freight exchange');
   await expect(page.getByTestId('posting-preview')).toContainText('15 fm');
@@ -317,9 +321,7 @@ test('the recipient step of a split shows the quantity of each part', async ({ s
   await createReadyPile(scenario);
   const page = await openApp(scenario.users.dispatcher);
   await startPileRequest(page);
-  await getTextField(page, 'Quantity').fill('40');
-  await page.getByRole('switch', { name: 'Split the quantity' }).click();
-  await pressButton(page, 'Into truck loads');
+  await splitIntoTruckLoads(page, '40');
 
   await continueToRecipient(page, 'Bauer');
 
