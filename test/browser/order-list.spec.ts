@@ -293,12 +293,14 @@ test('Back leads from the copy of a recent order to the order list', async ({ sc
   await expect(page.getByRole('heading', { name: 'Orders' })).toBeVisible();
 });
 
-test("a driver's row does not name their own firm", async ({ scenario, openApp }) => {
-  await scenario.createAcceptedTransport();
-  const page = await openApp(scenario.users.driverA);
+for (const size of ['phone', 'landscape'] as const) {
+  test(`a driver's row does not name their own firm (${size})`, async ({ scenario, openApp }) => {
+    await scenario.createAcceptedTransport();
+    const page = await openApp(scenario.users.driverA, { size });
 
-  await openTab(page, 'Orders');
+    await openTab(page, 'Orders');
 
-  await expect(getOrderRows(page)).toContainText('Accepted');
-  await expect(getOrderRows(page)).not.toContainText(scenario.hauliers.a.name);
-});
+    await expect(getOrderRows(page)).toContainText('Accepted');
+    await expect(getOrderRows(page)).not.toContainText(scenario.hauliers.a.name);
+  });
+}

@@ -1,3 +1,4 @@
+import type { User } from '@stammweg/domain';
 import type { TFunction } from 'i18next';
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,10 @@ import { SPACE } from '../../../constants';
 import { AppText, DataTable, HStack, SyncStateMark, VStack, type TableColumn } from '../../../src/components';
 import type { OrderSort } from '../../../src/db/order-filter';
 import type { OrderSummary } from '../../../src/db/order-summaries';
+import { useCurrentUser } from '../../../src/hooks/use-session';
 import { joinMetaParts, useContainerWidth, useFormatters, type Formatters } from '../../../src/lib';
 import { formatRowArticle } from '../../shared/order/article-text';
+import { formatRowHaulier } from '../../shared/order/haulier-text';
 import { OrderStatusChips, OrderTypeIcon } from '../../shared/order/OrderListItem';
 import { formatQuantityQualifier } from '../../shared/order/quantity-qualifier';
 import type { OrderCollectionProps } from './OrderCardList';
@@ -54,7 +57,11 @@ function StatusCell({ order, meta }: { order: OrderSummary; meta?: string }): Re
   );
 }
 
-function buildFullColumns(t: TFunction, { formatAmount, formatWindow }: Formatters): OrderColumn[] {
+function buildFullColumns(
+  t: TFunction,
+  { formatAmount, formatWindow }: Formatters,
+  user: User,
+): OrderColumn[] {
   return [
     {
       key: 'number',
@@ -71,7 +78,11 @@ function buildFullColumns(t: TFunction, { formatAmount, formatWindow }: Formatte
       key: 'location',
       title: t('common.orderField.locationId'),
       renderCell: (order) => (
-        <TwoLineCell isStrong title={order.locationName} meta={order.haulierName ?? order.foresterName} />
+        <TwoLineCell
+          isStrong
+          title={order.locationName}
+          meta={formatRowHaulier(order, user) ?? order.foresterName}
+        />
       ),
       flex: 1.1,
     },
@@ -148,9 +159,10 @@ function buildCompactColumns(t: TFunction, { formatAmount, formatWindow }: Forma
 function useOrderColumns(isFullWidth: boolean): OrderColumn[] {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const user = useCurrentUser();
   return useMemo(
-    () => (isFullWidth ? buildFullColumns(t, formatters) : buildCompactColumns(t, formatters)),
-    [isFullWidth, t, formatters],
+    () => (isFullWidth ? buildFullColumns(t, formatters, user) : buildCompactColumns(t, formatters)),
+    [isFullWidth, t, formatters, user],
   );
 }
 

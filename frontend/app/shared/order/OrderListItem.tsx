@@ -18,6 +18,7 @@ import type { OrderSummary } from '../../../src/db/order-summaries';
 import { useCurrentUser } from '../../../src/hooks/use-session';
 import { joinMetaParts, useFormatters } from '../../../src/lib';
 import { formatRowArticle } from './article-text';
+import { formatRowHaulier } from './haulier-text';
 import { formatQuantityQualifier } from './quantity-qualifier';
 
 /** The type icon, with a dot while the order is unread. */
@@ -53,12 +54,12 @@ function DetailLines({ order }: { order: OrderSummary }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const user = useCurrentUser();
-  const { number, destinationName, haulierId, haulierName } = order;
+  const { number, destinationName } = order;
   const quantityQualifier = formatQuantityQualifier(t, order);
   const lines = [
     joinMetaParts([!quantityQualifier && number, formatRowArticle(order)]),
     destinationName && `→ ${destinationName}`,
-    haulierId !== user.haulierId && haulierName,
+    formatRowHaulier(order, user),
   ];
   // One text is cheaper to lay out than one for each line.
   const text = lines.filter(Boolean).join('\n');
