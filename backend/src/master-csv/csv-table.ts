@@ -2,7 +2,6 @@ import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { OperatorError } from '../common/errors';
-import { isGarbledText } from './garbled-text';
 
 /** The text of one row, by column name. */
 export type Cells = Record<string, string>;
@@ -106,11 +105,11 @@ function buildRow(values: string[], rowNumber: number, { titles, columns }: Head
   return { rowNumber, cells };
 }
 
-function assertNoGarbledCell({ rowNumber, cells }: CsvRow): void {
-  const column = Object.entries(cells).find(([, text]) => isGarbledText(text))?.[0];
+function assertPrintableCells({ rowNumber, cells }: CsvRow): void {
+  const column = Object.entries(cells).find(([, text]) => /\p{Cc}/u.test(text))?.[0];
   if (!column) return;
   throw new OperatorError(
-    `Row ${rowNumber}, column ${column}: An umlaut or accent is garbled. Save the sheet as "CSV UTF-8".`,
+    `Row ${rowNumber}, column ${column}: The cell contains a control character. Remove it, or save the sheet as "CSV UTF-8".`,
   );
 }
 
@@ -132,7 +131,7 @@ export function readCsvTable(bytes: Buffer, knownColumns: string[], requiredColu
       throw new OperatorError(`The file has more than ${MAX_ROW_COUNT} rows.`);
     rows.push(buildRow(values, rowIndex + 1, header));
   });
-  if (!isUtf8(bytes)) rows.forEach(assertNoGarbledCell);
+  rows.forEach(assertPrintableCells);
   return { rows, ignoredColumns: header.titles.filter((title, index) => title && !header.columns[index]) };
 }
 
