@@ -1,8 +1,10 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { File, Paths } from 'expo-file-system';
+import { ScrollView } from 'react-native';
 import { startInMemoryHub } from '../../test/support/in-memory-hub';
 import { buildScenarioData } from '../../test/support/scenario-data';
+import { WeekGrid } from '../app/dispatch/planner/WeekGrid';
 import { HomeScreen } from '../app/home/HomeScreen';
 import { STACK_SCREENS, TAB_SCREENS } from '../app/navigation/route-registry';
 import { selectTabsForRoles } from '../app/navigation/tab-selection';
@@ -138,6 +140,16 @@ test('a date picker opens above a sheet', async () => {
   await pressControl('From: Any date');
 
   await expectNoFaults('DatePicker');
+});
+
+test('the planner keeps lanes attached outside its viewport, so that a drag survives scrolling', async () => {
+  setWindowSize('landscape');
+  await startAppAs('dispatcher');
+
+  await pressControl('Planner');
+
+  const laneList = screen.UNSAFE_getByType(WeekGrid).findByType(ScrollView);
+  expect(laneList.props.removeClippedSubviews).toBe(false);
 });
 
 test('a dialog opens from a tab under More', async () => {

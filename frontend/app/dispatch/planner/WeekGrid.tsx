@@ -105,6 +105,8 @@ export function WeekGrid({ plan, today, onOrderPress }: WeekGridProps): ReactEle
           data={plan.lanes}
           keyExtractor={({ assignee }) => `lane-${assignee.id ?? ''}`}
           initialNumToRender={5}
+          // By default Android detaches a lane that scrolls out of view, which cancels its bar's drag too.
+          removeClippedSubviews={false}
           scrollEventThrottle={16}
           renderItem={({ item: lane }) => (
             <PlannerLane
