@@ -113,7 +113,8 @@ export function buildLanes(orders: readonly DatedOrder[], assignees: readonly As
   return assignees.map((assignee) => {
     const laneOrders = orders
       .filter((order) => getAssigneeId(order) === assignee.id)
-      .sort((first, second) => first.plannedStart.localeCompare(second.plannedStart));
+      // Not `localeCompare`, for which Hermes creates a native collator on every call.
+      .sort((first, second) => Date.parse(first.plannedStart) - Date.parse(second.plannedStart));
     return {
       assignee,
       orderCount: laneOrders.length,
