@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
 import { createThemedStyles, SIZE } from '../../../constants';
 import { useAndroidBack, useLayoutSize } from '../../lib';
+import { useOverlayStack } from '../overlays/Overlay';
 import { BackActionContext } from './back-action-context';
 import { BackSwipeEdge } from './BackSwipeEdge';
 import { InsetBoundary } from './InsetBoundary';
@@ -40,7 +41,9 @@ export function ListDetailLayout({
   const hasTwoPanes = isTablet && !isFloating && Boolean(detail || placeholder);
   const isListCovered = !isTablet && Boolean(detail);
   const isFocused = useIsFocused();
-  useAndroidBack(isFocused && !hasTwoPanes && Boolean(detail), onCloseDetail);
+  const hasOpenOverlay = useOverlayStack(({ ids }) => ids.length > 0);
+  // Enabled by a rotation, this handler would be newer than that of an open overlay, and take precedence.
+  useAndroidBack(isFocused && !hasOpenOverlay && !hasTwoPanes && Boolean(detail), onCloseDetail);
   useTabPress(isFocused && isListCovered, onCloseDetail);
 
   return (

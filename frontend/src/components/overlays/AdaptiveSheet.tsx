@@ -13,6 +13,7 @@ import { TextInputContext } from '../inputs/text-input-context';
 import { HStack, VStack } from '../layout/Stacks';
 import { DialogPanel } from './DialogPanel';
 import { Overlay } from './Overlay';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: 200 };
@@ -60,9 +61,11 @@ function PhonePanel(props: PanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { SheetTextInput } = useScreenAdapters();
   const textInput = useMemo(() => ({ Input: SheetTextInput }), [SheetTextInput]);
+  const { scrollViewRef, contentRef } = useFocusedInputScroll();
   const isFullHeight = contentLayout === 'fill';
+  const insetStyle = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
   const content = (
-    <View style={[isFullHeight && styles.fill, { paddingBottom: insets.bottom }]}>
+    <View ref={contentRef} style={[isFullHeight && styles.fill, insetStyle]}>
       <PanelHeader {...props} />
       <View style={styles[contentLayout]}>{children}</View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -91,7 +94,9 @@ function PhonePanel(props: PanelProps): ReactElement {
         {isFullHeight ? (
           content
         ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+          <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+            {content}
+          </BottomSheetScrollView>
         )}
       </BottomSheet>
     </TextInputContext>
@@ -101,14 +106,25 @@ function PhonePanel(props: PanelProps): ReactElement {
 function TabletPanel(props: PanelProps): ReactElement {
   const { children, footer, contentLayout = 'padded' } = props;
   const styles = useStyles();
+  const { scrollViewRef, contentRef } = useFocusedInputScroll();
   const isFullHeight = contentLayout === 'fill';
-  const content = <View style={styles[contentLayout]}>{children}</View>;
+  const content = (
+    <View ref={contentRef} style={styles[contentLayout]}>
+      {children}
+    </View>
+  );
   return (
     <DialogPanel isFullHeight={isFullHeight}>
       <View style={styles.dialogHeader}>
         <PanelHeader {...props} />
       </View>
-      {isFullHeight ? content : <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>}
+      {isFullHeight ? (
+        content
+      ) : (
+        <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+          {content}
+        </ScrollView>
+      )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </DialogPanel>
   );

@@ -5,6 +5,7 @@ import { AppText } from '../base/AppText';
 import { IconSquare } from '../base/Icon';
 import { DialogPanel } from './DialogPanel';
 import { Overlay } from './Overlay';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 
 interface MessageDialogProps {
   title: string;
@@ -27,20 +28,19 @@ export function MessageDialog({
   onClose,
   children,
 }: MessageDialogProps): ReactElement {
+  const { scrollViewRef, contentRef } = useFocusedInputScroll();
   return (
     <Overlay label={title} onClose={onClose}>
       <DialogPanel>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          {icon && <IconSquare icon={icon} tone={tone} size={48} />}
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-          {message ? <AppText color="textSecondary">{message}</AppText> : null}
-          {children}
+        <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <View ref={contentRef} style={styles.content}>
+            {icon && <IconSquare icon={icon} tone={tone} size={48} />}
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {message ? <AppText color="textSecondary">{message}</AppText> : null}
+            {children}
+          </View>
         </ScrollView>
         <View style={styles.footer}>{footer}</View>
       </DialogPanel>
