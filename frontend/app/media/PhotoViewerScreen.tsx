@@ -21,7 +21,9 @@ import type { OrderPhoto } from '../../src/services/photo-service';
 import type { StackScreenProps } from '../navigation/types';
 import { UPLOAD_STATE_APPEARANCE } from './upload-state';
 
-const MIN_SWIPE_DISTANCE = 40;
+const SWIPE_ACTIVATION_DISTANCE = 20;
+/** Counted from the activation, where the gesture's translation restarts at 0. */
+const MIN_SWIPE_DISTANCE = 20;
 
 function FullPhoto({ photo }: { photo: OrderPhoto }): ReactElement {
   const { t } = useTranslation();
@@ -113,9 +115,13 @@ export function PhotoViewerScreen({ route, navigation }: StackScreenProps<'Photo
   }
 
   const swipeGesture = Gesture.Pan()
+    .withTestId('photo-swipe')
     .runOnJS(true)
-    .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => showAdjacentPhoto(translationX < 0 ? 1 : -1));
+    .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
+    .onEnd(({ translationX }, isCompleted) => {
+      if (!isCompleted || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return;
+      showAdjacentPhoto(translationX < 0 ? 1 : -1);
+    });
 
   return (
     <ScreenFrame
