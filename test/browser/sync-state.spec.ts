@@ -70,11 +70,24 @@ test.describe('a pending change', () => {
 
     await page.getByRole('button', { name: 'Sign out' }).click();
 
-    await expect(page.getByRole('dialog')).toContainText('1 change has not reached the hub yet.');
+    await expect(page.getByRole('dialog')).toContainText(
+      'Pending: 1 order This work has not reached the hub yet.',
+    );
   });
 });
 
 test.describe('a failed change', () => {
+  test('adds a warning to signing out', async ({ pageWithFailedEdit: page }) => {
+    await pressButton(page, 'Back');
+    await openTab(page, 'Settings');
+
+    await page.getByRole('button', { name: 'Sign out' }).click();
+
+    await expect(page.getByRole('dialog')).toContainText(
+      '1 change was not accepted This work has not reached the hub yet.',
+    );
+  });
+
   test('shows its reason and its content', async ({ pageWithFailedEdit: page }) => {
     const card = getShownByTestId(page, 'failed-item');
 

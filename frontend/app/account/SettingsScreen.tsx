@@ -23,7 +23,7 @@ import { useSettings, useUpdateSettings } from '../../src/hooks/use-settings';
 import { useSyncStatus } from '../../src/hooks/use-sync';
 import { DeviceDataSection } from './DeviceDataSection';
 import { PasswordChangeSheet } from './PasswordChangeSheet';
-import { countPendingRecords } from './sync-summary';
+import { countPendingRecords, describePendingRecords } from './sync-summary';
 import { UserSummary } from './UserSummary';
 
 function AccountSection(): ReactElement {
@@ -91,16 +91,24 @@ function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { signOut } = useSessionCommands();
   const status = useSyncStatus();
-  const unsentCount = countPendingRecords(status) + status.failedCount;
+  const hasPendingRecords = countPendingRecords(status) > 0;
+  const hasUnsentWork = hasPendingRecords || status.failedCount > 0;
+
+  function describeUnsentWork(): string {
+    const lines = [
+      hasPendingRecords && describePendingRecords(t, status),
+      status.failedCount > 0 && t('account.sync.failed', { count: status.failedCount }),
+    ].filter(Boolean);
+    return `${lines.join('\n')}\n\n${t('account.signOut.unsent')}`;
+  }
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirmAction({
-      icon: unsentCount > 0 ? 'warning-outline' : 'log-out-outline',
+      icon: hasUnsentWork ? 'warning-outline' : 'log-out-outline',
       title: t('account.signOut.title'),
-      message:
-        unsentCount > 0 ? t('account.signOut.unsent', { count: unsentCount }) : t('account.signOut.message'),
+      message: hasUnsentWork ? describeUnsentWork() : t('account.signOut.message'),
       confirmLabel: t('account.signOut.button'),
-      isDestructive: unsentCount > 0,
+      isDestructive: hasUnsentWork,
     });
     if (isConfirmed) await signOut();
   }

@@ -18,25 +18,20 @@ import { useCurrentTime, useFormatters } from '../../src/lib';
 import type { SyncStatus } from '../../src/services/sync/sync-status';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 import { PullProgressBar } from './PullProgressBar';
-import { countPendingRecords, summariseSyncStatus, SYNC_SUMMARY_APPEARANCE } from './sync-summary';
+import {
+  countPendingRecords,
+  describePendingRecords,
+  summariseSyncStatus,
+  SYNC_SUMMARY_APPEARANCE,
+} from './sync-summary';
 
 function SyncSummary({ status }: { status: SyncStatus }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatInstant, formatTime } = useFormatters();
   const now = useCurrentTime();
-  const { pendingOrderCount, pendingPhotoCount, pendingLocationCount, lastSyncAt } = status;
+  const { lastSyncAt } = status;
   const state = summariseSyncStatus(status);
-
-  function describePendingRecords(): string {
-    const parts = [
-      pendingOrderCount > 0 && t('account.sync.orderCount', { count: pendingOrderCount }),
-      pendingPhotoCount > 0 && t('account.sync.photoCount', { count: pendingPhotoCount }),
-      pendingLocationCount > 0 && t('account.sync.locationCount', { count: pendingLocationCount }),
-    ].filter(Boolean);
-    if (parts.length === 0) return t('account.sync.nothingPending');
-    return t('account.sync.pending', { records: parts.join(', ') });
-  }
 
   function describeLastSync(): string {
     if (lastSyncAt === null) return t('account.sync.neverSynced');
@@ -49,7 +44,7 @@ function SyncSummary({ status }: { status: SyncStatus }): ReactElement {
       <IconSquare {...SYNC_SUMMARY_APPEARANCE[state]} />
       <VStack gap="none" isFlexible>
         <AppText variant="strong">{t(`account.sync.state.${state}`)}</AppText>
-        <AppText variant="caption">{describePendingRecords()}</AppText>
+        <AppText variant="caption">{describePendingRecords(t, status)}</AppText>
         <AppText variant="caption">{describeLastSync()}</AppText>
       </VStack>
     </HStack>

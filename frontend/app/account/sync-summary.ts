@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { Appearance } from '../../constants';
 import type { SyncStatus } from '../../src/services/sync/sync-status';
 
@@ -22,4 +23,16 @@ export function summariseSyncStatus(status: SyncStatus): keyof typeof SYNC_SUMMA
 /** Users count orders, photos and sites, whereas sending one order queues several items. */
 export function countPendingRecords(status: SyncStatus): number {
   return status.pendingOrderCount + status.pendingPhotoCount + status.pendingLocationCount;
+}
+
+/** `Pending: 2 orders, 1 photo` */
+export function describePendingRecords(t: TFunction, status: SyncStatus): string {
+  const { pendingOrderCount, pendingPhotoCount, pendingLocationCount } = status;
+  const parts = [
+    pendingOrderCount > 0 && t('account.sync.orderCount', { count: pendingOrderCount }),
+    pendingPhotoCount > 0 && t('account.sync.photoCount', { count: pendingPhotoCount }),
+    pendingLocationCount > 0 && t('account.sync.locationCount', { count: pendingLocationCount }),
+  ].filter(Boolean);
+  if (parts.length === 0) return t('account.sync.nothingPending');
+  return t('account.sync.pending', { records: parts.join(', ') });
 }

@@ -65,10 +65,8 @@ export const account: typeof english = {
     button: 'Abmelden',
     title: 'Abmelden?',
     message: 'Zum erneuten Anmelden brauchen Sie Ihr Passwort.',
-    unsent_one:
-      '{{count}} Änderung hat den Hub noch nicht erreicht. Sie bleibt auf diesem Gerät und wird erst gesendet, wenn Sie sich hier wieder anmelden.',
-    unsent_other:
-      '{{count}} Änderungen haben den Hub noch nicht erreicht. Sie bleiben auf diesem Gerät und werden erst gesendet, wenn Sie sich hier wieder anmelden.',
+    unsent:
+      'Diese Daten haben den Hub noch nicht erreicht. Sie bleiben auf diesem Gerät und können erst gesendet werden, wenn Sie sich hier wieder anmelden.',
   },
   cache: {
     clear: 'Cache leeren',

@@ -63,10 +63,8 @@ export const account = {
     button: 'Sign out',
     title: 'Sign out?',
     message: 'You need your password to sign in again.',
-    unsent_one:
-      '{{count}} change has not reached the hub yet. It stays on this device and is sent only after you sign in here again.',
-    unsent_other:
-      '{{count}} changes have not reached the hub yet. They stay on this device and are sent only after you sign in here again.',
+    unsent:
+      'This work has not reached the hub yet. It stays on this device and can be sent only after you sign in here again.',
   },
   cache: {
     clear: 'Clear cache',
