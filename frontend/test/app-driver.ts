@@ -11,6 +11,7 @@ const CONTENT_TYPES = ['Text', 'TextInput', 'Image', 'MapView', 'RCTScrollView']
 
 const WINDOW_SIZES = {
   phone: { width: 390, height: 844 },
+  phoneLandscape: { width: 844, height: 390 },
   portrait: { width: 820, height: 1180 },
   landscape: { width: 1180, height: 820 },
 };

@@ -12,8 +12,15 @@ import {
   View,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { AdaptiveSheet, ListDetailLayout, MessageDialog, OverlayProvider } from '../src/components';
+import {
+  AdaptiveSheet,
+  ListDetailLayout,
+  MessageDialog,
+  OverlayProvider,
+  ScreenFrame,
+} from '../src/components';
 import { nativeScreenAdapters } from '../src/device/native/screen-adapters';
 import { ScreenAdaptersContext } from '../src/device/screen-adapters-context';
 import { setWindowSize } from './app-driver';
@@ -51,7 +58,7 @@ function Sheet({ onClose = jest.fn() }: { onClose?: () => void }) {
 }
 
 function Dialog() {
-  return <MessageDialog title="Dialog" footer={null} onClose={jest.fn()} />;
+  return <MessageDialog title="Dialog" footer={<View testID="footer" />} onClose={jest.fn()} />;
 }
 
 function Panes({ detail }: { detail: ReactNode }) {
@@ -74,6 +81,40 @@ test('a sheet keeps its content clear of the left and right insets', () => {
   const [, contentLayout] = layouts.find(([{ props }]) => props.testID === 'sheet-content')!;
 
   expect(contentLayout.width).toBe(windowSize.width - INSETS.left - INSETS.right);
+});
+
+describe('above an open keyboard', () => {
+  beforeAll(() => {
+    const keyboardState = { isVisible: true, height: 209 };
+    jest.mocked(useKeyboardState).mockImplementation((selectValue) => selectValue!(keyboardState as never));
+  });
+  afterAll(() => jest.mocked(useKeyboardState).mockReturnValue(0));
+
+  test.each([
+    ['phone', true],
+    ['phoneLandscape', false],
+  ] as const)("a dialog's footer is visible only with enough height (%s)", (sizeName, isVisible) => {
+    setWindowSize(sizeName);
+    render(<Dialog />, { wrapper: AppShell });
+
+    expect(screen.queryByTestId('footer') !== null).toBe(isVisible);
+  });
+
+  test.each([
+    ['phone', true],
+    ['phoneLandscape', false],
+  ] as const)("a screen's footer is sticky only with enough height (%s)", (sizeName, isSticky) => {
+    setWindowSize(sizeName);
+    render(
+      <ScreenFrame title="Form" footer={<View />}>
+        <View />
+      </ScreenFrame>,
+      { wrapper: AppShell },
+    );
+
+    const stickyView = screen.UNSAFE_root.find(({ props }) => props.offset?.opened !== undefined);
+    expect(stickyView.props.enabled).toBe(isSticky);
+  });
 });
 
 if (Platform.OS === 'android') {

@@ -7,13 +7,16 @@ import { BREAKPOINT, createThemedStyles, SIZE, SPACE } from '../../../constants'
 import { Button, type ButtonProps } from '../base/Button';
 import { ScrollingContent, type ScrollingContentProps } from './ScrollingContent';
 import { TitleBar, type TitleBarProps } from './TitleBar';
+import { useKeyboardLayout } from './use-keyboard-layout';
 
 const MAX_WIDTHS = { column: SIZE.columnMaxWidth, wide: SIZE.contentMaxWidth, full: '100%' } as const;
+/** Keeps the focused field's lower edge and its error text above the keyboard and the footer. */
+const FOCUSED_FIELD_MARGIN = 56;
 
 interface ScreenFrameProps extends TitleBarProps, ScrollingContentProps {
   /** Pinned below the title: a search field, filter chips or a stepper. */
   toolbar?: ReactNode;
-  /** Pinned at the bottom, and above the keyboard while it is open. */
+  /** Pinned at the bottom, and above the open keyboard if there is enough height. */
   footer?: ReactNode;
   /** False for content that scrolls by itself or fills the screen. It then gets no padding. */
   isScrollable?: boolean;
@@ -41,6 +44,8 @@ export function ScreenFrame({
   const isFooterTrailing = width === 'wide' && footerSize.width >= BREAKPOINT.landscape;
   const centeredStyle: ViewStyle = { width: '100%', maxWidth: MAX_WIDTHS[width], alignSelf: 'center' };
   const contentBottomInset = footer ? 0 : insets.bottom;
+  const footerHeight = footer ? footerSize.height : 0;
+  const { isCompact } = useKeyboardLayout();
 
   return (
     <View
@@ -56,7 +61,7 @@ export function ScreenFrame({
           summary={summary}
           showsSummaryOnPhone={showsSummaryOnPhone}
           centeredStyle={centeredStyle}
-          footerHeight={footer ? footerSize.height : 0}
+          keyboardOffset={isCompact ? SPACE.lg : FOCUSED_FIELD_MARGIN + footerHeight}
           bottomInset={contentBottomInset}
         >
           {children}
@@ -65,7 +70,7 @@ export function ScreenFrame({
         <View style={[styles.fill, centeredStyle, { paddingBottom: contentBottomInset }]}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom + tabBarHeight }}>
+        <KeyboardStickyView enabled={!isCompact} offset={{ opened: insets.bottom + tabBarHeight }}>
           <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
             <View onLayout={(event) => setFooterSize(event.nativeEvent.layout)} style={centeredStyle}>
               <View style={[styles.footerContent, isFooterTrailing && styles.trailingFooterContent]}>

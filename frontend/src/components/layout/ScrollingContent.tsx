@@ -5,8 +5,6 @@ import { SPACE } from '../../../constants';
 import { useLayoutSize } from '../../lib';
 import { FocusInputContext } from '../inputs/focus-input-context';
 
-/** Keeps the focused field's lower edge and its error text above the keyboard and the footer. */
-const FOCUSED_FIELD_MARGIN = 56;
 /** Keeps the label in view when the content scrolls to an input. */
 const LABEL_MARGIN = 72;
 
@@ -22,7 +20,8 @@ export interface ScrollingContentProps {
 
 interface FrameGeometry {
   centeredStyle: ViewStyle;
-  footerHeight: number;
+  /** The distance that the focused field keeps from the keyboard. */
+  keyboardOffset: number;
   bottomInset: number;
 }
 
@@ -33,7 +32,7 @@ export function ScrollingContent({
   summary,
   showsSummaryOnPhone,
   centeredStyle,
-  footerHeight,
+  keyboardOffset,
   bottomInset,
 }: ScrollingContentProps & FrameGeometry): ReactElement {
   const hasTwoColumns = useLayoutSize() !== 'phone' && Boolean(summary);
@@ -56,7 +55,7 @@ export function ScrollingContent({
         <KeyboardAwareScrollView
           key={scrollKey}
           ref={scrollViewRef}
-          bottomOffset={FOCUSED_FIELD_MARGIN + footerHeight}
+          bottomOffset={keyboardOffset}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={styles.scrollContainer}

@@ -114,7 +114,10 @@ function TabletPanel(props: PanelProps): ReactElement {
     </View>
   );
   return (
-    <DialogPanel isFullHeight={isFullHeight}>
+    <DialogPanel
+      isFullHeight={isFullHeight}
+      footer={footer ? <View style={styles.footer}>{footer}</View> : null}
+    >
       <View style={styles.dialogHeader}>
         <PanelHeader {...props} />
       </View>
@@ -125,7 +128,6 @@ function TabletPanel(props: PanelProps): ReactElement {
           {content}
         </ScrollView>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
     </DialogPanel>
   );
 }

@@ -1,20 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, createThemedStyles, SIZE, SPACE } from '../../../constants';
+import { useKeyboardLayout } from '../layout/use-keyboard-layout';
 
 interface DialogPanelProps {
   /** A fixed height instead of the content's, as a virtualised list needs. */
   isFullHeight?: boolean;
   children: ReactNode;
+  /** Hidden while the keyboard leaves too little height for both it and a field. */
+  footer: ReactNode;
 }
 
 /** A panel centred in the part of an `Overlay` that the keyboard leaves free. */
-export function DialogPanel({ isFullHeight, children }: DialogPanelProps): ReactElement {
+export function DialogPanel({ isFullHeight, children, footer }: DialogPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const { keyboardHeight, isCompact } = useKeyboardLayout();
   return (
     <View
       style={[
@@ -22,7 +24,10 @@ export function DialogPanel({ isFullHeight, children }: DialogPanelProps): React
         { marginTop: insets.top, marginBottom: Math.max(insets.bottom, keyboardHeight) },
       ]}
     >
-      <View style={[styles.panel, isFullHeight && styles.fullHeightPanel]}>{children}</View>
+      <View style={[styles.panel, isFullHeight && styles.fullHeightPanel]}>
+        {children}
+        <View style={isCompact && styles.hidden}>{footer}</View>
+      </View>
     </View>
   );
 }
@@ -44,4 +49,5 @@ const useStyles = createThemedStyles((palette) => ({
     overflow: 'hidden',
   },
   fullHeightPanel: { height: 680 },
+  hidden: { display: 'none' },
 }));

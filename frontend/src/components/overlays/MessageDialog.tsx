@@ -31,7 +31,7 @@ export function MessageDialog({
   const { scrollViewRef, contentRef } = useFocusedInputScroll();
   return (
     <Overlay label={title} onClose={onClose}>
-      <DialogPanel>
+      <DialogPanel footer={<View style={styles.footer}>{footer}</View>}>
         <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
           <View ref={contentRef} style={styles.content}>
             {icon && <IconSquare icon={icon} tone={tone} size={48} />}
@@ -42,7 +42,6 @@ export function MessageDialog({
             {children}
           </View>
         </ScrollView>
-        <View style={styles.footer}>{footer}</View>
       </DialogPanel>
     </Overlay>
   );
