@@ -18,4 +18,5 @@ export async function deleteCachedData(sql: SqlSession): Promise<void> {
   ]);
   sql.markChanged('orders');
   sql.markChanged('master');
+  sql.markChanged('deliveryNumbers');
 }

@@ -2,8 +2,10 @@ import type { DeliveryNumber } from '@stammweg/domain';
 import { IN_LIST, type SqlSession } from './sql-session';
 
 export function listUnusedDeliveryNumbers(sql: SqlSession, orgId: string): Promise<DeliveryNumber[]> {
-  return sql.selectRows(
-    `SELECT value, org_id AS orgId, reserved_at AS reservedAt, expires_at AS expiresAt, used_by_order_id AS usedByOrderId
+  return sql.selectCachedJson(
+    'deliveryNumbers',
+    `SELECT json_object('value', value, 'orgId', org_id, 'reservedAt', reserved_at, 'expiresAt', expires_at,
+       'usedByOrderId', used_by_order_id) AS data
      FROM delivery_numbers WHERE org_id = ? AND used_by_order_id IS NULL`,
     [orgId],
   );

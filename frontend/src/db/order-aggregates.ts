@@ -19,13 +19,17 @@ async function upsertAggregates(
   ]);
 }
 
+async function deleteAggregates(sql: SqlSession, table: string, orderIds: readonly string[]): Promise<void> {
+  if (orderIds.length === 0) return;
+  await sql.runStatement(`DELETE FROM ${table} WHERE id ${IN_LIST}`, [orderIds]);
+}
+
 export function saveConfirmedOrders(sql: SqlSession, aggregates: readonly OrderAggregate[]): Promise<void> {
   return upsertAggregates(sql, 'confirmed_orders', aggregates);
 }
 
-export async function deleteConfirmedOrders(sql: SqlSession, orderIds: readonly string[]): Promise<void> {
-  if (orderIds.length === 0) return;
-  await sql.runStatement(`DELETE FROM confirmed_orders WHERE id ${IN_LIST}`, [orderIds]);
+export function deleteConfirmedOrders(sql: SqlSession, orderIds: readonly string[]): Promise<void> {
+  return deleteAggregates(sql, 'confirmed_orders', orderIds);
 }
 
 export async function listConfirmedOrders(
@@ -53,7 +57,9 @@ export async function saveProjectedOrders(
   orderIds: readonly string[],
   aggregates: readonly OrderAggregate[],
 ): Promise<void> {
-  await sql.runStatement(`DELETE FROM projected_orders WHERE id ${IN_LIST}`, [orderIds]);
+  const projectedIds = new Set(aggregates.map(({ order }) => order.id));
+  const obsoleteIds = orderIds.filter((id) => !projectedIds.has(id));
+  await deleteAggregates(sql, 'projected_orders', obsoleteIds);
   await upsertAggregates(sql, 'projected_orders', aggregates);
 }
 
