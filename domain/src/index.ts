@@ -7,6 +7,7 @@ export * from './api/transport';
 export * from './changes/change';
 export * from './changes/inputs';
 export * from './changes/outbox-item';
+export * from './lib/compare-ordinal';
 export * from './lib/decimal-input';
 export * from './lib/geo';
 export * from './lib/numbering';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { compareOrdinal } from '../lib/compare-ordinal';
 import { instantSchema, masterIdSchema, referenceSchema, uuidSchema } from './primitives';
 
 export const deliveryNumberSchema = z.object({
@@ -14,5 +15,5 @@ export type DeliveryNumber = z.infer<typeof deliveryNumberSchema>;
 export function listAvailableDeliveryNumbers(pool: readonly DeliveryNumber[], now: string): DeliveryNumber[] {
   return pool
     .filter((entry) => entry.usedByOrderId === null && entry.expiresAt > now)
-    .sort((a, b) => a.reservedAt.localeCompare(b.reservedAt) || a.value.localeCompare(b.value));
+    .sort((a, b) => compareOrdinal(a.reservedAt, b.reservedAt) || compareOrdinal(a.value, b.value));
 }

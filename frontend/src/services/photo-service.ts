@@ -1,4 +1,12 @@
-import type { ChangeOfKind, LatLng, Photo, PhotoUploadState, Rejection, User } from '@stammweg/domain';
+import {
+  compareOrdinal,
+  type ChangeOfKind,
+  type LatLng,
+  type Photo,
+  type PhotoUploadState,
+  type Rejection,
+  type User,
+} from '@stammweg/domain';
 import { requireUser } from '../db/device-state';
 import { listVisibleOrders } from '../db/order-aggregates';
 import { listOutboxEntries, UNSENT_STATES } from '../db/outbox';
@@ -57,7 +65,7 @@ export async function listOrderPhotos(sql: SqlSession, orderId: string): Promise
     const photo = photos.get(item.payload.photoId) ?? buildUnsentPhoto(item.payload, user);
     photos.set(photo.id, { ...photo, uploadState: state === 'failed' ? 'failed' : 'pending' });
   }
-  return [...photos.values()].sort((a, b) => a.takenAt.localeCompare(b.takenAt));
+  return [...photos.values()].sort((a, b) => compareOrdinal(a.takenAt, b.takenAt));
 }
 
 export function createPhotoService(context: ServiceContext, { submitChanges }: OrderCommands): PhotoService {

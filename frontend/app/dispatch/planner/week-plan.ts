@@ -1,4 +1,4 @@
-import { getAssigneeId, type Amount, type PlannedWindow } from '@stammweg/domain';
+import { compareOrdinal, getAssigneeId, type Amount, type PlannedWindow } from '@stammweg/domain';
 import { addDays } from 'date-fns/addDays';
 import { differenceInBusinessDays } from 'date-fns/differenceInBusinessDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -113,8 +113,7 @@ export function buildLanes(orders: readonly DatedOrder[], assignees: readonly As
   return assignees.map((assignee) => {
     const laneOrders = orders
       .filter((order) => getAssigneeId(order) === assignee.id)
-      // Not `localeCompare`, for which Hermes creates a native collator on every call.
-      .sort((first, second) => Date.parse(first.plannedStart) - Date.parse(second.plannedStart));
+      .sort((first, second) => compareOrdinal(first.plannedStart, second.plannedStart));
     return {
       assignee,
       orderCount: laneOrders.length,

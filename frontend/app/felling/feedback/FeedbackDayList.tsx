@@ -1,4 +1,4 @@
-import { hasFeedbackContent, type DailyFeedback } from '@stammweg/domain';
+import { compareOrdinal, hasFeedbackContent, type DailyFeedback } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -28,7 +28,7 @@ function groupEntriesByDay(feedback: readonly DailyFeedback[]): FeedbackDay[] {
     const key = `${date}/${userId}`;
     days.set(key, { key, date, userId, userName, entries: [...(days.get(key)?.entries ?? []), entry] });
   }
-  return [...days.values()].sort((first, second) => second.key.localeCompare(first.key));
+  return [...days.values()].sort((first, second) => compareOrdinal(second.key, first.key));
 }
 
 export function FeedbackEntryView({

@@ -1,4 +1,4 @@
-import { noteTextSchema, type Note } from '@stammweg/domain';
+import { compareOrdinal, noteTextSchema, type Note } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -48,7 +48,7 @@ export function NotesSection({ detail }: { detail: OrderDetail }): ReactElement 
     showToast(t('common.event.addNote'));
   }
 
-  const newestFirst = [...notes].sort((first, second) => second.createdAt.localeCompare(first.createdAt));
+  const newestFirst = [...notes].sort((first, second) => compareOrdinal(second.createdAt, first.createdAt));
   return (
     <Section
       title={t('orders.notes.title')}
