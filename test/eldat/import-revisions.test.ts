@@ -27,6 +27,10 @@ const addSecondPile: SampleEdit = ({ pile_data }) =>
 const TWO_PILE_ORDER = editSample('freight-order', addSecondPile);
 const TWO_PILE_REVISION = reviseSample('freight-order', addSecondPile);
 
+const TWO_ARTICLE_REPORT = editSample('harvest-report', ({ wood_data }) => {
+  wood_data.allocated_pile[0].product_data.push(...wood_data.allocated_pile.pop().product_data);
+});
+
 async function loadTransport(device: TestDevice, pileNumber = '001') {
   const row = (await listOrders(device)).find((order) => order.pileNumber === pileNumber)!;
   const [aggregate] = await device.services.queries.listVisibleOrders([row.id]);
@@ -137,6 +141,19 @@ describe('a further report with the same pile numbers in another lot', () => {
   });
 });
 
+describe('a release of one article of a two-article pile', () => {
+  test('keeps the other article', async () => {
+    const release = editSample('harvest-report', (message, meta) => {
+      meta.module_id = 'release';
+      message.doc_type = 'abf';
+      message.wood_data.allocated_pile.pop();
+    });
+    const device = await startDeviceWithImports(TWO_ARTICLE_REPORT, release);
+    await device.goOnline();
+    expect(await listReadyPiles(device)).toEqual(['001: 38 rm BU-IS', '001: 62.4 fm FI-SG']);
+  });
+});
+
 describe('a pile that was written off', () => {
   async function startDeviceWithWriteOff() {
     const device = await startDeviceWithImports(REPORT);
@@ -217,6 +234,15 @@ describe('the preview of a revised report', () => {
     formatAmount: JSON.stringify,
     formatCoordinates: JSON.stringify,
   };
+
+  test('names the article that it removes from a two-article pile', async () => {
+    const revision = reviseSample('harvest-report', ({ wood_data }) => wood_data.allocated_pile.pop());
+    const plan = await planImport(await startDeviceWithImports(TWO_ARTICLE_REPORT), revision);
+    const [entry] = resolveImport(plan, getDefaultChoices(plan), scenario.users.dispatcher).entries;
+    expect(compareAmendment(plan, entry, LOCALE)).toMatchObject([
+      { label: 'Pile 001', before: expect.stringContaining(scenario.articles.beech.name), after: '' },
+    ]);
+  });
 
   test('lists no change of site once the report has transports', async () => {
     const device = await startDeviceWithImports(REPORT, FREIGHT_ORDER);

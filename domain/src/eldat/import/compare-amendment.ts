@@ -34,14 +34,13 @@ function applyAmendment(plan: ImportPlan, current: OrderAggregate, change: Order
 }
 
 /** Knows the plan's articles and places, new ones included. Parties are not compared. */
-function createPlanLookup({ articles, places }: ImportPlan): DocumentMasterLookup {
+function createPlanLookup({ storedArticles, places }: ImportPlan): DocumentMasterLookup {
   const newLocations = places.flatMap(({ key, place: { name, district, position } }) =>
     position ? { id: key, name, forestDistrict: district, ...position, approachPath: [], exitPath: [] } : [],
   );
   const locations = [...places.flatMap(({ candidates }) => candidates), ...newLocations];
-  const knownArticles = articles.flatMap(({ candidates }) => candidates);
   return {
-    getArticle: (code) => knownArticles.find((article) => article.code === code),
+    getArticle: (code) => storedArticles.find((article) => article.code === code),
     getLocation: (locationId) => locations.find(({ id }) => id === locationId),
     getHaulier: () => undefined,
     getOrganisation: () => undefined,

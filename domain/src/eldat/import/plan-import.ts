@@ -73,6 +73,7 @@ export interface ImportPlan extends Pick<ImportContext, 'language' | 'roadsidePi
   droppedOrders: OrderAggregate[];
   places: PlaceMatch[];
   articles: ArticleMatch[];
+  storedArticles: readonly Article[];
   partners: PartnerMatch[];
 }
 
@@ -206,6 +207,7 @@ export function planImport(file: EldatFile, context: ImportContext): ImportPlan 
     droppedOrders,
     places: [...places.values()],
     articles: matchArticles(units, context),
+    storedArticles: context.articles,
     partners: matchPartners(file, context),
   };
 }

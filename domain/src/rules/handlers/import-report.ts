@@ -17,14 +17,17 @@ import { assertValidPiles } from './harvest-report';
 
 type ImportChange = ChangeOfKind<'importHarvestReport'>;
 
-/** A revision replaces the piles. Any other file, such as a release of some piles, leaves the rest as they are. */
+/** A revision replaces the piles. Any other file, such as a release, sets only the articles that it lists on a pile. */
 export function mergeImportedPiles(
   { report, importReference }: ImportChange,
   current: OrderAggregate | undefined,
 ): PileInput[] {
   if (!current?.report || importReference.isRevision) return report.lines;
   const otherPiles = current.report.lines.filter(
-    (pile) => !report.lines.some(({ number }) => number === pile.number),
+    (pile) =>
+      !report.lines.some(
+        ({ number, articleCode }) => number === pile.number && articleCode === pile.articleCode,
+      ),
   );
   return [...otherPiles, ...report.lines];
 }
