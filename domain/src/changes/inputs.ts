@@ -106,6 +106,7 @@ export const importReferenceSchema = z.strictObject({
   moduleId: referenceSchema,
   earlierModuleIds: z.array(referenceSchema).max(MAX_EARLIER_MODULE_IDS),
   isRevision: z.boolean(),
+  isWithdrawn: z.literal(true).optional(),
   issuedAt: instantSchema.nullable(),
   placeKeys: z.array(uuidSchema).max(2),
   termChecksums: z.record(z.enum(IMPORTED_TERMS), z.hex().length(8)).optional(),

@@ -41,6 +41,8 @@ export interface ImportReference {
   moduleId: string;
   earlierModuleIds: string[];
   isRevision: boolean;
+  /** Set if this revision cancels the document, or no longer lists the order. */
+  isWithdrawn?: true;
   issuedAt: string | null;
   /** The file's site, then its destination. A revision keeps the order's location for a key that it repeats. */
   placeKeys: string[];

@@ -11,13 +11,19 @@ const FIELD_NAMES_BY_TERM: Record<ImportedTerm, OrderFieldName[]> = {
   eudrReference: ['eudrReference'],
 };
 
-type RevisionMarks = Pick<ImportReference, 'moduleId' | 'earlierModuleIds' | 'isRevision' | 'issuedAt'>;
+type RevisionMarks = Pick<
+  ImportReference,
+  'moduleId' | 'earlierModuleIds' | 'isRevision' | 'isWithdrawn' | 'issuedAt'
+>;
 
 export function listKnownModuleIds({ moduleId, earlierModuleIds }: RevisionMarks): string[] {
   return [...earlierModuleIds, moduleId];
 }
 
-/** Places `incoming` against `stored`: by their chain of ids, else by time, else an original before a revision. */
+/**
+ * Places `incoming` against `stored`: by their chain of ids, else by time.
+ * Without either, an original precedes a revision, and a stored withdrawal stands.
+ */
 export function compareImportRevisions(
   incoming: RevisionMarks,
   stored: RevisionMarks,
@@ -28,7 +34,7 @@ export function compareImportRevisions(
   if (incoming.issuedAt && stored.issuedAt && incoming.issuedAt !== stored.issuedAt) {
     return incoming.issuedAt > stored.issuedAt ? 'newer' : 'older';
   }
-  return stored.isRevision && !incoming.isRevision ? 'older' : 'newer';
+  return stored.isWithdrawn || (stored.isRevision && !incoming.isRevision) ? 'older' : 'newer';
 }
 
 /** Returns the reference to store for `incoming`, or null if the order already has this revision or a later one. */

@@ -126,6 +126,19 @@ export async function listDocumentRecipients(
     .map(({ id, name, contactEmail }) => ({ orgId: id, name, email: contactEmail }));
 }
 
+/** Returns the ids of `orders` and of their parts at any depth. */
+async function listIdsWithParts(
+  sql: SqlSession,
+  orders: readonly Pick<Order, 'id' | 'isContainer'>[],
+): Promise<string[]> {
+  const orderIds = orders.map(({ id }) => id);
+  for (const { id } of orders.filter(({ isContainer }) => isContainer)) {
+    const parts = await listOrderRows(sql, { parentOrderId: id });
+    orderIds.push(...(await listIdsWithParts(sql, parts)));
+  }
+  return orderIds;
+}
+
 export async function loadImportPlan(
   sql: SqlSession,
   file: EldatFile,
@@ -135,7 +148,7 @@ export async function loadImportPlan(
     scope: 'ownOrganisation',
     importProcessId: getImportProcessId(file),
   });
-  const processOrderIds = rows.map(({ id }) => id);
+  const processOrderIds = await listIdsWithParts(sql, rows);
   const pileNumbers = file.content.items.flatMap(({ pileNumber }) => pileNumber ?? []);
   return planImport(file, {
     actor: await requireUser(sql),

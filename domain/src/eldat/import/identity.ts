@@ -1,5 +1,6 @@
 import type { ImportReference, OrderAggregate } from '../../model/order';
 import { LIMITS } from '../../model/limits';
+import { isEndedStatus } from '../../model/status';
 import { compareImportRevisions, listKnownModuleIds } from '../../rules/import-revisions';
 import type { DocumentItem } from '../content';
 import { deriveUuid } from '../derived-id';
@@ -13,7 +14,7 @@ export interface ImportUnit {
   orderId: string;
   reference: Omit<ImportReference, 'placeKeys'>;
   items: [DocumentItem, ...DocumentItem[]];
-  /** The order that an earlier import made of this part. */
+  /** The order that an earlier import made of this part. Undefined if the file issues a withdrawn order again. */
   existing: OrderAggregate | undefined;
   /** Whether an imported revision has replaced the whole file, so that this part must not become a new order. */
   isSuperseded: boolean;
@@ -92,6 +93,33 @@ function isFurtherReport(file: EldatFile, sameKeyOrders: readonly OrderAggregate
   return knownPiles.length > 0 && !repeatsPile && !file.isRevision;
 }
 
+/** Returns the parts of `aggregate` at any depth that are not split themselves, or else `aggregate` alone. */
+export function listLeafOrders(
+  aggregate: OrderAggregate,
+  processOrders: readonly OrderAggregate[],
+): OrderAggregate[] {
+  if (!aggregate.order.isContainer) return [aggregate];
+  return processOrders
+    .filter(({ order }) => order.parentOrderId === aggregate.order.id)
+    .flatMap((part) => listLeafOrders(part, processOrders));
+}
+
+/** A cancelled order is read-only, so the sender's reissue becomes a new order with this id. */
+function deriveReissueId({ order }: OrderAggregate): string {
+  return deriveUuid('reissue', order.id);
+}
+
+/** Whether the sender's withdrawal has ended `aggregate`, and `reference` is of a later revision. */
+function followsWithdrawal(
+  reference: ImportUnit['reference'],
+  aggregate: OrderAggregate,
+  processOrders: readonly OrderAggregate[],
+): boolean {
+  const stored = aggregate.order.importReference;
+  if (!stored?.isWithdrawn || compareImportRevisions(reference, stored) !== 'newer') return false;
+  return listLeafOrders(aggregate, processOrders).every(({ order }) => isEndedStatus(order.status));
+}
+
 /**
  * Divides `file` into orders, and pairs each with the one among `processOrders` that it revises.
  * `droppedOrders` are the transports whose pile a revision no longer lists.
@@ -102,9 +130,10 @@ export function identifyImportUnits(
   processOrders: readonly OrderAggregate[],
 ): { units: ImportUnit[]; droppedOrders: OrderAggregate[] } {
   const orderType = file.content.kind === 'harvestReport' ? 'felling' : 'transport';
-  const candidates = processOrders.filter(
-    ({ order }) => order.type === orderType && order.parentOrderId === null,
-  );
+  const processOrderIds = new Set(processOrders.map(({ order }) => order.id));
+  const candidates = processOrders
+    .filter(({ order }) => order.type === orderType && order.parentOrderId === null)
+    .filter((aggregate) => !processOrderIds.has(deriveReissueId(aggregate)));
   const listOrdersOf = (documentKey: string): OrderAggregate[] =>
     candidates.filter(({ order }) => order.importReference?.documentKey === documentKey);
 
@@ -134,14 +163,17 @@ export function identifyImportUnits(
       issuedAt: file.issuedAt,
       senderName: shortenText(file.content.client.name, LIMITS.maxNameLength),
     };
-    const orderId = deriveUuid('import', orgId, documentKey, itemKey);
     const isSuperseded = storedRevisions.some(
       (stored) => compareImportRevisions(reference, stored) === 'older',
     );
+    if (existing && followsWithdrawal(reference, existing, processOrders)) {
+      return { orderId: deriveReissueId(existing), reference, items, existing: undefined, isSuperseded };
+    }
+    const orderId = existing?.order.id ?? deriveUuid('import', orgId, documentKey, itemKey);
     return { orderId, reference, items, existing, isSuperseded };
   });
   const unlistedOrders = documentOrders.filter(
-    (aggregate) => !units.some(({ existing }) => existing === aggregate),
+    ({ order }) => !units.some(({ reference }) => reference.itemKey === order.importReference?.itemKey),
   );
   return { units, droppedOrders: replacesAllParts(file) ? unlistedOrders : [] };
 }

@@ -32,7 +32,7 @@ interface ImportContext {
   locations: readonly Location[];
   articles: readonly Article[];
   organisations: readonly Organisation[];
-  /** The organisation's orders whose `importReference.processId` is that of the file. */
+  /** The organisation's orders whose `importReference.processId` is that of the file, and their parts. */
   processOrders: readonly OrderAggregate[];
   /** The transports whose source is one of `processOrders`. */
   linkedTransports: readonly OrderAggregate[];
@@ -67,7 +67,10 @@ export interface PlannedUnit extends ImportUnit {
 }
 
 /** A file, matched against the organisation's master data and earlier imports. */
-export interface ImportPlan extends Pick<ImportContext, 'language' | 'roadsidePiles' | 'linkedTransports'> {
+export interface ImportPlan extends Pick<
+  ImportContext,
+  'language' | 'roadsidePiles' | 'processOrders' | 'linkedTransports'
+> {
   file: EldatFile;
   units: PlannedUnit[];
   droppedOrders: OrderAggregate[];
@@ -202,6 +205,7 @@ export function planImport(file: EldatFile, context: ImportContext): ImportPlan 
     file,
     language: context.language,
     roadsidePiles: context.roadsidePiles,
+    processOrders: context.processOrders,
     linkedTransports: context.linkedTransports,
     units: plannedUnits,
     droppedOrders,

@@ -7,6 +7,7 @@ import { compareImportRevisions } from '../../rules/import-revisions';
 import { listChangedFields, listEditableFields } from '../../rules/order-fields';
 import { findActionRule } from '../../rules/permissions';
 import type { DocumentItem } from '../content';
+import { listLeafOrders } from './identity';
 import { buildUnitChange } from './import-changes';
 import { listChoiceKeys, type ImportChoices } from './import-choices';
 import { buildPlaceChanges } from './place-changes';
@@ -15,7 +16,7 @@ import type { ImportPlan, PlannedUnit } from './plan-import';
 /** `locked` means that the order has moved on too far to take the revision, or that the revision would break the link of a transport to its pile. */
 export type ImportOutcome = 'create' | 'amend' | 'cancel' | 'duplicate' | 'outdated' | 'locked' | 'ignored';
 
-/** What an import does to one order. */
+/** What an import does to one order. A cancellation has an entry for each part of a split order. */
 export interface ImportEntry {
   orderId: string;
   outcome: ImportOutcome;
@@ -38,6 +39,12 @@ export interface ImportResolution {
 
 type Decision = Pick<ImportEntry, 'outcome' | 'change'>;
 
+interface Withdrawal {
+  orderId: string;
+  entries: ImportEntry[];
+  referenceChange: OrderChange | null;
+}
+
 function findRepetition(
   existing: OrderAggregate | undefined,
   { reference, isSuperseded }: PlannedUnit,
@@ -45,16 +52,46 @@ function findRepetition(
   if (!existing) return isSuperseded ? { outcome: 'outdated', change: null } : null;
   const storedReference = existing.order.importReference;
   const sequence = storedReference ? compareImportRevisions(reference, storedReference) : 'newer';
-  return sequence === 'newer'
-    ? null
-    : { outcome: sequence === 'same' ? 'duplicate' : 'outdated', change: null };
+  if (sequence === 'older') return { outcome: 'outdated', change: null };
+  // A withdrawal can be repeated, because its first import may not have cancelled every part.
+  return sequence === 'same' && !storedReference?.isWithdrawn ? { outcome: 'duplicate', change: null } : null;
 }
 
-function decideCancellation(existing: OrderAggregate | undefined, unit: PlannedUnit, actor: Actor): Decision {
-  if (!existing || existing.order.status === 'cancelled') return { outcome: 'ignored', change: null };
-  if (!findActionRule(existing.order, 'cancel', actor)) return { outcome: 'locked', change: null };
+function decideCancellation({ order }: OrderAggregate, unit: PlannedUnit, actor: Actor): Decision {
+  if (!findActionRule(order, 'cancel', actor)) return { outcome: 'locked', change: null };
   const note = `ELDAT: ${unit.reference.senderName}`;
-  return { outcome: 'cancel', change: { kind: 'cancelOrder', orderId: existing.order.id, note } };
+  return { outcome: 'cancel', change: { kind: 'cancelOrder', orderId: order.id, note } };
+}
+
+/** Stores which revision withdrew the order, so that only a later one can issue it again. */
+function buildReferenceChange({ order }: OrderAggregate, { reference }: PlannedUnit): OrderChange | null {
+  const stored = order.importReference;
+  if (!stored || stored.moduleId === reference.moduleId) return null;
+  const importReference = { ...stored, ...reference, itemKey: stored.itemKey, isWithdrawn: true as const };
+  return { kind: 'amendOrder', orderId: order.id, fields: {}, baseFields: {}, importReference };
+}
+
+/** Returns the orders that the file cancels or no longer lists, unless they are cancelled in full. */
+function listWithdrawals(plan: ImportPlan, actor: Actor): Withdrawal[] {
+  const [firstUnit] = plan.units;
+  if (!firstUnit) return [];
+  const cancelledOrders = plan.file.isCancelled ? plan.units.flatMap(({ existing }) => existing ?? []) : [];
+  return [...cancelledOrders, ...plan.droppedOrders].flatMap((withdrawn) => {
+    const parts = listLeafOrders(withdrawn, plan.processOrders).filter(
+      ({ order }) => order.status !== 'cancelled',
+    );
+    if (parts.length === 0 || findRepetition(withdrawn, firstUnit)) return [];
+    const items = plan.units.find(({ existing }) => existing === withdrawn)?.items ?? [];
+    const entries = parts.map((part) => ({
+      orderId: part.order.id,
+      items,
+      existing: part,
+      ...decideCancellation(part, firstUnit, actor),
+    }));
+    const hasEffect = entries.some(({ change }) => change !== null);
+    const referenceChange = hasEffect ? buildReferenceChange(withdrawn, firstUnit) : null;
+    return { orderId: withdrawn.order.id, entries, referenceChange };
+  });
 }
 
 /** The rules reject another site, article or unit on a transport that is linked to a pile. */
@@ -83,7 +120,7 @@ function canRevise({ order }: OrderAggregate, change: OrderChange | null, actor:
 }
 
 function decideUnit(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices, actor: Actor): Decision {
-  if (plan.file.isCancelled) return decideCancellation(unit.existing, unit, actor);
+  if (plan.file.isCancelled) return { outcome: 'ignored', change: null };
   const isSettled = listChoiceKeys(unit).every((key) => choices[key]);
   const change = isSettled ? buildUnitChange(plan, unit, choices) : null;
   if (!unit.existing) return { outcome: 'create', change };
@@ -96,24 +133,16 @@ function decideUnit(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices,
 export function resolveImport(plan: ImportPlan, choices: ImportChoices, actor: Actor): ImportResolution {
   const entries: ImportEntry[] = [];
   const requiredKeys = new Set<string>();
+  const withdrawals = listWithdrawals(plan, actor);
   for (const unit of plan.units) {
     const { orderId, items, existing } = unit;
+    if (withdrawals.some((withdrawal) => withdrawal.orderId === orderId)) continue;
     const decision = findRepetition(existing, unit) ?? decideUnit(plan, unit, choices, actor);
     entries.push({ orderId, items, existing, ...decision });
     if (decision.outcome !== 'create' && decision.outcome !== 'amend') continue;
     for (const key of listChoiceKeys(unit)) requiredKeys.add(key);
   }
-
-  const [firstUnit] = plan.units;
-  for (const existing of plan.droppedOrders) {
-    if (!firstUnit || findRepetition(existing, firstUnit) || existing.order.status === 'cancelled') continue;
-    entries.push({
-      orderId: existing.order.id,
-      items: [],
-      existing,
-      ...decideCancellation(existing, firstUnit, actor),
-    });
-  }
+  entries.push(...withdrawals.flatMap((withdrawal) => withdrawal.entries));
 
   const openKeys = [...requiredKeys].filter((key) => !choices[key]);
   const resolution = { entries, requiredKeys: [...requiredKeys], openKeys };
@@ -121,5 +150,7 @@ export function resolveImport(plan: ImportPlan, choices: ImportChoices, actor: A
   const placeChanges = plan.places
     .filter(({ key }) => requiredKeys.has(key))
     .flatMap((match) => buildPlaceChanges(plan, match, choices));
-  return { ...resolution, changes: [...placeChanges, ...entries.flatMap(({ change }) => change ?? [])] };
+  const referenceChanges = withdrawals.flatMap(({ referenceChange }) => referenceChange ?? []);
+  const entryChanges = entries.flatMap(({ change }) => change ?? []);
+  return { ...resolution, changes: [...placeChanges, ...referenceChanges, ...entryChanges] };
 }

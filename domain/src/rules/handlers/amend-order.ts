@@ -20,6 +20,7 @@ import {
   setOrderFields,
   TERM_FIELD_NAMES,
 } from '../order-fields';
+import { canCreateOrders } from '../permissions';
 import { ConflictError, RejectionError } from '../rejection';
 import { assertMatchesPile, assertReadyToSend, assertValidOrderFields } from '../validation';
 
@@ -56,7 +57,9 @@ function buildImportPatch(
   { actor }: ChangeContext,
 ): Partial<Order> | null {
   if (!change.importReference) return {};
-  if (order.orgId !== actor.orgId) throw new RejectionError('notPermitted', 'importReference');
+  if (order.orgId !== actor.orgId || !canCreateOrders(actor)) {
+    throw new RejectionError('notPermitted', 'importReference');
+  }
   const importReference = advanceImportReference(change.importReference, order.importReference);
   if (!importReference) return null;
   if (!change.externalPile || order.pileNumber === null || order.sourceOrderId !== null)
@@ -80,6 +83,9 @@ export function amendOrder(change: ChangeOfKind<'amendOrder'>, context: ChangeCo
   const { type, status } = current.order;
   const importPatch = buildImportPatch(current.order, change, context);
   if (!importPatch) return [];
+  // A withdrawal sets no field, so an order that is split or delivered records it too.
+  if (change.importReference?.isWithdrawn)
+    return status === 'cancelled' ? [] : [patchOrder(current, importPatch)];
   authoriseAction(current, 'amend', context);
 
   const currentFields = getOrderFields(current);

@@ -46,6 +46,7 @@ function ImportEntryRow({
   const isReport = file.content.kind === 'harvestReport';
   const lotNumber = items[0]?.lotNumber;
   const pileNumber = items[0]?.pileNumber ?? existing?.order.pileNumber;
+  const part = existing?.order.parentOrderId ? existing.order : null;
   const differences = plan ? compareAmendment(plan, entry, locale) : [];
 
   const title = joinMetaParts([
@@ -56,7 +57,8 @@ function ImportEntryRow({
     lotNumber && t('documents.import.lot', { number: lotNumber }),
     !isReport && pileNumber && t('common.pile.name', { number: pileNumber }),
     isReport && items.length > 0 && t('common.pile.count', { count: items.length }),
-    items.length > 0 ? describeTotals(items, locale) : t('documents.import.noLongerListed'),
+    part ? t('documents.import.part', { amount: locale.formatAmount(part) }) : describeTotals(items, locale),
+    items.length === 0 && t('documents.import.noLongerListed'),
   ]);
   return (
     <ListRow

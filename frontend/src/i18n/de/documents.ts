@@ -85,6 +85,7 @@ export const documents: typeof english = {
     lot: 'Los {{number}}',
     readyTimber: 'Gemeldetes Holz',
     transport: 'Transport',
+    part: 'Teilauftrag über {{amount}}',
     noLongerListed: 'Nicht mehr in der Datei',
     newPlace: 'Als neuen Ort anlegen',
     placeWithoutPosition: 'Die Datei nennt keine Position. Wählen Sie einen gespeicherten Ort.',

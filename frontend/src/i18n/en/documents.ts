@@ -88,6 +88,7 @@ export const documents = {
     lot: 'Lot {{number}}',
     readyTimber: 'Reported timber',
     transport: 'Transport',
+    part: 'Part with {{amount}}',
     noLongerListed: 'No longer in the file',
     newPlace: 'Add as a new site',
     placeWithoutPosition: 'The file gives no position. Choose a stored site.',

@@ -1,0 +1,233 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import {
+  buildDispatch,
+  hub,
+  listHubOrderIds,
+  scenario,
+  setUpHub,
+  startOfflineDevice,
+} from '../device/device-fixture';
+import { buildLoad } from '../support/change-builders';
+import type { TestDevice } from '../support/test-device';
+import { importFile, listOrders, listReadyPiles, startDeviceWithImports } from './import-fixture';
+import { editSample, loadSample, type SampleEdit } from './sample-files';
+
+setUpHub();
+
+const [CHANGED, CANCELLED, ISSUED] = ['20', '30', '40'];
+
+/** Returns the last file of a chain that revises the sample once for each of `statusIds`. */
+function buildRevision(statusIds: string[], edit?: SampleEdit, sampleName = 'freight-order') {
+  return editSample(sampleName, (message, meta) => {
+    const previousModuleId = statusIds.length === 1 ? meta.module_id : `revision-${statusIds.length - 1}`;
+    meta.status_tech = { code: 200, reference_module_id: previousModuleId };
+    meta.module_id = `revision-${statusIds.length}`;
+    for (const [index, statusid] of statusIds.entries()) {
+      message.status_arr.push({ statusid, creation_datetime: `2026-11-24T0${index}:00:00Z` });
+    }
+    edit?.(message, meta);
+  });
+}
+
+const FREIGHT_ORDER = loadSample('freight-order');
+const CANCELLATION = buildRevision([CANCELLED]);
+const REISSUE = buildRevision([CANCELLED, ISSUED]);
+const OTHER_PILE_REVISION = buildRevision([CHANGED], ({ pile_data }) => {
+  pile_data[0].wood_id[0].wood_id_no = '002';
+});
+
+async function listStatuses(device: TestDevice) {
+  return (await listOrders(device)).map(({ status }) => status).sort();
+}
+
+async function splitOrder(device: TestDevice, orderId: string, quantities: number[]) {
+  const parts = quantities.map((quantity) => ({
+    id: randomUUID(),
+    quantity,
+    deliveryNumber: null,
+    target: null,
+  }));
+  await device.submitChanges({ kind: 'splitOrder', orderId, parts });
+  return parts.map(({ id }) => id);
+}
+
+async function startDeviceWithAssignedParts() {
+  const device = await startDeviceWithImports(FREIGHT_ORDER);
+  const [{ id: orderId }] = await listOrders(device);
+  await device.submitChanges(buildDispatch(orderId));
+  const partIds = await splitOrder(device, orderId, [40, 22.4]);
+  await device.goOnline();
+  return { device, orderId, partIds };
+}
+
+async function dispatchDraft(device: TestDevice) {
+  const draft = (await listOrders(device)).find(({ status }) => status === 'draft')!;
+  await device.submitChanges(buildDispatch(draft.id));
+}
+
+async function createPartBeingLoaded() {
+  const { partIds } = await startDeviceWithAssignedParts();
+  const { order } = await scenario.pullOrder(partIds[0]);
+  await scenario.applyChanges(scenario.users.driverA, buildLoad(order));
+}
+
+describe('the parts of a split order', () => {
+  test('are cancelled by a cancellation', async () => {
+    const { device } = await startDeviceWithAssignedParts();
+    await importFile(device, CANCELLATION);
+    await device.syncNow();
+    expect(await listStatuses(device)).toEqual(['cancelled', 'cancelled', 'cancelled']);
+  });
+
+  test('are cancelled while they are unsent drafts', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER);
+    await splitOrder(device, (await listOrders(device))[0].id, [40, 22.4]);
+    await importFile(device, CANCELLATION);
+    await device.goOnline();
+    expect(await listStatuses(device)).toEqual(['cancelled', 'cancelled', 'cancelled']);
+  });
+
+  test('are cancelled down to the parts of a part', async () => {
+    const { device, partIds } = await startDeviceWithAssignedParts();
+    await splitOrder(device, partIds[0], [25, 15]);
+    expect(await importFile(device, CANCELLATION)).toEqual(['cancel', 'cancel', 'cancel']);
+  });
+
+  test('are cancelled by a revision that no longer lists their pile', async () => {
+    const { device } = await startDeviceWithAssignedParts();
+    expect(await importFile(device, OTHER_PILE_REVISION)).toEqual(['create', 'cancel', 'cancel']);
+  });
+
+  test('are locked for a client once they are being loaded', async () => {
+    await createPartBeingLoaded();
+    const outcomes = await importFile(await startOfflineDevice(scenario.users.client), CANCELLATION);
+    expect(outcomes.sort()).toEqual(['cancel', 'locked']);
+  });
+
+  test('that a client could not cancel are cancelled when a dispatcher imports the same file', async () => {
+    await createPartBeingLoaded();
+    const clientDevice = await startOfflineDevice(scenario.users.client);
+    await importFile(clientDevice, CANCELLATION);
+    await clientDevice.goOnline();
+    expect(await importFile(await startDeviceWithImports(), CANCELLATION)).toEqual(['cancel']);
+  });
+
+  test('leave nothing to cancel for a second import', async () => {
+    const { device } = await startDeviceWithAssignedParts();
+    await importFile(device, CANCELLATION);
+    expect(await importFile(device, CANCELLATION)).toEqual(['ignored']);
+  });
+});
+
+describe('an order that its sender withdrew', () => {
+  test('becomes a new draft when a hub assigns it again', async () => {
+    const { dispatcher } = scenario.users;
+    const orderId = await scenario.createTransport();
+    await scenario.applyChanges(dispatcher, { kind: 'withdrawTransport', orderId }, buildDispatch(orderId));
+    const { accessToken } = await scenario.getSession(dispatcher);
+    const device = await startDeviceWithImports();
+    const outcomes = [];
+    for (const sequence of [1, 2, 3]) {
+      const url = `${hub.url}/orders/${orderId}/documents/freight-${scenario.hauliers.a.id}/${sequence}.eldat`;
+      const response = await fetch(url, { headers: { authorization: `Bearer ${accessToken}` } });
+      outcomes.push(...(await importFile(device, await response.text())));
+    }
+    expect(outcomes).toEqual(['create', 'cancel', 'create']);
+  });
+
+  test('stays cancelled beside the new draft', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER, CANCELLATION, REISSUE);
+    await device.goOnline();
+    expect(await listStatuses(device)).toEqual(['cancelled', 'draft']);
+  });
+
+  test('becomes a new draft if it was split', async () => {
+    const { device } = await startDeviceWithAssignedParts();
+    device.goOffline();
+    await importFile(device, CANCELLATION);
+    expect(await importFile(device, REISSUE)).toEqual(['create']);
+  });
+
+  test('becomes no new draft while one of its parts is open', async () => {
+    await createPartBeingLoaded();
+    const clientDevice = await startOfflineDevice(scenario.users.client);
+    await importFile(clientDevice, CANCELLATION);
+    expect(await importFile(clientDevice, REISSUE)).toEqual(['locked']);
+  });
+
+  test('becomes a new draft when a revision lists its pile again', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER, OTHER_PILE_REVISION);
+    expect(await importFile(device, buildRevision([CHANGED, CHANGED]))).toEqual(['create', 'cancel']);
+  });
+
+  test('becomes a new draft after each withdrawal', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER, CANCELLATION, REISSUE);
+    await importFile(device, buildRevision([CANCELLED, ISSUED, CANCELLED]));
+    await importFile(device, buildRevision([CANCELLED, ISSUED, CANCELLED, ISSUED]));
+    expect(await listStatuses(device)).toEqual(['cancelled', 'cancelled', 'draft']);
+  });
+
+  test('becomes ready piles again if it is a harvest report', async () => {
+    const device = await startDeviceWithImports(
+      loadSample('harvest-report'),
+      buildRevision([CANCELLED], undefined, 'harvest-report'),
+      buildRevision([CANCELLED, ISSUED], undefined, 'harvest-report'),
+    );
+    await device.goOnline();
+    expect(await listReadyPiles(device)).toEqual(['001: 62.4 fm FI-SG', '002: 38 rm BU-IS']);
+  });
+
+  test('is not added again by a second import', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER, CANCELLATION, REISSUE);
+    expect(await importFile(device, REISSUE)).toEqual(['duplicate']);
+  });
+
+  test('is added once by two offline devices that import different later revisions', async () => {
+    await (await startDeviceWithImports(FREIGHT_ORDER, CANCELLATION)).goOnline();
+    const devices = [
+      await startDeviceWithImports(REISSUE),
+      await startDeviceWithImports(buildRevision([CANCELLED, ISSUED, CHANGED])),
+    ];
+    for (const device of devices) {
+      await dispatchDraft(device);
+      await device.goOnline();
+    }
+    expect(await listHubOrderIds()).toHaveLength(2);
+  });
+
+  test('is not added again by a device that never had the cancelled order', async () => {
+    const secondDevice = await startDeviceWithImports(REISSUE);
+    const device = await startDeviceWithImports(FREIGHT_ORDER, CANCELLATION, REISSUE);
+    await dispatchDraft(device);
+    await device.goOnline();
+    await secondDevice.goOnline();
+    await secondDevice.syncNow();
+    expect(await listStatuses(secondDevice)).toEqual(['assigned', 'cancelled']);
+  });
+
+  test('passes a further revision to the new draft', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER, CANCELLATION, REISSUE);
+    expect(await importFile(device, buildRevision([CANCELLED, ISSUED, CHANGED]))).toEqual(['amend']);
+  });
+
+  test('is not restored by a revision that precedes the cancellation', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER, buildRevision([CHANGED, CHANGED, CANCELLED]));
+    expect(await importFile(device, buildRevision([CHANGED]))).toEqual(['outdated']);
+  });
+
+  test('is not restored by a revision that neither ids nor times place after the cancellation', async () => {
+    const undatedCancellation = buildRevision([CHANGED, CHANGED, CANCELLED], ({ status_arr }) => {
+      delete status_arr.at(-1).creation_datetime;
+    });
+    const device = await startDeviceWithImports(FREIGHT_ORDER, undatedCancellation);
+    expect(await importFile(device, buildRevision([CHANGED]))).toEqual(['outdated']);
+  });
+
+  test('is not restored if a user had cancelled it first', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER);
+    await device.submitChanges({ kind: 'cancelOrder', orderId: (await listOrders(device))[0].id });
+    await importFile(device, CANCELLATION);
+    expect(await importFile(device, REISSUE)).toEqual(['locked']);
+  });
+});
