@@ -142,6 +142,12 @@ describe('an order that its sender withdrew', () => {
     expect(await listStatuses(device)).toEqual(['cancelled', 'draft']);
   });
 
+  test('shares no documentKey with the new draft, which an app of 1.0.0 would cancel otherwise', async () => {
+    const device = await startDeviceWithImports(FREIGHT_ORDER, CANCELLATION, REISSUE);
+    const [first, second] = await listOrders(device);
+    expect(first.importReference!.documentKey).not.toBe(second.importReference!.documentKey);
+  });
+
   test('becomes a new draft if it was split', async () => {
     const { device } = await startDeviceWithAssignedParts();
     device.goOffline();

@@ -104,9 +104,20 @@ export function listLeafOrders(
     .flatMap((part) => listLeafOrders(part, processOrders));
 }
 
-/** A cancelled order is read-only, so the sender's reissue becomes a new order with this id. */
-function deriveReissueId({ order }: OrderAggregate): string {
-  return deriveUuid('reissue', order.id);
+/** A reissue has its own `documentKey`, because an app of 1.0.0 cancels a second order with the same keys. */
+function deriveReissueKey(documentKey: string): string {
+  return deriveUuid('reissue', documentKey);
+}
+
+/** Returns `documentKey` and the keys of its reissues, as far as they are among `storedKeys`. Newest first. */
+function listIssueKeys(documentKey: string, storedKeys: readonly string[]): string[] {
+  if (!storedKeys.includes(documentKey)) return [];
+  return [...listIssueKeys(deriveReissueKey(documentKey), storedKeys), documentKey];
+}
+
+function findFirstIssueKey(documentKey: string, storedKeys: readonly string[]): string {
+  const previousKey = storedKeys.find((key) => deriveReissueKey(key) === documentKey);
+  return previousKey ? findFirstIssueKey(previousKey, storedKeys) : documentKey;
 }
 
 /** Whether the sender's withdrawal has ended `aggregate`, and `reference` is of a later revision. */
@@ -117,7 +128,8 @@ function followsWithdrawal(
 ): boolean {
   const stored = aggregate.order.importReference;
   if (!stored?.isWithdrawn || compareImportRevisions(reference, stored) !== 'newer') return false;
-  return listLeafOrders(aggregate, processOrders).every(({ order }) => isEndedStatus(order.status));
+  const statuses = listLeafOrders(aggregate, processOrders).map(({ order }) => order.status);
+  return statuses.includes('cancelled') && statuses.every(isEndedStatus);
 }
 
 /**
@@ -130,20 +142,25 @@ export function identifyImportUnits(
   processOrders: readonly OrderAggregate[],
 ): { units: ImportUnit[]; droppedOrders: OrderAggregate[] } {
   const orderType = file.content.kind === 'harvestReport' ? 'felling' : 'transport';
-  const processOrderIds = new Set(processOrders.map(({ order }) => order.id));
-  const candidates = processOrders
-    .filter(({ order }) => order.type === orderType && order.parentOrderId === null)
-    .filter((aggregate) => !processOrderIds.has(deriveReissueId(aggregate)));
-  const listOrdersOf = (documentKey: string): OrderAggregate[] =>
-    candidates.filter(({ order }) => order.importReference?.documentKey === documentKey);
+  const candidates = processOrders.filter(
+    ({ order }) => order.type === orderType && order.parentOrderId === null,
+  );
+  const references = candidates.flatMap(({ order }) => order.importReference ?? []);
+  const storedKeys = [...new Set(references.map((reference) => reference.documentKey))];
+
+  /** Returns the newest issue of each of the document's orders. */
+  function listOrdersOf(firstIssueKey: string): OrderAggregate[] {
+    const issues = listIssueKeys(firstIssueKey, storedKeys).flatMap((key) =>
+      candidates.filter(({ order }) => order.importReference?.documentKey === key),
+    );
+    return groupBy(issues, ({ order }) => order.importReference?.itemKey).map(([newest]) => newest);
+  }
 
   const derivedKey = deriveDocumentKey(file);
-  const documentKey =
-    findChainKey(
-      file,
-      candidates.flatMap(({ order }) => order.importReference ?? []),
-    ) ??
+  const matchedKey =
+    findChainKey(file, references) ??
     (isFurtherReport(file, listOrdersOf(derivedKey)) ? deriveUuid(derivedKey, file.moduleId) : derivedKey);
+  const documentKey = findFirstIssueKey(matchedKey, storedKeys);
   const documentOrders = listOrdersOf(documentKey);
   const replacesAllParts = ({ isRevision }: Pick<ImportReference, 'isRevision'>): boolean =>
     isRevision && (orderType === 'transport' || file.processId !== null);
@@ -155,7 +172,7 @@ export function identifyImportUnits(
     const existing = documentOrders.find(({ order }) => order.importReference?.itemKey === itemKey);
     const reference = {
       processId: getImportProcessId(file),
-      documentKey,
+      documentKey: existing?.order.importReference?.documentKey ?? documentKey,
       itemKey,
       moduleId: file.moduleId,
       earlierModuleIds: file.previousModuleId === null ? [] : [file.previousModuleId],
@@ -166,11 +183,10 @@ export function identifyImportUnits(
     const isSuperseded = storedRevisions.some(
       (stored) => compareImportRevisions(reference, stored) === 'older',
     );
-    if (existing && followsWithdrawal(reference, existing, processOrders)) {
-      return { orderId: deriveReissueId(existing), reference, items, existing: undefined, isSuperseded };
-    }
-    const orderId = existing?.order.id ?? deriveUuid('import', orgId, documentKey, itemKey);
-    return { orderId, reference, items, existing, isSuperseded };
+    const isReissue = existing !== undefined && followsWithdrawal(reference, existing, processOrders);
+    if (isReissue) reference.documentKey = deriveReissueKey(reference.documentKey);
+    const orderId = deriveUuid('import', orgId, reference.documentKey, itemKey);
+    return { orderId, reference, items, existing: isReissue ? undefined : existing, isSuperseded };
   });
   const unlistedOrders = documentOrders.filter(
     ({ order }) => !units.some(({ reference }) => reference.itemKey === order.importReference?.itemKey),

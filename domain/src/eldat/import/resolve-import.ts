@@ -67,7 +67,8 @@ function decideCancellation({ order }: OrderAggregate, unit: PlannedUnit, actor:
 function buildReferenceChange({ order }: OrderAggregate, { reference }: PlannedUnit): OrderChange | null {
   const stored = order.importReference;
   if (!stored || stored.moduleId === reference.moduleId) return null;
-  const importReference = { ...stored, ...reference, itemKey: stored.itemKey, isWithdrawn: true as const };
+  const { documentKey, itemKey } = stored;
+  const importReference = { ...stored, ...reference, documentKey, itemKey, isWithdrawn: true as const };
   return { kind: 'amendOrder', orderId: order.id, fields: {}, baseFields: {}, importReference };
 }
 
