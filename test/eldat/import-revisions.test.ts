@@ -154,6 +154,34 @@ describe('a release of one article of a two-article pile', () => {
   });
 });
 
+describe('an unsent draft whose timber is held back', () => {
+  const HELD_BACK_REPORT = reviseSample('harvest-report', (message) => {
+    message.delivery_inf = { del_inf_text: 'Abfuhrbereit: nein' };
+  });
+
+  test('takes a revision', async () => {
+    const device = await startDeviceWithImports(REPORT, FREIGHT_ORDER, HELD_BACK_REPORT);
+    await importFile(device, AMENDED_FREIGHT_ORDER);
+    expect((await loadTransport(device)).order.quantity).toBe(48);
+  });
+
+  test('takes a cancellation', async () => {
+    const cancellation = reviseSample('freight-order', ({ status_arr }) =>
+      status_arr.push({ statusid: '30' }),
+    );
+    const device = await startDeviceWithImports(REPORT, FREIGHT_ORDER, HELD_BACK_REPORT, cancellation);
+    await device.goOnline();
+    const { order } = await loadTransport(device);
+    expect((await scenario.pullOrder(order.id)).order.status).toBe('cancelled');
+  });
+
+  test('cannot be sent', async () => {
+    const device = await startDeviceWithImports(REPORT, FREIGHT_ORDER, HELD_BACK_REPORT);
+    const { order } = await loadTransport(device);
+    await expect(device.submitChanges(buildDispatch(order.id))).rejects.toThrow('readyForPickup');
+  });
+});
+
 describe('a pile that was written off', () => {
   async function startDeviceWithWriteOff() {
     const device = await startDeviceWithImports(REPORT);

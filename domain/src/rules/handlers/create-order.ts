@@ -70,6 +70,14 @@ function requireOwnOrder(orderId: string, field: string, context: ChangeContext)
   return aggregate;
 }
 
+/** A device decides an unsent draft's creation again on each edit, which asks nobody to haul. Nor does a withdrawal. */
+function requestsTimber(transport: Order, sourceOrderId: string, { orders }: ChangeContext): boolean {
+  const isDraftEdit = orders
+    .listLinkedTransports(sourceOrderId)
+    .some(({ order }) => order.id === transport.id && order.status === 'draft' && !order.isContainer);
+  return !isDraftEdit && !transport.importReference?.isWithdrawn;
+}
+
 function resolveSource(transport: Order, source: TransportSource, context: ChangeContext): Partial<Order> {
   if (source.type === 'externalPile')
     return { pileNumber: source.number, pileLat: source.lat, pileLng: source.lng };
@@ -78,7 +86,9 @@ function resolveSource(transport: Order, source: TransportSource, context: Chang
   if (!findActionRule(sourceOrder, 'requestTransport', context.actor)) {
     throw new RejectionError('invalidStatus', 'source.orderId');
   }
-  if (report?.readyForPickup === false) throw new RejectionError('timberNotReleased', 'source.orderId');
+  if (report?.readyForPickup === false && requestsTimber(transport, sourceOrder.id, context)) {
+    throw new RejectionError('timberNotReleased', 'source.orderId');
+  }
   const link = {
     sourceOrderId: sourceOrder.id,
     eudrReference: transport.eudrReference ?? sourceOrder.eudrReference,
@@ -121,11 +131,12 @@ export function createOrder(change: ChangeOfKind<'createOrder'>, context: Change
   if (change.copiedFromId) requireOwnOrder(change.copiedFromId, 'copiedFromId', context);
   if (change.deliveryNumber) assertUsableDeliveryNumber(change.deliveryNumber, 'deliveryNumber', context);
 
+  const importReference = change.importReference ?? null;
   const linkedDraft = patchOrder(draft, {
     deliveryNumber: change.deliveryNumber ?? null,
     copiedFromId: change.copiedFromId ?? null,
-    importReference: change.importReference ?? null,
-    ...(change.source && resolveSource(draft.order, change.source, context)),
+    importReference,
+    ...(change.source && resolveSource({ ...draft.order, importReference }, change.source, context)),
   });
   return [recordEvent(linkedDraft, { action: 'create' }, context)];
 }
