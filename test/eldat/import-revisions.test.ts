@@ -127,17 +127,30 @@ describe('an older file after a newer one', () => {
 
 describe('a further report with the same pile numbers in another lot', () => {
   const SECOND_LOT = [{ wood_id_type: 'los', wood_id_no: '2026-0413' }];
+  const SECOND_REPORT = editSample('harvest-report', ({ wood_data }, meta) => {
+    meta.module_id = 'second-report';
+    wood_data.wood_id = SECOND_LOT;
+  });
+  const REVISION = reviseSample('harvest-report', ({ wood_data }, meta) => {
+    meta.status_tech.reference_module_id = 'second-report';
+    wood_data.wood_id = SECOND_LOT;
+  });
 
   test('is revised without cancelling the first lot', async () => {
-    const secondReport = editSample('harvest-report', ({ wood_data }, meta) => {
-      meta.module_id = 'second-report';
-      wood_data.wood_id = SECOND_LOT;
-    });
-    const revision = reviseSample('harvest-report', ({ wood_data }, meta) => {
-      meta.status_tech.reference_module_id = 'second-report';
-      wood_data.wood_id = SECOND_LOT;
-    });
-    expect(await importFile(await startDeviceWithImports(REPORT, secondReport), revision)).toEqual(['amend']);
+    expect(await importFile(await startDeviceWithImports(REPORT, SECOND_REPORT), REVISION)).toEqual([
+      'amend',
+    ]);
+  });
+
+  test('is revised without cancelling a first lot that another offline device imported', async () => {
+    const devices = [await startDeviceWithImports(REPORT), await startDeviceWithImports(SECOND_REPORT)];
+    for (const device of devices) await device.goOnline();
+    expect(await importFile(devices[1], REVISION)).toEqual(['amend']);
+  });
+
+  test('replaces the first lot if it is a revision of the first report', async () => {
+    const revision = reviseSample('harvest-report', ({ wood_data }) => (wood_data.wood_id = SECOND_LOT));
+    expect(await importFile(await startDeviceWithImports(REPORT), revision)).toEqual(['create', 'cancel']);
   });
 });
 

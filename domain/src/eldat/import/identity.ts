@@ -132,6 +132,20 @@ function followsWithdrawal(
   return statuses.includes('cancelled') && statuses.every(isEndedStatus);
 }
 
+/** Two offline devices give two reports of one process the same `documentKey`, so only module ids tell them apart. */
+function omitOtherReports(orders: readonly OrderAggregate[], units: readonly ImportUnit[]): OrderAggregate[] {
+  const moduleIds = new Set(
+    units
+      .flatMap(({ reference, existing }) => [reference, existing?.order.importReference ?? reference])
+      .flatMap(listKnownModuleIds),
+  );
+  return orders.filter(
+    ({ order: { type, importReference } }) =>
+      type === 'transport' ||
+      (importReference && listKnownModuleIds(importReference).some((id) => moduleIds.has(id))),
+  );
+}
+
 /**
  * Divides `file` into orders, and pairs each with the one among `processOrders` that it revises.
  * `droppedOrders` are the transports whose pile a revision no longer lists.
@@ -191,5 +205,5 @@ export function identifyImportUnits(
   const unlistedOrders = documentOrders.filter(
     ({ order }) => !units.some(({ reference }) => reference.itemKey === order.importReference?.itemKey),
   );
-  return { units, droppedOrders: replacesAllParts(file) ? unlistedOrders : [] };
+  return { units, droppedOrders: replacesAllParts(file) ? omitOtherReports(unlistedOrders, units) : [] };
 }
