@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { readEldatFile } from '@stammweg/domain/eldat';
-import { editSample } from '../eldat/sample-files';
+import { editSample, reviseSample } from '../eldat/sample-files';
 import { buildFeedback, buildHarvestReport, buildLoad, getDateInDays } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
 import { openTab, setOffline, waitUntilSynced } from './support/app-actions';
@@ -8,7 +8,7 @@ import { getButton, getShownByTestId, getShownText, pickFile, pickOption } from 
 import { openDocument, openImport, pickSampleFile } from './support/document-actions';
 import { expect, test } from './support/fixtures';
 import { sendReport } from './support/harvest-actions';
-import { getOrderOverview, openOrder } from './support/order-actions';
+import { chooseOrderAction, getOrderOverview, openOrder } from './support/order-actions';
 
 const MILL_ADDRESS = 'purchasing@mill.example';
 const FUTURE_VALIDITY_PERIOD = {
@@ -170,6 +170,27 @@ test('a revised freight order is previewed as an amendment', async ({ scenario, 
   await openImport(page);
   await pickSampleFile(page, 'freight-order-amended');
   await expect(page.getByTestId('import-entry')).toContainText(/Amendment.*62\.4 fm.*48 fm/);
+});
+
+test('the preview of a cancellation lists each part of a split order', async ({ scenario, openApp }) => {
+  const fileText = reviseSample('freight-order', ({ status_arr }) => status_arr.push({ statusid: '30' }));
+  const page = await openApp(scenario.users.dispatcher);
+  await openImport(page);
+  await pickSampleFile(page, 'freight-order');
+  await getButton(page, 'Import').click();
+  await chooseOrderAction(page, 'Split order');
+  await page.getByRole('textbox', { name: 'Part 1' }).fill('40');
+  await page.getByRole('textbox', { name: 'Part 2' }).fill('22.4');
+  await getButton(page, 'Save').click();
+  await getShownText(page, /This order was split/).waitFor();
+  await getButton(page, 'Back').click();
+  await openImport(page);
+
+  await pickFile(getButton(page, 'Choose file'), 'cancellation.eldat', fileText);
+
+  const entries = page.getByTestId('import-entry');
+  await expect(entries.filter({ hasText: 'Part with 40 fm' })).toContainText('Cancellation');
+  await expect(entries.filter({ hasText: 'Part with 22.4 fm' })).toContainText('Cancellation');
 });
 
 test('the preview warns of a freight order whose window has ended', async ({ scenario, openApp }) => {

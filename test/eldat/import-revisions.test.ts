@@ -193,6 +193,20 @@ describe('an unsent draft whose timber is held back', () => {
     const { order } = await loadTransport(device);
     await expect(device.submitChanges(buildDispatch(order.id))).rejects.toThrow('readyForPickup');
   });
+
+  test('cannot be sent in parts', async () => {
+    const device = await startDeviceWithImports(REPORT, FREIGHT_ORDER, HELD_BACK_REPORT);
+    const { orderId, target } = buildDispatch((await loadTransport(device)).order.id);
+    const parts = [40, 22.4].map((quantity) => ({
+      id: randomUUID(),
+      quantity,
+      deliveryNumber: null,
+      target,
+    }));
+    await expect(device.submitChanges({ kind: 'splitOrder', orderId, parts })).rejects.toThrow(
+      'readyForPickup',
+    );
+  });
 });
 
 describe('a pile that was written off', () => {
