@@ -6,6 +6,7 @@ import * as sync from './004-sync';
 import * as documents from './005-documents';
 import * as notifications from './006-notifications';
 import * as fieldWorkTerms from './007-field-work-terms';
+import * as heldBackTimber from './008-held-back-timber';
 
 /** Listed statically, so that the build bundles them. Applied in this order. */
 export const MIGRATIONS: Record<string, Knex.Migration> = {
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Knex.Migration> = {
   '005-documents': documents,
   '006-notifications': notifications,
   '007-field-work-terms': fieldWorkTerms,
+  '008-held-back-timber': heldBackTimber,
 };

@@ -7,6 +7,7 @@ import { postingExpiryJob, replyDeadlineJob } from './exchange/exchange-jobs';
 import { sendMailJob } from './mail/mail-service';
 import { cleanUpJob } from './maintenance/maintenance-service';
 import { bundleNotificationsJob } from './notifications/notification-service';
+import { automaticStepsJob } from './orders/order-jobs';
 import { cleanUpSyncJob } from './sync/sync-jobs';
 
 /** Every background job of the hub. */
@@ -18,6 +19,7 @@ const HUB_JOBS: JobDefinition[] = [
   cleanUpJob,
   replyDeadlineJob,
   postingExpiryJob,
+  automaticStepsJob,
   cleanUpSyncJob,
 ];
 

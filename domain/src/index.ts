@@ -29,6 +29,7 @@ export { findDuplicatePileIndex } from './rules/handlers/harvest-report';
 export { canDrawRoutes } from './rules/handlers/locations';
 export { calculateSplitRemainder, isSplitBalanced } from './rules/handlers/split-order';
 export * from './rules/harvest-suggestions';
+export { hasHoldBackNotice, isHoldBackStep } from './rules/hold-back';
 export * from './rules/hub-batch';
 export * from './rules/hub-steps';
 export * from './rules/load-suggestions';

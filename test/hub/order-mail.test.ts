@@ -168,6 +168,7 @@ describe('order mail', () => {
 
 describe('mail after a report correction', () => {
   const HELD_BACK = 'Timber is held back by the forester, no pickup for now';
+  const POSTING_HELD_BACK = 'Taken off the freight exchange, please post again once the timber is released';
   const PILE_REDUCED = 'Pile is now smaller than requested, please reduce or cancel the transport';
 
   /** Requests 80 fm of a pile of 100 fm. */
@@ -200,6 +201,42 @@ describe('mail after a report correction', () => {
       driverA: HELD_BACK,
       otherDriverA: HELD_BACK,
     });
+  });
+
+  function dispatchTransport(orderId: string, target: TransportTarget) {
+    return scenario.applyChanges(scenario.users.dispatcher, { kind: 'dispatchTransport', orderId, target });
+  }
+
+  test('tells a haulier who gets the order later that its timber is held back', async () => {
+    const { transportId, correctReport } = await requestPile();
+    await correctReport({ readyForPickup: false });
+    await dispatchTransport(transportId, buildHaulierTarget(scenario.hauliers.b));
+    const [mail] = await receiveMail(scenario.users.driverB);
+    expect(mail.text).toContain(HELD_BACK);
+  });
+
+  test('tells the dispatcher that a posting of held-back timber has left the exchange', async () => {
+    const { transportId, correctReport } = await requestPile();
+    await dispatchTransport(transportId, EXCHANGE_TARGET);
+    await correctReport({ readyForPickup: false });
+    expect(await receiveSubjects()).toEqual({ dispatcher: `${HELD_BACK}; ${POSTING_HELD_BACK}` });
+  });
+
+  test('tells a dispatcher who posts held-back timber that it is not on the exchange', async () => {
+    const { transportId, correctReport } = await requestPile();
+    await correctReport({ readyForPickup: false });
+    await discardMail();
+    await dispatchTransport(transportId, EXCHANGE_TARGET);
+    expect(await receiveSubjects()).toMatchObject({ dispatcher: POSTING_HELD_BACK });
+  });
+
+  test('reminds the dispatcher of a former posting when its timber is released', async () => {
+    const { transportId, correctReport } = await requestPile();
+    await dispatchTransport(transportId, EXCHANGE_TARGET);
+    await correctReport({ readyForPickup: false });
+    await correctReport({ readyForPickup: true });
+    const [mail] = await receiveMail(scenario.users.dispatcher);
+    expect(mail.text).toContain('Transport request needs a haulier');
   });
 
   test('is not sent for a cancelled transport', async () => {

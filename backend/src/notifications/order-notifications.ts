@@ -1,4 +1,5 @@
 import {
+  hasHoldBackNotice,
   listReleasedPiles,
   listReportEffects,
   type Order,
@@ -24,6 +25,7 @@ export type NotificationKind =
   | 'needsHaulier'
   | 'timberReady'
   | 'timberHeldBack'
+  | 'postingHeldBack'
   | 'pileReduced'
   | 'cancelled';
 
@@ -107,7 +109,8 @@ function listOwnerNotifications({ before, after }: OrderWrite, events: StatusEve
   if (hasAction('decline')) return [{ kind: 'declined', userId, dispatcherOrgId }];
   if (hasAction('accept') || hasAction('claim')) return [{ kind: 'accepted', userId, dispatcherOrgId }];
   const wasReturnedByHub = status === 'draft' && events.at(-1)?.userId === null;
-  if (wasReturnedByHub) return [{ kind: 'needsHaulier', userId, dispatcherOrgId }];
+  if (wasReturnedByHub && !hasHoldBackNotice(after))
+    return [{ kind: 'needsHaulier', userId, dispatcherOrgId }];
   const wasReleased = hasReleasedTimber(after) && !hasReleasedTimber(before);
   return wasReleased ? [{ kind: 'timberReady', userId, dispatcherOrgId }] : [];
 }
@@ -125,10 +128,20 @@ function addressReportEffect({ kind, transport }: ReportEffect): AddressedKind {
     case 'timberReleased':
       return { kind: 'timberReady', haulierId };
     case 'pileReduced':
-      return { kind, userId, dispatcherOrgId };
     case 'timberHeldBack':
-      return { kind, userId, dispatcherOrgId, haulierId };
+      return { kind, userId, dispatcherOrgId };
   }
+}
+
+/** A new hold-back notice is the hub's action, so it is also mailed to the user whose change led to it. */
+function listHoldBackNotifications(after: OrderAggregate, events: StatusEvent[]): OrderNotification[] {
+  if (!events.some(({ action }) => action === 'holdBackTimber') || !hasHoldBackNotice(after)) return [];
+  const { id: orderId, creatorId: userId, orgId: dispatcherOrgId, haulierId } = after.order;
+  const notification: AddressedKind =
+    haulierId === null
+      ? { kind: 'postingHeldBack', userId, dispatcherOrgId }
+      : { kind: 'timberHeldBack', haulierId };
+  return [{ ...notification, orderId, actorId: null }];
 }
 
 /** These name the transport, because a haulier cannot see its felling order. */
@@ -155,6 +168,7 @@ export function listOrderNotifications(write: OrderWrite, orders: OrderLookup): 
     : [...listAssigneeNotifications(before?.order, after.order), ...listOwnerNotifications(write, events)];
   return [
     ...notifications.map((notification) => ({ ...notification, orderId: after.order.id, actorId })),
+    ...listHoldBackNotifications(after, events),
     ...listLinkedTransportNotifications(write, orders, actorId),
   ];
 }

@@ -30,6 +30,7 @@ export const ORDER_ACTIONS = [
   'addFeedback',
   'reportHarvest',
   'correctReport',
+  'holdBackTimber',
   'releaseTimber',
   'requestTransport',
   'writeOff',

@@ -52,6 +52,8 @@ export const ACTION_RULES: readonly ActionRule[] = [
   { type: 'transport', action: 'withdraw', from: ['accepted'], to: 'draft', by: ['dispatcher'] },
   { type: 'transport', action: 'fallBack', from: ['draft', 'assigned'], to: 'posted', by: ['hub'] },
   { type: 'transport', action: 'expire', from: ['posted', 'assigned'], to: 'draft', by: ['hub'] },
+  { type: 'transport', action: 'holdBackTimber', from: ['draft', ...BEFORE_LOADING, ...HAULING], by: ['hub'] },
+  { type: 'transport', action: 'releaseTimber', from: ['draft', ...BEFORE_LOADING, ...HAULING], by: ['hub'] },
   { type: 'transport', action: 'claim', from: ['posted'], to: 'accepted', by: ['hub'] },
   { type: 'transport', action: 'accept', from: ['assigned'], to: 'accepted', by: ['haulier'] },
   { type: 'transport', action: 'decline', from: ['assigned', 'accepted'], to: 'draft', by: ['haulier'], requiresNote: true },

@@ -3,6 +3,7 @@ import type { FieldRecord, HaulierScoped, StatusEvent } from '../model/order-chi
 import type { OrderAction } from '../model/status';
 import type { ActionRule } from './action-rules';
 import type { ChangeContext } from './context';
+import { isHoldBackStep } from './hold-back';
 import { canUseExchange, findActionRule, hasRoleForAction } from './permissions';
 import { ConflictError, RejectionError } from './rejection';
 import { canSeeOrder } from './visibility';
@@ -26,7 +27,9 @@ export function hasUnseenStatusChangeByOtherUser(aggregate: OrderAggregate, cont
 /** An accept on the exchange is in no outbox, so any haulier may have won a posting that a restore recalled. */
 function mayHaveLostClaim({ order, events }: OrderAggregate, { actor, restoredAt }: ChangeContext): boolean {
   if (restoredAt === undefined || !canUseExchange(actor) || order.haulierId === actor.haulierId) return false;
-  return events.some((event) => event.action === 'withdraw' && event.userId === null);
+  const hubWithdrawals = events.filter((event) => event.action === 'withdraw' && event.userId === null);
+  // Nobody can have won a posting that a hold-back had already withdrawn in the backup.
+  return hubWithdrawals.some((event) => event.at >= restoredAt || !isHoldBackStep(event, events));
 }
 
 /** Whether the actor was the order's forester or haulier at the version that they acted on, and lost it since. */

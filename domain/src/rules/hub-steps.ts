@@ -4,8 +4,9 @@ import { isEndedStatus, type OrderAction } from '../model/status';
 import { commitVersion, patchOrder, recordEvent, releaseAssignee } from './aggregate-updates';
 import type { EventOrigin, OrderLookup } from './context';
 import { advanceStatusToLoads } from './handlers/loads';
+import { findHoldBackEvent } from './hold-back';
 import { canUseExchange, findRuleForParties } from './permissions';
-import { isTimberHeldBack } from './pile-balance';
+import { calculateOutstandingQuantity, isTimberHeldBack } from './pile-balance';
 import { createRejection, type Rejection } from './rejection';
 import type { OrderWorkingSet } from './working-set';
 
@@ -77,6 +78,29 @@ export function recallResentPosting(
   return postedAt !== undefined && postedAt < restoredAt ? recallPosting(aggregate, metadata) : null;
 }
 
+/** Apps that do not know `holdBackTimber` still show the `withdraw` before it. */
+function withdrawHeldBackPosting(posting: OrderAggregate, metadata: StepMetadata): OrderAggregate | null {
+  const withdrawn = recordEvent(posting, { action: 'withdraw', to: 'draft' }, { actor: null, metadata });
+  return applyHubAction(withdrawn, 'holdBackTimber', metadata);
+}
+
+/** Records on `transport` that the timber of `source` is held back or released, unless it says so already. */
+function applyHoldBack(
+  transport: OrderAggregate,
+  source: OrderAggregate,
+  metadata: StepMetadata,
+): OrderAggregate | null {
+  const recordedAction = findHoldBackEvent(transport)?.action;
+  const hasNotice = recordedAction === 'holdBackTimber';
+  if (!isTimberHeldBack(source))
+    return hasNotice ? applyHubAction(transport, 'releaseTimber', metadata) : null;
+  if (transport.order.onExchange) return withdrawHeldBackPosting(transport, metadata);
+  if (hasNotice) return null;
+  const hasTimberToLoad = transport.order.haulierId !== null && calculateOutstandingQuantity(transport) > 0;
+  const hasOutdatedRelease = recordedAction === 'releaseTimber';
+  return hasTimberToLoad || hasOutdatedRelease ? applyHubAction(transport, 'holdBackTimber', metadata) : null;
+}
+
 function endContainer(
   aggregate: OrderAggregate,
   orders: OrderLookup,
@@ -111,7 +135,7 @@ function completeOrderIfDue(
   return transports.length > 0 && areAllDelivered ? applyHubAction(aggregate, 'close', metadata) : null;
 }
 
-/** Applies the step that is due on the order, then those that it makes due on its parent and source. */
+/** Applies the steps that are due on the order and its transports, then those on its parent and source. */
 export function applyAutomaticSteps(
   orders: OrderWorkingSet,
   orderId: string | null,
@@ -122,6 +146,10 @@ export function applyAutomaticSteps(
   const updated =
     applyHubAction(aggregate, 'receive', metadata) ?? completeOrderIfDue(aggregate, orders, metadata);
   if (updated) orders.putOrder(updated);
+  for (const transport of orders.listLinkedTransports(aggregate.order.id)) {
+    const updatedTransport = applyHoldBack(transport, aggregate, metadata);
+    if (updatedTransport) orders.putOrder(updatedTransport);
+  }
   applyAutomaticSteps(orders, aggregate.order.parentOrderId, metadata);
   applyAutomaticSteps(orders, aggregate.order.sourceOrderId, metadata);
 }

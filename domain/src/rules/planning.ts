@@ -22,8 +22,13 @@ export const UNFINISHED_STATUSES: readonly OrderStatus[] = [
   'inTransit',
 ];
 
-/** The actions by which an order comes back to its sender as a draft, without the sender's doing. */
-export const RETURN_ACTIONS: readonly OrderAction[] = ['decline', 'expire'];
+/** The last action of an order that has come back to its sender as a draft, without the sender's doing. */
+export const RETURN_ACTIONS: readonly OrderAction[] = [
+  'decline',
+  'expire',
+  'holdBackTimber',
+  'releaseTimber',
+];
 
 export interface PlannedWindow {
   plannedStart: string;

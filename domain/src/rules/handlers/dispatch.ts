@@ -4,6 +4,7 @@ import type { OrderAggregate } from '../../model/order';
 import { patchOrder, recordEvent, releaseAssignee, type EventDetails } from '../aggregate-updates';
 import { authoriseStatusChange, listUnseenEvents, requireOrder } from '../authorisation';
 import type { ChangeContext } from '../context';
+import { isHoldBackStep } from '../hold-back';
 import { TERM_FIELD_NAMES } from '../order-fields';
 import { findActionRule } from '../permissions';
 import { ConflictError, RejectionError } from '../rejection';
@@ -73,12 +74,12 @@ export function withdrawTransport(
   return [returnToDraft(current, context, change)];
 }
 
-/** Undoes the reply deadline for a haulier who accepted offline before it, if nothing has happened since. */
+/** Undoes the reply deadline for a haulier who accepted offline before it, if at most a hold-back has followed. */
 function restoreLapsedAssignment(
   aggregate: OrderAggregate,
   { actor, metadata }: ChangeContext,
 ): OrderAggregate {
-  const lastEvent = aggregate.events.at(-1);
+  const lastEvent = aggregate.events.findLast((event) => !isHoldBackStep(event, aggregate.events));
   const former = aggregate.order.formerAssignees.at(-1);
   if (!lastEvent || !former) return aggregate;
   const precedesRelease = lastEvent.orderVersion === former.orderVersion && metadata.createdAt < lastEvent.at;

@@ -94,6 +94,7 @@ export const common: typeof english = {
     addFeedback: 'Arbeit gemeldet',
     reportHarvest: 'Bereitstellung gemeldet',
     correctReport: 'Bereitstellungsmeldung korrigiert',
+    holdBackTimber: 'Holz zurückgehalten',
     releaseTimber: 'Zur Abfuhr freigegeben',
     requestTransport: 'Transport angefragt',
     writeOff: 'Restmenge ausgebucht',

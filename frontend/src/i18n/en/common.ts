@@ -119,6 +119,7 @@ export const common = {
     addFeedback: 'Work reported',
     reportHarvest: 'Harvest reported',
     correctReport: 'Harvest report corrected',
+    holdBackTimber: 'Timber held back',
     releaseTimber: 'Released for pickup',
     requestTransport: 'Transport requested',
     writeOff: 'Remainder written off',
