@@ -3,7 +3,8 @@ import { getOrderFields, type TransportSource } from '@stammweg/domain';
 import { addDays, addHours } from 'date-fns';
 import { buildHarvestReport, buildHaulierTarget, EXCHANGE_TARGET } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
-import { getShownText } from './support/controls';
+import { setOffline } from './support/app-actions';
+import { getShownByTestId, getShownText } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openOrder } from './support/order-actions';
 
@@ -54,6 +55,61 @@ test('an assignment of held-back timber says that it will not be posted', async 
   await openOrder(page, 'Müllerschlag', 'Assigned');
 
   await expect(getShownText(page, /returns to you instead of going to the exchange/)).toBeVisible();
+});
+
+test('a driver sees a hold-back on the job, offline too, until the release', async ({
+  scenario,
+  openApp,
+}) => {
+  const { forester, dispatcher, driverA } = scenario.users;
+  const { orderId, source, pile } = await scenario.createHarvestedOrder();
+  await scenario.createAcceptedTransport({ source });
+  await scenario.applyChanges(
+    forester,
+    buildHarvestReport(orderId, { lines: [pile], readyForPickup: false }),
+  );
+  const page = await openApp(driverA);
+  const notice = getShownByTestId(page, 'detail-pane').getByText(/holding this timber back. Do not load/);
+  await setOffline(page, true);
+
+  await openOrder(page, 'Müllerschlag');
+  await expect(notice).toBeVisible();
+  await expect(page.getByRole('button', { name: `Call ${dispatcher.name}`, exact: true })).toBeVisible();
+
+  await scenario.applyChanges(forester, { kind: 'releaseTimber', orderId });
+  await setOffline(page, false);
+  await expect(notice).toBeHidden();
+});
+
+test('a driver sees a hold-back on Home', async ({ scenario, openApp }) => {
+  const { orderId, source, pile } = await scenario.createHarvestedOrder();
+  await scenario.createAcceptedTransport({ source });
+  const page = await openApp(scenario.users.driverA);
+
+  const correction = buildHarvestReport(orderId, { lines: [pile], readyForPickup: false });
+  await scenario.applyChanges(scenario.users.forester, correction);
+
+  await expect(getShownText(page, /holding this timber back. Do not load/)).toBeVisible();
+});
+
+test('a posting of held-back timber says what to do before and after the release', async ({
+  scenario,
+  openApp,
+}) => {
+  const { forester, dispatcher } = scenario.users;
+  const { orderId, source, pile } = await scenario.createHarvestedOrder();
+  await scenario.createTransport({ source, target: EXCHANGE_TARGET });
+  const page = await openApp(dispatcher);
+  await scenario.applyChanges(
+    forester,
+    buildHarvestReport(orderId, { lines: [pile], readyForPickup: false }),
+  );
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Müllerschlag' }).click();
+  await expect(getShownText(page, /Post the request again once it is released/)).toBeVisible();
+
+  await scenario.applyChanges(forester, { kind: 'releaseTimber', orderId });
+  await expect(getShownText(page, /has released the timber. Post the request again/)).toBeVisible();
 });
 
 test('an expired posting says why it is a draft again', async ({ servers, scenario, openApp }) => {

@@ -7,6 +7,8 @@ export const ATTENTION_APPEARANCE = {
   overdue: OVERDUE_APPEARANCE,
   declined: { tone: 'amber', icon: 'arrow-undo-outline' },
   expired: { tone: 'amber', icon: 'megaphone-outline' },
+  heldBack: { tone: 'amber', icon: 'lock-closed-outline' },
+  released: { tone: 'amber', icon: 'lock-open-outline' },
   flagged: { tone: 'amber', icon: 'flag' },
 } satisfies Record<string, Appearance>;
 
@@ -21,6 +23,8 @@ export function listAttentionReasons(order: OrderListRow, today: string): Attent
   if (isOverdue(order, today)) reasons.push('overdue');
   if (order.draftAction === 'decline') reasons.push('declined');
   if (order.draftAction === 'expire') reasons.push('expired');
+  if (order.draftAction === 'holdBackTimber') reasons.push('heldBack');
+  if (order.draftAction === 'releaseTimber') reasons.push('released');
   if (order.needsReview) reasons.push('flagged');
   return reasons;
 }

@@ -1,16 +1,33 @@
+import { hasHoldBackNotice } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText, Button, HStack, ProgressBar, ToneChip, VStack } from '../../src/components';
 import type { OrderListRow } from '../../src/db/order-list';
 import { useOrderCount, useOrderDetail } from '../../src/hooks/use-orders';
 import { useFormatters, useToday } from '../../src/lib';
 import { ScheduleSheet } from '../felling/ScheduleSheet';
 import { useAppNavigation } from '../navigation/use-app-navigation';
+import { HoldBackNotice } from '../orders/detail/HoldBackNotice';
 import { isOpenJob } from '../transport/job/job-step';
 import { JobNextStep } from '../transport/job/JobNextStep';
 
 export interface ShortcutProps {
   order: OrderListRow;
+}
+
+/** A driver can set off and record loads from Home, without opening the job. */
+export function JobNotice({
+  order,
+  style,
+}: ShortcutProps & { style: StyleProp<ViewStyle> }): ReactElement | null {
+  const { data: detail } = useOrderDetail(order.id);
+  if (!detail || !hasHoldBackNotice(detail.aggregate)) return null;
+  return (
+    <View style={style}>
+      <HoldBackNotice detail={detail} />
+    </View>
+  );
 }
 
 /** The progress of a job under way, and the same next-step button as on its detail. */

@@ -10,7 +10,13 @@ import { joinMetaParts, useFormatters } from '../../src/lib';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 import { OrderListItem } from '../shared/order/OrderListItem';
 import { RoadsideAgeChip } from '../transport/timber/PileCard';
-import { FeedbackShortcut, JobShortcut, ScheduleShortcut, type ShortcutProps } from './OrderShortcuts';
+import {
+  FeedbackShortcut,
+  JobNotice,
+  JobShortcut,
+  ScheduleShortcut,
+  type ShortcutProps,
+} from './OrderShortcuts';
 import { PREVIEW_ROW_COUNT, type WorkList } from './use-home-content';
 import { useOpenWorkList } from './use-open-work-list';
 import { isOrderList, LIST_APPEARANCE, type WorkListName } from './work-lists';
@@ -20,6 +26,8 @@ const SHORTCUTS: Partial<Record<WorkListName, ComponentType<ShortcutProps>>> = {
   todaysSites: FeedbackShortcut,
   toSchedule: ScheduleShortcut,
 };
+
+const JOB_LISTS: readonly WorkListName[] = ['jobsUnderWay', 'toAnswer', 'pickupsDue', 'laterPickups'];
 
 interface WorkListProps {
   list: WorkList;
@@ -36,6 +44,7 @@ function OrderPreviewRows({ list }: WorkListProps): ReactElement {
             order={order}
             onPress={(orderId) => navigation.navigate('OrderDetail', { orderId })}
           />
+          {JOB_LISTS.includes(list.name) && <JobNotice order={order} style={styles.shortcut} />}
           {Shortcut && (
             <View style={styles.shortcut}>
               <Shortcut order={order} />

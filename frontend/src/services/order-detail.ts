@@ -94,6 +94,7 @@ export async function loadOrderDetail(sql: SqlSession, orderId: string): Promise
   const { syncState, isUnread, isDeletable } = row;
   const transports = report ? await listLinkedTransports(sql, [orderId]) : [];
   const [source] = await listVisibleOrders(sql, order.sourceOrderId ? [order.sourceOrderId] : []);
+  const isSourceHeldBack = isTimberHeldBack(source);
   return {
     aggregate,
     ...(await loadOrderRecords(sql, aggregate, user)),
@@ -101,12 +102,12 @@ export async function loadOrderDetail(sql: SqlSession, orderId: string): Promise
     isUnread,
     isDeletable,
     availableActions: listAvailableActions(aggregate, user).filter(
-      (action) => !(isDeletable && action === 'cancel'),
+      (action) => !(isDeletable && action === 'cancel') && !(isSourceHeldBack && action === 'post'),
     ),
     failedItems: await listFailedItems(sql, [orderId]),
     parent: await findOrderRow(sql, order.parentOrderId),
     source: await findOrderRow(sql, order.sourceOrderId),
-    isSourceHeldBack: isTimberHeldBack(source),
+    isSourceHeldBack,
     pileShortfall: source ? await loadPileShortfall(sql, order, source) : 0,
     children: order.isContainer ? await listOrderRows(sql, { parentOrderId: orderId }, OLDEST_FIRST) : [],
     linkedTransports:

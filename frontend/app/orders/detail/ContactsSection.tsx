@@ -15,7 +15,7 @@ interface Contact {
 }
 
 /** Returns everyone on the order who has a phone number, except `user` and their own office. */
-function listContacts(detail: OrderDetail, user: User): Contact[] {
+export function listContacts(detail: OrderDetail, user: User): Contact[] {
   function buildPersonContact(roleKey: TextKey, person: Person | null): Contact[] {
     return person?.phone && person.id !== user.id
       ? [{ roleKey, name: person.name, phone: person.phone }]

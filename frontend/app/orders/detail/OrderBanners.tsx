@@ -2,6 +2,8 @@ import {
   calculateOutstandingQuantity,
   countLateRecords,
   hasCancelledLoad,
+  hasHoldBackNotice,
+  isHoldBackStep,
   listParties,
   type OrderAction,
   type OrderAggregate,
@@ -20,6 +22,7 @@ import type { OrderDetail } from '../../../src/services/order-detail';
 import { ChangedTerms } from '../../documents/ChangedTerms';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { formatFieldNames } from '../../shared/order/field-names';
+import { HoldBackNotice } from './HoldBackNotice';
 
 interface DetailProps {
   detail: OrderDetail;
@@ -28,14 +31,24 @@ interface DetailProps {
 const INTERRUPTING_ACTIONS: readonly OrderAction[] = ['decline', 'withdraw', 'expire', 'cancel'];
 const UNANSWERED_STATUSES: readonly OrderStatus[] = ['sent', 'received', 'posted', 'assigned'];
 
+/** Returns the event that cancelled the order or returned it to draft, while the order is in that status. */
+function findInterruption({ order, events }: OrderAggregate): StatusEvent | undefined {
+  const event = events.findLast(({ action }) => INTERRUPTING_ACTIONS.includes(action));
+  return event?.status === order.status ? event : undefined;
+}
+
+function wasWithdrawnByHoldBack(aggregate: OrderAggregate): boolean {
+  const event = findInterruption(aggregate);
+  return event !== undefined && isHoldBackStep(event, aggregate.events);
+}
+
 /** Says who cancelled the order or returned it to draft, and why. */
 function InterruptionBanner({ detail }: DetailProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
-  const { order, events } = detail.aggregate;
-  const event = events.filter(({ action }) => INTERRUPTING_ACTIONS.includes(action)).at(-1);
-  if (event?.status !== order.status) return null;
-  const isCancelled = order.status === 'cancelled';
+  const event = findInterruption(detail.aggregate);
+  if (!event || wasWithdrawnByHoldBack(detail.aggregate)) return null;
+  const isCancelled = event.status === 'cancelled';
   const lines = [
     event.action === 'expire' && t('orders.banner.expired'),
     event.note && t('orders.banner.reason', { reason: event.note }),
@@ -47,6 +60,33 @@ function InterruptionBanner({ detail }: DetailProps): ReactElement | null {
       icon={isCancelled ? STATUS_APPEARANCE.cancelled.icon : 'arrow-undo-outline'}
       title={t(`common.event.${event.action}`)}
       message={lines.filter(Boolean).join('\n')}
+    />
+  );
+}
+
+/** Tells the sender that the timber is held back, or what to do with a posting that this has withdrawn. */
+function SourceHoldBackBanner({ detail }: DetailProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { aggregate, isSourceHeldBack } = detail;
+  if (wasWithdrawnByHoldBack(aggregate)) {
+    return hasHoldBackNotice(aggregate) ? (
+      <Banner
+        tone="amber"
+        icon="lock-closed-outline"
+        title={t('orders.banner.postingHeldBackTitle')}
+        message={t('orders.banner.postingHeldBack')}
+      />
+    ) : (
+      <Banner icon="lock-open-outline" message={t('orders.banner.postingReleased')} />
+    );
+  }
+  if (!isSourceHeldBack) return null;
+  const isUnassigned = aggregate.order.haulierId === null;
+  return (
+    <Banner
+      tone="amber"
+      icon="lock-closed-outline"
+      message={t(isUnassigned ? 'orders.banner.heldBackUnassigned' : 'orders.banner.heldBack')}
     />
   );
 }
@@ -189,8 +229,10 @@ export function OrderBanners({ detail }: DetailProps): ReactElement {
   const hasCancelledTimber = order.status === 'cancelled' && report?.isLate;
   const isSharedReader = parties.length === 0;
   const hasTimberToLoad = calculateOutstandingQuantity(detail.aggregate) > 0;
+  const isHeldBackJob = parties.includes('haulier') && hasHoldBackNotice(detail.aggregate);
   return (
     <>
+      {isHeldBackJob && <HoldBackNotice detail={detail} />}
       {detail.availableActions.includes('reviewLateWork') && <ReviewBanner detail={detail} />}
       <InterruptionBanner detail={detail} />
       {parties.includes('haulier') && <ChangedTermsBanner detail={detail} />}
@@ -206,15 +248,7 @@ export function OrderBanners({ detail }: DetailProps): ReactElement {
       {order.isContainer && report?.isLate && (
         <Banner tone="amber" icon="layers-outline" message={t('orders.banner.reportAfterSplit')} />
       )}
-      {hasTimberToLoad && detail.isSourceHeldBack && (
-        <Banner
-          tone="amber"
-          icon="lock-closed-outline"
-          message={t(
-            order.haulierId === null ? 'orders.banner.heldBackUnassigned' : 'orders.banner.heldBack',
-          )}
-        />
-      )}
+      {hasTimberToLoad && !isHeldBackJob && <SourceHoldBackBanner detail={detail} />}
       {hasTimberToLoad && isOwner && detail.pileShortfall > 0 && (
         <Banner
           tone="amber"

@@ -219,7 +219,7 @@ export const account: typeof english = {
       title_one: 'Das Holz für diesen Transport wird zurückgehalten',
       title_other: 'Das Holz für diese Transporte wird zurückgehalten',
       message:
-        'Laut Förster ist es nicht abfuhrbereit. Fragen Sie bei ihm nach, und verschieben Sie die Abfuhr oder ziehen Sie die Anfrage zurück.',
+        'Fuhrunternehmer sehen, dass sie nicht laden sollen. Verschieben Sie bei Bedarf die Abfuhr. Eine Anfrage aus der Frachtenbörse ist wieder ein Entwurf: Stellen Sie sie erneut ein, sobald der Förster das Holz freigibt.',
     },
   },
 };

@@ -21,6 +21,8 @@ export const dispatch: typeof english = {
     overdue: 'Überfällig',
     declined: 'Abgelehnt',
     expired: 'Abgelaufen',
+    heldBack: 'Zurückgehalten',
+    released: 'Freigegeben',
     flagged: 'Zu prüfen',
   },
   board: {

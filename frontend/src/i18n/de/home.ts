@@ -16,7 +16,7 @@ export const home: typeof english = {
     unassigned: 'Zu vergeben',
     delivered: 'Abzuschließen',
     overdue: 'Überfällige Aufträge',
-    returned: 'Abgelehnt oder abgelaufen',
+    returned: 'Rückläufer',
     flagged: 'Zu prüfen',
     drafts: 'Entwürfe und Rückläufer',
     openFellings: 'Offene Einschläge',

@@ -91,8 +91,16 @@ export const orders: typeof english = {
     reportAfterSplit:
       'Die Meldung kam nach der Aufteilung. Ihr Holz gilt als abfuhrbereit, sobald der Förster es in den Teilaufträgen meldet.',
     heldBack:
-      'Der Förster hält dieses Holz zurück. Fragen Sie vor der Abfuhr bei ihm nach und geben Sie dem Fuhrunternehmer Bescheid.',
-    heldBackUnassigned: 'Der Förster hält dieses Holz zurück. Fragen Sie vor der Vergabe bei ihm nach.',
+      'Der Förster hält dieses Holz zurück. Der Fuhrunternehmer sieht im Auftrag, dass er nicht laden soll. Rufen Sie ihn an, falls schon ein Lkw unterwegs sein könnte.',
+    heldBackUnassigned:
+      'Der Förster hält dieses Holz zurück. Bis zur Freigabe kann es nicht in die Frachtenbörse, und ein beauftragter Fuhrunternehmer sieht, dass er nicht laden soll.',
+    heldBackJob:
+      'Der Förster hält dieses Holz zurück. Laden Sie nicht, bevor es freigegeben ist. Haben Sie schon geladen, rufen Sie den Absender an.',
+    postingHeldBackTitle: 'Aus der Frachtenbörse genommen',
+    postingHeldBack:
+      'Der Förster hält dieses Holz zurück. Stellen Sie die Anfrage nach der Freigabe erneut ein.',
+    postingReleased:
+      'Der Förster hat das Holz freigegeben. Stellen Sie die Anfrage erneut ein oder wählen Sie einen Fuhrunternehmer.',
     pileShortfall: 'Die Meldung wurde korrigiert. Dem Polter fehlen {{amount}} zur angefragten Menge.',
     split: 'Dieser Auftrag wurde aufgeteilt. Die Arbeit läuft in den Teilaufträgen weiter.',
     shared: '{{name}} hat diesen Auftrag für Sie freigegeben. Sie können ihn lesen, aber nicht ändern.',

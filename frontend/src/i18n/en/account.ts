@@ -214,7 +214,7 @@ export const account = {
       title_one: 'The timber for this transport is held back',
       title_other: 'The timber for these transports is held back',
       message:
-        'The forester says that it is not ready for pickup. Ask them when it will be, then reschedule or withdraw.',
+        'Hauliers are told not to load, so reschedule their jobs if needed. A request that was on the exchange is now a draft: post it again once the forester releases the timber.',
     },
   },
 };

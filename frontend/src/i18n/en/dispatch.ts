@@ -19,6 +19,8 @@ export const dispatch = {
     overdue: 'Overdue',
     declined: 'Declined',
     expired: 'Expired',
+    heldBack: 'Held back',
+    released: 'Released',
     flagged: 'To review',
   },
   board: {

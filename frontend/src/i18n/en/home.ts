@@ -14,7 +14,7 @@ export const home = {
     unassigned: 'Needs a haulier',
     delivered: 'Deliveries to close',
     overdue: 'Overdue orders',
-    returned: 'Declined or expired',
+    returned: 'Returned orders',
     flagged: 'To review',
     drafts: 'Drafts and returned',
     openFellings: 'Open fellings',

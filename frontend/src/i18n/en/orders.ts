@@ -83,8 +83,15 @@ export const orders = {
     requestTransport: 'Request transport',
     reportAfterSplit:
       'The harvest report arrived after the split. Its timber is listed as ready once the forester reports it on the parts.',
-    heldBack: 'The forester is holding this timber back. Ask them before it is hauled, and tell the haulier.',
-    heldBackUnassigned: 'The forester is holding this timber back. Ask them before a haulier gets it.',
+    heldBack:
+      'The forester is holding this timber back. The job tells the haulier not to load. Call them if a truck may be on its way.',
+    heldBackUnassigned:
+      'The forester is holding this timber back. Until it is released, it cannot go on the exchange, and a haulier who gets it is told not to load.',
+    heldBackJob:
+      'The forester is holding this timber back. Do not load until it is released. If you have already loaded, call the sender.',
+    postingHeldBackTitle: 'Taken off the exchange',
+    postingHeldBack: 'The forester is holding this timber back. Post the request again once it is released.',
+    postingReleased: 'The forester has released the timber. Post the request again, or choose a haulier.',
     pileShortfall:
       'The harvest report was corrected. This pile is {{amount}} short of what is requested from it.',
     split: 'This order was split. The work continues in its parts.',
