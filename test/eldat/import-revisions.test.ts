@@ -209,6 +209,21 @@ describe('an unsent draft whose timber is held back', () => {
   });
 });
 
+describe('a release that lists another article on a pile', () => {
+  test('replaces the stored article', async () => {
+    const onePileReport = editSample('harvest-report', ({ wood_data }) => wood_data.allocated_pile.pop());
+    const release = editSample('harvest-report', (message, meta) => {
+      meta.module_id = 'release';
+      message.doc_type = 'abf';
+      const piles = message.wood_data.allocated_pile;
+      piles[0].product_data = piles.pop().product_data;
+    });
+    const device = await startDeviceWithImports(onePileReport, release);
+    await device.goOnline();
+    expect(await listReadyPiles(device)).toEqual(['001: 38 rm BU-IS']);
+  });
+});
+
 describe('a pile that was written off', () => {
   async function startDeviceWithWriteOff() {
     const device = await startDeviceWithImports(REPORT);

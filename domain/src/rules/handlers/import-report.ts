@@ -17,19 +17,27 @@ import { assertValidPiles } from './harvest-report';
 
 type ImportChange = ChangeOfKind<'importHarvestReport'>;
 
-/** A revision replaces the piles. Any other file, such as a release, sets only the articles that it lists on a pile. */
+function includesLine(lines: readonly PileInput[], { number, articleCode }: PileInput): boolean {
+  return lines.some((line) => line.number === number && line.articleCode === articleCode);
+}
+
+/**
+ * A revision replaces the piles. Any other file, such as a release, sets only the articles that it lists on a pile.
+ * If it lists a new article there, it replaces that pile, so that regraded timber does not count twice.
+ */
 export function mergeImportedPiles(
   { report, importReference }: ImportChange,
   current: OrderAggregate | undefined,
 ): PileInput[] {
   if (!current?.report || importReference.isRevision) return report.lines;
-  const otherPiles = current.report.lines.filter(
-    (pile) =>
-      !report.lines.some(
-        ({ number, articleCode }) => number === pile.number && articleCode === pile.articleCode,
-      ),
+  const storedLines = current.report.lines;
+  const replacedNumbers = report.lines
+    .filter((line) => !includesLine(storedLines, line))
+    .map(({ number }) => number);
+  const keptLines = storedLines.filter(
+    (line) => !includesLine(report.lines, line) && !replacedNumbers.includes(line.number),
   );
-  return [...otherPiles, ...report.lines];
+  return [...keptLines, ...report.lines];
 }
 
 /** An imported report has no plan, so the order's lines are the totals of its piles. */
