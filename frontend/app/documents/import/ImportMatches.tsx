@@ -108,14 +108,19 @@ export function PlaceMatches({
   );
 }
 
-export function PartnerMatches({ matches }: { matches: PartnerMatch[] }): ReactElement {
+interface PartnerMatchesProps {
+  matches: PartnerMatch[];
+  createsOrders: boolean;
+}
+
+export function PartnerMatches({ matches, createsOrders }: PartnerMatchesProps): ReactElement {
   const { t } = useTranslation();
   const { orgId } = useCurrentUser();
   const namesHaulier = matches.some(({ role }) => role === 'haulier');
   return (
     <Section
       title={t('documents.import.partnersTitle')}
-      subtitle={namesHaulier ? t('documents.import.haulierHint') : undefined}
+      subtitle={createsOrders && namesHaulier ? t('documents.import.haulierHint') : undefined}
     >
       <RowGroup>
         {matches.map(({ role, party, organisation }) => (

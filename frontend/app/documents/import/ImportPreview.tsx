@@ -113,7 +113,10 @@ export function ImportPreview({
         {...choiceProps}
       />
       <PlaceMatches matches={plan.places.filter(({ key }) => requiredKeys.includes(key))} {...choiceProps} />
-      <PartnerMatches matches={partners} />
+      <PartnerMatches
+        matches={partners}
+        createsOrders={entries.some(({ outcome }) => outcome === 'create')}
+      />
     </ScreenFrame>
   );
 }
