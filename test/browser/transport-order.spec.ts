@@ -2,9 +2,17 @@ import { buildAmendChange } from '@stammweg/domain';
 import { getDateInDays } from '../support/change-builders';
 import { openTab } from './support/app-actions';
 import { CHECK_SIZES } from './support/app-devices';
-import { confirmDialog, getShownByTestId, getShownText, pressButton, waitForToast } from './support/controls';
+import {
+  confirmDialog,
+  getShownByTestId,
+  getShownText,
+  pickOption,
+  pressButton,
+  waitForToast,
+} from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseOrderAction, getOrderOverview, getOrderRows, openOrder } from './support/order-actions';
+import { getPileCards } from './support/transport-actions';
 
 for (const { size, device } of CHECK_SIZES) {
   test(`check 4: a split is refused until its parts add up (${device})`, async ({ scenario, openApp }) => {
@@ -133,4 +141,25 @@ test('the copy of a transport warns that it is not linked to the ready pile at i
   await pressButton(page, 'Review and send');
 
   await expect(getShownText(page, 'This request names no pile')).toBeVisible();
+});
+
+test('the copy of a transport is deducted from the pile that its form selects', async ({
+  scenario,
+  openApp,
+}) => {
+  const { source } = await scenario.createHarvestedOrder();
+  const { order } = await scenario.pullOrder(await scenario.createTransport({ source, quantity: 20 }));
+  const page = await openApp(scenario.users.dispatcher);
+  await openOrder(page, order.number!);
+  await chooseOrderAction(page, 'Copy order');
+  await pressButton(page, 'Review and send');
+
+  await pickOption(page, 'Pile', 'Müllerschlag');
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('35');
+  await pressButton(page, 'Save as a draft');
+  await waitForToast(page, 'Draft saved');
+
+  await pressButton(page, 'Back');
+  await openTab(page, 'Timber');
+  await expect(getPileCards(page)).toContainText('45 fm');
 });

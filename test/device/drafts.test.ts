@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildAmendChange, type TransportTarget } from '@stammweg/domain';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   buildFellingDraft,
   buildNote,
@@ -239,4 +239,37 @@ test('a copy leaves out a destination that has been deactivated', async () => {
   const { orderId } = await device.services.commands.copyOrder(originalId);
 
   expect((await device.requireOrder(orderId)).aggregate.order.destinationId).toBeNull();
+});
+
+describe('an unsent copy that is created again with a source', () => {
+  async function linkCopyToPile() {
+    const { source } = await scenario.createHarvestedOrder();
+    const originalId = await scenario.createTransport({ source, quantity: 20 });
+    const device = await startDevice(scenario.users.client);
+    const { orderId } = await device.services.commands.copyOrder(originalId);
+    await device.submitChanges(buildNote(orderId));
+    await device.submitChanges({ ...buildTransportDraft(scenario, { source, quantity: 30 }), orderId });
+    return { device, orderId, originalId, source };
+  }
+
+  test('counts as requested on its pile', async () => {
+    const { device, source } = await linkCopyToPile();
+    expect((await device.requireOrder(source.orderId)).piles).toMatchObject([{ balance: { requested: 50 } }]);
+  });
+
+  test('stays on the device', async () => {
+    const { device, orderId } = await linkCopyToPile();
+    await device.syncNow();
+    expect(await listHubOrderIds()).not.toContain(orderId);
+  });
+
+  test('reaches the hub with its pile, original and note', async () => {
+    const { device, orderId, originalId, source } = await linkCopyToPile();
+    await device.submitChanges({ kind: 'dispatchTransport', orderId, target: EXCHANGE_TARGET });
+    await device.syncNow();
+    expect(await scenario.pullOrder(orderId)).toMatchObject({
+      order: { status: 'posted', quantity: 30, sourcePileId: source.pileId, copiedFromId: originalId },
+      notes: [{ kind: 'comment' }],
+    });
+  });
 });

@@ -26,7 +26,7 @@ import {
 } from './request-schema';
 import { RequestPreview } from './RequestPreview';
 import { ScheduleStep } from './ScheduleStep';
-import { TimberStep } from './TimberStep';
+import { TimberStep, type TimberStepProps } from './TimberStep';
 import { useArticleSuggestion } from './use-article-suggestion';
 import { useRequestSubmission, type RequestEditorProps } from './use-request-submission';
 
@@ -43,8 +43,7 @@ function useTimberSummary(): string {
   return joinMetaParts([location?.name, quantity > 0 && formatAmount({ quantity, unit })]);
 }
 
-interface RequestWizardProps extends RequestEditorProps {
-  sourceOrderId?: string;
+interface RequestWizardProps extends RequestEditorProps, TimberStepProps {
   step: RequestStep;
   onStepChange: (step: RequestStep) => void;
 }
@@ -53,6 +52,7 @@ interface RequestWizardProps extends RequestEditorProps {
 export function RequestWizard({
   base,
   onStored,
+  canSelectPile,
   sourceOrderId,
   step,
   onStepChange,
@@ -113,7 +113,6 @@ export function RequestWizard({
             <NextStepButton
               label={t(nextStep ? 'common.button.next' : 'common.button.send')}
               icon={nextStep ? undefined : 'paper-plane-outline'}
-
               onPress={submitStep}
             />
           </VStack>
@@ -122,7 +121,9 @@ export function RequestWizard({
       summary={<RequestPreview base={base} />}
       showsSummaryOnPhone={step === 'recipient'}
     >
-      {step === 'timber' && <TimberStep base={base} sourceOrderId={sourceOrderId} />}
+      {step === 'timber' && (
+        <TimberStep base={base} canSelectPile={canSelectPile} sourceOrderId={sourceOrderId} />
+      )}
       {step === 'schedule' && <ScheduleStep />}
       {step === 'recipient' && <RecipientStep base={base} />}
     </ScreenFrame>

@@ -11,12 +11,14 @@ import { SourcePileField } from './SourcePileField';
 import { TimberFields } from './TimberFields';
 import { UnlinkedPileWarning } from './UnlinkedPileWarning';
 
-interface TimberStepProps {
+export interface TimberStepProps {
   base: OrderAggregate | null;
+  canSelectPile: boolean;
+  /** Limits the selectable piles to those of this felling order. */
   sourceOrderId?: string;
 }
 
-export function TimberStep({ base, sourceOrderId }: TimberStepProps): ReactElement {
+export function TimberStep({ base, canSelectPile, sourceOrderId }: TimberStepProps): ReactElement {
   const { t } = useTranslation();
   const { formatDecimalInput } = useFormatters();
   const { control, setValue } = useFormContext<RequestFormValues>();
@@ -42,11 +44,15 @@ export function TimberStep({ base, sourceOrderId }: TimberStepProps): ReactEleme
   return (
     <>
       <ContentCard>
-        {!base && <SourcePileField sourceOrderId={sourceOrderId} />}
+        {canSelectPile && <SourcePileField sourceOrderId={sourceOrderId} />}
         <TimberFields base={base} />
       </ContentCard>
       {!hasPile && locationId && articleCode ? (
-        <UnlinkedPileWarning locationId={locationId} articleCode={articleCode} canSelectPile={!base} />
+        <UnlinkedPileWarning
+          locationId={locationId}
+          articleCode={articleCode}
+          canSelectPile={canSelectPile}
+        />
       ) : null}
       <ContentCard>
         <SwitchRow

@@ -1,3 +1,4 @@
+import type { Order } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,11 +20,11 @@ import {
   type RequestTimber,
 } from './request-values';
 import { RequestWizard } from './RequestWizard';
+import type { TimberStepProps } from './TimberStep';
 import type { RequestEditorProps } from './use-request-submission';
 
-interface RequestFormProps extends RequestEditorProps {
+interface RequestFormProps extends RequestEditorProps, TimberStepProps {
   timber: RequestTimber;
-  sourceOrderId?: string;
 }
 
 function RequestForm({
@@ -78,6 +79,10 @@ function PrefilledRequestForm(props: RequestFormProps): ReactElement {
   );
 }
 
+function hasSource({ sourceOrderId, importReference }: Order): boolean {
+  return sourceOrderId !== null || importReference !== null;
+}
+
 export function TransportRequestScreen({
   navigation,
   route,
@@ -93,9 +98,10 @@ export function TransportRequestScreen({
   if (orderId) {
     return (
       <OrderLoader orderId={orderId} title={title}>
-        {({ aggregate }) => (
+        {({ aggregate, isDeletable }) => (
           <PrefilledRequestForm
             base={aggregate}
+            canSelectPile={isDeletable && !hasSource(aggregate.order)}
             timber={getTransportTimber(aggregate.order)}
             onStored={closeScreen}
           />
@@ -109,6 +115,7 @@ export function TransportRequestScreen({
         {(source) => (
           <PrefilledRequestForm
             base={null}
+            canSelectPile
             timber={getFellingTimber(source, pileId)}
             sourceOrderId={sourceOrderId}
             onStored={closeScreen}
@@ -120,6 +127,7 @@ export function TransportRequestScreen({
   return (
     <PrefilledRequestForm
       base={null}
+      canSelectPile
       timber={NO_TIMBER}
       onStored={(newOrderId) => navigation.replace('OrderDetail', { orderId: newOrderId })}
     />

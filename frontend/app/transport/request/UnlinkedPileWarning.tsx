@@ -6,7 +6,7 @@ import { useReadyTimber } from '../../../src/hooks/use-orders';
 interface UnlinkedPileWarningProps {
   locationId: string;
   articleCode: string;
-  /** False for a stored draft, because an order's source is set only at its creation. */
+  /** False for a part of a split, and for a draft that is on the hub. */
   canSelectPile: boolean;
 }
 

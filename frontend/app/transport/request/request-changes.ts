@@ -81,6 +81,8 @@ interface RequestSubmission {
 
 function buildContentChanges(request: ParsedRequest, { orderId, base }: RequestSubmission): Change[] {
   if (!base) return [buildCreateChange(orderId, request, request.deliveryNumber ?? undefined)];
+  // The device links an unsent draft to its source by replacing the draft's creation.
+  if (request.source && base.order.sourceOrderId === null) return [buildCreateChange(orderId, request)];
   const amendment = buildAmendChange(base, buildOrderFields(request, base.lines[0]?.id ?? orderId));
   return amendment ? [{ ...amendment, note: request.note }] : [];
 }

@@ -13,7 +13,7 @@ import type { RequestFormValues } from './request-schema';
 interface RequestSource {
   sourceOrder: Order | undefined;
   pile: Pile | undefined;
-  /** The pile's remaining quantity plus what `base` has requested and not hauled. Null without a pile. */
+  /** The pile's remaining quantity plus what `base` has requested from it and not hauled. Null without a pile. */
   available: Amount | null;
 }
 
@@ -25,7 +25,7 @@ export function useRequestSource(base: OrderAggregate | null): RequestSource {
   const entry = detail?.piles.find(({ pile }) => pile.id === source?.pileId);
   if (!entry) return { sourceOrder, pile: undefined, available: null };
 
-  const ownQuantity = base ? calculateOutstandingQuantity(base) : 0;
+  const ownQuantity = base?.order.sourcePileId ? calculateOutstandingQuantity(base) : 0;
   const quantity = Math.max(0, sumQuantities([entry.balance.remaining, ownQuantity]));
   return { sourceOrder, pile: entry.pile, available: { quantity, unit: entry.pile.unit } };
 }

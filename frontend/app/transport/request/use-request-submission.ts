@@ -37,8 +37,8 @@ export function useRequestSubmission({ base, onStored }: RequestEditorProps): Re
 
   return {
     confirmQuantity: async (request) => {
-      if (!available || request.quantity <= Math.max(available.quantity, base?.order.quantity ?? 0))
-        return true;
+      const requestedQuantity = base?.order.sourcePileId ? base.order.quantity : 0;
+      if (!available || request.quantity <= Math.max(available.quantity, requestedQuantity)) return true;
       const warning = t('transport.request.excessMessage', {
         requested: formatAmount(request),
         remaining: formatAmount(available),

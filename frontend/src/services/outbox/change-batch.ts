@@ -37,6 +37,8 @@ interface BatchContext {
   createId: () => string;
 }
 
+type OrderCreationEntry = OutboxEntry & { createdRecord: OrderAggregate | null };
+
 /** Each of these states its result in full, so a new one is the correction of a failed one. */
 const SUPERSEDING_KINDS: readonly ChangeKind[] = ['dispatchTransport', 'scheduleWork', 'saveHarvestReport'];
 
@@ -70,6 +72,7 @@ export class ChangeBatch {
   }
 
   private addChange(change: Change, correctedItemId: string | undefined): void {
+    if (change.kind === 'createOrder' && this.linkHeldCreation(change)) return;
     const subjectId = getSubjectId(change);
     const isNewOrder = !this.state.orders.has(subjectId);
     const correctedEntry = this.findCorrectedEntry(change, correctedItemId);
@@ -162,8 +165,20 @@ export class ChangeBatch {
     return true;
   }
 
+  /** A transport's source is set only at its creation, so an unsent draft gets one by being created again. */
+  private linkHeldCreation({ orderId, fields, source }: ChangeOfKind<'createOrder'>): boolean {
+    const [entry] = this.listEntries(orderId);
+    if (entry?.state !== 'held' || entry.item.payload.kind !== 'createOrder') return false;
+    if (!source || entry.item.payload.source || this.state.orders.get(orderId)?.order.isContainer)
+      return false;
+    const rewritten = this.rewriteCreation(entry, { ...entry.item.payload, fields, source });
+    if (rewritten.createdRecord) this.state.orders.set(orderId, rewritten.createdRecord);
+    this.putEntry(rewritten, entry);
+    return true;
+  }
+
   /** Decides a creation again, against the current master data. It keeps its time and its delivery number. */
-  private rewriteCreation(entry: OutboxEntry, change: ChangeOfKind<'createOrder'>): OutboxEntry {
+  private rewriteCreation(entry: OutboxEntry, change: ChangeOfKind<'createOrder'>): OrderCreationEntry {
     const { copiedFromId } = change;
     const isOriginalDeleted = copiedFromId !== undefined && !this.state.orders.has(copiedFromId);
     const payload = isOriginalDeleted ? { ...change, copiedFromId: undefined } : change;
