@@ -39,17 +39,25 @@ test("a hold-back causes neither a conflict nor late work for the driver's queue
   });
 });
 
-test('a dispatcher who posted held-back timber offline is alerted and gets the draft back', async () => {
+test('a post that was queued before the hold-back fails, and the haulier keeps the job', async () => {
   const { device, order, loadDetail } = await holdBackWhileOffline(scenario.users.dispatcher);
   await device.submitChanges({ kind: 'dispatchTransport', orderId: order.id, target: EXCHANGE_TARGET });
 
   await device.goOnline();
 
-  expect(await device.services.queries.listAlerts()).toMatchObject([{ kind: 'timberHeldBack' }]);
-  expect(await loadDetail()).toMatchObject({
-    syncState: 'synced',
-    aggregate: { order: { status: 'draft' } },
-  });
+  expect((await loadDetail()).failedItems).toMatchObject([{ rejection: { code: 'timberNotReleased' } }]);
+  expect((await scenario.pullOrder(order.id)).order.haulierId).toBe(order.haulierId);
+});
+
+test('a device that knows of the hold-back refuses a post', async () => {
+  const { device, order } = await holdBackWhileOffline(scenario.users.dispatcher);
+  await device.goOnline();
+
+  const rejection = await device.services.commands.submitChanges([
+    { kind: 'dispatchTransport', orderId: order.id, target: EXCHANGE_TARGET },
+  ]);
+
+  expect(rejection?.code).toBe('timberNotReleased');
 });
 
 test('a transport of held-back timber does not offer posting', async () => {

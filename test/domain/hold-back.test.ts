@@ -18,7 +18,7 @@ import {
   EXCHANGE_TARGET,
 } from '../support/change-builders';
 import { buildMasterLookup } from '../support/master-lookup';
-import { buildStepMetadata, createRulesFixture } from './rules-fixture';
+import { buildRejectedResult, buildStepMetadata, createRulesFixture } from './rules-fixture';
 
 const fixture = createRulesFixture();
 const { data, users, orders, getOrder, getStatus, submitChange, applyChanges } = fixture;
@@ -47,10 +47,9 @@ function dispatchTransport(orderId: string, target: TransportTarget) {
   applyChanges(users.dispatcher, { kind: 'dispatchTransport', orderId, target });
 }
 
-function splitTransport(orderId: string, targets: [TransportTarget | null, TransportTarget]) {
+function buildSplit(orderId: string, targets: [TransportTarget | null, TransportTarget]) {
   const parts = targets.map((target) => ({ id: randomUUID(), quantity: 50, deliveryNumber: null, target }));
-  applyChanges(users.dispatcher, { kind: 'splitOrder', orderId, parts });
-  return parts.map(({ id }) => id);
+  return { kind: 'splitOrder' as const, orderId, parts };
 }
 
 function isNoticeVisible(orderId: string, driver: Actor) {
@@ -88,15 +87,21 @@ describe('a posting of held-back timber', () => {
     expect(getStatus(orderId)).toBe('posted');
   });
 
-  it('returns to draft again if it is posted before the release', () => {
-    const { orderId } = requestHeldBackPile(EXCHANGE_TARGET);
-    dispatchTransport(orderId, EXCHANGE_TARGET);
-    expect(getStatus(orderId)).toBe('draft');
+  it('is rejected before the release, and the haulier keeps the job', () => {
+    const { orderId } = requestHeldBackPile(HAULIER_A);
+    const result = submitChange(users.dispatcher, {
+      kind: 'dispatchTransport',
+      orderId,
+      target: EXCHANGE_TARGET,
+    });
+    expect(result).toMatchObject(buildRejectedResult('timberNotReleased'));
+    expect(getStatus(orderId)).toBe('assigned');
   });
 
-  it('returns to draft if it is a part of a split', () => {
+  it('is rejected as a part of a split', () => {
     const { orderId } = requestHeldBackPile(HAULIER_A);
-    expect(splitTransport(orderId, [null, EXCHANGE_TARGET]).map(getStatus)).toEqual(['assigned', 'draft']);
+    const result = submitChange(users.dispatcher, buildSplit(orderId, [null, EXCHANGE_TARGET]));
+    expect(result).toMatchObject(buildRejectedResult('timberNotReleased'));
   });
 
   it.each([
@@ -154,7 +159,9 @@ describe('the hold-back notice', () => {
 
   it('is visible on each part of a split', () => {
     const { orderId } = requestHeldBackPile(HAULIER_A);
-    const [firstId, secondId] = splitTransport(orderId, [null, HAULIER_B]);
+    const split = buildSplit(orderId, [null, HAULIER_B]);
+    applyChanges(users.dispatcher, split);
+    const [firstId, secondId] = split.parts.map(({ id }) => id);
     expect(isNoticeVisible(firstId, users.driverA)).toBe(true);
     expect(isNoticeVisible(secondId, users.driverB)).toBe(true);
   });

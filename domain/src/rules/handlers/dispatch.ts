@@ -7,12 +7,19 @@ import type { ChangeContext } from '../context';
 import { isHoldBackStep } from '../hold-back';
 import { TERM_FIELD_NAMES } from '../order-fields';
 import { findActionRule } from '../permissions';
+import { isTimberHeldBack } from '../pile-balance';
 import { ConflictError, RejectionError } from '../rejection';
 import { assertReadyToSend, assertUsableDeliveryNumber } from '../validation';
 import { advanceStatusToLoads } from './loads';
 
 export function getDispatchAction(target: TransportTarget): 'assign' | 'post' {
   return target.type === 'haulier' ? 'assign' : 'post';
+}
+
+function assertTimberReleased({ order: { sourceOrderId } }: OrderAggregate, { orders }: ChangeContext): void {
+  if (sourceOrderId !== null && isTimberHeldBack(orders.getOrder(sourceOrderId))) {
+    throw new RejectionError('timberNotReleased');
+  }
 }
 
 /** Assigns or posts a transport that has no haulier. The caller has authorised it. */
@@ -23,8 +30,10 @@ export function addressTransport(
   details: EventDetails = {},
 ): OrderAggregate {
   assertReadyToSend(aggregate.order);
-  if (target.type === 'exchange')
+  if (target.type === 'exchange') {
+    assertTimberReleased(aggregate, context);
     return recordEvent(aggregate, { action: 'post', to: 'posted' }, context, details);
+  }
 
   if (!context.master.getHaulier(target.haulierId)?.active) {
     throw new RejectionError('unknownHaulier', 'target.haulierId');

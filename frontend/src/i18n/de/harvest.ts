@@ -55,7 +55,8 @@ export const harvest: typeof english = {
     ready: 'Abfuhrbereit',
     readyHint: 'Der Transport kann sofort angefragt werden.',
     later: 'Noch nicht freigegeben',
-    laterHint: 'Ein Transport kann erst angefragt werden, wenn Sie das Holz freigeben.',
+    laterHint:
+      'Bis Sie das Holz freigeben, kann kein Transport angefragt werden, und Fahrer sehen, dass sie nicht laden sollen.',
   },
   origin: {
     title: 'Herkunftsnachweis',

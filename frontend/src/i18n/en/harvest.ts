@@ -52,7 +52,8 @@ export const harvest = {
     ready: 'Ready for pickup',
     readyHint: 'Transport can be requested straight away.',
     later: 'Not released yet',
-    laterHint: 'No transport can be requested until you release the timber.',
+    laterHint:
+      'Until you release the timber, no transport can be requested, and drivers are told not to load.',
   },
   origin: {
     title: 'Proof of origin',

@@ -27,14 +27,17 @@ function groupBySubject(entries: readonly OutboxEntry[]): Map<string, OutboxEntr
   return entriesBySubject;
 }
 
+/** Loads `orderIds` with the transports of their reports, and with their sources. */
 async function loadOrders(
   sql: SqlSession,
   orderIds: readonly string[],
 ): Promise<Map<string, OrderAggregate>> {
   const orders = await listVisibleOrders(sql, orderIds);
-  const sourceIds = orders.filter(({ report }) => report !== null).map(({ order }) => order.id);
-  const transports = await listLinkedTransports(sql, sourceIds, orderIds);
-  return new Map([...orders, ...transports].map((aggregate) => [aggregate.order.id, aggregate]));
+  const reportedIds = orders.filter(({ report }) => report !== null).map(({ order }) => order.id);
+  const transports = await listLinkedTransports(sql, reportedIds, orderIds);
+  const sourceIds = orders.flatMap(({ order }) => order.sourceOrderId ?? []);
+  const sources = await listVisibleOrders(sql, [...new Set(sourceIds)]);
+  return new Map([...orders, ...transports, ...sources].map((aggregate) => [aggregate.order.id, aggregate]));
 }
 
 /**
