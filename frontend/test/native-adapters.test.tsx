@@ -1,10 +1,13 @@
+import { gunzipSync } from 'node:zlib';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openURL } from 'expo-linking';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { AndroidDatePicker } from '../src/device/native/AndroidDatePicker';
+import { portableServiceAdapters } from '../src/device/native/portable-adapters';
 import { nativeScreenAdapters } from '../src/device/native/screen-adapters';
 
 jest.mock('expo-image-picker');
@@ -106,4 +109,18 @@ describe('the Android date picker', () => {
 
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });
+});
+
+describe('a gzip request body', () => {
+  const TEXT = '{"name":"Müllerschlag"}';
+
+  if (Platform.OS === 'android') {
+    test('stays text, for React Native to compress', () => {
+      expect(portableServiceAdapters.createGzipBody(TEXT)).toBe(TEXT);
+    });
+  } else {
+    test('is compressed UTF-8', () => {
+      expect(String(gunzipSync(portableServiceAdapters.createGzipBody(TEXT)))).toBe(TEXT);
+    });
+  }
 });

@@ -169,6 +169,27 @@ test('a bulk posting made offline reports each order once the hub has answered (
   await expect(results.filter({ hasText: 'Pile B' })).toContainText('Failed');
 });
 
+test('a bulk posting of five piles is sent as a gzip request (tablet landscape)', async ({
+  scenario,
+  openApp,
+}) => {
+  await scenario.createTransport();
+  await scenario.createHarvestedOrder({ lines: [...'ABCDE'].map((number) => buildPile({ number })) });
+  const page = await openApp(scenario.users.dispatcher, { size: 'landscape' });
+  await openTab(page, 'Dispatch');
+  await getSelectAll(page, 'Ready timber').click();
+  await pressButton(page, 'Post');
+  await expect(getShownText(page, 'same as last time')).toBeVisible();
+
+  const [response] = await Promise.all([
+    page.waitForResponse((candidate) => candidate.request().headers()['content-encoding'] === 'gzip'),
+    pressButton(page, 'Post 5 orders'),
+  ]);
+
+  expect(response.status()).toBe(200);
+  await expect(getShownText(page, '5 orders posted')).toBeVisible();
+});
+
 test('bulk rescheduling says first that a haulier must confirm again (tablet portrait)', async ({
   scenario,
   openApp,

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { gzipSync } from 'node:zlib';
 import type { Change, LatLng, User } from '@stammweg/domain';
 import type {
   FileStore,
@@ -30,7 +31,13 @@ export interface TestDeviceOptions {
   cachesStatements?: boolean;
 }
 
-const sendOverHttp = axios.getAdapter('http');
+const nodeHttpAdapter = axios.getAdapter('http');
+
+/** Compresses a body that has the gzip header, as React Native does on Android. */
+function sendOverHttp(request: InternalAxiosRequestConfig) {
+  const isGzip = request.headers.get('Content-Encoding') === 'gzip';
+  return nodeHttpAdapter(isGzip ? { ...request, data: gzipSync(request.data) } : request);
+}
 
 function createStateSource(initialValue: boolean) {
   const listeners = new Set<(value: boolean) => void>();
@@ -211,6 +218,7 @@ export class TestDevice {
         if (!appProcess.isRunning || !this.hasSignal) throw new Error('Network Error');
         return this.interceptRequest ? this.interceptRequest(request, sendOverHttp) : sendOverHttp(request);
       },
+      createGzipBody: (text) => text,
       openDatabase: async () =>
         wrapStorage<SqlConnection>('sql', {
           executeScript: (sql: string) => this.database.exec(sql),

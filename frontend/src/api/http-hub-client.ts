@@ -18,6 +18,9 @@ import {
   syncResponseSchema,
 } from './response-schemas';
 
+/** A smaller batch fits into a few packets, so compressing it would save no time. */
+const MIN_COMPRESSED_ITEM_COUNT = 10;
+
 function buildGet<Body>(url: string, responseSchema: z.ZodType<Body>): HubRequest<Body> {
   return { method: 'GET', url, responseSchema };
 }
@@ -63,7 +66,10 @@ export function createHubClient(transport: SendRequest, tokens: AccessTokenSourc
       send({ ...buildPost('/account/preferences', request, userSchema), signal }),
     fetchMasterData: (since, signal) =>
       send({ ...buildGet('/master', masterResponseSchema), params: { since }, signal }),
-    syncOrders: (request, signal) => send({ ...buildPost('/sync', request, syncResponseSchema), signal }),
+    syncOrders: (request, signal) => {
+      const isCompressed = request.items.length >= MIN_COMPRESSED_ITEM_COUNT;
+      return send({ ...buildPost('/sync', request, syncResponseSchema), isCompressed, signal });
+    },
     waitForChanges: (query, signal) =>
       send({ ...buildGet('/changes', changesResponseSchema), params: query, signal }),
     fetchExchange: () => send(buildGet('/exchange', exchangeResponseSchema)),

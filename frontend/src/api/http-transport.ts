@@ -1,6 +1,7 @@
 import { errorResponseSchema, LIMITS } from '@stammweg/domain';
-import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
+import type { ServiceAdapters } from '../device/service-adapters';
 import { getErrorMessage, HubResponseError, HubUnreachableError } from './hub-errors';
 import { runWithIdleTimeout, type TaskControl } from './idle-timeout';
 
@@ -8,6 +9,8 @@ export interface HubRequest<Body> extends Pick<AxiosRequestConfig, 'data' | 'par
   method: 'GET' | 'POST';
   url: string;
   headers?: Record<string, string>;
+  /** Sends `data` as gzip-compressed JSON. */
+  isCompressed?: boolean;
   /** Tells the hub's response from that of a captive portal. A 204 is parsed as `undefined`. */
   responseSchema: z.ZodType<Body>;
   signal?: AbortSignal;
@@ -47,11 +50,18 @@ function parseResponse<Body>({ status, data }: AxiosResponse<unknown>, request: 
   });
 }
 
-export function createHttpTransport(hubUrl: string, adapter: AxiosAdapter): SendRequest {
-  const http = axios.create({ baseURL: hubUrl, adapter, validateStatus: null });
+export function createHttpTransport({ hubUrl, httpAdapter, createGzipBody }: ServiceAdapters): SendRequest {
+  const http = axios.create({ baseURL: hubUrl, adapter: httpAdapter, validateStatus: null });
+
+  function compressBody({ data, headers }: AxiosRequestConfig): AxiosRequestConfig {
+    return {
+      data: createGzipBody(JSON.stringify(data)),
+      headers: { ...headers, 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+    };
+  }
 
   async function fetchResponse(
-    { responseSchema, onProgress, ...config }: HubRequest<unknown>,
+    { responseSchema, onProgress, isCompressed, ...config }: HubRequest<unknown>,
     { signal, reportProgress }: TaskControl,
   ): Promise<AxiosResponse<unknown>> {
     const handleProgress = (): void => {
@@ -62,8 +72,9 @@ export function createHttpTransport(hubUrl: string, adapter: AxiosAdapter): Send
       onUploadProgress: handleProgress,
       onDownloadProgress: handleProgress,
     };
+    const bodyConfig = isCompressed && compressBody(config);
     try {
-      return await http.request({ ...config, ...progressConfig, signal });
+      return await http.request({ ...config, ...bodyConfig, ...progressConfig, signal });
     } catch (error) {
       throw new HubUnreachableError(`${config.url}: ${getErrorMessage(error)}`);
     }

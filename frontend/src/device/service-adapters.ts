@@ -34,6 +34,8 @@ export interface FileStore {
 export interface ServiceAdapters {
   hubUrl: string;
   httpAdapter: AxiosAdapter;
+  /** Returns the body to give `httpAdapter`, with `Content-Encoding: gzip`, so that `text` is sent compressed. */
+  createGzipBody: (text: string) => string | Uint8Array;
   openDatabase: () => Promise<SqlConnection>;
   secureStore: KeyValueStore;
   settingsStore: KeyValueStore;

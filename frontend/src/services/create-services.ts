@@ -43,7 +43,7 @@ export interface Services {
 /** Wires the services together. Nothing runs until `session.restoreSession()` is called. */
 export function createServices(adapters: ServiceAdapters): Services {
   const database = new LocalDatabase(adapters.openDatabase);
-  const transport = createHttpTransport(adapters.hubUrl, adapters.httpAdapter);
+  const transport = createHttpTransport(adapters);
   const publicHub = createPublicHubClient(transport);
   const tokens = new TokenManager(adapters.secureStore, publicHub, handleSessionRefused);
   const context = { adapters, database, hub: createHubClient(transport, tokens) };

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { gzipSync, strToU8 } from 'fflate';
+import { AppState, Platform } from 'react-native';
 import uuid from 'react-native-uuid';
 import type { ServiceAdapters, Unsubscribe } from '../service-adapters';
 import { openSqliteConnection } from './sqlite-connection';
@@ -16,12 +17,20 @@ function subscribeToForeground(listener: (isForeground: boolean) => void): Unsub
   return () => subscription.remove();
 }
 
+function createGzipBody(text: string): string | Uint8Array {
+  // React Native on Android compresses a text body itself, and removes `Content-Encoding` from a binary one.
+  if (Platform.OS === 'android') return text;
+  // The fastest level, because this blocks the JavaScript thread.
+  return gzipSync(strToU8(text), { level: 1 });
+}
+
 export function getLanguageTags(): string[] {
   return getLocales().map(({ languageTag }) => languageTag);
 }
 
 /** The service adapters whose libraries run on every platform that Expo supports. */
 export const portableServiceAdapters = {
+  createGzipBody,
   openDatabase: openSqliteConnection,
   settingsStore: AsyncStorage,
   subscribeToForeground,
