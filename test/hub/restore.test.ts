@@ -5,6 +5,7 @@ import type { Change, SyncResponse, TransportTarget } from '@stammweg/domain';
 import { describe, expect } from 'vitest';
 import {
   buildFellingDraft,
+  buildHarvestReport,
   buildHaulierTarget,
   buildItem,
   buildLoad,
@@ -226,5 +227,67 @@ describe('after a restore', () => {
     const orderId = await scenario.createTransport({ target });
     await replyDeadlineJob.run(hub.context, { orderId, dueAt: replyDeadline });
     expect((await scenario.pullOrder(orderId)).order.status).toBe('assigned');
+  });
+});
+
+describe('after a restore and the resend of a hold-back', () => {
+  async function createPile(scenario: Scenario) {
+    const { orderId, source, pile } = await scenario.createHarvestedOrder();
+    return { source, holdBack: buildHarvestReport(orderId, { lines: [pile], readyForPickup: false }) };
+  }
+
+  test('an earlier post does not block the cancellation that followed it', async ({
+    hub,
+    scenario,
+    dispatcher,
+    forester,
+  }) => {
+    const { source, holdBack } = await createPile(scenario);
+    const orderId = await scenario.createTransport({ source });
+    const restoreBackup = await takeBackup(hub);
+    const resendChanges = await sendChanges(
+      dispatcher,
+      { kind: 'dispatchTransport', orderId, target: EXCHANGE_TARGET },
+      { kind: 'cancelOrder', orderId },
+    );
+    const resendHoldBack = await sendChanges(forester, holdBack);
+    await restoreBackup();
+    await resendHoldBack();
+
+    expect(await resendChanges()).toEqual(['ok', 'ok']);
+  });
+
+  test('an earlier posting comes back as a draft', async ({ hub, scenario, dispatcher, forester }) => {
+    const { source, holdBack } = await createPile(scenario);
+    const restoreBackup = await takeBackup(hub);
+    const draft = buildTransportDraft(scenario, { source });
+    const { orderId } = draft;
+    const resendRequest = await sendChanges(dispatcher, draft, {
+      kind: 'dispatchTransport',
+      orderId,
+      target: EXCHANGE_TARGET,
+    });
+    const resendHoldBack = await sendChanges(forester, holdBack);
+    await restoreBackup();
+    await resendHoldBack();
+
+    expect(await resendRequest()).toEqual(['ok', 'ok']);
+    expect((await scenario.pullOrder(orderId)).order).toMatchObject({ status: 'draft', onExchange: false });
+  });
+
+  test('a new post is rejected', async ({ hub, scenario, dispatcher, forester }) => {
+    const { source, holdBack } = await createPile(scenario);
+    const orderId = await scenario.createTransport({ source });
+    const restoreBackup = await takeBackup(hub);
+    const resendHoldBack = await sendChanges(forester, holdBack);
+    await restoreBackup();
+    await resendHoldBack();
+    await dispatcher.sync();
+
+    const results = await dispatcher.submitChanges([
+      { kind: 'dispatchTransport', orderId, target: EXCHANGE_TARGET },
+    ]);
+
+    expect(listOutcomes(results)).toEqual(['timberNotReleased']);
   });
 });

@@ -12,7 +12,6 @@ const MISSING_RECORD_CODES: readonly RejectionCode[] = [
   'unknownLine',
   'unknownPile',
   'unknownLoad',
-  'timberNotReleased',
 ];
 
 /** Whether the user acted on a state that the restored backup may lack. */

@@ -4,6 +4,7 @@ import type { Order } from '../model/order';
 import type { Pile } from '../model/order-children';
 import type { OrderType } from '../model/status';
 import type { ChangeContext, DecisionContext } from './context';
+import { isTimberHeldBack } from './pile-balance';
 import { RejectionError } from './rejection';
 
 export function assertWholePieces(amount: Amount, field: string): void {
@@ -111,4 +112,18 @@ export function assertUsableDeliveryNumber(value: string, field: string, context
   if (!context.master.canUseDeliveryNumber(value, context.metadata.createdAt)) {
     throw new RejectionError('deliveryNumberUnavailable', field);
   }
+}
+
+/**
+ * After a restore, a request can be resent behind a hold-back that it preceded.
+ * It passes, and `applyAutomaticSteps` then applies the hold-back to it.
+ */
+export function assertTimberReleased(
+  sourceOrderId: string | null,
+  { orders, metadata, restoredAt }: ChangeContext,
+  field?: string,
+): void {
+  const precedesRestore = restoredAt !== undefined && metadata.createdAt < restoredAt;
+  if (sourceOrderId === null || precedesRestore) return;
+  if (isTimberHeldBack(orders.getOrder(sourceOrderId))) throw new RejectionError('timberNotReleased', field);
 }

@@ -8,7 +8,12 @@ import { findImportedOrder, omitRepeatedTerms } from '../import-revisions';
 import { getOrderFields, ORDER_FIELD_NAMES, summariseLines } from '../order-fields';
 import { canCreateOrders, findActionRule } from '../permissions';
 import { RejectionError } from '../rejection';
-import { assertMatchesPile, assertUsableDeliveryNumber, assertValidOrderFields } from '../validation';
+import {
+  assertMatchesPile,
+  assertTimberReleased,
+  assertUsableDeliveryNumber,
+  assertValidOrderFields,
+} from '../validation';
 import { amendOrder } from './amend-order';
 
 /** Builds a draft of the actor's organisation, without events. It does not validate `fields`. */
@@ -70,7 +75,7 @@ function requireOwnOrder(orderId: string, field: string, context: ChangeContext)
   return aggregate;
 }
 
-/** A device decides an unsent draft's creation again on each edit, which asks nobody to haul. Nor does a withdrawal. */
+/** False if a device repeats the creation only to edit an unsent draft, or if an import has withdrawn the order. */
 function requestsTimber(transport: Order, sourceOrderId: string, { orders }: ChangeContext): boolean {
   const isDraftEdit = orders
     .listLinkedTransports(sourceOrderId)
@@ -86,8 +91,8 @@ function resolveSource(transport: Order, source: TransportSource, context: Chang
   if (!findActionRule(sourceOrder, 'requestTransport', context.actor)) {
     throw new RejectionError('invalidStatus', 'source.orderId');
   }
-  if (report?.readyForPickup === false && requestsTimber(transport, sourceOrder.id, context)) {
-    throw new RejectionError('timberNotReleased', 'source.orderId');
+  if (requestsTimber(transport, sourceOrder.id, context)) {
+    assertTimberReleased(sourceOrder.id, context, 'source.orderId');
   }
   const link = {
     sourceOrderId: sourceOrder.id,

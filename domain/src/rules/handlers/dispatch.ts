@@ -7,19 +7,12 @@ import type { ChangeContext } from '../context';
 import { isHoldBackStep } from '../hold-back';
 import { TERM_FIELD_NAMES } from '../order-fields';
 import { findActionRule } from '../permissions';
-import { isTimberHeldBack } from '../pile-balance';
 import { ConflictError, RejectionError } from '../rejection';
-import { assertReadyToSend, assertUsableDeliveryNumber } from '../validation';
+import { assertReadyToSend, assertTimberReleased, assertUsableDeliveryNumber } from '../validation';
 import { advanceStatusToLoads } from './loads';
 
 export function getDispatchAction(target: TransportTarget): 'assign' | 'post' {
   return target.type === 'haulier' ? 'assign' : 'post';
-}
-
-function assertTimberReleased({ order: { sourceOrderId } }: OrderAggregate, { orders }: ChangeContext): void {
-  if (sourceOrderId !== null && isTimberHeldBack(orders.getOrder(sourceOrderId))) {
-    throw new RejectionError('timberNotReleased');
-  }
 }
 
 /** Assigns or posts a transport that has no haulier. The caller has authorised it. */
@@ -31,7 +24,7 @@ export function addressTransport(
 ): OrderAggregate {
   assertReadyToSend(aggregate.order);
   if (target.type === 'exchange') {
-    assertTimberReleased(aggregate, context);
+    assertTimberReleased(aggregate.order.sourceOrderId, context);
     return recordEvent(aggregate, { action: 'post', to: 'posted' }, context, details);
   }
 
