@@ -1,8 +1,8 @@
 import type { Change, OrderChange } from '../../changes/change';
 import type { Actor } from '../../model/master-data';
-import type { Order, OrderAggregate } from '../../model/order';
+import type { ImportReference, Order, OrderAggregate } from '../../model/order';
 import { keepsLinkedPiles } from '../../rules/handlers/harvest-report';
-import { mergeImportedPiles } from '../../rules/handlers/import-report';
+import { canReviseImportedReport, mergeImportedPiles } from '../../rules/handlers/import-report';
 import { compareImportRevisions } from '../../rules/import-revisions';
 import { listChangedFields, listEditableFields } from '../../rules/order-fields';
 import { findActionRule } from '../../rules/permissions';
@@ -111,8 +111,17 @@ function dropsLinkedPile(plan: ImportPlan, existing: OrderAggregate, change: Ord
   return !keepsLinkedPiles(mergeImportedPiles(change, existing), transports);
 }
 
-function canRevise({ order }: OrderAggregate, change: OrderChange | null, actor: Actor): boolean {
-  if (order.type === 'felling') return order.status === 'harvested';
+function canRevise(
+  plan: ImportPlan,
+  existing: OrderAggregate,
+  change: OrderChange | null,
+  actor: Actor,
+): boolean {
+  const { order } = existing;
+  if (order.type === 'felling') {
+    const { readyForPickup } = plan.file.content;
+    return canReviseImportedReport(existing, readyForPickup) && !dropsLinkedPile(plan, existing, change);
+  }
   if (contradictsLinkedPile(order, change)) return false;
   const editableFields = listEditableFields(order, actor);
   const changedFields =
@@ -125,7 +134,7 @@ function decideUnit(plan: ImportPlan, unit: PlannedUnit, choices: ImportChoices,
   const isSettled = listChoiceKeys(unit).every((key) => choices[key]);
   const change = isSettled ? buildUnitChange(plan, unit, choices) : null;
   if (!unit.existing) return { outcome: 'create', change };
-  return canRevise(unit.existing, change, actor) && !dropsLinkedPile(plan, unit.existing, change)
+  return canRevise(plan, unit.existing, change, actor)
     ? { outcome: 'amend', change }
     : { outcome: 'locked', change: null };
 }

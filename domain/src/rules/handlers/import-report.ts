@@ -86,6 +86,12 @@ function buildOrderFields(
   };
 }
 
+/** An imported report has no forester, so a file must be able to release its timber after the order has closed. */
+export function canReviseImportedReport({ order, report }: OrderAggregate, readyForPickup: boolean): boolean {
+  const isRelease = readyForPickup && report?.readyForPickup === false;
+  return order.status === 'harvested' || (order.status === 'closed' && isRelease);
+}
+
 /** Creates or revises a harvested felling order, without a forester, from a partner's harvest report. */
 export function importHarvestReport(change: ImportChange, context: ChangeContext): OrderAggregate[] {
   const { orderId } = change;
@@ -97,7 +103,9 @@ export function importHarvestReport(change: ImportChange, context: ChangeContext
     current?.order.importReference ?? null,
   );
   if (!importReference) return [];
-  if (current && current.order.status !== 'harvested') throw new RejectionError('invalidStatus');
+  if (current && !canReviseImportedReport(current, change.report.readyForPickup)) {
+    throw new RejectionError('invalidStatus');
+  }
 
   const piles = mergeImportedPiles(change, current);
   if (piles.length > LIMITS.maxPilesPerReport) throw new RejectionError('invalidInput', 'report.lines');
@@ -123,7 +131,11 @@ export function importHarvestReport(change: ImportChange, context: ChangeContext
     { importReference },
   );
   return [
-    recordEvent(imported, { action: current ? 'correctReport' : 'importReport', to: 'harvested' }, context),
+    recordEvent(
+      imported,
+      current ? { action: 'correctReport' } : { action: 'importReport', to: 'harvested' },
+      context,
+    ),
     ...updateLinkedTransports(current ?? imported, imported, context),
   ];
 }
