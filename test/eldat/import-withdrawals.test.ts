@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import type { Haulier } from '@stammweg/domain';
+import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, test } from 'vitest';
 import {
   buildDispatch,
@@ -72,6 +74,13 @@ async function createPartBeingLoaded() {
   await scenario.applyChanges(scenario.users.driverA, buildLoad(order));
 }
 
+async function fetchFreightOrder(orderId: string, haulier: Haulier, sequence: number) {
+  const { accessToken } = await scenario.getSession(scenario.users.dispatcher);
+  const url = `${hub.url}/orders/${orderId}/documents/freight-${haulier.id}/${sequence}.eldat`;
+  const response = await fetch(url, { headers: { authorization: `Bearer ${accessToken}` } });
+  return response.text();
+}
+
 describe('the parts of a split order', () => {
   test('are cancelled by a cancellation', async () => {
     const { device } = await startDeviceWithAssignedParts();
@@ -125,13 +134,11 @@ describe('an order that its sender withdrew', () => {
     const { dispatcher } = scenario.users;
     const orderId = await scenario.createTransport();
     await scenario.applyChanges(dispatcher, { kind: 'withdrawTransport', orderId }, buildDispatch(orderId));
-    const { accessToken } = await scenario.getSession(dispatcher);
     const device = await startDeviceWithImports();
     const outcomes = [];
     for (const sequence of [1, 2, 3]) {
-      const url = `${hub.url}/orders/${orderId}/documents/freight-${scenario.hauliers.a.id}/${sequence}.eldat`;
-      const response = await fetch(url, { headers: { authorization: `Bearer ${accessToken}` } });
-      outcomes.push(...(await importFile(device, await response.text())));
+      const fileText = await fetchFreightOrder(orderId, scenario.hauliers.a, sequence);
+      outcomes.push(...(await importFile(device, fileText)));
     }
     expect(outcomes).toEqual(['create', 'cancel', 'create']);
   });
@@ -235,5 +242,83 @@ describe('an order that its sender withdrew', () => {
     await device.submitChanges({ kind: 'cancelOrder', orderId: (await listOrders(device))[0].id });
     await importFile(device, CANCELLATION);
     expect(await importFile(device, REISSUE)).toEqual(['locked']);
+  });
+});
+
+describe('a cancellation that was imported offline before a colleague imported a later revision', () => {
+  async function syncOutdatedCancellation(device: TestDevice, fileTexts = [CANCELLATION]) {
+    device.goOffline();
+    for (const fileText of fileTexts) await importFile(device, fileText);
+    const clientDevice = await startOfflineDevice(scenario.users.client);
+    await importFile(clientDevice, REISSUE);
+    await clientDevice.goOnline();
+    await device.goOnline();
+  }
+
+  async function startDeviceWithAssignedOrder() {
+    const device = await startDeviceWithImports(FREIGHT_ORDER);
+    await dispatchDraft(device);
+    await device.goOnline();
+    return device;
+  }
+
+  test('does not cancel the order', async () => {
+    const device = await startDeviceWithAssignedOrder();
+    await syncOutdatedCancellation(device);
+    expect(await listStatuses(device)).toEqual(['assigned']);
+  });
+
+  test('does not cancel the parts of an offline split', async () => {
+    const device = await startDeviceWithAssignedOrder();
+    device.goOffline();
+    await splitOrder(device, (await listOrders(device))[0].id, [40, 22.4]);
+    await syncOutdatedCancellation(device);
+    expect(await listStatuses(device)).not.toContain('cancelled');
+  });
+
+  test('leaves the order open beside a reissue that was imported offline too', async () => {
+    const device = await startDeviceWithAssignedOrder();
+    await syncOutdatedCancellation(device, [CANCELLATION, REISSUE]);
+    expect(await listStatuses(device)).toEqual(['assigned', 'draft']);
+  });
+
+  test('raises a conflict alert', async () => {
+    const device = await startDeviceWithAssignedOrder();
+    await syncOutdatedCancellation(device);
+    expect(await device.services.queries.listAlerts()).toMatchObject([{ kind: 'conflict' }]);
+  });
+});
+
+describe('the files of a reassignment', () => {
+  /** Haulier A accepts on a device whose clock is ahead by `clockOffsetMs`, and is replaced by haulier B. */
+  async function reassignTransport(clockOffsetMs = 0) {
+    const { hauliers, users } = scenario;
+    const orderId = await scenario.createTransport();
+    const driverDevice = await startOfflineDevice(users.driverA);
+    driverDevice.clockOffsetMs = clockOffsetMs;
+    await driverDevice.submitChanges({ kind: 'acceptAssignment', orderId });
+    await driverDevice.goOnline();
+    await scenario.pullOrder(orderId);
+    await scenario.applyChanges(users.dispatcher, buildDispatch(orderId, hauliers.b));
+    return {
+      orderOfA: await fetchFreightOrder(orderId, hauliers.a, 1),
+      cancellationOfA: await fetchFreightOrder(orderId, hauliers.a, 3),
+      orderOfB: await fetchFreightOrder(orderId, hauliers.b, 1),
+    };
+  }
+
+  test.each([0, millisecondsInHour])(
+    "issue the order again if the first haulier's clock was %i ms ahead",
+    async (clockOffsetMs) => {
+      const { orderOfA, cancellationOfA, orderOfB } = await reassignTransport(clockOffsetMs);
+      const device = await startDeviceWithImports(orderOfA, cancellationOfA);
+      expect(await importFile(device, orderOfB)).toEqual(['create']);
+    },
+  );
+
+  test('cancel nothing if the cancellation is imported last', async () => {
+    const { cancellationOfA, orderOfB } = await reassignTransport();
+    const device = await startDeviceWithImports(orderOfB);
+    expect(await importFile(device, cancellationOfA)).toEqual(['outdated']);
   });
 });

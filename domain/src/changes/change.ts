@@ -89,7 +89,11 @@ const orderChangeSchemas = [
   defineOrderChange('withdrawTransport', eventShape),
   defineOrderChange('acceptAssignment', eventShape),
   defineOrderChange('declineOrder', eventShape),
-  defineOrderChange('cancelOrder', eventShape),
+  defineOrderChange('cancelOrder', {
+    /** The imported revision that withdraws the order. */
+    importReference: importReferenceSchema.optional(),
+    ...eventShape,
+  }),
   defineOrderChange('closeOrder', eventShape),
   defineOrderChange('reviewLateWork', {
     /** `countLateRecords` as the user saw it. Late work that arrived since keeps the order flagged. */

@@ -32,6 +32,17 @@ function buildRevision(
   return { documentId, kind, haulierId, sequence, createdAt, changes };
 }
 
+/** No module id links a main document to the one that it replaces, so only a later time shows their sequence. */
+function dateAfterReplacedDocument(
+  revision: DocumentRevision,
+  latestMainRevision: DocumentRevision | undefined,
+): DocumentRevision {
+  if (!latestMainRevision || revision.kind === 'deliveryNote') return revision;
+  const { documentId, createdAt } = latestMainRevision;
+  if (revision.documentId === documentId || revision.createdAt > createdAt) return revision;
+  return { ...revision, createdAt: new Date(Date.parse(createdAt) + 1).toISOString() };
+}
+
 /** Ends a request or freight order that no longer applies. It keeps its last facts, so it tells nothing new. */
 function findWithdrawal(
   { events }: OrderAggregate,
@@ -98,8 +109,12 @@ export function planRevisions(
   const states = listDocumentStates(aggregate, inputs.sourceNumber).map((state) =>
     keepDriverName(state, history),
   );
-  return [
-    findWithdrawal(aggregate, states, history),
-    ...states.map((state) => findRevisedState(aggregate, state, history, inputs)),
-  ].flatMap((state) => (state ? buildRevision(state, history, aggregate.order.updatedAt) : []));
+  const { updatedAt } = aggregate.order;
+  const withdrawnState = findWithdrawal(aggregate, states, history);
+  const withdrawal = withdrawnState && buildRevision(withdrawnState, history, updatedAt);
+  const latestMainRevision = withdrawal ?? history.findLatestMainRevision();
+  const revisions = states
+    .flatMap((state) => findRevisedState(aggregate, state, history, inputs) ?? [])
+    .map((state) => dateAfterReplacedDocument(buildRevision(state, history, updatedAt), latestMainRevision));
+  return withdrawal ? [withdrawal, ...revisions] : revisions;
 }

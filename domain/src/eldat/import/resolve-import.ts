@@ -57,19 +57,24 @@ function findRepetition(
   return sequence === 'same' && !storedReference?.isWithdrawn ? { outcome: 'duplicate', change: null } : null;
 }
 
-function decideCancellation({ order }: OrderAggregate, unit: PlannedUnit, actor: Actor): Decision {
+function decideCancellation(
+  { order }: OrderAggregate,
+  importReference: ImportReference,
+  actor: Actor,
+): Decision {
   if (!findActionRule(order, 'cancel', actor)) return { outcome: 'locked', change: null };
-  const note = `ELDAT: ${unit.reference.senderName}`;
-  return { outcome: 'cancel', change: { kind: 'cancelOrder', orderId: order.id, note } };
+  const note = `ELDAT: ${importReference.senderName}`;
+  return { outcome: 'cancel', change: { kind: 'cancelOrder', orderId: order.id, note, importReference } };
+}
+
+function buildWithdrawalReference(stored: ImportReference, { reference }: PlannedUnit): ImportReference {
+  const { documentKey, itemKey } = stored;
+  return { ...stored, ...reference, documentKey, itemKey, isWithdrawn: true };
 }
 
 /** Stores which revision withdrew the order, so that only a later one can issue it again. */
-function buildReferenceChange({ order }: OrderAggregate, { reference }: PlannedUnit): OrderChange | null {
-  const stored = order.importReference;
-  if (!stored || stored.moduleId === reference.moduleId) return null;
-  const { documentKey, itemKey } = stored;
-  const importReference = { ...stored, ...reference, documentKey, itemKey, isWithdrawn: true as const };
-  return { kind: 'amendOrder', orderId: order.id, fields: {}, baseFields: {}, importReference };
+function buildReferenceChange(orderId: string, importReference: ImportReference): OrderChange {
+  return { kind: 'amendOrder', orderId, fields: {}, baseFields: {}, importReference };
 }
 
 /** Returns the orders that the file cancels or no longer lists, unless they are cancelled in full. */
@@ -81,17 +86,20 @@ function listWithdrawals(plan: ImportPlan, actor: Actor): Withdrawal[] {
     const parts = listLeafOrders(withdrawn, plan.processOrders).filter(
       ({ order }) => order.status !== 'cancelled',
     );
-    if (parts.length === 0 || findRepetition(withdrawn, firstUnit)) return [];
+    const { id: orderId, importReference: stored } = withdrawn.order;
+    if (!stored || parts.length === 0 || findRepetition(withdrawn, firstUnit)) return [];
+    const reference = buildWithdrawalReference(stored, firstUnit);
     const items = plan.units.find(({ existing }) => existing === withdrawn)?.items ?? [];
     const entries = parts.map((part) => ({
       orderId: part.order.id,
       items,
       existing: part,
-      ...decideCancellation(part, firstUnit, actor),
+      ...decideCancellation(part, reference, actor),
     }));
     const hasEffect = entries.some(({ change }) => change !== null);
-    const referenceChange = hasEffect ? buildReferenceChange(withdrawn, firstUnit) : null;
-    return { orderId: withdrawn.order.id, entries, referenceChange };
+    const isRecorded = stored.moduleId === reference.moduleId;
+    const referenceChange = hasEffect && !isRecorded ? buildReferenceChange(orderId, reference) : null;
+    return { orderId, entries, referenceChange };
   });
 }
 

@@ -1,13 +1,14 @@
 import isDeepEqual from 'fast-deep-equal';
 import type { ChangeOfKind } from '../../changes/change';
 import { LIMITS } from '../../model/limits';
-import type { OrderAggregate } from '../../model/order';
+import type { ImportReference, OrderAggregate } from '../../model/order';
 import { patchOrder, recordEvent, releaseAssignee } from '../aggregate-updates';
 import { authoriseAction, authoriseStatusChange, requireOrder } from '../authorisation';
-import type { ChangeContext } from '../context';
+import type { ChangeContext, OrderLookup } from '../context';
 import { canFallBackToExchange } from '../hub-steps';
+import { compareImportRevisions } from '../import-revisions';
 import { countLateRecords } from '../progress';
-import { RejectionError } from '../rejection';
+import { ConflictError, RejectionError } from '../rejection';
 
 export function declineOrder(change: ChangeOfKind<'declineOrder'>, context: ChangeContext): OrderAggregate[] {
   const current = requireOrder(change.orderId, context);
@@ -19,9 +20,23 @@ export function declineOrder(change: ChangeOfKind<'declineOrder'>, context: Chan
   ];
 }
 
+/** The parts of a split have no `importReference` of their own. */
+function findImportReference({ order }: OrderAggregate, orders: OrderLookup): ImportReference | null {
+  const parent = order.parentOrderId === null ? undefined : orders.getOrder(order.parentOrderId);
+  return parent ? findImportReference(parent, orders) : order.importReference;
+}
+
 export function cancelOrder(change: ChangeOfKind<'cancelOrder'>, context: ChangeContext): OrderAggregate[] {
   const current = requireOrder(change.orderId, context);
   const rule = authoriseStatusChange(current, 'cancel', change.note, context);
+  const stored = findImportReference(current, context.orders);
+  if (
+    change.importReference &&
+    stored &&
+    compareImportRevisions(change.importReference, stored) === 'older'
+  ) {
+    throw new ConflictError();
+  }
   return [recordEvent(current, rule, context, change)];
 }
 
