@@ -125,6 +125,15 @@ test('after the cache is cleared the pool comes back without the numbers of draf
   expect(await listPool(device)).toEqual(pool.slice(1));
 });
 
+test('clearing the cache offline empties the pool', async () => {
+  const { device } = await startWithPool(3);
+  device.goOffline();
+
+  await device.services.sessionCommands.clearCache();
+
+  expect(await listPool(device)).toEqual([]);
+});
+
 test('repeating a reservation whose response was lost reserves one block', async () => {
   const device = await startDevice(scenario.users.dispatcher);
   dropNextResponse(device, '/delivery-numbers/reserve');

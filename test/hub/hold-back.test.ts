@@ -2,7 +2,12 @@ import { MIGRATIONS } from '@stammweg/backend/migrations';
 import type { HubSession } from '@stammweg/dev/sample-data/hub-session';
 import { hasHoldBackNotice, type ExchangeResponse, type TransportTarget } from '@stammweg/domain';
 import { describe, expect } from 'vitest';
-import { buildHarvestReport, buildTransportDraft, EXCHANGE_TARGET } from '../support/change-builders';
+import {
+  buildHarvestReport,
+  buildHaulierTarget,
+  buildTransportDraft,
+  EXCHANGE_TARGET,
+} from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
 import { createHubTest, listOutcomes, POLL_OPTIONS, waitForBlockedQueries } from './hub-fixture';
 
@@ -32,6 +37,25 @@ describe('the exchange', () => {
     await forester.applyChanges([holdBack]);
 
     expect(await listPostingIds(driverA)).not.toContain(orderId);
+  });
+
+  test('loses a posting whose hold-back and release arrive in one batch', async ({ scenario, forester }) => {
+    const { orderId, source, holdBack } = await requestPile(scenario, EXCHANGE_TARGET);
+
+    await forester.applyChanges([holdBack, { kind: 'releaseTimber', orderId: source.orderId }]);
+
+    const { events } = await scenario.pullOrder(orderId);
+    expect(events.at(-1)).toMatchObject({ action: 'releaseTimber', status: 'draft' });
+  });
+
+  test('gets no job that is declined with a fallback', async ({ scenario, forester, driverA }) => {
+    const target = buildHaulierTarget(scenario.hauliers.a, { fallbackToExchange: true });
+    const { orderId, holdBack } = await requestPile(scenario, target);
+    await forester.applyChanges([holdBack]);
+
+    await driverA.applyChanges([{ kind: 'declineOrder', orderId, note: 'No truck' }]);
+
+    expect((await scenario.pullOrder(orderId)).order).toMatchObject({ status: 'draft', onExchange: false });
   });
 
   test('gets no draft that was posted offline', async ({ scenario, dispatcher, forester, driverA }) => {
