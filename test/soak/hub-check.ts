@@ -1,5 +1,5 @@
 import type { Database } from '@stammweg/backend/src/common/database';
-import type { OrderAggregate } from '@stammweg/domain';
+import { calculateOutstandingQuantity, hasHoldBackNotice, type OrderAggregate } from '@stammweg/domain';
 import { listDueRevisions, readEldatFile } from '@stammweg/domain/eldat';
 import { createEldatValidator, isEldatSchemaMissing } from '../support/eldat-schema';
 import type { ChangeLedger } from './change-ledger';
@@ -21,6 +21,28 @@ export function checkPostings(orders: Map<string, OrderAggregate>, { claims }: C
       ?.events.some((event) => event.haulierId === haulierId && event.status === 'accepted');
     if (!hasHeldOrder)
       breaches.push(`Haulier ${haulierId} was told that they won posting ${orderId}, but did not`);
+  }
+  return { counts, breaches };
+}
+
+export function checkHoldBacks(orders: Map<string, OrderAggregate>) {
+  const counts = new Tally();
+  const breaches = [];
+  for (const transport of orders.values()) {
+    const { order, events } = transport;
+    if (order.sourceOrderId === null) continue;
+    for (const [index, { action, haulierId }] of events.entries()) {
+      if (action === 'releaseTimber') counts.addCount('releases recorded on transports');
+      if (action !== 'holdBackTimber') continue;
+      if (haulierId !== null) counts.addCount('hold-backs recorded on jobs');
+      if (events[index - 1].action === 'withdraw') counts.addCount('postings withdrawn by a hold-back');
+    }
+
+    const isHeldBack = orders.get(order.sourceOrderId)?.report?.readyForPickup === false;
+    if (isHeldBack && order.onExchange) breaches.push(`Posting ${order.id} offers held-back timber`);
+    const isOpenJob = order.haulierId !== null && calculateOutstandingQuantity(transport) > 0;
+    if (isOpenJob && hasHoldBackNotice(transport) !== isHeldBack)
+      breaches.push(`The hold-back notice of job ${order.id} contradicts its report's readyForPickup`);
   }
   return { counts, breaches };
 }

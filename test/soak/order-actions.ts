@@ -100,6 +100,12 @@ function buildReport({ order, report }: OrderAggregate, actor: SimulatedUser): C
   ];
 }
 
+function buildHoldBack({ order, report }: OrderAggregate, actor: SimulatedUser): Change[] {
+  if (!report) return [];
+  const lines = report.lines.map(({ id, number, quantity, lat }) => buildPile({ id, number, quantity, lat }));
+  return [buildHarvestReport(order.id, { lines, readyForPickup: false, note: actor.createMarker() })];
+}
+
 function buildLoadStep({ order, loads }: OrderAggregate, actor: SimulatedUser): Change[] {
   const { random } = actor;
   const measures = { quantity: random.drawQuantity(5, 30), isLast: random.drawBoolean(0.6) };
@@ -161,6 +167,7 @@ export const ORDER_ACTION_GENERATORS: OrderActionGenerator[] = [
   { action: 'addFeedback', weight: 4, buildChanges: buildDailyFeedback },
   { action: 'reportHarvest', weight: 12, buildChanges: buildReport },
   { action: 'correctReport', weight: 1, buildChanges: buildReport },
+  { action: 'correctReport', weight: 3, buildChanges: buildHoldBack },
   { action: 'releaseTimber', weight: 15, buildChanges: ({ order }) => [{ kind: 'releaseTimber', orderId: order.id }] },
   { action: 'requestTransport', weight: 3, buildChanges: buildLinkedTransport },
   { action: 'writeOff', weight: 1, buildChanges: buildWriteOff },

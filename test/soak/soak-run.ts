@@ -6,7 +6,7 @@ import { createJpeg } from '../support/test-jpeg';
 import { ChangeLedger } from './change-ledger';
 import { checkDevices } from './device-check';
 import { checkEffects } from './effect-check';
-import { checkDocuments, checkNumbers, checkPostings } from './hub-check';
+import { checkDocuments, checkHoldBacks, checkNumbers, checkPostings } from './hub-check';
 import { startHubCluster } from './hub-cluster';
 import { HUB_FAULTS } from './hub-faults';
 import { SeededRandom } from './seeded-random';
@@ -184,6 +184,7 @@ export async function runSoak(options: SoakOptions) {
       checkEffects(context.ledger, ordersById, await listConflictAlerts(actors)),
       await checkDevices(actors, orders),
       checkPostings(ordersById, context.ledger),
+      checkHoldBacks(ordersById),
       checkNumbers(orders),
       await checkDocuments(cluster.database, orders),
     ];
