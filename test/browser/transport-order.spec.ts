@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { buildAmendChange } from '@stammweg/domain';
-import { getDateInDays } from '../support/change-builders';
+import { buildPile, getDateInDays } from '../support/change-builders';
 import { openTab } from './support/app-actions';
 import { CHECK_SIZES } from './support/app-devices';
 import {
@@ -141,6 +142,45 @@ test('the copy of a transport warns that it is not linked to the ready pile at i
   await pressButton(page, 'Review and send');
 
   await expect(getShownText(page, 'This request names no pile')).toBeVisible();
+});
+
+test('the copy of a transport keeps its quantity when it gets a pile of its article', async ({
+  scenario,
+  openApp,
+}) => {
+  const { source } = await scenario.createHarvestedOrder();
+  const { order } = await scenario.pullOrder(await scenario.createTransport({ source, quantity: 20 }));
+  const page = await openApp(scenario.users.dispatcher);
+  await openOrder(page, order.number!);
+  await chooseOrderAction(page, 'Copy order');
+  await pressButton(page, 'Review and send');
+
+  await pickOption(page, 'Pile', 'Müllerschlag');
+
+  await expect(getShownText(page, /80 fm available/)).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveValue('20');
+});
+
+test('the copy of a transport has a preset destination after it gets a pile of another article', async ({
+  scenario,
+  openApp,
+}) => {
+  const { order } = await scenario.pullOrder(await scenario.createTransport());
+  await scenario.createTransport({
+    lines: [{ id: randomUUID(), articleCode: 'BU-IS', quantity: 30, unit: 'rm' }],
+  });
+  await scenario.createHarvestedOrder({ lines: [buildPile({ articleCode: 'BU-IS', unit: 'rm' })] });
+  const page = await openApp(scenario.users.dispatcher);
+  await openOrder(page, order.number!);
+  await chooseOrderAction(page, 'Copy order');
+  await pressButton(page, 'Review and send');
+
+  await pickOption(page, 'Pile', 'Müllerschlag');
+  await pressButton(page, 'Next');
+
+  await expect(page.getByRole('button', { name: 'Destination:' })).toContainText(
+    scenario.locations.mill.name,
+  );
 });
 
 test('the copy of a transport is deducted from the pile that its form selects', async ({

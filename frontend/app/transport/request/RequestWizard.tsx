@@ -62,7 +62,7 @@ export function RequestWizard({
   const { confirmQuantity, storeRequest } = useRequestSubmission({ base, onStored });
   const timberSummary = useTimberSummary();
   const showSentToast = useSentToast();
-  useArticleSuggestion(base === null);
+  useArticleSuggestion(canSelectPile);
   const stepIndex = REQUEST_STEPS.indexOf(step);
   const previousStep = REQUEST_STEPS[stepIndex - 1];
   const nextStep = REQUEST_STEPS[stepIndex + 1];

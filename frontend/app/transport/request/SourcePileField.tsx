@@ -21,12 +21,19 @@ export function SourcePileField({ sourceOrderId }: { sourceOrderId?: string }): 
     const readyPile = readyPiles.find(({ pile }) => pile.id === pileId);
     if (!readyPile) return;
     const timber = getPileTimber(readyPile);
-    const quantity = timber.quantity > 0 ? formatDecimalInput(timber.quantity) : '';
     const values = getValues();
+    // Without a `source`, `quantity` was typed or copied, and is not another pile's remainder.
+    const keepsQuantity =
+      values.source === null &&
+      values.quantity !== '' &&
+      values.articleCode === timber.articleCode &&
+      values.unit === timber.unit;
+    const remainder = timber.quantity > 0 ? formatDecimalInput(timber.quantity) : '';
+    const { quantity, parts } = keepsQuantity ? values : { quantity: remainder, parts: [] };
     // A different article resets `destinationId`, so that `useArticleSuggestion` presets it again.
     const destinationId = timber.articleCode === values.articleCode ? values.destinationId : null;
     reset(
-      { ...values, ...timber, quantity, destinationId, parts: [] },
+      { ...values, ...timber, quantity, destinationId, parts },
       { keepDefaultValues: true, keepIsSubmitted: true },
     );
   }
