@@ -1,18 +1,26 @@
 import { postingExpiryJob, replyDeadlineJob } from '@stammweg/backend/src/exchange/exchange-jobs';
-import { getOrderFields, type TransportSource } from '@stammweg/domain';
+import { getOrderFields, type TransportSource, type TransportTarget } from '@stammweg/domain';
 import { addDays, addHours } from 'date-fns';
 import { buildHarvestReport, buildHaulierTarget, EXCHANGE_TARGET } from '../support/change-builders';
 import type { Scenario } from '../support/scenario';
 import { setOffline } from './support/app-actions';
-import { getShownByTestId, getShownText } from './support/controls';
+import { getShownByTestId, getShownText, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { openOrder } from './support/order-actions';
+import { chooseOrderAction, openOrder } from './support/order-actions';
+import { continueToRecipient } from './support/transport-actions';
 
 const REPLY_DEADLINE = addHours(new Date(), 2).toISOString();
 
 function createAssignmentWithFallback(scenario: Scenario, source?: TransportSource) {
   const fallback = { fallbackToExchange: true, replyDeadline: REPLY_DEADLINE };
   return scenario.createTransport({ source, target: buildHaulierTarget(scenario.hauliers.a, fallback) });
+}
+
+async function createHeldBackTransport(scenario: Scenario, target: TransportTarget) {
+  const { orderId, source, pile } = await scenario.createHarvestedOrder();
+  await scenario.createTransport({ source, target });
+  const correction = buildHarvestReport(orderId, { lines: [pile], readyForPickup: false });
+  await scenario.applyChanges(scenario.users.forester, correction);
 }
 
 async function amendQuantity(scenario: Scenario, orderId: string, quantity: number) {
@@ -110,6 +118,41 @@ test('a posting of held-back timber says what to do before and after the release
 
   await scenario.applyChanges(forester, { kind: 'releaseTimber', orderId });
   await expect(getShownText(page, /has released the timber. Post the request again/)).toBeVisible();
+});
+
+test('the request form omits the exchange for held-back timber', async ({ scenario, openApp }) => {
+  await createHeldBackTransport(scenario, EXCHANGE_TARGET);
+  const page = await openApp(scenario.users.dispatcher);
+  await openOrder(page, 'Müllerschlag', 'Draft');
+
+  await pressButton(page, 'Review and send');
+  await continueToRecipient(page, scenario.hauliers.a.name);
+
+  await expect(getShownText(page, /it cannot go on the exchange/)).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Freight exchange' })).toBeHidden();
+});
+
+test('Reassign omits the exchange for held-back timber', async ({ scenario, openApp }) => {
+  await createHeldBackTransport(scenario, buildHaulierTarget(scenario.hauliers.a));
+  const page = await openApp(scenario.users.dispatcher);
+  await openOrder(page, 'Müllerschlag', 'Assigned');
+
+  await chooseOrderAction(page, 'Reassign');
+
+  await expect(getShownText(page, /it cannot go on the exchange/)).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Freight exchange' })).toBeHidden();
+});
+
+test('Split order omits the exchange for held-back timber', async ({ scenario, openApp }) => {
+  await createHeldBackTransport(scenario, buildHaulierTarget(scenario.hauliers.a));
+  const page = await openApp(scenario.users.dispatcher);
+  await openOrder(page, 'Müllerschlag', 'Assigned');
+  await chooseOrderAction(page, 'Split order');
+
+  await page.getByRole('button', { name: 'Recipient of part 2:' }).click();
+
+  await expect(page.getByRole('radio', { name: scenario.hauliers.b.name })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Freight exchange' })).toBeHidden();
 });
 
 test('an expired posting says why it is a draft again', async ({ servers, scenario, openApp }) => {

@@ -6,8 +6,10 @@ import { ContentCard, KeyValueRow, SelectInput } from '../../../src/components';
 import { useDeliveryNumbers } from '../../../src/hooks/use-delivery-numbers';
 import { readQuantityText, useFormatters } from '../../../src/lib';
 import { PartRecipientField } from '../split/PartRecipientField';
+import { HeldBackWarning } from '../target/HeldBackWarning';
 import { TargetPicker } from '../target/TargetPicker';
 import type { RequestFormValues } from './request-schema';
+import { useRequestSource } from './use-request-source';
 
 function DeliveryNumberField({ fixedNumber }: { fixedNumber: string | null | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -39,9 +41,16 @@ export function RecipientStep({ base }: { base: OrderAggregate | null }): ReactE
   const { field, fieldState } = useController<RequestFormValues, 'target'>({ name: 'target' });
   const parts = useWatch<RequestFormValues, 'parts'>({ name: 'parts' });
   const unit = useWatch<RequestFormValues, 'unit'>({ name: 'unit' });
+  const { isHeldBack } = useRequestSource(base);
   return (
     <>
-      <TargetPicker value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+      {isHeldBack && <HeldBackWarning />}
+      <TargetPicker
+        value={field.value}
+        onChange={field.onChange}
+        canPost={!isHeldBack}
+        error={fieldState.error?.message}
+      />
       {parts.length > 0 && (
         <ContentCard>
           {parts.map((part, index) => (
@@ -50,7 +59,7 @@ export function RecipientStep({ base }: { base: OrderAggregate | null }): ReactE
               index={index}
               defaultRecipient={field.value.recipient}
               hint={formatAmount({ quantity: readQuantityText(part.quantity), unit })}
-              canPost
+              canPost={!isHeldBack}
             />
           ))}
         </ContentCard>

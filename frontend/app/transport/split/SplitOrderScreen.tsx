@@ -28,6 +28,7 @@ import {
   EXCHANGE_RECIPIENT,
 } from '../../shared/order/target-choice';
 import { TimelineSection } from '../../shared/order/TimelineSection';
+import { HeldBackWarning } from '../target/HeldBackWarning';
 import { PartRecipientField } from './PartRecipientField';
 import { divideInHalf, partsFormSchema, validateParts } from './split-parts';
 import { SplitPartsEditor } from './SplitPartsEditor';
@@ -71,7 +72,7 @@ function SplitForm({ detail }: { detail: OrderDetail }): ReactElement {
         <PartRecipientField
           index={index}
           defaultRecipient={order.haulierId ?? EXCHANGE_RECIPIENT}
-          canPost={!hasWindowEnded(order.plannedEnd, toPlainDate(now))}
+          canPost={!detail.isSourceHeldBack && !hasWindowEnded(order.plannedEnd, toPlainDate(now))}
         />
         <Divider />
       </>
@@ -93,6 +94,7 @@ function SplitForm({ detail }: { detail: OrderDetail }): ReactElement {
       }
     >
       {order.status === 'accepted' && <Banner tone="amber" message={t('transport.split.reconfirmation')} />}
+      {detail.isSourceHeldBack && <HeldBackWarning />}
       <ContentCard>
         <FormProvider {...form}>
           <SplitPartsEditor

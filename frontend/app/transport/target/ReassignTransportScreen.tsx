@@ -27,6 +27,7 @@ import {
   targetChoiceSchema,
 } from '../../shared/order/target-choice';
 import { TimelineSection } from '../../shared/order/TimelineSection';
+import { HeldBackWarning } from './HeldBackWarning';
 import { TargetPicker } from './TargetPicker';
 import { useSentToast } from './use-sent-toast';
 
@@ -84,10 +85,12 @@ function ReassignmentForm({ detail }: { detail: OrderDetail }): ReactElement {
       {detail.haulier && (
         <Banner message={t('dispatch.move.consequence.assigneeLosesOrder', { name: detail.haulier.name })} />
       )}
+      {detail.isSourceHeldBack && <HeldBackWarning />}
       <TargetPicker
         value={field.value}
         onChange={field.onChange}
         excludedRecipient={order.onExchange ? EXCHANGE_RECIPIENT : order.haulierId}
+        canPost={!detail.isSourceHeldBack}
         error={fieldState.error?.message}
       />
       <ContentCard>

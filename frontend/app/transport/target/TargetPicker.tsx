@@ -29,10 +29,12 @@ interface TargetPickerProps {
   onChange: (value: TargetChoice) => void;
   /** The current recipient of an order that is being reassigned. */
   excludedRecipient?: string | null;
+  /** False omits the exchange, unless `value` already names it. */
+  canPost?: boolean;
   error?: string;
 }
 
-function FallbackCard({ value, onChange }: TargetPickerProps): ReactElement {
+function FallbackCard({ value, onChange }: Pick<TargetPickerProps, 'value' | 'onChange'>): ReactElement {
   const { t } = useTranslation();
   const { formatWeekday, formatTime } = useFormatters();
   const deadline = calculateReplyDeadline(value.replyPeriod, useCurrentTime());
@@ -67,11 +69,20 @@ function FallbackCard({ value, onChange }: TargetPickerProps): ReactElement {
 }
 
 /** Chooses a haulier or the exchange, and for a haulier whether the exchange is the fallback. */
-export function TargetPicker({ value, onChange, excludedRecipient, error }: TargetPickerProps): ReactElement {
+export function TargetPicker({
+  value,
+  onChange,
+  excludedRecipient,
+  canPost = true,
+  error,
+}: TargetPickerProps): ReactElement {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [initialRecipient] = useState(value.recipient);
-  const options = useRecipientOptions().filter((option) => option.value !== excludedRecipient);
+  const showsExchange = canPost || value.recipient === EXCHANGE_RECIPIENT;
+  const options = useRecipientOptions()
+    .filter((option) => option.value !== excludedRecipient)
+    .filter((option) => showsExchange || option.value !== EXCHANGE_RECIPIENT);
   const inlineOptions = options.filter(
     (option, index) =>
       index < MAX_INLINE_OPTION_COUNT || [initialRecipient, value.recipient].includes(option.value),
