@@ -20,4 +20,7 @@ export const SIZE = {
 /** The smallest window width of each tablet layout. */
 export const BREAKPOINT = { portrait: 700, landscape: 900 } as const;
 
+/** The window of a phone in landscape. `minWidth` excludes half of an upright phone's split screen. */
+export const PHONE_LANDSCAPE = { minWidth: 560, maxHeight: 500 } as const;
+
 export const OPACITY = { pressed: 0.6, disabled: 0.45 } as const;

@@ -6,6 +6,14 @@ import type { AppServers } from '../browser/support/app-servers';
 
 export const STANDARD_SIZES = ['phone', 'portrait', 'landscape'] as const;
 
+const LAYOUT_BY_SIZE: Record<WindowSizeName, (typeof STANDARD_SIZES)[number]> = {
+  narrow: 'phone',
+  phone: 'phone',
+  phoneLandscape: 'portrait',
+  portrait: 'portrait',
+  landscape: 'landscape',
+};
+
 export interface ScreenContext {
   /** Returns the app's text for a key, in the language that the page uses. */
   t: ReturnType<typeof i18n.getFixedT>;
@@ -25,5 +33,5 @@ export interface CatalogueScreen {
 }
 
 export function isAvailableAtSize({ sizes }: CatalogueScreen, size: WindowSizeName) {
-  return sizes?.includes(size === 'narrow' ? 'phone' : size) ?? true;
+  return sizes?.includes(LAYOUT_BY_SIZE[size]) ?? true;
 }

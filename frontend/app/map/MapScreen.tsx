@@ -13,7 +13,7 @@ import {
   SearchInput,
   VStack,
 } from '../../src/components';
-import { useAndroidBack, useLayoutSize } from '../../src/lib';
+import { useAndroidBack, useIsPhoneLandscape, useLayoutSize } from '../../src/lib';
 import { buildLocationMarker, MAX_MARKER_COUNT } from '../shared/map-list/site-markers';
 import { FirstPullGuard } from '../shared/order/FirstPullGuard';
 import { LayeredMap } from './LayeredMap';
@@ -82,7 +82,8 @@ function SitePickerButton({ sites, selectedSite, onSelect }: SitesMapProps): Rea
 
 function SiteBrowser({ sites }: { sites: readonly MapSite[] }): ReactElement {
   const { t } = useTranslation();
-  const isTablet = useLayoutSize() !== 'phone';
+  const isPhoneLandscape = useIsPhoneLandscape();
+  const isTablet = useLayoutSize() !== 'phone' && !isPhoneLandscape;
   const [search, setSearch] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedSite = sites.find(({ location }) => location.id === selectedId);
@@ -121,10 +122,10 @@ function SiteBrowser({ sites }: { sites: readonly MapSite[] }): ReactElement {
               <SiteList key={search} sites={matchingSites} selectedId={selectedId} onSelect={selectSite} />
             </VStack>
           )}
-          <VStack isFlexible>
+          <VStack isFlexible style={isPhoneLandscape && styles.mapBesidePanel}>
             <SitesMap sites={matchingSites} selectedSite={selectedSite} onSelect={selectSite} />
             {selectedSite && selectedSite.location.kind !== 'destination' && (
-              <SitePanel key={selectedId} site={selectedSite} />
+              <SitePanel key={selectedId} site={selectedSite} isBesideMap={isPhoneLandscape} />
             )}
           </VStack>
         </HStack>
@@ -155,4 +156,7 @@ export function MapScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ listColumn: { width: '40%', maxWidth: 320 } });
+const styles = StyleSheet.create({
+  listColumn: { width: '40%', maxWidth: 320 },
+  mapBesidePanel: { flexDirection: 'row' },
+});

@@ -1,14 +1,14 @@
 import { canDrawRoutes } from '@stammweg/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipBar, ChoiceChip, ScreenFrame } from '../../src/components';
+import { ChipBar, ChoiceChip } from '../../src/components';
 import { useCurrentUser } from '../../src/hooks/use-session';
 import type { OrderDetail } from '../../src/services/order-detail';
 import type { StackScreenProps } from '../navigation/types';
 import { OrderLoader } from '../shared/order/OrderLoader';
 import { DrawRoutesButton } from './DrawRoutesButton';
 import { LayeredMap } from './LayeredMap';
-import { MapScreenContent } from './MapScreenContent';
+import { MapScreenFrame } from './MapScreenFrame';
 import { listOrderPiles } from './order-piles';
 import { useSiteFeatures } from './use-site-features';
 import { WaypointCard } from './WaypointCard';
@@ -38,23 +38,19 @@ function OrderMap({ detail: { aggregate, location } }: { detail: OrderDetail }):
   );
   const isDrawable = location !== null && canDrawRoutes(location, user, order);
   return (
-    <ScreenFrame
+    <MapScreenFrame
       title={location?.name ?? t('common.tab.map')}
       subtitle={t('map.snippet.title')}
       toolbar={pileChips}
-      isScrollable={false}
-      width="wide"
+      panel={selectedMarker && <WaypointCard title={selectedMarker.title} target={selectedMarker.position} />}
       footer={isDrawable && <DrawRoutesButton site={location} orderId={order.id} isLarge />}
     >
-      <MapScreenContent>
-        <LayeredMap
-          {...features}
-          markers={markers.map((marker) => ({ ...marker, isSelected: marker === selectedMarker }))}
-          onMarkerPress={({ id, kind }) => kind !== 'device' && setSelectedId(id)}
-        />
-        {selectedMarker && <WaypointCard title={selectedMarker.title} target={selectedMarker.position} />}
-      </MapScreenContent>
-    </ScreenFrame>
+      <LayeredMap
+        {...features}
+        markers={markers.map((marker) => ({ ...marker, isSelected: marker === selectedMarker }))}
+        onMarkerPress={({ id, kind }) => kind !== 'device' && setSelectedId(id)}
+      />
+    </MapScreenFrame>
   );
 }
 

@@ -24,7 +24,7 @@ import { useSubmitChanges } from '../../src/hooks/use-submit-changes';
 import type { StackScreenProps } from '../navigation/types';
 import { useAppNavigation } from '../navigation/use-app-navigation';
 import { LayeredMap } from './LayeredMap';
-import { MapScreenContent } from './MapScreenContent';
+import { MapScreenFrame } from './MapScreenFrame';
 import { listOrderPiles } from './order-piles';
 import { RouteTools } from './RouteTools';
 import { useRouteDraft } from './use-route-draft';
@@ -76,11 +76,10 @@ function RouteEditor({
   }
 
   return (
-    <ScreenFrame
+    <MapScreenFrame
       title={site.name}
       subtitle={t(`map.editor.hint.${draft.activeKind}`)}
-      isScrollable={false}
-      width="wide"
+      panel={<RouteTools site={site} draft={draft} onAddPoint={addPoint} />}
       footer={
         <NextStepButton
           icon="checkmark"
@@ -90,17 +89,14 @@ function RouteEditor({
         />
       }
     >
-      <MapScreenContent>
-        <LayeredMap
-          markers={markers}
-          routes={routes}
-          focusPositions={focusPositions}
-          onMapPress={addPoint}
-          onMarkerPress={({ position }) => addPoint(position)}
-        />
-        <RouteTools site={site} draft={draft} onAddPoint={addPoint} />
-      </MapScreenContent>
-    </ScreenFrame>
+      <LayeredMap
+        markers={markers}
+        routes={routes}
+        focusPositions={focusPositions}
+        onMapPress={addPoint}
+        onMarkerPress={({ position }) => addPoint(position)}
+      />
+    </MapScreenFrame>
   );
 }
 

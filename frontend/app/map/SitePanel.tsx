@@ -12,8 +12,13 @@ import { OrderListItem } from '../shared/order/OrderListItem';
 import { DrawRoutesButton } from './DrawRoutesButton';
 import { OPEN_ORDERS_FILTER, type MapSite } from './use-map-sites';
 
+interface SitePanelProps {
+  site: MapSite;
+  isBesideMap: boolean;
+}
+
 /** The selected site's open orders, and the button for its routes. */
-export function SitePanel({ site: { location, openOrderCount } }: { site: MapSite }): ReactElement {
+export function SitePanel({ site: { location, openOrderCount }, isBesideMap }: SitePanelProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const user = useCurrentUser();
@@ -22,7 +27,11 @@ export function SitePanel({ site: { location, openOrderCount } }: { site: MapSit
   const viaOrder = isOwnSite ? undefined : rows.find((order) => canDrawRoutes(location, user, order));
   const hasOrders = openOrderCount > 0;
   return (
-    <ContentCard isFlush testID="site-panel" style={hasOrders && styles.panelWithOrders}>
+    <ContentCard
+      isFlush
+      testID="site-panel"
+      style={isBesideMap ? styles.sidePanel : hasOrders && styles.panelWithOrders}
+    >
       <HStack gap="none" style={styles.header}>
         <AppText role="heading" variant="strong" style={styles.heading}>
           {hasOrders ? t('map.orders.count', { count: openOrderCount }) : t('map.orders.none')}
@@ -60,6 +69,7 @@ export function SitePanel({ site: { location, openOrderCount } }: { site: MapSit
 const styles = StyleSheet.create({
   // A fixed height keeps the map above from moving when the orders have loaded.
   panelWithOrders: { height: '40%', maxHeight: 340 },
+  sidePanel: { width: '45%' },
   header: { paddingVertical: SPACE.xs },
   heading: { flex: 1, paddingLeft: SPACE.lg },
   routesButton: { maxWidth: '65%' },

@@ -4,15 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../constants';
 import type { TabEntry } from './route-registry';
-import { partitionBottomTabs } from './tab-selection';
 import { CompactTabButton } from './TabButtons';
-
-const MORE_TAB: TabEntry = {
-  name: 'More',
-  labelKey: 'common.tab.more',
-  icon: 'ellipsis-horizontal',
-  sortOrder: Infinity,
-};
 
 export interface NavigationBarProps {
   tabs: readonly TabEntry[];
@@ -24,9 +16,6 @@ export function BottomBar({ tabs, selectedName, onSelect }: NavigationBarProps):
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const { barTabs, overflowTabs } = partitionBottomTabs(tabs);
-  const displayedTabs = overflowTabs.length > 0 ? [...barTabs, MORE_TAB] : barTabs;
-  const selectedTab = barTabs.find((tab) => tab.name === selectedName) ?? MORE_TAB;
   return (
     <View
       role="tablist"
@@ -36,11 +25,11 @@ export function BottomBar({ tabs, selectedName, onSelect }: NavigationBarProps):
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {displayedTabs.map((tab) => (
+      {tabs.map((tab) => (
         <CompactTabButton
           key={tab.name}
           tab={tab}
-          isSelected={tab === selectedTab}
+          isSelected={tab.name === selectedName}
           onPress={() => onSelect(tab.name)}
           style={styles.button}
         />

@@ -3,10 +3,10 @@ import { TabActions } from '@react-navigation/native';
 import type { User } from '@stammweg/domain';
 import type { ReactElement } from 'react';
 import { InsetBoundary } from '../../src/components';
-import { useLayoutSize } from '../../src/lib';
+import { useIsPhoneLandscape, useLayoutSize } from '../../src/lib';
 import { BottomBar, type NavigationBarProps } from './BottomBar';
 import { MoreScreen } from './MoreScreen';
-import { TAB_SCREENS } from './route-registry';
+import { TAB_SCREENS, type TabEntry } from './route-registry';
 import { ScreenBoundary } from './ScreenBoundary';
 import { SideBar } from './SideBar';
 import { partitionBottomTabs, selectTabsForRoles } from './tab-selection';
@@ -15,28 +15,39 @@ import type { TabParams } from './types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+const MORE_TAB: TabEntry = {
+  name: 'More',
+  labelKey: 'common.tab.more',
+  icon: 'ellipsis-horizontal',
+  sortOrder: Infinity,
+};
+
 /** The same tabs are registered at every width. Only the bar changes, so rotation keeps every screen mounted. */
 export function MainTabs({ user }: { user: User }): ReactElement {
   const layoutSize = useLayoutSize();
-  const isPhone = layoutSize === 'phone';
-  const barEdge = isPhone ? 'bottom' : 'left';
+  const isPhoneLandscape = useIsPhoneLandscape();
+  const isPhone = layoutSize === 'phone' || isPhoneLandscape;
+  const barEdge = isPhone && !isPhoneLandscape ? 'bottom' : 'left';
   const tabs = selectTabsForRoles(TAB_SCREENS, user.roles);
-  const { overflowTabs } = partitionBottomTabs(tabs);
+  const { barTabs, overflowTabs } = partitionBottomTabs(tabs);
+  const displayedTabs = isPhone && overflowTabs.length > 0 ? [...barTabs, MORE_TAB] : tabs;
 
   function renderBar({ state, navigation }: BottomTabBarProps): ReactElement {
+    const routeName = state.routes[state.index]?.name;
+    const selectedTab = displayedTabs.find(({ name }) => name === routeName) ?? MORE_TAB;
     const barProps: NavigationBarProps = {
-      tabs,
-      selectedName: state.routes[state.index]?.name,
+      tabs: displayedTabs,
+      selectedName: selectedTab.name,
       onSelect: (name) => {
         const target = state.routes.find((route) => route.name === name)?.key;
         navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
         navigation.navigate(name);
       },
     };
-    return isPhone ? (
+    return barEdge === 'bottom' ? (
       <BottomBar {...barProps} />
     ) : (
-      <SideBar {...barProps} user={user} isRail={layoutSize === 'portrait'} />
+      <SideBar {...barProps} user={user} isRail={layoutSize !== 'landscape'} />
     );
   }
 

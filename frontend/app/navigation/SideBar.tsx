@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SIZE, SPACE } from '../../constants';
 import { AppText, BrandMark, HStack, VStack } from '../../src/components';
+import { useIsPhoneLandscape } from '../../src/lib';
 import { SyncIndicator } from '../account/SyncBadge';
 import { UserSummary } from '../account/UserSummary';
 import type { NavigationBarProps } from './BottomBar';
@@ -20,6 +21,7 @@ export function SideBar({ tabs, selectedName, onSelect, user, isRail }: SideBarP
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isPhoneLandscape = useIsPhoneLandscape();
   const TabButton = isRail ? CompactTabButton : SidebarTabButton;
   const width = (isRail ? SIZE.rail : SIZE.sidebar) + insets.left;
   return (
@@ -31,13 +33,19 @@ export function SideBar({ tabs, selectedName, onSelect, user, isRail }: SideBarP
     >
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, !isRail && styles.wideContent]}
+        contentContainerStyle={[
+          styles.content,
+          !isRail && styles.wideContent,
+          isPhoneLandscape && styles.shortContent,
+        ]}
       >
-        <HStack gap="md" justify={isRail ? 'center' : 'flex-start'} style={styles.inset}>
-          <BrandMark size={40} />
-          {!isRail && <AppText variant="heading">{t('common.appName')}</AppText>}
-        </HStack>
-        <VStack role="tablist" gap="xs" style={styles.tabs}>
+        {!isPhoneLandscape && (
+          <HStack gap="md" justify={isRail ? 'center' : 'flex-start'} style={styles.inset}>
+            <BrandMark size={40} />
+            {!isRail && <AppText variant="heading">{t('common.appName')}</AppText>}
+          </HStack>
+        )}
+        <VStack role="tablist" gap={isPhoneLandscape ? 'none' : 'xs'} style={styles.tabs}>
           {tabs.map((tab) => (
             <TabButton
               key={tab.name}
@@ -62,6 +70,7 @@ const useStyles = createThemedStyles((palette) => ({
   bar: { borderRightWidth: 1, borderRightColor: palette.line, backgroundColor: palette.inset },
   content: { flexGrow: 1, gap: SPACE.lg, paddingVertical: SPACE.lg, paddingHorizontal: SPACE.xs },
   wideContent: { paddingHorizontal: SPACE.md },
+  shortContent: { gap: SPACE.sm, paddingVertical: SPACE.xs },
   inset: { paddingHorizontal: SPACE.sm },
   tabs: { flexGrow: 1 },
 }));

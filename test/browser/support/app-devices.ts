@@ -6,6 +6,7 @@ import type { PagePool } from './page-pool';
 export const WINDOW_SIZES = {
   narrow: { width: 320, height: 640 },
   phone: { width: 390, height: 844 },
+  phoneLandscape: { width: 844, height: 390 },
   portrait: { width: 820, height: 1180 },
   landscape: { width: 1180, height: 820 },
 };

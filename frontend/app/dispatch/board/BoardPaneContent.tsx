@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useLayoutSize } from '../../../src/lib';
 import { OrderDetailPane } from '../../orders/OrderDetailPane';
 import { BulkFormPane } from '../bulk/BulkFormPane';
 import { BulkResultsPane } from '../bulk/BulkResultsPane';
 import { FlaggedOrdersPane } from './FlaggedOrdersPane';
 import { PilePane } from './PilePane';
+import { useBoardLayout } from './use-board-layout';
 import type { BoardSelection } from './use-board-selection';
 import { getParentPane, type BoardPane } from './use-board-view';
 
@@ -23,9 +23,10 @@ export function BoardPaneContent({
 }: BoardPaneContentProps): ReactElement {
   const parentPane = getParentPane(pane);
   const closePane = (): void => onPaneChange(parentPane);
-  const layoutSize = useLayoutSize();
-  const closeItem = layoutSize === 'portrait' && !parentPane ? undefined : closePane;
-  const isBesideBulkActions = layoutSize !== 'phone' && selection.checkedItems.length > 0;
+  const layout = useBoardLayout();
+  const isTablet = layout === 'portrait' || layout === 'landscape';
+  const closeItem = layout === 'portrait' && !parentPane ? undefined : closePane;
+  const isBesideBulkActions = isTablet && selection.checkedItems.length > 0;
 
   switch (pane.kind) {
     case 'order':

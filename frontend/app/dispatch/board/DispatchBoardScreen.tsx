@@ -9,12 +9,13 @@ import {
   LoadingView,
   ScreenFrame,
 } from '../../../src/components';
-import { useLayoutSize, useToday } from '../../../src/lib';
+import { useToday } from '../../../src/lib';
 import type { TabScreenProps } from '../../navigation/types';
 import { BulkActionBar } from '../bulk/BulkActionBar';
 import { BoardPaneContent } from './BoardPaneContent';
 import { BoardToolbar } from './BoardToolbar';
 import { QueueColumns, SingleQueue } from './QueueViews';
+import { useBoardLayout } from './use-board-layout';
 import { useBoardQueues } from './use-board-queues';
 import { useBoardSelection } from './use-board-selection';
 import { buildItemPane, getParentPane, useBoardView, type BoardPane } from './use-board-view';
@@ -22,8 +23,9 @@ import { buildItemPane, getParentPane, useBoardView, type BoardPane } from './us
 export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispatch'>): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const layoutSize = useLayoutSize();
-  const isLandscape = layoutSize === 'landscape';
+  const layout = useBoardLayout();
+  const isLandscape = layout === 'landscape';
+  const isPhoneLandscape = layout === 'phoneLandscape';
   const { view, updateView, openItem } = useBoardView(route.params);
   const filter = {
     search: useDeferredValue(view.search),
@@ -36,9 +38,11 @@ export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispa
   const selection = useBoardSelection();
   const { pane } = view;
   const openItemId = pane && 'itemId' in pane ? pane.itemId : null;
+  // On a phone in landscape, a floating pane leaves too little width for the buttons.
+  const hidesBulkActions = pane !== null && (pane.kind === 'bulkForm' || isPhoneLandscape);
 
   // In portrait the pane is always visible, so the first card opens whenever nothing else is open.
-  if (layoutSize === 'portrait' && isFocused && pane === null) {
+  if (layout === 'portrait' && isFocused && pane === null) {
     const firstItem = listedQueue.items.find(({ id }) => id !== view.removedOrderId);
     if (firstItem) updateView({ pane: buildItemPane(firstItem, { isPreselected: true }) });
   }
@@ -71,7 +75,7 @@ export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispa
 
   return (
     <ListDetailLayout
-      isDetailFloating={isLandscape}
+      isDetailFloating={isLandscape || isPhoneLandscape}
       onCloseDetail={() => setPane(getParentPane(pane))}
       list={
         <ScreenFrame
@@ -91,7 +95,7 @@ export function DispatchBoardScreen({ navigation, route }: TabScreenProps<'Dispa
           toolbar={!isLandscape && toolbar}
           footer={
             selection.checkedItems.length > 0 &&
-            pane?.kind !== 'bulkForm' && (
+            !hidesBulkActions && (
               <BulkActionBar
                 items={selection.checkedItems}
                 isBesidePane={isLandscape && pane !== null}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CORNER, SPACE, usePalette } from '../../../constants';
+import { CORNER, SIZE, SPACE, usePalette } from '../../../constants';
 import {
   AppText,
   CheckboxIndicator,
@@ -10,7 +10,7 @@ import {
   TouchTarget,
   useAsyncPress,
 } from '../../../src/components';
-import { useFormatters } from '../../../src/lib';
+import { useFormatters, useIsPhoneLandscape } from '../../../src/lib';
 import { ATTENTION_APPEARANCE } from '../attention';
 import { IconLabel } from '../IconLabel';
 import { QUEUE_APPEARANCE } from './queues';
@@ -49,11 +49,17 @@ export function QueueHeader({ queue, selection, isNarrow }: QueueHeaderProps): R
   const { formatAmount, formatNumber } = useFormatters();
   const { tone, icon } = QUEUE_APPEARANCE[queue.name];
   const backgroundColor = usePalette().tones[tone].background;
+  const isSingleRow = useIsPhoneLandscape();
   const title = t(`dispatch.queue.${queue.name}`);
 
   return (
     <View
-      style={[styles.header, isNarrow && styles.narrowHeader, { backgroundColor }]}
+      style={[
+        styles.header,
+        isNarrow && styles.narrowHeader,
+        isSingleRow && styles.singleRowHeader,
+        { backgroundColor },
+      ]}
       testID={`queue-header-${queue.name}`}
     >
       <HStack gap="xs" style={styles.firstLine}>
@@ -88,6 +94,12 @@ export function QueueHeader({ queue, selection, isNarrow }: QueueHeaderProps): R
 const styles = StyleSheet.create({
   header: { gap: 2, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, borderRadius: CORNER.md },
   narrowHeader: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+  singleRowHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingRight: SIZE.touchTarget,
+  },
   firstLine: { marginRight: SPACE.xl, minHeight: SPACE.xl },
   title: { flexShrink: 1 },
   totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { SIZE, STATUS_APPEARANCE, type IconName } from '../../../constants';
 import { AppText, Button, ButtonRow, HStack, IconButton, VStack } from '../../../src/components';
 import { useCurrentUser } from '../../../src/hooks/use-session';
-import { useFormatters, useLayoutSize } from '../../../src/lib';
+import { useFormatters } from '../../../src/lib';
 import type { BoardItem } from '../board/board-items';
+import { useBoardLayout } from '../board/use-board-layout';
 import { calculateTotals } from '../totals';
 import { BULK_ACTIONS, isActionApplicable, type BulkAction } from './bulk-plan';
 
@@ -29,7 +30,8 @@ export function BulkActionBar({ items, isBesidePane, onChoose, onClear }: BulkAc
   const { t } = useTranslation();
   const { formatAmounts } = useFormatters();
   const user = useCurrentUser();
-  const isSingleRow = useLayoutSize() === 'landscape' && !isBesidePane;
+  const layout = useBoardLayout();
+  const isSingleRow = (layout === 'landscape' || layout === 'phoneLandscape') && !isBesidePane;
   const actions = BULK_ACTIONS.filter((action) =>
     items.some((item) => isActionApplicable(action, item, user)),
   );
