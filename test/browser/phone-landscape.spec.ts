@@ -4,6 +4,7 @@ import { WINDOW_SIZES } from './support/app-devices';
 import { getButton, getShownByTestId, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openOrder } from './support/order-actions';
+import { getPileCards } from './support/transport-actions';
 
 const VIEWPORTS = [{ width: 667, height: 375 }, WINDOW_SIZES.phoneLandscape, { width: 932, height: 430 }];
 const MIN_MAP_HEIGHT = 250;
@@ -79,4 +80,15 @@ test('the map of a job has the waypoint beside it', async ({ scenario, openApp }
   await expect(getButton(page, 'Back')).toBeVisible();
   await expect(getShownByTestId(page, 'waypoint')).toBeInViewport({ ratio: 1 });
   expect(await getMapHeight(page)).toBeGreaterThan(MIN_MAP_HEIGHT);
+});
+
+test('a selected pile shows its balance instead of the map', async ({ scenario, openApp }) => {
+  await scenario.createHarvestedOrder();
+  const page = await openApp(scenario.users.dispatcher, { size: 'phoneLandscape' });
+  await openTab(page, 'Timber');
+
+  await getPileCards(page).getByText('Müllerschlag').click();
+
+  await expect(getButton(page, 'Write off')).toBeInViewport({ ratio: 1 });
+  await expect(getShownByTestId(page, 'map-canvas')).toBeHidden();
 });

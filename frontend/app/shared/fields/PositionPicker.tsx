@@ -6,7 +6,7 @@ import { SPACE } from '../../../constants';
 import { AppText, Button, ChoiceChip, ContentCard, VStack } from '../../../src/components';
 import type { MapMarker } from '../../../src/device/screen-adapters';
 import { useScreenAdapters } from '../../../src/device/screen-adapters-context';
-import { useFormatters } from '../../../src/lib';
+import { useFormatters, useIsPhoneLandscape } from '../../../src/lib';
 import { useLocateDevice } from '../../permissions/use-locate-device';
 
 interface PositionPickerProps {
@@ -27,6 +27,7 @@ export function PositionPicker({
   const { t } = useTranslation();
   const { formatCoordinates } = useFormatters();
   const { MapCanvas } = useScreenAdapters();
+  const isPhoneLandscape = useIsPhoneLandscape();
   const locateDevice = useLocateDevice('pin');
   const [isSatellite, setIsSatellite] = useState(false);
   // Separate from `position`, so that a tap does not move the map under the finger.
@@ -49,7 +50,7 @@ export function PositionPicker({
 
   return (
     <VStack gap="sm" style={styles.container}>
-      <ContentCard isFlush style={styles.map}>
+      <ContentCard isFlush style={[styles.map, isPhoneLandscape && styles.shortMap]}>
         <MapCanvas
           accessibilityLabel={t('felling.pin.hint')}
           layer={isSatellite ? 'satellite' : 'terrain'}
@@ -85,5 +86,7 @@ export function PositionPicker({
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   map: { flexGrow: 1, minHeight: 300 },
+  // A drag on the map pans it, so its scroll view must show something else to drag.
+  shortMap: { minHeight: 140 },
   layerToggle: { position: 'absolute', top: SPACE.xs, right: SPACE.sm },
 });

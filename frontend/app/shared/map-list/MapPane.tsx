@@ -6,7 +6,7 @@ import { CORNER, createThemedStyles, SPACE } from '../../../constants';
 import { IconButton, ScreenFrame } from '../../../src/components';
 import type { MapMarker, MapRoute } from '../../../src/device/screen-adapters';
 import { useScreenAdapters } from '../../../src/device/screen-adapters-context';
-import { useLayoutSize } from '../../../src/lib';
+import { useIsPhoneLandscape, useLayoutSize } from '../../../src/lib';
 import { listPositionsAround } from './site-markers';
 
 const NO_ROUTES: MapRoute[] = [];
@@ -39,6 +39,8 @@ export function MapPane({
   const styles = useStyles();
   const { MapCanvas } = useScreenAdapters();
   const isTablet = useLayoutSize() !== 'phone';
+  // A phone in landscape has enough height for the map or the detail, but not for both.
+  const showsMap = !useIsPhoneLandscape() || detail === null;
   const selectedMarker = markers.find(({ isSelected }) => isSelected);
   const deviceMarkers: MapMarker[] = devicePosition
     ? [{ id: 'device', kind: 'device', title: t('transport.position.own'), position: devicePosition }]
@@ -55,21 +57,23 @@ export function MapPane({
       }
       footer={detail?.footer}
     >
-      <View style={styles.map}>
-        <MapCanvas
-          isInteractive
-          accessibilityLabel={t('common.tab.map')}
-          layer="terrain"
-          markers={[...deviceMarkers, ...markers]}
-          routes={NO_ROUTES}
-          focusPositions={
-            selectedMarker
-              ? listPositionsAround(selectedMarker.position, markers)
-              : markers.map(({ position }) => position)
-          }
-          onMarkerPress={onMarkerPress}
-        />
-      </View>
+      {showsMap && (
+        <View style={styles.map}>
+          <MapCanvas
+            isInteractive
+            accessibilityLabel={t('common.tab.map')}
+            layer="terrain"
+            markers={[...deviceMarkers, ...markers]}
+            routes={NO_ROUTES}
+            focusPositions={
+              selectedMarker
+                ? listPositionsAround(selectedMarker.position, markers)
+                : markers.map(({ position }) => position)
+            }
+            onMarkerPress={onMarkerPress}
+          />
+        </View>
+      )}
       {detail && (
         <ScrollView style={styles.detail} contentContainerStyle={styles.detailContent}>
           {detail.content}
