@@ -203,3 +203,24 @@ test('the copy of a transport is deducted from the pile that its form selects', 
   await openTab(page, 'Timber');
   await expect(getPileCards(page)).toContainText('45 fm');
 });
+
+test('the copy of a transport drops a typed EUDR reference when it gets a pile', async ({
+  scenario,
+  openApp,
+}) => {
+  const { source } = await scenario.createHarvestedOrder();
+  const { order } = await scenario.pullOrder(await scenario.createTransport({ source, quantity: 20 }));
+  const page = await openApp(scenario.users.dispatcher, { size: 'portrait' });
+  await openOrder(page, order.number!);
+  await chooseOrderAction(page, 'Copy order');
+  await pressButton(page, 'Review and send');
+  await pressButton(page, 'Next');
+  await page.getByRole('textbox', { name: 'EUDR reference' }).fill('26DETYPED00001');
+  await expect(getShownText(page, '26DETYPED00001')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await pickOption(page, 'Pile', 'Müllerschlag');
+
+  await expect(getShownText(page, /80 fm available/)).toBeVisible();
+  await expect(getShownText(page, '26DETYPED00001')).toBeHidden();
+});

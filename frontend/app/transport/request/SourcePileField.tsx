@@ -32,8 +32,9 @@ export function SourcePileField({ sourceOrderId }: { sourceOrderId?: string }): 
     const { quantity, parts } = keepsQuantity ? values : { quantity: remainder, parts: [] };
     // A different article resets `destinationId`, so that `useArticleSuggestion` presets it again.
     const destinationId = timber.articleCode === values.articleCode ? values.destinationId : null;
+    // The form hides `eudrReference` for a pile, so a typed value must not override that of the felling order.
     reset(
-      { ...values, ...timber, quantity, destinationId, parts },
+      { ...values, ...timber, quantity, destinationId, parts, eudrReference: '' },
       { keepDefaultValues: true, keepIsSubmitted: true },
     );
   }
