@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
 import { buildAmendChange } from '@stammweg/domain';
 import { buildPile, getDateInDays } from '../support/change-builders';
 import { openTab } from './support/app-actions';
@@ -14,6 +15,12 @@ import {
 import { expect, test } from './support/fixtures';
 import { chooseOrderAction, getOrderOverview, getOrderRows, openOrder } from './support/order-actions';
 import { getPileCards } from './support/transport-actions';
+
+async function openCopyInForm(page: Page, orderNumber: string) {
+  await openOrder(page, orderNumber);
+  await chooseOrderAction(page, 'Copy order');
+  await pressButton(page, 'Review and send');
+}
 
 for (const { size, device } of CHECK_SIZES) {
   test(`check 4: a split is refused until its parts add up (${device})`, async ({ scenario, openApp }) => {
@@ -136,10 +143,8 @@ test('the copy of a transport warns that it is not linked to the ready pile at i
   const { source } = await scenario.createHarvestedOrder();
   const { order } = await scenario.pullOrder(await scenario.createTransport({ source, quantity: 20 }));
   const page = await openApp(scenario.users.client);
-  await openOrder(page, order.number!);
 
-  await chooseOrderAction(page, 'Copy order');
-  await pressButton(page, 'Review and send');
+  await openCopyInForm(page, order.number!);
 
   await expect(getShownText(page, 'This request names no pile')).toBeVisible();
 });
@@ -151,9 +156,7 @@ test('the copy of a transport keeps its quantity when it gets a pile of its arti
   const { source } = await scenario.createHarvestedOrder();
   const { order } = await scenario.pullOrder(await scenario.createTransport({ source, quantity: 20 }));
   const page = await openApp(scenario.users.dispatcher);
-  await openOrder(page, order.number!);
-  await chooseOrderAction(page, 'Copy order');
-  await pressButton(page, 'Review and send');
+  await openCopyInForm(page, order.number!);
 
   await pickOption(page, 'Pile', 'Müllerschlag');
 
@@ -171,9 +174,7 @@ test('the copy of a transport has a preset destination after it gets a pile of a
   });
   await scenario.createHarvestedOrder({ lines: [buildPile({ articleCode: 'BU-IS', unit: 'rm' })] });
   const page = await openApp(scenario.users.dispatcher);
-  await openOrder(page, order.number!);
-  await chooseOrderAction(page, 'Copy order');
-  await pressButton(page, 'Review and send');
+  await openCopyInForm(page, order.number!);
 
   await pickOption(page, 'Pile', 'Müllerschlag');
   await pressButton(page, 'Next');
@@ -190,9 +191,7 @@ test('the copy of a transport is deducted from the pile that its form selects', 
   const { source } = await scenario.createHarvestedOrder();
   const { order } = await scenario.pullOrder(await scenario.createTransport({ source, quantity: 20 }));
   const page = await openApp(scenario.users.dispatcher);
-  await openOrder(page, order.number!);
-  await chooseOrderAction(page, 'Copy order');
-  await pressButton(page, 'Review and send');
+  await openCopyInForm(page, order.number!);
 
   await pickOption(page, 'Pile', 'Müllerschlag');
   await page.getByRole('textbox', { name: 'Quantity' }).fill('35');
@@ -211,9 +210,7 @@ test('the copy of a transport drops a typed EUDR reference when it gets a pile',
   const { source } = await scenario.createHarvestedOrder();
   const { order } = await scenario.pullOrder(await scenario.createTransport({ source, quantity: 20 }));
   const page = await openApp(scenario.users.dispatcher, { size: 'portrait' });
-  await openOrder(page, order.number!);
-  await chooseOrderAction(page, 'Copy order');
-  await pressButton(page, 'Review and send');
+  await openCopyInForm(page, order.number!);
   await pressButton(page, 'Next');
   await page.getByRole('textbox', { name: 'EUDR reference' }).fill('26DETYPED00001');
   await expect(getShownText(page, '26DETYPED00001')).toBeVisible();
