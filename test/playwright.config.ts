@@ -2,6 +2,9 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './browser/support/chromium';
 
+// The hub and the browser use this time zone, and the tests must calculate the same dates.
+process.env.TZ = 'Europe/Berlin';
+
 export default defineConfig({
   testDir: 'browser',
   globalSetup: './browser/support/global-setup.ts',
