@@ -10,6 +10,7 @@ import { advanceImportReference, findImportedOrder } from '../import-revisions';
 import { updateLinkedTransports } from '../linked-transports';
 import { setOrderFields } from '../order-fields';
 import { canCreateOrders } from '../permissions';
+import { isTimberHeldBack } from '../pile-balance';
 import { RejectionError } from '../rejection';
 import { assertValidOrderFields } from '../validation';
 import { buildDraftAggregate } from './create-order';
@@ -87,8 +88,9 @@ function buildOrderFields(
 }
 
 /** An imported report has no forester, so a file must be able to release its timber after the order has closed. */
-export function canReviseImportedReport({ order, report }: OrderAggregate, readyForPickup: boolean): boolean {
-  const isRelease = readyForPickup && report?.readyForPickup === false;
+export function canReviseImportedReport(aggregate: OrderAggregate, readyForPickup: boolean): boolean {
+  const { order } = aggregate;
+  const isRelease = readyForPickup && isTimberHeldBack(aggregate);
   return order.status === 'harvested' || (order.status === 'closed' && isRelease);
 }
 
